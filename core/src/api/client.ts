@@ -1,0 +1,107 @@
+import { ApiError, ConnectionError } from './client-errors';
+import { problemSchema } from './problem';
+import {
+  getSuccessStatus,
+  type Route,
+  type RouteInput,
+  type RouteResult,
+  type RouteTable,
+} from './route';
+
+const DEFAULT_TIMEOUT_MS = 10_000;
+
+export interface ApiClientOptions {
+  baseUrl: string;
+  fetch: (url: string, init: RequestInit) => Promise<Response>;
+  /** Sent as the bearer token of every route that is not public. */
+  token?: string;
+  timeoutMs?: number;
+}
+
+type RouteCall<R extends Route> = keyof RouteInput<R> extends never
+  ? () => Promise<RouteResult<R>>
+  : (input: RouteInput<R>) => Promise<RouteResult<R>>;
+
+/** One function for each route. Each rejects only with an `ApiError` or a `ConnectionError`. */
+export type ApiClient<Table extends RouteTable> = { [Name in keyof Table]: RouteCall<Table[Name]> };
+
+interface RequestInput {
+  params?: Record<string, string>;
+  query?: Record<string, string | number | boolean | undefined>;
+  body?: unknown;
+}
+
+export function createApiClient<Table extends RouteTable>(
+  routes: Table,
+  options: ApiClientOptions,
+): ApiClient<Table> {
+  const calls = Object.entries(routes).map(([name, route]) => [
+    name,
+    (input: RequestInput = {}) => sendRequest(route, input, options),
+  ]);
+  return Object.fromEntries(calls) as ApiClient<Table>;
+}
+
+async function sendRequest(route: Route, input: RequestInput, options: ApiClientOptions) {
+  const { baseUrl, fetch, token, timeoutMs = DEFAULT_TIMEOUT_MS } = options;
+  const controller = new AbortController();
+  const timer = setTimeout(() => controller.abort(), timeoutMs);
+  try {
+    const response = await fetch(baseUrl + buildPath(route, input), {
+      method: route.method,
+      headers: {
+        ...(token && route.access !== 'public' && { authorization: `Bearer ${token}` }),
+        ...(route.body && { 'content-type': 'application/json' }),
+      },
+      body: route.body && JSON.stringify(input.body),
+      signal: controller.signal,
+    });
+    return await readResponse(route, response);
+  } catch (error) {
+    if (error instanceof ApiError) throw error;
+    const reason = controller.signal.aborted ? `timed out after ${timeoutMs} ms` : 'failed';
+    throw new ConnectionError(`${route.method} ${route.path} ${reason}`, { cause: error });
+  } finally {
+    clearTimeout(timer);
+  }
+}
+
+function buildPath(route: Route, { params = {}, query = {} }: RequestInput): string {
+  const path = route.path.replace(/:(\w+)/g, (_segment, name: string) =>
+    encodeURIComponent(params[name] ?? ''),
+  );
+  const pairs = Object.entries(query).flatMap(([name, value]) =>
+    value === undefined ? [] : [`${name}=${encodeURIComponent(value)}`],
+  );
+  return pairs.length > 0 ? `${path}?${pairs.join('&')}` : path;
+}
+
+async function readResponse(route: Route, response: Response): Promise<unknown> {
+  // Only the route's exact status is a success: a captive portal answers 200 to any request.
+  if (response.status !== getSuccessStatus(route)) {
+    throw new ApiError(problemSchema.parse(await response.json()));
+  }
+  switch (route.response.kind) {
+    case 'empty':
+      return undefined;
+    case 'json':
+      return response.json();
+    case 'page':
+      return { items: (await response.json()) as unknown, nextCursor: readNextCursor(response) };
+    case 'file':
+      return readFile(response, route.response.contentType);
+  }
+}
+
+function readNextCursor(response: Response): string | null {
+  const cursor = /[?&]cursor=([^&>]+)/.exec(response.headers.get('link') ?? '')?.[1];
+  return cursor === undefined ? null : decodeURIComponent(cursor);
+}
+
+async function readFile(response: Response, expectedType: string): Promise<Uint8Array> {
+  const contentType = response.headers.get('content-type') ?? '';
+  if (!contentType.startsWith(expectedType)) {
+    throw new Error(`Expected content type ${expectedType}, received "${contentType}"`);
+  }
+  return new Uint8Array(await response.arrayBuffer());
+}

@@ -1,0 +1,25 @@
+import { authRoutes } from '../auth/routes';
+import { fieldRoutes } from '../fields/routes';
+import { imageryRoutes } from '../imagery/routes';
+import { overviewRoutes } from '../overview/routes';
+import { profileRoutes } from '../profile/routes';
+import { scoreRoutes } from '../score/routes';
+import { soilRoutes } from '../soil/routes';
+import { systemRoutes } from '../system/routes';
+import { zoneRoutes } from '../zones/routes';
+import type { ApiClient } from './client';
+
+/** The source of the server's validation, the typed client, the OpenAPI document and the access test. */
+export const producerRoutes = {
+  ...systemRoutes,
+  ...authRoutes,
+  ...profileRoutes,
+  ...scoreRoutes,
+  ...fieldRoutes,
+  ...soilRoutes,
+  ...imageryRoutes,
+  ...zoneRoutes,
+  ...overviewRoutes,
+};
+
+export type ProducerApi = ApiClient<typeof producerRoutes>;

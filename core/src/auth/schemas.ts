@@ -1,0 +1,44 @@
+import { z } from 'zod';
+
+import { displayNameSchema, profileSchema } from '../profile/schemas';
+import { languageSchema } from '../text/language';
+import { contactSchema } from './contact';
+
+export const CODE_LENGTH = 6;
+export const MIN_PASSWORD_LENGTH = 8;
+const MAX_PASSWORD_LENGTH = 200;
+
+const codeSchema = z
+  .string('required')
+  .overwrite((text) => text.replace(/\s/g, ''))
+  .regex(new RegExp(`^\\d{${CODE_LENGTH}}$`), 'malformedCode');
+
+const passwordSchema = z.string('required').max(MAX_PASSWORD_LENGTH, 'tooLong');
+
+export const newPasswordSchema = passwordSchema.min(MIN_PASSWORD_LENGTH, 'passwordTooShort');
+
+export const codeRequestSchema = z.object({
+  contact: contactSchema,
+  /** Language of the message. */
+  language: languageSchema.optional(),
+});
+
+export const codeVerificationSchema = z.object({
+  contact: contactSchema,
+  code: codeSchema,
+  /** Names an account that has no name yet. */
+  displayName: displayNameSchema.optional(),
+  /** Sets or resets the password, which ends the account's other sessions. */
+  password: newPasswordSchema.optional(),
+  /** Language of a new account. */
+  language: languageSchema.optional(),
+});
+
+export const passwordLoginSchema = z.object({
+  contact: contactSchema,
+  password: passwordSchema.min(1, 'required'),
+});
+
+export const signInSchema = z.object({ token: z.string(), profile: profileSchema });
+
+export type SignIn = z.infer<typeof signInSchema>;

@@ -1,0 +1,25 @@
+import { z } from 'zod';
+
+import { languageSchema } from '../text/language';
+import { createRequiredTextSchema } from '../text/text-schema';
+
+export const displayNameSchema = createRequiredTextSchema(80);
+
+export const profileSchema = z.object({
+  id: z.string(),
+  /** Empty until the person gives a name. */
+  displayName: z.string(),
+  phone: z.string().nullable(),
+  email: z.string().nullable(),
+  region: z.string(),
+  isBankCustomer: z.boolean(),
+  language: languageSchema,
+  hasPassword: z.boolean(),
+  createdAt: z.string(),
+});
+
+export type Profile = z.infer<typeof profileSchema>;
+
+export const profileUpdateSchema = z
+  .object({ displayName: displayNameSchema, language: languageSchema })
+  .partial();

@@ -1,0 +1,65 @@
+import { randomBytes } from 'node:crypto';
+
+import { migrateDatabase } from '@farm/server/db/migrate';
+import { createPool } from '@farm/server/db/database';
+import { createLogger } from '@farm/server/entry/create-logger';
+import pg from 'pg';
+
+import { getDatabaseName, withDatabaseName } from './database-url';
+
+const UNDEFINED_DATABASE = '3D000';
+
+export interface TemporaryDatabase {
+  url: string;
+  drop: () => Promise<void>;
+}
+
+/** Creates the database that `url` names, unless it exists. */
+export async function ensureDatabase(url: string): Promise<void> {
+  try {
+    await runStatement(url, 'select');
+  } catch (error) {
+    if (!(error instanceof pg.DatabaseError && error.code === UNDEFINED_DATABASE)) throw error;
+    await createDatabase(url, 'template0');
+  }
+}
+
+export async function migrateDatabaseAt(url: string): Promise<void> {
+  const pool = createPool(url, 2, createLogger('warn'));
+  try {
+    await migrateDatabase(pool);
+  } finally {
+    await pool.end();
+  }
+}
+
+/** Creates a database with a random name on the server of `serverUrl`: empty, or a template's copy. */
+export async function createTemporaryDatabase(
+  serverUrl: string,
+  templateName = 'template0',
+): Promise<TemporaryDatabase> {
+  const name = `farm_temporary_${randomBytes(6).toString('hex')}`;
+  const url = withDatabaseName(serverUrl, name);
+  await createDatabase(url, templateName);
+  return { url, drop: () => runMaintenanceStatement(url, `drop database ${name} with (force)`) };
+}
+
+function createDatabase(url: string, templateName: string): Promise<void> {
+  const name = pg.escapeIdentifier(getDatabaseName(url));
+  const template = pg.escapeIdentifier(templateName);
+  return runMaintenanceStatement(url, `create database ${name} template ${template} encoding UTF8`);
+}
+
+function runMaintenanceStatement(url: string, statement: string): Promise<void> {
+  return runStatement(withDatabaseName(url, 'postgres'), statement);
+}
+
+async function runStatement(url: string, statement: string): Promise<void> {
+  const client = new pg.Client({ connectionString: url, connectionTimeoutMillis: 10_000 });
+  try {
+    await client.connect();
+    await client.query(statement);
+  } finally {
+    await client.end();
+  }
+}

@@ -1,0 +1,38 @@
+create type language_code as enum ('tr', 'en');
+
+create table profiles (
+  id uuid primary key default gen_random_uuid(),
+  display_name text not null default '',
+  phone text unique,
+  email text unique,
+  password_hash text,
+  region text not null default '',
+  is_bank_customer boolean not null default false,
+  language language_code not null,
+  created_at timestamptz not null,
+  check (phone is not null or email is not null)
+);
+
+create table sessions (
+  id uuid primary key default gen_random_uuid(),
+  owner_id uuid not null references profiles on delete cascade,
+  token_hash bytea not null unique,
+  signed_in_at timestamptz not null,
+  last_used_at timestamptz not null
+);
+create index on sessions (owner_id);
+
+-- The contact is stored only as a keyed hash, because it may never become an account.
+create table sign_in_codes (
+  contact_hash text primary key,
+  code_hash text not null,
+  attempt_count integer not null default 0,
+  expires_at timestamptz not null
+);
+
+-- The layout that rate-limiter-flexible expects. `expire` is in epoch milliseconds.
+create table rate_limits (
+  key varchar(255) primary key,
+  points integer not null default 0,
+  expire bigint
+);

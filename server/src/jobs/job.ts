@@ -1,0 +1,14 @@
+import type { JobName, JobPayloads } from './job-payloads';
+
+/** Each pool has its own workers, so a backlog of imagery never delays another job. */
+export type WorkerPool = 'general' | 'imagery';
+
+export interface Job<Payload> {
+  pool: WorkerPool;
+  /** A five-field cron expression in UTC, for a job that also starts on a schedule. */
+  schedule?: string;
+  /** Must be safe to run twice, also at the same time. A rejection is retried with backoff. */
+  run: (payload: Payload) => Promise<void>;
+}
+
+export type Jobs<Names extends JobName = JobName> = { [Name in Names]: Job<JobPayloads[Name]> };

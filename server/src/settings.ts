@@ -1,0 +1,55 @@
+import { DEFAULT_TIME_ZONE } from '@farm/core/system/routes';
+import { z } from 'zod';
+
+const httpUrlSchema = z.url({ protocol: /^https?$/ });
+const baseUrlSchema = httpUrlSchema.transform((url) => url.replace(/\/+$/, ''));
+const positiveIntegerSchema = z.coerce.number().int().positive();
+const listSchema = z.string().transform((text) => text.split(',').map((item) => item.trim()));
+
+const environmentSchema = z.object({
+  DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'Expected a postgres:// URL'),
+  DATABASE_POOL_SIZE: positiveIntegerSchema.default(20),
+  HOST: z.string().default('127.0.0.1'),
+  PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+  TRUSTED_PROXIES: listSchema.default([]),
+  LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
+  TIME_ZONE: z
+    .enum(['UTC', ...Intl.supportedValuesOf('timeZone')], 'Expected an IANA time zone')
+    .default(DEFAULT_TIME_ZONE),
+  HASH_KEY: z.string().min(32),
+
+  SMTP_URL: z.url({ protocol: /^smtps?$/ }),
+  MAIL_FROM: z.string(),
+  KANNEL_URL: baseUrlSchema,
+  KANNEL_USERNAME: z.string(),
+  KANNEL_PASSWORD: z.string(),
+  SMS_SENDER: z.string(),
+  SMS_COUNTRIES: listSchema.pipe(z.array(z.string().regex(/^[A-Z]{2}$/))).default(['TR']),
+
+  MAP_STYLE_URL: httpUrlSchema.optional(),
+  STAC_URL: baseUrlSchema,
+  STAC_COLLECTION: z.string().default('sentinel-2-c1-l2a'),
+  IMAGERY_HISTORY_GB_PER_DAY: z.coerce.number().positive().default(500),
+  IMAGERY_CREDIT_EN: z.string().default('Contains modified Copernicus Sentinel data {year}'),
+  IMAGERY_CREDIT_TR: z.string().default('Değiştirilmiş Copernicus Sentinel verisi içerir ({year})'),
+
+  WEATHER_FORECAST_URL: baseUrlSchema,
+  WEATHER_ARCHIVE_URL: baseUrlSchema,
+  WEATHER_API_KEY: z.string().optional(),
+  SOIL_WCS_URL: httpUrlSchema,
+});
+
+/** The checked environment variables. docs/settings.md describes each. */
+export type Settings = z.infer<typeof environmentSchema>;
+
+export class SettingsError extends Error {}
+
+/** An empty variable counts as unset. The error names every invalid variable, and no value. */
+export function parseSettings(environment: Record<string, string | undefined>): Settings {
+  const nonEmptyEntries = Object.entries(environment).filter(([, value]) => value !== '');
+  const result = environmentSchema.safeParse(Object.fromEntries(nonEmptyEntries));
+  if (!result.success) {
+    throw new SettingsError(`Invalid settings:\n${z.prettifyError(result.error)}`);
+  }
+  return result.data;
+}
