@@ -1,0 +1,66 @@
+import { createReadStream, existsSync, statSync } from 'node:fs';
+import { readFile } from 'node:fs/promises';
+import { join } from 'node:path';
+
+import { fromFile } from 'geotiff';
+import { z } from 'zod';
+
+import {
+  type AssetFile,
+  type AssetName,
+  ASSETS,
+  createSceneId,
+  type ImagerySource,
+  type SourceScene,
+} from './imagery-source';
+import type { Point, TileGrid } from './tile-grid';
+
+const siteSchema = z.object({
+  epsg: z.int(),
+  scale: z.number(),
+  offset: z.number(),
+  scenes: z.array(z.object({ datetime: z.coerce.date(), folder: z.string() })),
+});
+
+const ASSET_NAMES = Object.keys(ASSETS) as AssetName[];
+
+async function readTileGrid(path: string, epsg: number): Promise<TileGrid> {
+  const file = await fromFile(path);
+  try {
+    const image = await file.getImage();
+    const [originXM, originYM] = image.getOrigin() as Point;
+    return { epsg, originXM, originYM, widthPx: image.getWidth(), heightPx: image.getHeight() };
+  } finally {
+    await file.close();
+  }
+}
+
+function openFile(path: string): AssetFile {
+  return {
+    byteLength: statSync(path).size,
+    readRange: (firstByte, lastByte) => createReadStream(path, { start: firstByte, end: lastByte }),
+  };
+}
+
+/** Replays a site: a `site.json` that lists scenes, and a directory of GeoTIFFs for each. */
+export async function loadRecordedSource(siteDirectory: string): Promise<ImagerySource> {
+  const siteJson = await readFile(join(siteDirectory, 'site.json'), 'utf8');
+  const site = siteSchema.parse(JSON.parse(siteJson));
+
+  const scenes: SourceScene[] = [];
+  for (const { datetime: capturedAt, folder: sceneDirectory } of site.scenes) {
+    const getAssetPath = (name: AssetName) => join(siteDirectory, sceneDirectory, `${name}.tif`);
+    const grid = await readTileGrid(getAssetPath('red'), site.epsg);
+    scenes.push({
+      id: createSceneId(grid, capturedAt),
+      capturedAt,
+      generatedAt: capturedAt,
+      grid,
+      scale: site.scale,
+      offset: site.offset,
+      assetNames: ASSET_NAMES.filter((name) => existsSync(getAssetPath(name))),
+      openAsset: (name) => openFile(getAssetPath(name)),
+    });
+  }
+  return { listScenes: () => scenes };
+}
