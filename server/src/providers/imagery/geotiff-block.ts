@@ -1,0 +1,144 @@
+import { promisify } from 'node:util';
+import { constants, inflate } from 'node:zlib';
+
+import { type GridRectangle, intersectRectangles } from '../../raster/pixel-window';
+import type { FetchRange } from './byte-range';
+import type { GeoTiffLayout } from './geotiff-layout';
+
+// Rows compress unevenly, so a prefix is fetched longer than its rows' share of the block.
+const PREFIX_MARGIN_SHARE = 0.05;
+const PREFIX_MARGIN_BYTES = 16_384;
+
+const inflateAsync = promisify(inflate);
+
+export interface BlockRequest<Consumer = unknown> {
+  blockIndex: number;
+  /** The whole block. At the east and south of the image it includes padding. */
+  extent: GridRectangle;
+  /** Encloses every cell that the consumers need. It lies inside the image. */
+  needed: GridRectangle;
+  consumers: Consumer[];
+}
+
+/** `samples` is row-major over `extent`, and valid only inside `needed`. */
+export interface DecodedBlock extends Pick<BlockRequest, 'extent' | 'needed'> {
+  samples: Uint8Array | Uint16Array;
+}
+
+/** One request for each block that some consumer's rectangle touches. */
+export function groupByBlock<Consumer>(
+  { extent: image, blockWidth: width, blockHeight: height }: GeoTiffLayout,
+  consumers: readonly Consumer[],
+  getRectangle: (consumer: Consumer) => GridRectangle | undefined,
+) {
+  const blocksPerRow = Math.ceil(image.width / width);
+  const requests = new Map<number, BlockRequest<Consumer>>();
+
+  const addConsumer = (x: number, y: number, consumer: Consumer, rectangle: GridRectangle) => {
+    const blockIndex = y * blocksPerRow + x;
+    const extent = { column: image.column + x * width, row: image.row + y * height, width, height };
+    const needed = intersectRectangles(rectangle, extent);
+    if (!needed) return;
+    const request = requests.get(blockIndex) ?? { blockIndex, extent, needed, consumers: [] };
+    request.needed = encloseRectangles(request.needed, needed);
+    request.consumers.push(consumer);
+    requests.set(blockIndex, request);
+  };
+
+  for (const consumer of consumers) {
+    const rectangle = getRectangle(consumer);
+    const clipped = rectangle && intersectRectangles(rectangle, image);
+    if (!clipped) continue;
+    const left = clipped.column - image.column;
+    const top = clipped.row - image.row;
+    for (let y = Math.floor(top / height); y * height < top + clipped.height; y++) {
+      for (let x = Math.floor(left / width); x * width < left + clipped.width; x++) {
+        addConsumer(x, y, consumer, clipped);
+      }
+    }
+  }
+  return [...requests.values()];
+}
+
+export async function readBlock(
+  fetchRange: FetchRange,
+  layout: GeoTiffLayout,
+  { blockIndex, extent, needed }: BlockRequest,
+): Promise<DecodedBlock> {
+  const rowCount = needed.row + needed.height - extent.row;
+  try {
+    const { buffer, byteOffset } = await inflateRows(fetchRange, layout, blockIndex, rowCount);
+    const sampleCount = rowCount * extent.width;
+    const samples =
+      layout.bytesPerSample === 1
+        ? new Uint8Array(buffer, byteOffset, sampleCount)
+        : new Uint16Array(buffer, byteOffset, sampleCount);
+    const block = { extent, needed, samples };
+    if (layout.hasPredictor) undoPredictor(block);
+    return block;
+  } catch (error) {
+    throw new Error(`Block ${blockIndex} of ${layout.url} is unreadable: ${String(error)}`, {
+      cause: error,
+    });
+  }
+}
+
+/**
+ * A block is one zlib stream, so its first `rowCount` rows need only a prefix of it. For a single
+ * field that halves the bytes on average. When the estimate falls short, the rest is fetched.
+ */
+async function inflateRows(
+  fetchRange: FetchRange,
+  layout: GeoTiffLayout,
+  blockIndex: number,
+  rowCount: number,
+) {
+  const { url, blockWidth, blockHeight, bytesPerSample } = layout;
+  const offset = layout.blockOffsets[blockIndex];
+  const byteCount = layout.blockByteCounts[blockIndex];
+  if (offset === undefined || byteCount === undefined)
+    throw new Error('The header does not list it');
+  const rowBytes = blockWidth * bytesPerSample;
+  const neededBytes = rowCount * rowBytes;
+  // A sparse file omits the blocks that hold no data.
+  if (byteCount === 0) return Buffer.alloc(neededBytes);
+
+  // With a spare byte zlib finishes in one output buffer, and allocates no second one.
+  const chunkSize = Math.max(blockHeight * rowBytes + 1, constants.Z_MIN_CHUNK);
+  const prefixShare = rowCount / blockHeight + PREFIX_MARGIN_SHARE;
+  const prefixBytes = Math.min(Math.ceil(byteCount * prefixShare) + PREFIX_MARGIN_BYTES, byteCount);
+  let compressed = await fetchRange(url, offset, prefixBytes);
+  if (prefixBytes < byteCount) {
+    const rows = await inflateAsync(compressed, { chunkSize, finishFlush: constants.Z_SYNC_FLUSH });
+    if (rows.length >= neededBytes) return rows;
+    const remainder = await fetchRange(url, offset + prefixBytes, byteCount - prefixBytes);
+    compressed = Buffer.concat([compressed, remainder]);
+  }
+  const rows = await inflateAsync(compressed, { chunkSize });
+  if (rows.length < neededBytes) {
+    throw new Error(`It inflates to ${rows.length} bytes, expected at least ${neededBytes}`);
+  }
+  return rows;
+}
+
+/** TIFF predictor 2 stores each sample as the difference from its west neighbour, modulo its range. */
+function undoPredictor({ samples, extent, needed }: DecodedBlock) {
+  const columnCount = needed.column + needed.width - extent.column;
+  for (let row = needed.row; row < needed.row + needed.height; row++) {
+    const start = (row - extent.row) * extent.width;
+    const end = start + columnCount;
+    let sum = 0;
+    for (let index = start; index < end; index++) {
+      sum = (sum + (samples[index] ?? 0)) | 0;
+      samples[index] = sum;
+    }
+  }
+}
+
+function encloseRectangles(a: GridRectangle, b: GridRectangle): GridRectangle {
+  const column = Math.min(a.column, b.column);
+  const row = Math.min(a.row, b.row);
+  const width = Math.max(a.column + a.width, b.column + b.width) - column;
+  const height = Math.max(a.row + a.height, b.row + b.height) - row;
+  return { column, row, width, height };
+}
