@@ -1,10 +1,9 @@
 import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
 
-import type { ImagerySource } from './imagery-source';
+import { type ImagerySource, MAP_TILE_SIZE_PX } from './imagery-source';
 
 export const MAP_STYLE_PATH = '/map/style.json';
-export const MAP_TILE_SIZE_PX = 256;
 
 const MAX_TILE_ZOOM = 17;
 const BACKGROUND_LAYER = {

@@ -39,6 +39,8 @@ export interface SceneQuery {
   to: Date;
 }
 
+export const MAP_TILE_SIZE_PX = 256;
+
 export interface MapTileAddress {
   zoom: number;
   column: number;
