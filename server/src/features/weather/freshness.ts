@@ -1,0 +1,63 @@
+import { countDaysBetween, listDays } from '@farm/core/calendar/calendar-date';
+
+import type { BankClock } from '../../services';
+import type {
+  DaySource,
+  LocationRange,
+  StoredDay,
+  StoredDayLookup,
+  StoredSources,
+} from './stored-days';
+import { FORECAST_DAY_COUNT } from './weather-provider';
+
+const HOUR_MS = 3_600_000;
+const DAY_MS = 24 * HOUR_MS;
+
+const FORECAST_MAX_AGE_MS = 3 * HOUR_MS;
+/** The archive's newest days are null or preliminary for up to a week. */
+const ARCHIVE_DELAY_MS = 7 * DAY_MS;
+/** Covers the archive's delay plus the wait before it is fetched again. */
+const MAX_FORECAST_PAST_DAYS = 14;
+
+/** Narrows each range to the days that `source` has to be asked for, and omits those with none. */
+export function listDueRanges(
+  source: DaySource,
+  ranges: LocationRange[],
+  findStored: StoredDayLookup,
+  clock: BankClock,
+): LocationRange[] {
+  const isDue = source === 'archive' ? isArchiveDue : isForecastDue;
+  const today = clock.getToday();
+  const nowMs = clock.now().getTime();
+  return ranges.flatMap(({ location, ...range }) => {
+    const firstAgeDays = countDaysBetween(range.start, today);
+    const dueDates = listDays(range.start, range.end).filter((date, index) =>
+      isDue(findStored(location.id, date), firstAgeDays - index, nowMs),
+    );
+    const start = dueDates.at(0);
+    const end = dueDates.at(-1);
+    return start && end ? [{ location, start, end }] : [];
+  });
+}
+
+function isArchiveDue({ archive }: StoredSources, ageDays: number, nowMs: number): boolean {
+  if (ageDays < 1) return false;
+  if (!archive) return true;
+  const fetchedAtMs = archive.fetchedAt.getTime();
+  const isFinal = isComplete(archive) && fetchedAtMs - Date.parse(archive.date) >= ARCHIVE_DELAY_MS;
+  return !isFinal && nowMs - fetchedAtMs >= ARCHIVE_DELAY_MS;
+}
+
+function isForecastDue(
+  { archive, forecast }: StoredSources,
+  ageDays: number,
+  nowMs: number,
+): boolean {
+  if (ageDays > MAX_FORECAST_PAST_DAYS || ageDays <= -FORECAST_DAY_COUNT) return false;
+  if (archive && isComplete(archive)) return false;
+  return !forecast || nowMs - forecast.fetchedAt.getTime() >= FORECAST_MAX_AGE_MS;
+}
+
+function isComplete(day: StoredDay): boolean {
+  return !Object.values(day).includes(null);
+}

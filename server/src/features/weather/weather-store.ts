@@ -1,0 +1,110 @@
+import { type CalendarDate, listDays } from '@farm/core/calendar/calendar-date';
+import type { Coordinates } from '@farm/core/geometry/polygon';
+import type { DailyWeather } from '@farm/core/weather/daily-weather';
+
+import type { Database } from '../../db/database';
+import { listDueRanges } from './freshness';
+import { refreshWeather, type WeatherServices } from './refresh-weather';
+import {
+  type DaySource,
+  type LocationRange,
+  readStoredDays,
+  type StoredDayLookup,
+  type StoredSources,
+} from './stored-days';
+import { resolveWeatherLocations } from './weather-locations';
+
+// The archive comes first, as the forecast is asked only for the past days that it lacks.
+const DAY_SOURCES: DaySource[] = ['archive', 'forecast'];
+
+interface WeatherRequest extends Coordinates {
+  start: CalendarDate;
+  end: CalendarDate;
+}
+
+export interface Weather {
+  /** Every day of the requested range, with null for each unknown value. */
+  days: DailyWeather[];
+  /** When the provider last answered for a day of the range, or null if it never has. */
+  fetchedAt: Date | null;
+  /** The provider failed, so some days are outdated or unknown. The next call asks it again. */
+  isStale: boolean;
+}
+
+/**
+ * The weather for each request, in order, after fetching what the store lacks. A provider failure
+ * does not throw: it sets `isStale`. Call it outside any transaction.
+ */
+export async function loadWeather(
+  services: WeatherServices,
+  requests: WeatherRequest[],
+): Promise<Weather[]> {
+  const locations = await resolveWeatherLocations(services, requests);
+  const ranges = requests.flatMap(({ start, end }, index) => {
+    const location = locations[index];
+    return location ? [{ location, start, end }] : [];
+  });
+  const findStored = await loadStoredDays(services, mergeRangesByLocation(ranges));
+
+  return requests.map(({ start, end }, index) => {
+    const location = locations[index];
+    const dates = listDays(start, end);
+    if (!location) {
+      return { days: dates.map((date) => mergeSources(date, {})), fetchedAt: null, isStale: true };
+    }
+    const hasDueDays = (source: DaySource) =>
+      listDueRanges(source, [{ location, start, end }], findStored, services.clock).length > 0;
+    return {
+      days: dates.map((date) => mergeSources(date, findStored(location.id, date))),
+      fetchedAt: findLatestFetchTime(dates.map((date) => findStored(location.id, date))),
+      isStale: DAY_SOURCES.some(hasDueDays),
+    };
+  });
+}
+
+/** Keeps the locations, whose elevations do not change. */
+export async function deleteStoredWeather(db: Database): Promise<void> {
+  await db.deleteFrom('weatherDays').execute();
+}
+
+async function loadStoredDays(
+  services: WeatherServices,
+  ranges: LocationRange[],
+): Promise<StoredDayLookup> {
+  let findStored = await readStoredDays(services.db, ranges);
+  for (const source of DAY_SOURCES) {
+    const dueRanges = listDueRanges(source, ranges, findStored, services.clock);
+    if (dueRanges.length === 0) continue;
+    await refreshWeather(services, source, dueRanges);
+    findStored = await readStoredDays(services.db, ranges);
+  }
+  return findStored;
+}
+
+function mergeRangesByLocation(ranges: LocationRange[]): LocationRange[] {
+  const rangesByLocationId = new Map<number, LocationRange>();
+  for (const { location, start, end } of ranges) {
+    const merged = rangesByLocationId.get(location.id) ?? { location, start, end };
+    if (start < merged.start) merged.start = start;
+    if (end > merged.end) merged.end = end;
+    rangesByLocationId.set(location.id, merged);
+  }
+  return [...rangesByLocationId.values()];
+}
+
+function mergeSources(date: CalendarDate, { archive, forecast }: StoredSources): DailyWeather {
+  return {
+    date,
+    maxTemperatureC: archive?.maxTemperatureC ?? forecast?.maxTemperatureC ?? null,
+    minTemperatureC: archive?.minTemperatureC ?? forecast?.minTemperatureC ?? null,
+    precipitationMm: archive?.precipitationMm ?? forecast?.precipitationMm ?? null,
+    et0Mm: archive?.et0Mm ?? forecast?.et0Mm ?? null,
+  };
+}
+
+function findLatestFetchTime(days: StoredSources[]): Date | null {
+  const timesMs = days
+    .flatMap((sources) => [sources.archive, sources.forecast])
+    .flatMap((day) => (day ? [day.fetchedAt.getTime()] : []));
+  return timesMs.length > 0 ? new Date(Math.max(...timesMs)) : null;
+}
