@@ -31,4 +31,11 @@ export const systemRoutes = {
     access: 'producer',
     response: { kind: 'json', schema: appConfigSchema },
   },
+  getOpenApiDocument: {
+    method: 'GET',
+    path: '/openapi.json',
+    summary: 'The OpenAPI 3.1 description of every route',
+    access: 'public',
+    response: { kind: 'json', schema: z.unknown() },
+  },
 } as const satisfies RouteTable;

@@ -4,12 +4,18 @@ type NoPayload = Record<string, never>;
 export interface JobPayloads {
   /** Deletes expired codes, sessions and rate limit counters. */
   purgeExpiredCredentials: NoPayload;
-  /** Reads the imagery of every field that is new or redrawn. */
+  /** Reads the newest imagery of fields that are new or redrawn. */
   readFieldHistories: NoPayload;
+  /** Reads the next period of older imagery, within the daily byte budget. */
+  readOlderHistories: NoPayload;
   /** Looks for new satellite passes, and queues whatever imagery work is unfinished. */
   sweepImagery: NoPayload;
+  /** Reads one catalogue item for all the fields that it covers. */
+  readImageryItem: { itemId: string };
   /** Brings zones up to date after the fields' scenes, boundary or seasons changed. */
   updateZones: { fieldIds: string[] };
+  /** Works out the likely cause of the fields' zones from the water balance. */
+  updateZoneCauses: { fieldIds: string[] };
   /** Queues unfinished zone work, and closes zones that are out of date. */
   sweepZones: NoPayload;
 }

@@ -4,7 +4,12 @@ import type { Logger } from 'pino';
 
 import type { Job, Jobs, WorkerPool } from './job';
 
-const CONCURRENCY: Record<WorkerPool, number> = { general: 4, imagery: 2 };
+const CONCURRENCY: Record<WorkerPool, number> = {
+  general: 4,
+  imagery: 2,
+  fieldHistory: 4,
+  weather: 2,
+};
 
 // A schedule that fell due within this period while no worker ran is caught up, once.
 const SCHEDULE_BACKFILL_MS = 24 * 60 * 60_000;

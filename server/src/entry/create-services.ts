@@ -1,0 +1,29 @@
+import { toCalendarDate } from '@farm/core/calendar/calendar-date';
+import type { Clock } from '@farm/core/calendar/clock';
+import type { Logger } from 'pino';
+
+import { createDatabase, createPool } from '../db/database';
+import { createStacImageryProvider } from '../providers/imagery/stac-imagery-provider';
+import { createSmtpMailSender } from '../providers/mail/smtp-mail-sender';
+import { createKannelSmsSender } from '../providers/sms/kannel-sms-sender';
+import { createSoilGridsProvider } from '../providers/soil/soilgrids-provider';
+import { createOpenMeteoProvider } from '../providers/weather/open-meteo-provider';
+import type { Services } from '../services';
+import type { Settings } from '../settings';
+
+/** Connects nothing yet. End `pool` to release the database connections. */
+export function createServices(settings: Settings, clock: Clock, log: Logger): Services {
+  const pool = createPool(settings.DATABASE_URL, settings.DATABASE_POOL_SIZE, log);
+  return {
+    settings,
+    log,
+    clock: { now: clock.now, getToday: () => toCalendarDate(clock.now(), settings.TIME_ZONE) },
+    pool,
+    db: createDatabase(pool),
+    mail: createSmtpMailSender(settings),
+    sms: createKannelSmsSender(settings),
+    imagery: createStacImageryProvider(settings, log),
+    weather: createOpenMeteoProvider(settings),
+    soil: createSoilGridsProvider(settings),
+  };
+}

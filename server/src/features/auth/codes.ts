@@ -1,0 +1,108 @@
+import { randomInt } from 'node:crypto';
+
+import type { Contact } from '@farm/core/auth/contact';
+import { CODE_LENGTH } from '@farm/core/auth/schemas';
+import type { Language } from '@farm/core/text/language';
+
+import type { DatabaseTransaction } from '../../db/database';
+import { ProblemError } from '../../http/problem-error';
+import type { Services } from '../../services';
+import { CODE_LIFETIME_MINUTES, composeCodeMessage } from './code-message';
+import { computeKeyedHash } from './keyed-hash';
+import { consumeRateLimit, getClientNetwork, type RateLimit } from './rate-limits';
+
+const MAX_ATTEMPTS_PER_CODE = 5;
+
+const CODES_PER_CONTACT: RateLimit = {
+  name: 'codesPerContact',
+  maxPerHour: 5,
+  problemCode: 'tooManyCodes',
+};
+
+// A whole village can share one carrier address.
+const CODES_PER_ADDRESS: RateLimit = {
+  name: 'codesPerAddress',
+  maxPerHour: 300,
+  problemCode: 'rateLimited',
+};
+
+export type CodeServices = Pick<Services, 'db' | 'pool' | 'clock' | 'settings' | 'mail' | 'sms'>;
+
+/** Replaces the contact's code with a new one and delivers it. */
+export async function sendCode(
+  services: CodeServices,
+  request: { contact: Contact; language: Language; clientAddress: string },
+): Promise<void> {
+  const { db, clock, settings, mail, sms } = services;
+  const { contact, language, clientAddress } = request;
+  if (contact.kind === 'phone' && !settings.SMS_COUNTRIES.includes(contact.country ?? '')) {
+    const countries = settings.SMS_COUNTRIES.join(', ');
+    throw new ProblemError('smsCountryUnsupported', `SMS is sent only to numbers in ${countries}`);
+  }
+  await consumeRateLimit(services, CODES_PER_ADDRESS, getClientNetwork(clientAddress));
+  await consumeRateLimit(services, CODES_PER_CONTACT, contact.address);
+
+  const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
+  const row = {
+    ...hashCode(settings, contact, code),
+    attemptCount: 0,
+    expiresAt: new Date(clock.now().getTime() + CODE_LIFETIME_MINUTES * 60_000),
+  };
+  await db
+    .insertInto('signInCodes')
+    .values(row)
+    .onConflict((conflict) => conflict.column('contactHash').doUpdateSet(row))
+    .execute();
+
+  const sender = contact.kind === 'email' ? mail : sms;
+  try {
+    await sender.send({ to: contact.address, ...composeCodeMessage(code, language) });
+  } catch (cause) {
+    throw new ProblemError('codeDeliveryFailed', 'The code could not be delivered', { cause });
+  }
+}
+
+/** Checks the code, then runs `action` in the transaction that consumes it. */
+export async function redeemCode<Result>(
+  { db, clock, settings }: Pick<Services, 'db' | 'clock' | 'settings'>,
+  { contact, code }: { contact: Contact; code: string },
+  action: (trx: DatabaseTransaction) => Promise<Result>,
+): Promise<Result> {
+  const { contactHash, codeHash } = hashCode(settings, contact, code);
+
+  // Outside the transaction, so that a failed attempt still counts.
+  const issuedCode = await db
+    .updateTable('signInCodes')
+    .set((eb) => ({ attemptCount: eb('attemptCount', '+', 1) }))
+    .where('contactHash', '=', contactHash)
+    .returning(['attemptCount', 'expiresAt'])
+    .executeTakeFirst();
+  if (issuedCode && issuedCode.expiresAt <= clock.now()) {
+    throw new ProblemError('expiredCode', `A code expires after ${CODE_LIFETIME_MINUTES} minutes`);
+  }
+  if (issuedCode && issuedCode.attemptCount > MAX_ATTEMPTS_PER_CODE) {
+    throw new ProblemError(
+      'tooManyCodeAttempts',
+      `A code allows ${MAX_ATTEMPTS_PER_CODE} attempts`,
+    );
+  }
+
+  return db.transaction().execute(async (trx) => {
+    const { numDeletedRows } = await trx
+      .deleteFrom('signInCodes')
+      .where('contactHash', '=', contactHash)
+      .where('codeHash', '=', codeHash)
+      .executeTakeFirstOrThrow();
+    if (numDeletedRows === 0n) {
+      throw new ProblemError('invalidCode', 'The code is wrong or has been used');
+    }
+    return action(trx);
+  });
+}
+
+function hashCode(settings: Services['settings'], contact: Contact, code: string) {
+  return {
+    contactHash: computeKeyedHash(settings, contact.address),
+    codeHash: computeKeyedHash(settings, `${contact.address}:${code}`),
+  };
+}

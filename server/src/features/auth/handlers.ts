@@ -1,0 +1,26 @@
+import type { authRoutes } from '@farm/core/auth/routes';
+import { DEFAULT_LANGUAGE } from '@farm/core/text/language';
+
+import type { Handlers } from '../../http/handlers';
+import { type CodeServices, sendCode } from './codes';
+import { signInWithCode, signInWithPassword } from './sign-in';
+
+export function createAuthHandlers(services: CodeServices): Handlers<typeof authRoutes> {
+  const { db } = services;
+  return {
+    requestCode: async ({ body: { contact, language: requestedLanguage }, clientAddress }) => {
+      const profile = await db
+        .selectFrom('profiles')
+        .select('language')
+        .where(contact.kind, '=', contact.address)
+        .executeTakeFirst();
+      const language = requestedLanguage ?? profile?.language ?? DEFAULT_LANGUAGE;
+      await sendCode(services, { contact, language, clientAddress });
+    },
+    verifyCode: ({ body }) => signInWithCode(services, body),
+    logIn: ({ body, clientAddress }) => signInWithPassword(services, body, clientAddress),
+    logOut: async ({ caller }) => {
+      await db.deleteFrom('sessions').where('id', '=', caller.sessionId).execute();
+    },
+  };
+}

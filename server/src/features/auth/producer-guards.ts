@@ -1,0 +1,31 @@
+import type { AccessGuards } from '../../http/handlers';
+import { ProblemError } from '../../http/problem-error';
+import type { Services } from '../../services';
+import { resumeSession } from './sessions';
+
+const RECENT_SIGN_IN_MINUTES = 10;
+
+export function createProducerGuards({
+  db,
+  clock,
+}: Pick<Services, 'db' | 'clock'>): Pick<AccessGuards, 'producer' | 'recentProducer'> {
+  async function authenticate(token: string) {
+    const session = await resumeSession(db, token, clock.now());
+    if (!session) throw new ProblemError('unauthenticated', 'The token is unknown or has expired');
+    return { ownerId: session.ownerId, sessionId: session.id, signedInAt: session.signedInAt };
+  }
+
+  return {
+    producer: authenticate,
+    recentProducer: async (token) => {
+      const caller = await authenticate(token);
+      if (clock.now().getTime() - caller.signedInAt.getTime() > RECENT_SIGN_IN_MINUTES * 60_000) {
+        throw new ProblemError(
+          'recentSignInRequired',
+          `This route requires a sign-in within the last ${RECENT_SIGN_IN_MINUTES} minutes`,
+        );
+      }
+      return caller;
+    },
+  };
+}

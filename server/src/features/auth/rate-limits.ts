@@ -1,0 +1,62 @@
+import type { ProblemCode } from '@farm/core/api/problem';
+import ipaddr from 'ipaddr.js';
+import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
+
+import { ProblemError } from '../../http/problem-error';
+import type { Services } from '../../services';
+import { computeKeyedHash } from './keyed-hash';
+
+export interface RateLimit {
+  name: string;
+  maxPerHour: number;
+  problemCode: ProblemCode;
+}
+
+export type RateLimitServices = Pick<Services, 'pool' | 'settings'>;
+
+const SECONDS_PER_HOUR = 3600;
+
+/** Counts one use by `subject`, and throws the limit's problem when that exceeds the limit. */
+export async function consumeRateLimit(
+  { pool, settings }: RateLimitServices,
+  limit: RateLimit,
+  subject: string,
+): Promise<void> {
+  try {
+    await createLimiter(pool, limit).consume(computeKeyedHash(settings, subject));
+  } catch (rejection) {
+    if (!(rejection instanceof RateLimiterRes)) throw rejection;
+    const waitMinutes = Math.ceil(rejection.msBeforeNext / 60_000);
+    throw new ProblemError(
+      limit.problemCode,
+      `Limit ${limit.name} of ${limit.maxPerHour} an hour reached; retry in ${waitMinutes} minutes`,
+    );
+  }
+}
+
+export async function resetRateLimit(
+  { pool, settings }: RateLimitServices,
+  limit: RateLimit,
+  subject: string,
+): Promise<void> {
+  await createLimiter(pool, limit).delete(computeKeyedHash(settings, subject));
+}
+
+/** The subject of a limit by address. One IPv6 subscriber holds a whole /64. */
+export function getClientNetwork(clientAddress: string): string {
+  const address = ipaddr.process(clientAddress);
+  return address instanceof ipaddr.IPv6 ? address.parts.slice(0, 4).join(':') : address.toString();
+}
+
+function createLimiter(pool: Services['pool'], limit: RateLimit): RateLimiterPostgres {
+  return new RateLimiterPostgres({
+    storeClient: pool,
+    storeType: 'pool',
+    tableName: 'rate_limits',
+    tableCreated: true,
+    clearExpiredByTimeout: false,
+    keyPrefix: limit.name,
+    points: limit.maxPerHour,
+    duration: SECONDS_PER_HOUR,
+  });
+}

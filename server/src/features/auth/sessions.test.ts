@@ -1,0 +1,61 @@
+import { afterAll, beforeAll, expect, test } from 'vitest';
+
+import { startTestServer, type TestServer } from '../../../../test/support/test-server';
+
+const DAY_MS = 24 * 60 * 60_000;
+
+let server: TestServer;
+
+beforeAll(async () => {
+  server = await startTestServer();
+});
+afterAll(() => server.stop());
+
+async function getProfileStatus(token: string) {
+  return (await server.sendRequest('GET', '/me', { token })).status;
+}
+
+test('a token has 256 bits', async () => {
+  const { token } = await server.signUp();
+  expect(Buffer.from(token, 'base64url')).toHaveLength(32);
+});
+
+test('signing out ends only that session', async () => {
+  const first = await server.signUp();
+  const second = await server.signUp({ contact: first.contact });
+  await first.api.logOut();
+  expect([await getProfileStatus(first.token), await getProfileStatus(second.token)]).toEqual([
+    401, 200,
+  ]);
+});
+
+test('setting a password ends the other sessions', async () => {
+  const { contact, token } = await server.signUp();
+  await server.signUp({ contact, password: 'correct horse' });
+  expect(await getProfileStatus(token)).toBe(401);
+});
+
+test('a session expires 90 days after its last use', async () => {
+  const { token } = await server.signUp();
+  server.advanceClock(90 * DAY_MS);
+  expect(await getProfileStatus(token)).toBe(401);
+});
+
+test('a session in use expires a year after its sign-in', async () => {
+  const { token } = await server.signUp();
+  const statuses = [];
+  for (const days of [89, 89, 89, 89, 8, 1]) {
+    server.advanceClock(days * DAY_MS);
+    statuses.push(await getProfileStatus(token));
+  }
+  expect(statuses).toEqual([200, 200, 200, 200, 200, 401]);
+});
+
+test('the purge deletes expired sessions and keeps live ones', async () => {
+  await server.signUp();
+  server.advanceClock(91 * DAY_MS);
+  const { profile } = await server.signUp();
+  await server.runJob('purgeExpiredCredentials');
+  const sessions = await server.services.db.selectFrom('sessions').select('ownerId').execute();
+  expect(sessions).toEqual([{ ownerId: profile.id }]);
+});

@@ -1,0 +1,14 @@
+import { createAuthJobs } from './features/auth/jobs';
+import { createImageryJobs } from './features/imagery/jobs';
+import { createZoneJobs } from './features/zones/jobs';
+import type { Jobs } from './jobs/job';
+import type { Services } from './services';
+
+/** Every feature's jobs, for `startJobRunner`. */
+export function createWorkerJobs(services: Services): Jobs {
+  return {
+    ...createAuthJobs(services),
+    ...createImageryJobs(services),
+    ...createZoneJobs(services),
+  };
+}
