@@ -5,6 +5,7 @@ import { createPool } from '@farm/server/db/database';
 import { createLogger } from '@farm/server/entry/create-logger';
 import pg from 'pg';
 
+import { explainDatabaseError } from './connection-help';
 import { getDatabaseName, withDatabaseName } from './database-url';
 
 const UNDEFINED_DATABASE = '3D000';
@@ -19,7 +20,8 @@ export async function ensureDatabase(url: string): Promise<void> {
   try {
     await runStatement(url, 'select');
   } catch (error) {
-    if (!(error instanceof pg.DatabaseError && error.code === UNDEFINED_DATABASE)) throw error;
+    const isMissing = error instanceof pg.DatabaseError && error.code === UNDEFINED_DATABASE;
+    if (!isMissing) throw explainDatabaseError(url, error);
     await createDatabase(url, 'template0');
   }
 }
@@ -50,15 +52,23 @@ function createDatabase(url: string, templateName: string): Promise<void> {
   return runMaintenanceStatement(url, `create database ${name} template ${template} encoding UTF8`);
 }
 
-function runMaintenanceStatement(url: string, statement: string): Promise<void> {
-  return runStatement(withDatabaseName(url, 'postgres'), statement);
+async function runMaintenanceStatement(url: string, statement: string): Promise<void> {
+  try {
+    await runStatement(withDatabaseName(url, 'postgres'), statement);
+  } catch (error) {
+    throw explainDatabaseError(url, error);
+  }
 }
 
-async function runStatement(url: string, statement: string): Promise<void> {
+/** Runs one statement on a connection of its own. */
+export async function runStatement<Row extends pg.QueryResultRow>(
+  url: string,
+  statement: string,
+): Promise<Row[]> {
   const client = new pg.Client({ connectionString: url, connectionTimeoutMillis: 10_000 });
   try {
     await client.connect();
-    await client.query(statement);
+    return (await client.query<Row>(statement)).rows;
   } finally {
     await client.end();
   }

@@ -1,0 +1,47 @@
+import { readFile } from 'node:fs/promises';
+
+import { dailySeriesSchema } from '@farm/core/weather/daily-weather';
+import { deleteStoredWeather } from '@farm/server/features/weather/weather-store';
+import { sendProblem } from '@farm/server/http/send-problem';
+import Fastify from 'fastify';
+import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
+import { z } from 'zod';
+
+import { runScheduledJob, waitForIdleQueue } from '../job-controls';
+import type { Stack } from '../stack';
+
+const CONTROL_PAGE = new URL('control-page.html', import.meta.url);
+const DONE = { done: true };
+
+const clockSchema = z.object({ now: z.union([z.iso.datetime({ offset: true }), z.iso.date()]) });
+
+const weatherSchema = z.object({ daily: dailySeriesSchema });
+
+/** The stand-ins' controls, on loopback. docs/development.md lists the routes. */
+export async function startControlServer(stack: Stack, port: number) {
+  const { clock, messages, services, standIns } = stack;
+  const server = Fastify({ forceCloseConnections: true }).withTypeProvider<ZodTypeProvider>();
+  server.setValidatorCompiler(validatorCompiler);
+  server.setErrorHandler(sendProblem);
+
+  server.get('/', async (_request, reply) =>
+    reply.type('text/html; charset=utf-8').send(await readFile(CONTROL_PAGE)),
+  );
+  server.get('/messages', () => messages);
+  server.get('/clock', () => ({ now: clock.now() }));
+  server.put('/clock', { schema: { body: clockSchema } }, ({ body }) => {
+    clock.set(body.now);
+    return { now: clock.now() };
+  });
+  server.put('/weather', { schema: { body: weatherSchema } }, async ({ body }) => {
+    standIns.weather.setDaily(body.daily);
+    // A running job could otherwise store the previous weather after the deletion.
+    await waitForIdleQueue(services.db);
+    await deleteStoredWeather(services.db);
+    return DONE;
+  });
+  server.post('/run/imagery', () => runScheduledJob(services.db, 'sweepImagery').then(() => DONE));
+  server.post('/settle', () => waitForIdleQueue(services.db).then(() => DONE));
+
+  return { url: await server.listen({ host: '127.0.0.1', port }), stop: () => server.close() };
+}

@@ -1,0 +1,84 @@
+import { createApi } from '@farm/server/api';
+import { createLogger } from '@farm/server/entry/create-logger';
+import { createServices } from '@farm/server/entry/create-services';
+import type { Jobs } from '@farm/server/jobs/job';
+import { startJobRunner } from '@farm/server/jobs/job-runner';
+import { parseSettings } from '@farm/server/settings';
+import { createWorkerJobs } from '@farm/server/worker';
+
+import { createAdjustableClock } from './adjustable-clock';
+import type { Environment } from './environment';
+import type { CaughtMessage, MessageListener } from './stand-ins/caught-message';
+import {
+  getStandInEnvironment,
+  type StandInData,
+  startStandIns,
+  stopStandIns,
+} from './stand-ins/stand-ins';
+
+/** Keys that protect nothing but development data. */
+const DEVELOPMENT_KEYS: Environment = {
+  HASH_KEY: 'development-hash-key-not-for-production',
+};
+
+interface StackOptions extends StandInData {
+  /** A migrated database. */
+  databaseUrl: string;
+  /** 0 lets the system choose. */
+  port: number;
+  /** Starts the clock here, and switches job schedules off. */
+  now?: string;
+  /** Server settings that override the stand-ins' addresses and the defaults. */
+  environment?: Environment;
+  onMessage?: MessageListener;
+  writeLogLine: (line: string) => void;
+}
+
+export type Stack = Awaited<ReturnType<typeof startStack>>;
+
+/** Starts the stand-ins, the API and the worker in this process. */
+export async function startStack(options: StackOptions) {
+  const clock = createAdjustableClock(options.now);
+  const messages: CaughtMessage[] = [];
+  const standIns = await startStandIns(options, clock, (message) => {
+    messages.unshift(message);
+    options.onMessage?.(message);
+  });
+
+  const settings = parseSettings({
+    ...DEVELOPMENT_KEYS,
+    ...getStandInEnvironment(standIns),
+    ...options.environment,
+    DATABASE_URL: options.databaseUrl,
+  });
+  const log = createLogger(settings.LOG_LEVEL, { write: options.writeLogLine });
+  const services = createServices(settings, clock, log);
+
+  const api = await createApi(services);
+  const apiUrl = await api.listen({ host: settings.HOST, port: options.port });
+  const jobs = createWorkerJobs(services);
+  const runner = await startJobRunner(services, options.now ? omitSchedules(jobs) : jobs);
+
+  return {
+    apiUrl,
+    clock,
+    services,
+    standIns,
+    /** Newest first. */
+    messages,
+    stop: async () => {
+      // Stand-ins stop first, which ends the requests that running jobs are waiting on.
+      await stopStandIns(standIns);
+      await Promise.all([api.close(), runner.stop()]);
+      await services.pool.end();
+    },
+  };
+}
+
+function omitSchedules(jobs: Jobs): Jobs {
+  const entries = Object.entries(jobs).map(([name, job]) => [
+    name,
+    { ...job, schedule: undefined },
+  ]);
+  return Object.fromEntries(entries) as Jobs;
+}

@@ -1,0 +1,30 @@
+import { once } from 'node:events';
+import type { AddressInfo } from 'node:net';
+
+import { simpleParser } from 'mailparser';
+import { SMTPServer } from 'smtp-server';
+
+import type { MessageListener } from '../caught-message';
+
+/** An SMTP server that accepts every mail and delivers none. */
+export async function startMailStandIn(onMessage: MessageListener) {
+  const smtpServer = new SMTPServer({
+    disabledCommands: ['AUTH', 'STARTTLS'],
+    disableReverseLookup: true,
+    closeTimeout: 100,
+    onData: (stream, { envelope }, done) => {
+      simpleParser(stream).then(({ text = '' }) => {
+        for (const { address } of envelope.rcptTo) {
+          onMessage({ channel: 'email', to: address, text: text.trim() });
+        }
+        done();
+      }, done);
+    },
+  });
+  const listener = smtpServer.listen(0, '127.0.0.1');
+  await once(listener, 'listening');
+  return {
+    url: `smtp://127.0.0.1:${(listener.address() as AddressInfo).port}`,
+    stop: () => new Promise<void>((resolve) => smtpServer.close(resolve)),
+  };
+}
