@@ -1,12 +1,11 @@
-import { sampleSmoothNoise } from '../smooth-noise';
+import { getNoise } from '../imagery/landscape/noise';
 
 const SEEDS = { clay: 11, silt: 12, ph: 13 };
-const PATCHES_PER_DEGREE = 12;
+const PATCH_SIZE_DEGREES = 0.08;
 
 /** Loams and clays of neutral to alkaline pH, as on most Turkish farmland. */
 export function simulateSoil(latitude: number, longitude: number) {
-  const sampleNoise = (seed: number) =>
-    sampleSmoothNoise(seed, longitude * PATCHES_PER_DEGREE, latitude * PATCHES_PER_DEGREE);
+  const sampleNoise = (seed: number) => getNoise(seed, longitude, latitude, PATCH_SIZE_DEGREES);
   const clay = 16 + 30 * sampleNoise(SEEDS.clay);
   const silt = 28 + 16 * sampleNoise(SEEDS.silt);
   return {

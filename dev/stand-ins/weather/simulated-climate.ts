@@ -2,11 +2,12 @@ import { type CalendarDate, countDaysBetween } from '@farm/core/calendar/calenda
 import type { Coordinates } from '@farm/core/geometry/polygon';
 import type { WeatherPosition } from '@farm/server/features/weather/weather-provider';
 
-import { sampleSmoothNoise } from '../smooth-noise';
+import { getNoise } from '../imagery/landscape/noise';
 import type { DailyVariable } from './open-meteo-query';
 
 const SEEDS = { relief: 1, temperature: 2, rainOccurrence: 3, rainAmount: 4 };
 const WARMEST_DATE = '2000-07-25';
+const RELIEF_SCALE_DEGREES = 0.25;
 const DAYS_PER_YEAR = 365.25;
 const LAPSE_RATE_C_PER_M = 0.0065;
 
@@ -14,12 +15,12 @@ const LAPSE_RATE_C_PER_M = 0.0065;
 export function simulateElevationM({ latitude, longitude }: Coordinates): number {
   const inlandDegrees = Math.min(
     latitude - 36.9,
-    41.3 - latitude,
+    41 - latitude,
     (longitude - 27.5) / 3,
     46 - longitude,
   );
   const plateauShare = Math.min(Math.max(inlandDegrees, 0), 1);
-  const relief = sampleSmoothNoise(SEEDS.relief, longitude * 4, latitude * 4);
+  const relief = getNoise(SEEDS.relief, longitude, latitude, RELIEF_SCALE_DEGREES);
   return Math.round(plateauShare * (850 + 250 * relief) + 80 * relief);
 }
 
@@ -33,12 +34,12 @@ export function simulateDay(
   const elevationKm = elevationM / 1000;
   // Weather systems travel east by about 8° a day.
   const sampleWeatherSystem = (seed: number, durationDays: number) =>
-    sampleSmoothNoise(seed, (dayIndex - longitude / 8) / durationDays, latitude / 6);
+    getNoise(seed, dayIndex - longitude / 8, latitude / 3, durationDays);
 
-  const rainThreshold = 0.33 - 0.14 * seasonPhase + 0.02 * Math.min(Math.max(latitude - 39, -2), 3);
+  const rainThreshold = 0.3 - 0.14 * seasonPhase + 0.02 * Math.min(Math.max(latitude - 39, -2), 3);
   const isWet = sampleWeatherSystem(SEEDS.rainOccurrence, 2) < rainThreshold;
   const precipitationMm = isWet
-    ? 0.5 + (42 * sampleWeatherSystem(SEEDS.rainAmount, 1) ** 3) / (1 + elevationKm)
+    ? 0.5 + (36 * sampleWeatherSystem(SEEDS.rainAmount, 1) ** 3) / (1 + elevationKm)
     : 0;
 
   const meanTemperatureC =

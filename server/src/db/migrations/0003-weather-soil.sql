@@ -13,9 +13,10 @@ create table weather_locations (
   unique (latitude, longitude, elevation_m)
 );
 
+-- No square starts at longitude 180, which is the same meridian as -180.
 create function to_weather_square_index(degrees double precision) returns integer
   language sql immutable parallel safe
-  return floor(degrees * 100)::integer;
+  return case degrees when 180 then -18000 else floor(degrees * 100)::integer end;
 
 create function to_weather_square_center(degrees double precision) returns double precision
   language sql immutable parallel safe

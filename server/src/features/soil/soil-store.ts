@@ -46,7 +46,8 @@ export async function loadTopsoils(
 
 function toTileCell({ latitude, longitude }: Coordinates): TileCell {
   const row = toAxisIndexes(latitude);
-  const column = toAxisIndexes(longitude);
+  // No tile starts at longitude 180, which is the same meridian as -180.
+  const column = toAxisIndexes(longitude === 180 ? -180 : longitude);
   return {
     latitudeIndex: row.tileIndex,
     longitudeIndex: column.tileIndex,
@@ -90,9 +91,15 @@ async function fetchAndStoreTile(
     north: (latitudeIndex + 1) / TILES_PER_DEGREE,
     cellsPerSide: CELLS_PER_TILE_SIDE,
   });
-  await db
-    .insertInto('soilTiles')
-    .values({ latitudeIndex, longitudeIndex, ...layers })
-    .onConflict((conflict) => conflict.doNothing())
-    .execute();
+  await sql`
+    insert into soil_tiles (
+      latitude_index, longitude_index,
+      sand_pct, silt_pct, clay_pct, ph,
+      field_capacity_pct, wilting_point_pct
+    ) values (
+      ${latitudeIndex}, ${longitudeIndex},
+      ${layers.sandPct}, ${layers.siltPct}, ${layers.clayPct}, ${layers.ph},
+      ${layers.fieldCapacityPct}, ${layers.wiltingPointPct}
+    )
+    on conflict do nothing`.execute(db);
 }

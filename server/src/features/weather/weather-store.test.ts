@@ -61,6 +61,14 @@ describe('locations', () => {
     expect(high).toMatchObject({ latitude: 40, longitude: 40, elevationM: 1100 });
   });
 
+  test('a position on the antimeridian has one', async () => {
+    const locations = await resolveWeatherLocations(services, [
+      { latitude: -16.8, longitude: 180 },
+    ]);
+
+    expect(locations).toMatchObject([{ latitude: -16.8, longitude: -180 }]);
+  });
+
   test('a field joins its location in SQL', async () => {
     const field = await createTestField(await server.signUp());
     const [location] = await resolveWeatherLocations(services, [field.center]);
