@@ -1,0 +1,12 @@
+import { type CalendarDate, toCalendarDate } from '@farm/core/calendar/calendar-date';
+import { DEFAULT_TIME_ZONE } from '@farm/core/system/routes';
+
+import { useServices } from '../services/services';
+import { useAppConfig } from './use-app-config';
+
+/** Today in the bank's time zone, which may differ from the phone's. */
+export function useToday(): CalendarDate {
+  const { clock } = useServices();
+  const timeZone = useAppConfig().data?.timeZone ?? DEFAULT_TIME_ZONE;
+  return toCalendarDate(clock.now(), timeZone);
+}

@@ -1,0 +1,58 @@
+import type { SignIn } from '@farm/core/auth/schemas';
+import type { Profile } from '@farm/core/profile/schemas';
+import { z } from 'zod';
+
+import type { Secrets } from '../../services/secrets';
+
+const storedSessionSchema = z.object({ token: z.string(), ownerId: z.string() });
+
+interface Session extends z.infer<typeof storedSessionSchema> {
+  /** The profile that came with the sign-in. A session restored after a restart has none. */
+  initialProfile?: Profile;
+}
+
+export interface SessionState {
+  session: Session | null;
+  /** The last session was ended by the server, not by the user. */
+  wasRevoked: boolean;
+}
+
+export type SessionStore = Awaited<ReturnType<typeof loadSessionStore>>;
+
+export async function loadSessionStore(secrets: Secrets) {
+  const listeners = new Set<() => void>();
+  let state: SessionState = { session: await readStoredSession(secrets), wasRevoked: false };
+
+  function setState(newState: SessionState) {
+    state = newState;
+    for (const listener of listeners) listener();
+  }
+
+  return {
+    getState: () => state,
+    subscribe: (listener: () => void) => {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    startSession: async ({ token, profile }: SignIn) => {
+      const storedSession = { token, ownerId: profile.id };
+      await secrets.write('session', JSON.stringify(storedSession));
+      setState({ session: { ...storedSession, initialProfile: profile }, wasRevoked: false });
+    },
+    endSession: async () => {
+      await secrets.delete('session');
+      setState({ session: null, wasRevoked: false });
+    },
+    /** Ignores the token of an earlier session, whose response can arrive after a new sign-in. */
+    revokeToken: async (token: string) => {
+      if (token !== state.session?.token) return;
+      setState({ session: null, wasRevoked: true });
+      await secrets.delete('session');
+    },
+  };
+}
+
+async function readStoredSession(secrets: Secrets): Promise<Session | null> {
+  const json = await secrets.read('session');
+  return json === null ? null : (storedSessionSchema.safeParse(JSON.parse(json)).data ?? null);
+}

@@ -1,0 +1,39 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useApi } from '../../api/api-context';
+import { Button } from '../../ui/button';
+import { ConfirmDialog } from '../../ui/confirm-dialog';
+import { useErrorToast } from '../../ui/toast';
+import { useSession } from '../auth/session-provider';
+
+export function SignOutButton() {
+  const { t } = useTranslation();
+  const { endSession } = useSession();
+  const api = useApi();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const signOut = useMutation({
+    mutationFn: async () => {
+      // Sign-out must work offline too. The phone holds the only copy of the token.
+      await Promise.allSettled([api.logOut()]);
+      await endSession();
+    },
+    onError: useErrorToast(),
+  });
+
+  return (
+    <>
+      <Button icon="logout" label={t('profile.signOut')} onPress={() => setIsConfirming(true)} />
+      <ConfirmDialog
+        isVisible={isConfirming}
+        title={t('profile.signOutQuestion')}
+        message={t('profile.signOutMessage')}
+        confirmLabel={t('profile.confirmSignOut')}
+        isLoading={signOut.isPending}
+        onConfirm={signOut.mutate}
+        onCancel={() => setIsConfirming(false)}
+      />
+    </>
+  );
+}

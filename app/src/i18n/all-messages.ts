@@ -1,0 +1,36 @@
+import type { ProblemCode } from '@farm/core/api/problem';
+
+import type { Message, Translations } from './message-tree';
+import { authMessages } from './messages/auth';
+import { cropMessages } from './messages/crops';
+import { fieldMessages } from './messages/fields';
+import { imageryMessages } from './messages/imagery';
+import { mapMessages } from './messages/map';
+import { overviewMessages } from './messages/overview';
+import { profileMessages } from './messages/profile';
+import { uiMessages } from './messages/ui';
+import { zoneMessages } from './messages/zones';
+
+export const allMessages = {
+  ui: uiMessages,
+  map: mapMessages,
+  auth: authMessages,
+  profile: profileMessages,
+  crops: cropMessages,
+  fields: fieldMessages,
+  imagery: imageryMessages,
+  zones: zoneMessages,
+  overview: overviewMessages,
+  /** Keyed by the API's problem codes and by the message codes of the zod schemas. */
+  errors: {
+    ...uiMessages.errors,
+    ...authMessages.errors,
+    ...fieldMessages.errors,
+  } satisfies Record<ProblemCode, Message>,
+};
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: Translations<typeof allMessages> };
+  }
+}

@@ -1,0 +1,26 @@
+import type { Language } from '@farm/core/text/language';
+
+/** One text in every language. `{{name}}` stands for a value. */
+export type Message = Record<Language, string>;
+
+/** Keys that end in `_one` and `_other` are the plural forms that `count` selects. */
+export interface MessageTree {
+  [key: string]: Message | MessageTree;
+}
+
+export type Translations<Tree> = {
+  [Key in keyof Tree]: Tree[Key] extends Message ? Tree[Key]['en'] : Translations<Tree[Key]>;
+};
+
+/** `tree` with each message replaced by its text in `language`. */
+export function selectTranslations(tree: MessageTree, language: Language): object {
+  const entries = Object.entries(tree).map(([key, node]): [string, string | object] => [
+    key,
+    isMessage(node) ? node[language] : selectTranslations(node, language),
+  ]);
+  return Object.fromEntries(entries);
+}
+
+function isMessage(node: Message | MessageTree): node is Message {
+  return typeof node.en === 'string';
+}

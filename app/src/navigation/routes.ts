@@ -1,0 +1,29 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type TabParams = {
+  FieldList: undefined;
+  Profile: undefined;
+};
+
+export type StackParams = {
+  SignIn: undefined;
+  PasswordSignIn: { contact: string };
+  VerifyCode: { contact: string; isPasswordReset: boolean };
+  Welcome: undefined;
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  EditName: { displayName: string };
+  /** Without `fieldId` the editor adds a field. */
+  FieldEditor: { fieldId: string } | undefined;
+  FieldDetail: { fieldId: string };
+};
+
+export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- how React Navigation types useNavigation
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- declaration merging
+    interface RootParamList extends StackParams {}
+  }
+}

@@ -1,0 +1,49 @@
+import { act, fireEventAsync, screen } from '@testing-library/react-native';
+
+import { profile } from '../../test/api-responses';
+import { renderApp } from '../../test/render-app';
+
+const contact = 'producer@example.org';
+
+// Route name, a text that the loaded screen shows, and the route's params.
+const signedOutScreens = [
+  ['SignIn', 'Send code', undefined],
+  ['PasswordSignIn', 'I forgot my password', { contact }],
+  ['VerifyCode', 'New password', { contact, isPasswordReset: true }],
+];
+
+const signedInScreens = [
+  ['Tabs', 'Producer A', { screen: 'Profile' }],
+  ['EditName', 'Your name', { displayName: 'Producer A' }],
+];
+
+describe.each([
+  { isSignedIn: false, screens: signedOutScreens },
+  { isSignedIn: true, screens: signedInScreens },
+])('signed in: $isSignedIn', ({ isSignedIn, screens }) => {
+  test.each(screens)('%s shows "%s"', async (name, expectedText, params) => {
+    const navigation = await renderApp({ isSignedIn });
+
+    await act(async () => navigation.navigate(name, params));
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+});
+
+test('an account with no name is asked for one', async () => {
+  await renderApp({ responses: { '/me': { ...profile, displayName: '' } } });
+
+  expect(await screen.findByText('What should we call you?')).toBeOnTheScreen();
+});
+
+test('a screen whose query failed loads on retry', async () => {
+  const responses: Record<string, unknown> = { '/me': undefined };
+  const navigation = await renderApp({ responses });
+  await act(async () => navigation.navigate('Tabs', { screen: 'Profile' }));
+  const retryButton = await screen.findByRole('button', { name: 'Try again' });
+
+  responses['/me'] = profile;
+  await fireEventAsync.press(retryButton);
+
+  expect(await screen.findByText('Producer A')).toBeOnTheScreen();
+});

@@ -1,0 +1,63 @@
+import { ConnectionError } from '@farm/core/api/client-errors';
+import { FormikProvider, type FormikValues } from 'formik';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useIsOnline } from '../../api/use-is-online';
+import { useErrorText } from '../../i18n/use-error-text';
+import { Banner } from '../banner';
+import { Button } from '../button';
+import { Screen } from '../screen';
+import { DiscardGuard } from './discard-guard';
+import type { Form } from './use-form';
+
+interface FormScreenProps<Values extends FormikValues> {
+  form: Form<Values>;
+  title: string;
+  submitLabel: string;
+  /** Icon buttons at the end of the header. */
+  actions?: ReactNode;
+  /** Lets the screen close with no question, as when its record is being deleted. */
+  canDiscard?: boolean;
+  /** Usually a `ScrollContent` that holds the inputs. */
+  children: ReactNode;
+}
+
+/** A form with its main button pinned at the bottom. It cannot be submitted offline. */
+export function FormScreen<Values extends FormikValues>({
+  form,
+  title,
+  submitLabel,
+  actions,
+  canDiscard = false,
+  children,
+}: FormScreenProps<Values>) {
+  const { t } = useTranslation();
+  const { describeError } = useErrorText();
+  const isOnline = useIsOnline();
+
+  const footer = (
+    <>
+      {form.submitError && <Banner tone="danger" message={describeError(form.submitError)} />}
+      <Button
+        kind="main"
+        label={form.submitError instanceof ConnectionError ? t('ui.retry') : submitLabel}
+        isLoading={form.isSubmitting}
+        isDisabled={!isOnline}
+        onPress={form.handleSubmit}
+      />
+    </>
+  );
+
+  return (
+    <Screen
+      title={title}
+      actions={actions}
+      footer={footer}
+      offlineMessage={t('ui.offline.blocked')}
+    >
+      <FormikProvider value={form}>{children}</FormikProvider>
+      <DiscardGuard hasUnsavedChanges={form.dirty && !canDiscard} />
+    </Screen>
+  );
+}

@@ -1,0 +1,25 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextInput } from 'react-native-paper';
+
+import { TextField, type TextFieldProps } from './text-field';
+
+export function PasswordField(props: TextFieldProps) {
+  const { t } = useTranslation();
+  const [isRevealed, setIsRevealed] = useState(false);
+  return (
+    <TextField
+      secureTextEntry={!isRevealed}
+      autoCapitalize="none"
+      autoCorrect={false}
+      right={
+        <TextInput.Icon
+          icon={isRevealed ? 'eye-off-outline' : 'eye-outline'}
+          accessibilityLabel={t(isRevealed ? 'ui.hidePassword' : 'ui.showPassword')}
+          onPress={() => setIsRevealed(!isRevealed)}
+        />
+      }
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,72 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { type ReactNode, useContext } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useIsOnline } from '../api/use-is-online';
+import { Banner } from './banner';
+import { Header } from './header';
+import { spacing, useColors } from './theme';
+
+interface ScreenLayoutProps {
+  title: string;
+  /** Icon buttons at the end of the header. */
+  actions?: ReactNode;
+  /** Pinned under the content, and above the keyboard. */
+  footer?: ReactNode;
+  /** Replaces the offline banner's default text. */
+  offlineMessage?: string;
+  /** Fills the screen without scrolling: pass a `ScrollContent` or a list. */
+  children: ReactNode;
+}
+
+export function Screen({ title, actions, footer, offlineMessage, children }: ScreenLayoutProps) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const isOnline = useIsOnline();
+  const navigation = useNavigation();
+  const route = useRoute();
+  const isTab = useContext(BottomTabBarHeightContext) !== undefined;
+  const hasBackButton = !isTab && navigation.getState()?.routes[0]?.key !== route.key;
+
+  return (
+    <View
+      style={[
+        styles.fill,
+        {
+          backgroundColor: footer ? colors.surface : colors.background,
+          paddingBottom: isTab ? 0 : insets.bottom,
+        },
+      ]}
+    >
+      {/* An edge-to-edge Android window is not resized for the keyboard, so both platforms pad. */}
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <Header
+          title={title}
+          actions={actions}
+          onBack={hasBackButton ? () => navigation.goBack() : undefined}
+        />
+        {!isOnline && (
+          <Banner icon="wifi-off" message={offlineMessage ?? t('ui.offline.staleData')} />
+        )}
+        <View style={[styles.fill, { backgroundColor: colors.background }]}>{children}</View>
+        {footer ? (
+          <View style={[styles.footer, { borderColor: colors.divider }]}>{footer}</View>
+        ) : null}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderTopWidth: 1,
+  },
+});

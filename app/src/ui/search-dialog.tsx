@@ -1,0 +1,96 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
+import { Divider } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Header } from './header';
+import type { Option } from './option';
+import { Text } from './text';
+import { TextInput } from './text-input';
+import { MAIN_CONTROL_HEIGHT, spacing, useColors } from './theme';
+import { Touchable } from './touchable';
+
+interface SearchDialogProps<Value> {
+  title: string;
+  findOptions: (searchText: string) => readonly Option<Value>[];
+  /** Followed by `onClose`. */
+  onSelect: (value: Value) => void;
+  onClose: () => void;
+}
+
+/** A full-screen list that is filtered as the user types. It is open for as long as it is mounted. */
+export function SearchDialog<Value>({
+  title,
+  findOptions,
+  onSelect,
+  onClose,
+}: SearchDialogProps<Value>) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const [searchText, setSearchText] = useState('');
+
+  function selectOption(option: Option<Value>) {
+    onSelect(option.value);
+    onClose();
+  }
+
+  return (
+    <Modal statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.dialog, { backgroundColor: colors.surface }]}
+      >
+        <Header title={title} onBack={onClose} />
+        <View style={styles.row}>
+          <TextInput
+            accessibilityLabel={t('ui.search')}
+            placeholder={t('ui.search')}
+            inputMode="search"
+            autoCorrect={false}
+            value={searchText}
+            onChangeText={setSearchText}
+          />
+        </View>
+        <FlatList
+          data={findOptions(searchText)}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={{ paddingBottom: insets.bottom }}
+          ItemSeparatorComponent={Separator}
+          ListEmptyComponent={
+            searchText === '' ? null : (
+              <Text color="mutedText" style={styles.row}>
+                {t('ui.noMatches')}
+              </Text>
+            )
+          }
+          renderItem={({ item }) => (
+            <Touchable onPress={() => selectOption(item)} style={styles.row}>
+              <Text variant="label">{item.label}</Text>
+              {item.description !== undefined && (
+                <Text variant="caption" color="mutedText">
+                  {item.description}
+                </Text>
+              )}
+            </Touchable>
+          )}
+        />
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+function Separator() {
+  return <Divider bold />;
+}
+
+const styles = StyleSheet.create({
+  dialog: { flex: 1 },
+  row: {
+    justifyContent: 'center',
+    minHeight: MAIN_CONTROL_HEIGHT,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+});

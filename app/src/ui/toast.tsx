@@ -1,0 +1,47 @@
+import { type PropsWithChildren, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { Portal, Snackbar } from 'react-native-paper';
+
+import { useErrorText } from '../i18n/use-error-text';
+import { createRequiredContext } from './required-context';
+import { CORNER_RADIUS, MAIN_CONTROL_HEIGHT, spacing } from './theme';
+
+const TOAST_DURATION_MS = 4000;
+
+const [ToastContext, useToast] = createRequiredContext<(message: string) => void>('ToastContext');
+
+export { useToast };
+
+/** Returns the `onError` for a mutation that has no form to show its error on. */
+export function useErrorToast() {
+  const showToast = useToast();
+  const { describeError } = useErrorText();
+  return (error: Error) => showToast(describeError(error));
+}
+
+export function ToastProvider({ children }: PropsWithChildren) {
+  const [message, setMessage] = useState<string>();
+  return (
+    <ToastContext value={setMessage}>
+      {children}
+      {message !== undefined && (
+        <Portal key={message}>
+          <Snackbar
+            visible
+            duration={TOAST_DURATION_MS}
+            onDismiss={() => setMessage(undefined)}
+            wrapperStyle={styles.aboveFooter}
+            style={styles.toast}
+          >
+            {message}
+          </Snackbar>
+        </Portal>
+      )}
+    </ToastContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  aboveFooter: { bottom: MAIN_CONTROL_HEIGHT + spacing.xl },
+  toast: { marginHorizontal: spacing.lg, borderRadius: CORNER_RADIUS },
+});

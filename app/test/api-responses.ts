@@ -1,0 +1,22 @@
+export const profile = {
+  id: '00000000-0000-4000-8000-000000000001',
+  displayName: 'Producer A',
+  phone: '+905550000001',
+  email: null,
+  region: '',
+  isBankCustomer: false,
+  language: 'en',
+  hasPassword: false,
+  createdAt: '2026-06-01T09:00:00.000Z',
+};
+
+/** The JSON body that each path answers with. */
+export const apiResponses: Record<string, unknown> = {
+  '/me': profile,
+  '/config': {
+    timeZone: 'Europe/Istanbul',
+    mapStyleUrl: null,
+    imageryCredit: { tr: 'Test görüntüsü', en: 'Test imagery' },
+  },
+  '/fields': [],
+};

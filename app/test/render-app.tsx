@@ -1,0 +1,42 @@
+import { createNavigationContainerRef } from '@react-navigation/native';
+import { renderAsync } from '@testing-library/react-native';
+
+import { AppProviders } from '../src/app-providers';
+import { loadApp } from '../src/load-app';
+import { Navigator } from '../src/navigation/navigator';
+import type { StackParams } from '../src/navigation/routes';
+import { apiResponses, profile } from './api-responses';
+import { createMemorySecrets } from './memory-secrets';
+
+interface AppOptions {
+  isSignedIn?: boolean;
+  /** Laid over `apiResponses`. A path with no body fails like an unreachable server. */
+  responses?: Record<string, unknown>;
+}
+
+/** Mounts the whole app in English on in-memory services, and returns its navigator. */
+export async function renderApp({ isSignedIn = true, responses }: AppOptions = {}) {
+  const session = JSON.stringify({ token: 'token', ownerId: profile.id });
+  const app = await loadApp({
+    apiUrl: 'https://api.example.org',
+    clock: { now: () => new Date('2026-06-15T09:00:00Z') },
+    fetch: async (url) => {
+      const body = { ...apiResponses, ...responses }[new URL(url).pathname];
+      if (body === undefined) throw new Error(`No response is defined for ${url}`);
+      return new Response(JSON.stringify(body));
+    },
+    ids: { createId: () => '00000000-0000-4000-8000-0000000000ff' },
+    locale: { getLanguageCodes: () => ['en'] },
+    MapRenderer: () => null,
+    network: { subscribe: () => () => undefined },
+    secrets: createMemorySecrets(isSignedIn ? { session } : {}),
+  });
+
+  const navigation = createNavigationContainerRef<StackParams>();
+  await renderAsync(
+    <AppProviders app={app}>
+      <Navigator ref={navigation} />
+    </AppProviders>,
+  );
+  return navigation;
+}

@@ -1,0 +1,63 @@
+import type { Language } from '@farm/core/text/language';
+import { test as base, expect } from '@playwright/test';
+
+import { startAppHost } from '../../../dev/app-host/app-host';
+import { startTestServer, type TestProducer, type TestServer } from '../test-server';
+
+interface Fixtures {
+  /** Option: the device's language. */
+  language: Language;
+  /** Option: passed to `startTestServer`. */
+  serverOptions: Parameters<typeof startTestServer>[0];
+  /** The test's own server, database and stand-ins. */
+  server: TestServer;
+  appUrl: string;
+  /** A new account, with a typed client for preparing its records. */
+  producer: TestProducer;
+  /** Loads the app in `page`, signed in as `producer`. */
+  openSignedIn: () => Promise<void>;
+}
+
+export const test = base.extend<Fixtures>({
+  language: ['en', { option: true }],
+  serverOptions: [{}, { option: true }],
+  locale: ({ language }, use) => use(language),
+
+  server: async ({ serverOptions }, use) => {
+    const server = await startTestServer(serverOptions);
+    await use(server);
+    await server.stop();
+  },
+
+  appUrl: async ({ server }, use) => {
+    const host = await startAppHost({
+      apiUrl: server.apiUrl,
+      controlUrl: server.controlUrl,
+      app: { exportDirectory: process.env.WEB_EXPORT_DIRECTORY },
+      port: 0,
+    });
+    await use(host.url);
+    await host.stop();
+  },
+
+  page: async ({ page }, use) => {
+    const uncaughtErrors: Error[] = [];
+    page.on('pageerror', (error) => uncaughtErrors.push(error));
+    await use(page);
+    expect(uncaughtErrors).toEqual([]);
+  },
+
+  producer: async ({ server, language }, use) => use(await server.signUp({ language })),
+
+  openSignedIn: async ({ page, appUrl, producer }, use) => {
+    await use(async () => {
+      const session = JSON.stringify({ token: producer.token, ownerId: producer.profile.id });
+      // Any page of the app's origin can write its storage. An init script would undo a sign-out.
+      await page.goto(`${appUrl}/control/clock`);
+      await page.evaluate((value) => localStorage.setItem('session', value), session);
+      await page.goto(appUrl);
+    });
+  },
+});
+
+export { expect };
