@@ -12,7 +12,7 @@ const WGS84_CRS_URI = 'http://www.opengis.net/def/crs/EPSG/0/4326';
 /** Percent, or pH, under SoilGrids' property names: one value, or one for each depth from the top. */
 type SoilValues = Partial<Record<(typeof PROPERTIES)[number], number | number[]>>;
 
-export interface SoilStandIn extends HttpStandIn {
+interface SoilStandIn extends HttpStandIn {
   /** Serves `values` at every position. An omitted property has no value, so `{}` is a city. */
   setValues: (values: SoilValues) => void;
 }

@@ -27,7 +27,7 @@ const MILD_DRY_DAY: Record<DailyVariable, number> = {
   et0_fao_evapotranspiration: 3,
 };
 
-export interface WeatherStandIn extends HttpStandIn {
+interface WeatherStandIn extends HttpStandIn {
   /** Serves `daily` at every position. Other days, and variables that it omits, are mild and dry. */
   setDaily: (daily: DailySeries) => void;
   /** Makes the archive null for today and the `dayCount` days before it. */
