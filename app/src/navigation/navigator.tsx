@@ -12,6 +12,7 @@ import { PasswordSignInScreen } from '../features/auth/password-sign-in-screen';
 import { useSession } from '../features/auth/session-provider';
 import { SignInScreen } from '../features/auth/sign-in-screen';
 import { VerifyCodeScreen } from '../features/auth/verify-code-screen';
+import { FieldEditorScreen } from '../features/fields/field-editor-screen';
 import { EditNameScreen, WelcomeScreen } from '../features/profile/name-screens';
 import { useLanguageSync } from '../features/profile/use-language-sync';
 import { useProfile } from '../features/profile/use-profile';
@@ -55,6 +56,7 @@ function SignedInStack() {
         <>
           <Stack.Screen name="Tabs" component={Tabs} />
           <Stack.Screen name="EditName" component={EditNameScreen} />
+          <Stack.Screen name="FieldEditor" component={FieldEditorScreen} />
         </>
       )}
     </Stack.Navigator>

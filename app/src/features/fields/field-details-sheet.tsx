@@ -1,0 +1,105 @@
+import { type Crop, CROPS } from '@farm/core/crops/crop';
+import { useTranslation } from 'react-i18next';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+
+import { ChoiceField } from '../../ui/form/choice-field';
+import { DateField } from '../../ui/form/date-field';
+import { SelectField } from '../../ui/form/select-field';
+import { TextField } from '../../ui/form/text-field';
+import { useFormField } from '../../ui/form/use-form-field';
+import { Icon } from '../../ui/icon';
+import { ScrollContent } from '../../ui/scroll-content';
+import { Text } from '../../ui/text';
+import { spacing, useColors } from '../../ui/theme';
+import { Touchable } from '../../ui/touchable';
+
+interface FieldDetailsSheetProps {
+  isOpen: boolean;
+  onToggle: () => void;
+}
+
+/** A row under the map that opens over it, so that the map and the inputs each get the screen. */
+export function FieldDetailsSheet({ isOpen, onToggle }: FieldDetailsSheetProps) {
+  const { backdrop, surface } = useTheme().colors;
+  return (
+    <>
+      <View aria-hidden={isOpen}>
+        <SheetHeader isOpen={false} onToggle={onToggle} />
+      </View>
+      {isOpen && (
+        <View style={StyleSheet.absoluteFill}>
+          <Pressable
+            accessible={false}
+            onPress={onToggle}
+            style={[styles.fill, { backgroundColor: backdrop }]}
+          />
+          <View style={[styles.sheet, { backgroundColor: surface }]}>
+            <SheetHeader isOpen onToggle={onToggle} />
+            <DetailInputs />
+          </View>
+        </View>
+      )}
+    </>
+  );
+}
+
+function SheetHeader({ isOpen, onToggle }: FieldDetailsSheetProps) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const name = useFormField<string>('name').value;
+  const crop = useFormField<Crop | null>('crop').value;
+  const summary = [name, crop && t(`crops.${crop}`)].filter(Boolean).join(' · ');
+
+  return (
+    <Touchable
+      aria-label={t('fields.details.title')}
+      aria-expanded={isOpen}
+      onPress={onToggle}
+      style={[styles.header, { backgroundColor: colors.surface, borderColor: colors.divider }]}
+    >
+      <Text variant="panelTitle">{t('fields.details.title')}</Text>
+      <Text color="mutedText" numberOfLines={1} style={styles.summary}>
+        {isOpen ? '' : summary}
+      </Text>
+      <Icon name={isOpen ? 'chevron-down' : 'chevron-up'} />
+    </Touchable>
+  );
+}
+
+function DetailInputs() {
+  const { t } = useTranslation();
+  return (
+    <ScrollContent contentContainerStyle={styles.inputs}>
+      <TextField name="name" label={t('fields.details.name')} returnKeyType="done" />
+      <SelectField
+        name="crop"
+        label={t('fields.details.crop')}
+        options={CROPS.map((crop) => ({ value: crop, label: t(`crops.${crop}`) }))}
+      />
+      <ChoiceField
+        name="irrigated"
+        label={t('fields.details.irrigated')}
+        options={[
+          { value: true, label: t('fields.details.yes') },
+          { value: false, label: t('fields.details.no') },
+        ]}
+      />
+      <DateField name="sowingDate" label={t('fields.details.sowingDate')} isOptional />
+    </ScrollContent>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  sheet: { flexShrink: 1 },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    borderTopWidth: 1,
+  },
+  summary: { flex: 1, textAlign: 'right' },
+  inputs: { paddingTop: spacing.xs },
+});

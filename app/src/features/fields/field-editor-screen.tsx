@@ -1,0 +1,23 @@
+import { useTranslation } from 'react-i18next';
+
+import type { ScreenProps } from '../../navigation/routes';
+import { QueryView } from '../../ui/query-view';
+import { Screen } from '../../ui/screen';
+import { FieldForm } from './field-form';
+import { useField } from './field-queries';
+
+export function FieldEditorScreen({ route }: ScreenProps<'FieldEditor'>) {
+  const fieldId = route.params?.fieldId;
+  return fieldId === undefined ? <FieldForm /> : <SavedFieldEditor fieldId={fieldId} />;
+}
+
+function SavedFieldEditor({ fieldId }: { fieldId: string }) {
+  const { t } = useTranslation();
+  const fieldQuery = useField(fieldId);
+  if (fieldQuery.data) return <FieldForm field={fieldQuery.data} />;
+  return (
+    <Screen title={t('fields.editTitle')}>
+      <QueryView query={fieldQuery}>{() => null}</QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,6 @@
+import type { MessageTree } from '../message-tree';
+
+export const mapMessages = {
+  zoomIn: { en: 'Zoom in', tr: 'Yakınlaştır' },
+  zoomOut: { en: 'Zoom out', tr: 'Uzaklaştır' },
+} as const satisfies MessageTree;

@@ -1,0 +1,97 @@
+import type { Position } from '@farm/core/geometry/polygon';
+import { useState } from 'react';
+import {
+  type LayoutChangeEvent,
+  type StyleProp,
+  StyleSheet,
+  View,
+  type ViewStyle,
+} from 'react-native';
+
+import type { MapRendererProps } from '../../services/map';
+import { useServices } from '../../services/services';
+import { Text } from '../text';
+import { spacing, useColors } from '../theme';
+import { type DraggablePoints, MapHandles } from './map-handles';
+import { type MapCamera, type MapSize, resolveCamera } from './map-projection';
+import { useMapStyle } from './use-map-style';
+import { ZoomButtons } from './zoom-buttons';
+
+interface MapViewProps extends Pick<MapRendererProps, 'shapes' | 'image' | 'onShapePress'> {
+  /** Compared by value: the map moves when it changes, and stays where the user left it otherwise. */
+  camera: MapCamera;
+  /** Change it to return to a `camera` whose value is unchanged. */
+  cameraRevision?: number;
+  draggablePoints?: DraggablePoints;
+  /** The source of `image`. The engine credits the base map. */
+  credit?: string;
+  onPress?: (position: Position, zoom: number) => void;
+  /** Must give the map a size. */
+  style: StyleProp<ViewStyle>;
+}
+
+export function MapView({ style, credit, ...props }: MapViewProps) {
+  const colors = useColors();
+  const [size, setSize] = useState<MapSize>();
+
+  function updateSize({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    // A screen that is covered by another may be laid out with no size.
+    if (layout.width > 0 && layout.height > 0) setSize(layout);
+  }
+
+  return (
+    <View
+      testID="map"
+      style={[styles.map, { backgroundColor: colors.divider }, style]}
+      onLayout={updateSize}
+    >
+      {size && <MeasuredMap {...props} size={size} />}
+      {credit !== undefined && (
+        <Text variant="caption" style={[styles.credit, { backgroundColor: colors.surface }]}>
+          {credit}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+function MeasuredMap({
+  camera,
+  cameraRevision,
+  draggablePoints,
+  onPress,
+  size,
+  ...overlays
+}: Omit<MapViewProps, 'style' | 'credit'> & { size: MapSize }) {
+  const { MapRenderer } = useServices();
+  const { mapStyle, styleKey } = useMapStyle();
+  const [move, setMove] = useState<{ cameraKey: string; viewport: MapRendererProps['viewport'] }>();
+  const cameraKey = JSON.stringify([camera, cameraRevision]);
+  const viewport = move?.cameraKey === cameraKey ? move.viewport : resolveCamera(camera, size);
+
+  return (
+    <>
+      <MapRenderer
+        // After a style change, Android adds the overlays back in an arbitrary order.
+        key={styleKey}
+        {...overlays}
+        mapStyle={mapStyle}
+        viewport={viewport}
+        onViewportChange={(reported) =>
+          setMove({ cameraKey, viewport: { ...reported, isReported: true } })
+        }
+        onPress={onPress && ((position) => onPress(position, viewport.zoom))}
+      />
+      {draggablePoints && <MapHandles points={draggablePoints} viewport={viewport} size={size} />}
+      <ZoomButtons
+        zoom={viewport.zoom}
+        onChange={(zoom) => setMove({ cameraKey, viewport: { center: viewport.center, zoom } })}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { overflow: 'hidden' },
+  credit: { position: 'absolute', top: 0, left: 0, paddingHorizontal: spacing.xs },
+});
