@@ -46,7 +46,7 @@ export function addBaseMapRoutes(server: FastifyInstance, { renderMapTile }: Ima
 
   server.get('/map/tiles/:zoom/:column/:row.png', (request, reply) => {
     const address = tileAddressSchema.safeParse(request.params);
-    if (!renderMapTile || !address.success) return reply.callNotFound();
+    if (!renderMapTile || !address.success) return reply.status(404).send();
     return reply
       .headers({ ...CROSS_ORIGIN_HEADERS, 'cache-control': 'max-age=86400' })
       .type('image/png')

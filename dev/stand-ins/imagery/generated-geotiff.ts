@@ -12,26 +12,34 @@ function deflateToFixedLength(samples: Uint8Array | Uint16Array) {
   return deflateSync(samples, { level: constants.Z_NO_COMPRESSION });
 }
 
-function encodeBlock(
-  { blockSizePx, pixelSizeM, bitsPerSample }: GeoTiffLayout,
-  blockOrigin: Point,
+function countBlocks({ widthPx, heightPx, blockSizePx }: GeoTiffLayout) {
+  return Math.ceil(widthPx / blockSizePx) * Math.ceil(heightPx / blockSizePx);
+}
+
+/** Predictor 2 stores each sample as its difference from the one on its left. */
+function computeBlockDifferences(
+  layout: GeoTiffLayout,
+  blockIndex: number,
   createSampler: CreateSampler<number>,
 ) {
-  const [originXM, originYM] = blockOrigin;
-  const getSample = createSampler(blockOrigin);
-  const SampleArray = bitsPerSample === 8 ? Uint8Array : Uint16Array;
-  // Predictor 2 stores each sample as its difference from the one on its left.
+  const { blockSizePx, pixelSizeM } = layout;
+  const blocksPerRow = Math.ceil(layout.widthPx / blockSizePx);
+  const westM = layout.originXM + (blockIndex % blocksPerRow) * blockSizePx * pixelSizeM;
+  const northM = layout.originYM - Math.floor(blockIndex / blocksPerRow) * blockSizePx * pixelSizeM;
+  const getSample = createSampler([westM, northM]);
+
+  const SampleArray = layout.bitsPerSample === 8 ? Uint8Array : Uint16Array;
   const differences = new SampleArray(blockSizePx ** 2);
   for (let row = 0; row < blockSizePx; row++) {
-    const yM = originYM - (row + 0.5) * pixelSizeM;
+    const yM = northM - (row + 0.5) * pixelSizeM;
     let previousSample = 0;
     for (let column = 0; column < blockSizePx; column++) {
-      const sample = getSample(originXM + (column + 0.5) * pixelSizeM, yM);
+      const sample = getSample(westM + (column + 0.5) * pixelSizeM, yM);
       differences[row * blockSizePx + column] = sample - previousSample;
       previousSample = sample;
     }
   }
-  return deflateToFixedLength(differences);
+  return differences;
 }
 
 /** A GeoTIFF that is never stored: a read computes only the blocks that its range touches. */
@@ -39,13 +47,10 @@ export function createGeneratedGeoTiff(
   layout: GeoTiffLayout,
   createSampler: CreateSampler<number>,
 ): AssetFile {
-  const { blockSizePx, originXM, originYM } = layout;
-  const blockSizeM = blockSizePx * layout.pixelSizeM;
-  const blocksPerRow = Math.ceil(layout.widthPx / blockSizePx);
-  const blockCount = blocksPerRow * Math.ceil(layout.heightPx / blockSizePx);
-  const emptyBlock = new Uint8Array((blockSizePx ** 2 * layout.bitsPerSample) / 8);
+  const emptyBlock = new Uint8Array((layout.blockSizePx ** 2 * layout.bitsPerSample) / 8);
   const blockByteLength = deflateToFixedLength(emptyBlock).length;
-  const header = encodeGeoTiffHeader(layout, blockCount, blockByteLength);
+  const blockByteLengths = new Array<number>(countBlocks(layout)).fill(blockByteLength);
+  const header = encodeGeoTiffHeader(layout, blockByteLengths);
   const getBlockIndex = (byte: number) => Math.floor((byte - header.length) / blockByteLength);
 
   function readRange(firstByte: number, lastByte: number) {
@@ -55,15 +60,20 @@ export function createGeneratedGeoTiff(
     const parts = [clipToRange(header, 0)];
     const lastIndex = getBlockIndex(lastByte);
     for (let index = Math.max(getBlockIndex(firstByte), 0); index <= lastIndex; index++) {
-      const blockOrigin: Point = [
-        originXM + (index % blocksPerRow) * blockSizeM,
-        originYM - Math.floor(index / blocksPerRow) * blockSizeM,
-      ];
-      const block = encodeBlock(layout, blockOrigin, createSampler);
+      const block = deflateToFixedLength(computeBlockDifferences(layout, index, createSampler));
       parts.push(clipToRange(block, header.length + index * blockByteLength));
     }
     return Buffer.concat(parts);
   }
 
-  return { byteLength: header.length + blockCount * blockByteLength, readRange };
+  return { byteLength: header.length + blockByteLengths.length * blockByteLength, readRange };
+}
+
+/** A whole GeoTIFF with compressed blocks, which cost a reader as much as real ones do. */
+export function encodeGeoTiff(layout: GeoTiffLayout, createSampler: CreateSampler<number>) {
+  const blocks = Array.from({ length: countBlocks(layout) }, (_, blockIndex) =>
+    deflateSync(computeBlockDifferences(layout, blockIndex, createSampler)),
+  );
+  const blockByteLengths = blocks.map((block) => block.length);
+  return Buffer.concat([encodeGeoTiffHeader(layout, blockByteLengths), ...blocks]);
 }

@@ -43,6 +43,8 @@ const PREAMBLE = Buffer.from([0x49, 0x49, 42, 0, 8, 0, 0, 0]);
 const ENTRY_COUNT_BYTES = 2;
 const ENTRY_BYTES = 12;
 const OFFSET_BYTES = 4;
+/** Readers fetch this much for the header, which should not make the stand-in compute a block. */
+const MIN_HEADER_BYTES = 16_384;
 const DEFLATE_COMPRESSION = 8;
 const HORIZONTAL_PREDICTOR = 2;
 
@@ -54,10 +56,20 @@ function listGeoKeys(epsg: number) {
   return [...versionAndKeyCount, ...projectedModel, ...pixelIsArea, ...projectedCrs];
 }
 
+function listBlockOffsets(firstBlockOffset: number, blockByteLengths: number[]) {
+  const offsets: number[] = [];
+  let offset = firstBlockOffset;
+  for (const byteLength of blockByteLengths) {
+    offsets.push(offset);
+    offset += byteLength;
+  }
+  return offsets;
+}
+
 function listEntries(
   layout: GeoTiffLayout,
-  blockOffsets: number[],
-  blockByteLength: number,
+  firstBlockOffset: number,
+  blockByteLengths: number[],
 ): DirectoryEntry[] {
   return [
     [TAGS.imageWidth, 'long', [layout.widthPx]],
@@ -70,8 +82,8 @@ function listEntries(
     [TAGS.predictor, 'short', [HORIZONTAL_PREDICTOR]],
     [TAGS.tileWidth, 'short', [layout.blockSizePx]],
     [TAGS.tileLength, 'short', [layout.blockSizePx]],
-    [TAGS.tileOffsets, 'long', blockOffsets],
-    [TAGS.tileByteCounts, 'long', blockOffsets.map(() => blockByteLength)],
+    [TAGS.tileOffsets, 'long', listBlockOffsets(firstBlockOffset, blockByteLengths)],
+    [TAGS.tileByteCounts, 'long', blockByteLengths],
     [TAGS.sampleFormat, 'short', [1]],
     [TAGS.modelPixelScale, 'double', [layout.pixelSizeM, layout.pixelSizeM, 0]],
     [TAGS.modelTiepoint, 'double', [0, 0, 0, layout.originXM, layout.originYM, 0]],
@@ -104,19 +116,11 @@ function encodeEntries(entries: DirectoryEntry[]) {
   return Buffer.concat(parts);
 }
 
-/** The start of a tiled GeoTIFF whose blocks, all of one length, follow it in row order. */
-export function encodeGeoTiffHeader(
-  layout: GeoTiffLayout,
-  blockCount: number,
-  blockByteLength: number,
-) {
-  const encodeHeader = (firstBlockOffset: number) => {
-    const blockOffsets = Array.from(
-      { length: blockCount },
-      (_, blockIndex) => firstBlockOffset + blockIndex * blockByteLength,
-    );
-    return encodeEntries(listEntries(layout, blockOffsets, blockByteLength));
-  };
+/** The start of a tiled GeoTIFF whose blocks follow it in row order. */
+export function encodeGeoTiffHeader(layout: GeoTiffLayout, blockByteLengths: number[]) {
+  const encodeHeader = (firstBlockOffset: number) =>
+    encodeEntries(listEntries(layout, firstBlockOffset, blockByteLengths));
   // The offsets depend on the header's length, so a first pass measures it.
-  return encodeHeader(encodeHeader(0).length);
+  const byteLength = Math.max(encodeHeader(0).length, MIN_HEADER_BYTES);
+  return Buffer.concat([encodeHeader(byteLength)], byteLength);
 }

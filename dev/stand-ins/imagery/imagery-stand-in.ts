@@ -42,7 +42,7 @@ function sendRange(reply: FastifyReply, file: AssetFile, rangeHeader = '') {
 function addCatalogueRoutes(server: FastifyInstance, { clock, source }: ImageryStandInOptions) {
   const listedScenesById = new Map<string, SourceScene>();
 
-  server.post<{ Body: object }>('/v1/search', (request, reply) => {
+  server.post<{ Body: Record<string, unknown> }>('/v1/search', (request, reply) => {
     const search = searchSchema.safeParse(request.body);
     if (!search.success) {
       const description = z.prettifyError(search.error);
@@ -63,7 +63,7 @@ function addCatalogueRoutes(server: FastifyInstance, { clock, source }: ImageryS
     ({ params, headers }, reply) => {
       const scene = listedScenesById.get(params.sceneId);
       const assetName = scene?.assetNames.find((name) => ASSETS[name].band === params.band);
-      if (!scene || !assetName) return reply.callNotFound();
+      if (!scene || !assetName) return reply.status(404).send();
       return sendRange(reply, scene.openAsset(assetName), headers.range);
     },
   );

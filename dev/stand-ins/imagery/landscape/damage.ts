@@ -2,8 +2,8 @@ import { getFraction, getNoise, getRandom, hashIntegers, interpolate, SEEDS } fr
 
 // Far more damage than real land has, so that most fields of 2 ha show a recent zone.
 const CELL_SIZE_M = 100;
-const CYCLE_DAYS = 42;
-const RECOVERY_START_DAYS = 27;
+const CYCLE_DAYS = 34;
+const RECOVERY_START_DAYS = 23;
 const MIN_RADIUS_M = 18;
 const MAX_RADIUS_M = 27;
 const OUTLINE_ROUGHNESS_M = 14;
