@@ -1,0 +1,4 @@
+export const fieldProblems = {
+  tooManyFields: 409,
+  totalAreaTooLarge: 409,
+} as const;

@@ -1,0 +1,30 @@
+import { idParamsSchema, type RouteTable } from '../api/route';
+import { fieldSchema, fieldUpdateSchema, newFieldSchema } from './schemas';
+
+export const fieldRoutes = {
+  createField: {
+    method: 'POST',
+    path: '/fields',
+    summary: 'Adds a field. A repeat with the same id updates that field',
+    access: 'producer',
+    body: newFieldSchema,
+    response: { kind: 'json', schema: fieldSchema, status: 201 },
+  },
+  updateField: {
+    method: 'PATCH',
+    path: '/fields/:id',
+    summary: 'Changes the given properties of a field and its current season',
+    access: 'producer',
+    params: idParamsSchema,
+    body: fieldUpdateSchema,
+    response: { kind: 'json', schema: fieldSchema },
+  },
+  deleteField: {
+    method: 'DELETE',
+    path: '/fields/:id',
+    summary: 'Deletes a field with all its records, and reverses their points',
+    access: 'producer',
+    params: idParamsSchema,
+    response: { kind: 'empty', status: 204 },
+  },
+} as const satisfies RouteTable;

@@ -1,0 +1,47 @@
+import { addMonths, countDaysBetween, type CalendarDate } from '../calendar/calendar-date';
+import { getLatestUsualStart } from '../crops/crop-figures';
+import { getCurrentRecord, getCurrentSeason, type SeasonRecord } from './season';
+
+/** A sowing date more days than this after the current start opens a new season. */
+const MAX_CORRECTION_DAYS = 90;
+const MAX_PLANNING_MONTHS = 12;
+
+export type SeasonInput = Pick<SeasonRecord, 'crop' | 'sowingDate'>;
+
+type SeasonEdit =
+  | { action: 'open' | 'correct'; record: SeasonRecord }
+  | { action: 'reject'; problem: 'sowingDateTooLate' | 'beforePreviousSeason' };
+
+export function isSowingDateTooLate(sowingDate: CalendarDate, today: CalendarDate): boolean {
+  return sowingDate > addMonths(today, MAX_PLANNING_MONTHS);
+}
+
+/** What saving `input` does to a field's `records`, which are oldest first and empty for a new field. */
+export function planSeasonEdit(
+  records: SeasonRecord[],
+  { crop, sowingDate }: SeasonInput,
+  today: CalendarDate,
+): SeasonEdit {
+  if (sowingDate !== null && isSowingDateTooLate(sowingDate, today)) {
+    return { action: 'reject', problem: 'sowingDateTooLate' };
+  }
+  const startDate = sowingDate ?? getLatestUsualStart(crop, today);
+  const record = { crop, sowingDate, startDate, endDate: null };
+  if (records.length === 0) return { action: 'open', record };
+
+  const current = getCurrentRecord(records);
+
+  const currentStart = getCurrentSeason(records, today).start;
+  if (sowingDate !== null && countDaysBetween(currentStart, sowingDate) > MAX_CORRECTION_DAYS) {
+    return { action: 'open', record };
+  }
+
+  const previous = records[records.length - 2];
+  if (previous && startDate <= previous.startDate) {
+    return sowingDate === null
+      ? { action: 'correct', record: { ...current, crop, sowingDate } }
+      : { action: 'reject', problem: 'beforePreviousSeason' };
+  }
+  const endDate = current.endDate !== null && current.endDate >= startDate ? current.endDate : null;
+  return { action: 'correct', record: { ...record, endDate } };
+}

@@ -1,0 +1,75 @@
+import { z } from 'zod';
+
+import { addDays, addMonths, type CalendarDate } from '../calendar/calendar-date';
+import { cropSchema, type Crop } from '../crops/crop';
+import { getLatestUsualStart, getUsualLengthDays, isPerennial } from '../crops/crop-figures';
+
+const DAYS_AFTER_USUAL_LENGTH = 60;
+
+/** A season as stored. A perennial's record, or one with no sowing date, recurs every year. */
+export interface SeasonRecord {
+  crop: Crop;
+  sowingDate: CalendarDate | null;
+  /** `sowingDate`, or else the crop's latest usual start when the record was written. */
+  startDate: CalendarDate;
+  /** Set only when the owner ended the season. */
+  endDate: CalendarDate | null;
+}
+
+export const seasonSchema = z.object({ crop: cropSchema, start: z.string(), end: z.string() });
+
+/** One growing cycle, from `start` through `end`. */
+export type Season = z.infer<typeof seasonSchema>;
+
+/** The season in force on `date`, or null between seasons. `records` are oldest first. */
+export function findSeasonOn(records: SeasonRecord[], date: CalendarDate): Season | null {
+  const startedRecords = records.filter(
+    (record, index) => record.startDate <= date || (index === 0 && isUndatedPerennial(record)),
+  );
+  const record = startedRecords[startedRecords.length - 1];
+  if (!record) return null;
+
+  const season = resolveSeason(record, date);
+  if (date > season.end) return null;
+  const nextStart = records[startedRecords.length]?.startDate;
+  return nextStart && nextStart <= season.end ? { ...season, end: addDays(nextStart, -1) } : season;
+}
+
+/** The season of the newest record, which may be planned, running or over. */
+export function getCurrentSeason(records: SeasonRecord[], today: CalendarDate): Season {
+  const record = getCurrentRecord(records);
+  return resolveSeason(record, today < record.startDate ? record.startDate : today);
+}
+
+export function getCurrentRecord(records: SeasonRecord[]): SeasonRecord {
+  const record = records[records.length - 1];
+  if (!record) throw new RangeError('records is empty, but every field has a season');
+  return record;
+}
+
+// An orchard with no planting date is assumed to predate its record.
+function isUndatedPerennial({ crop, sowingDate }: SeasonRecord): boolean {
+  return isPerennial(crop) && sowingDate === null;
+}
+
+function resolveSeason(record: SeasonRecord, date: CalendarDate): Season {
+  const { crop, endDate } = record;
+  const start = resolveStart(record, date);
+  const usualEnd = computeUsualEnd(crop, start);
+  return { crop, start, end: endDate !== null && endDate < usualEnd ? endDate : usualEnd };
+}
+
+function resolveStart(record: SeasonRecord, date: CalendarDate): CalendarDate {
+  const { crop, sowingDate, startDate, endDate } = record;
+  if (sowingDate !== null && !isPerennial(crop)) return startDate;
+  const usualStart = getLatestUsualStart(crop, endDate !== null && endDate < date ? endDate : date);
+  const isFirstYear = usualStart < startDate && startDate <= date;
+  return isFirstYear ? startDate : usualStart;
+}
+
+function computeUsualEnd(crop: Crop, start: CalendarDate): CalendarDate {
+  const dayAfterEnd = isPerennial(crop)
+    ? addMonths(getLatestUsualStart(crop, start), 12)
+    : addDays(start, getUsualLengthDays(crop, start) + DAYS_AFTER_USUAL_LENGTH);
+  return addDays(dayAfterEnd, -1);
+}
