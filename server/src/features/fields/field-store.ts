@@ -1,0 +1,76 @@
+import type { CalendarDate } from '@farm/core/calendar/calendar-date';
+import type { Field } from '@farm/core/fields/schemas';
+import { getCurrentRecord, getCurrentSeason, type SeasonRecord } from '@farm/core/fields/season';
+import type { Polygon } from '@farm/core/geometry/polygon';
+import { sql, type InferResult } from 'kysely';
+
+import type { Database } from '../../db/database';
+import { createNotFoundError } from '../../http/problem-error';
+
+export type StoredField = InferResult<ReturnType<typeof selectFields>>[number];
+
+/** Fields with their season records, oldest first. The caller adds the filter. */
+export function selectFields(db: Database) {
+  return db.selectFrom('fields').select([
+    'fields.id',
+    'fields.ownerId',
+    'fields.name',
+    'fields.irrigated',
+    'fields.areaHa',
+    'fields.centerLatitude',
+    'fields.centerLongitude',
+    'fields.boundaryVersion',
+    'fields.revision',
+    'fields.createdAt',
+    'fields.updatedAt',
+    sql<Polygon>`fields.polygon`.as('polygon'),
+    sql<SeasonRecord[]>`(
+        select json_agg(
+          json_build_object(
+            'crop', crop, 'sowingDate', sowing_date, 'startDate', start_date, 'endDate', end_date
+          )
+          order by start_date
+        )
+        from seasons
+        where field_id = fields.id
+      )`.as('seasons'),
+  ]);
+}
+
+/** For jobs, which serve every owner. A field that no longer exists is left out. */
+export function readFields(db: Database, fieldIds: string[]): Promise<StoredField[]> {
+  return selectFields(db)
+    .where('fields.id', '=', sql<string>`any(${fieldIds})`)
+    .execute();
+}
+
+/** Throws `notFound` unless the field exists and belongs to `ownerId`. */
+export function readOwnedField(db: Database, ownerId: string, id: string): Promise<StoredField> {
+  return selectOwnedField(db, ownerId, id).executeTakeFirstOrThrow(() =>
+    createNotFoundError('field', id),
+  );
+}
+
+export function selectOwnedField(db: Database, ownerId: string, id: string) {
+  return selectFields(db).where('fields.ownerId', '=', ownerId).where('fields.id', '=', id);
+}
+
+export function toField(field: StoredField, today: CalendarDate): Field {
+  const { id, ownerId, name, irrigated, polygon, areaHa, revision, seasons } = field;
+  const { crop, sowingDate } = getCurrentRecord(seasons);
+  return {
+    id,
+    ownerId,
+    name,
+    crop,
+    sowingDate,
+    irrigated,
+    polygon,
+    areaHa,
+    center: { latitude: field.centerLatitude, longitude: field.centerLongitude },
+    season: getCurrentSeason(seasons, today),
+    revision,
+    createdAt: field.createdAt.toISOString(),
+    updatedAt: field.updatedAt.toISOString(),
+  };
+}

@@ -1,0 +1,103 @@
+import type { FieldUpdate, NewField } from '@farm/core/fields/schemas';
+import { getCurrentRecord } from '@farm/core/fields/season';
+import { isSamePolygon } from '@farm/core/geometry/polygon';
+
+import type { DatabaseTransaction } from '../../db/database';
+import { createNotFoundError, ProblemError } from '../../http/problem-error';
+import { enqueueJob } from '../../jobs/enqueue-job';
+import type { BankClock } from '../../services';
+import { reversePoints } from '../score/ledger';
+import { buildBoundaryColumns } from './boundary-columns';
+import type { StoredField } from './field-store';
+import { assertHoldingLimits, awardFieldPoints } from './holdings';
+import { saveSeason } from './save-season';
+
+export interface WriteContext {
+  /** Holds the lock from `lockHoldings` for `ownerId`. */
+  trx: DatabaseTransaction;
+  ownerId: string;
+  clock: BankClock;
+}
+
+export async function insertField(
+  { trx, ownerId, clock }: WriteContext,
+  id: string,
+  { name, crop, sowingDate = null, irrigated, polygon }: NewField,
+): Promise<void> {
+  const now = clock.now();
+  await trx
+    .insertInto('fields')
+    .values({
+      id,
+      ownerId,
+      name,
+      irrigated,
+      ...buildBoundaryColumns(polygon),
+      createdAt: now,
+      updatedAt: now,
+    })
+    .onConflict((conflict) => conflict.column('id').doNothing())
+    .returning('id')
+    .executeTakeFirstOrThrow(
+      () => new ProblemError('notFound', `Field id ${id} is not available; send a new id`),
+    );
+  await assertHoldingLimits(trx, ownerId);
+  await saveSeason(trx, { id, ownerId, seasons: [] }, { crop, sowingDate }, clock.getToday());
+  await awardFieldPoints(trx, ownerId, now);
+  await enqueueHistoryRead(trx);
+}
+
+/** Writes nothing when `update` matches what is stored. */
+export async function updateField(
+  { trx, ownerId, clock }: WriteContext,
+  field: StoredField,
+  update: FieldUpdate,
+): Promise<void> {
+  const season = getCurrentRecord(field.seasons);
+  const { name = field.name, irrigated = field.irrigated, polygon = field.polygon } = update;
+  const { crop = season.crop, sowingDate = season.sowingDate } = update;
+  const isRedrawn = !isSamePolygon(polygon, field.polygon);
+  const isSeasonChanged = crop !== season.crop || sowingDate !== season.sowingDate;
+  const isSownEarlier = sowingDate !== null && sowingDate < season.startDate;
+  const areZonesAffected = isRedrawn || isSeasonChanged || irrigated !== field.irrigated;
+  if (!areZonesAffected && name === field.name) return;
+
+  await trx
+    .updateTable('fields')
+    .set((eb) => ({
+      name,
+      irrigated,
+      revision: eb('revision', '+', 1),
+      updatedAt: clock.now(),
+      ...(isRedrawn && {
+        ...buildBoundaryColumns(polygon),
+        boundaryVersion: field.boundaryVersion + 1,
+      }),
+    }))
+    .where('ownerId', '=', ownerId)
+    .where('id', '=', field.id)
+    .execute();
+  if (isRedrawn) await assertHoldingLimits(trx, ownerId);
+  if (isSeasonChanged) await saveSeason(trx, field, { crop, sowingDate }, clock.getToday());
+  if (areZonesAffected) await enqueueJob(trx, 'updateZones', { fieldIds: [field.id] });
+  if (isRedrawn || isSownEarlier) await enqueueHistoryRead(trx);
+}
+
+export async function deleteField(
+  { trx, ownerId, clock }: WriteContext,
+  id: string,
+): Promise<void> {
+  await trx
+    .deleteFrom('fields')
+    .where('ownerId', '=', ownerId)
+    .where('id', '=', id)
+    .returning('id')
+    .executeTakeFirstOrThrow(() => createNotFoundError('field', id));
+  await reversePoints(trx, { ownerId, fieldId: id }, clock.now());
+  await awardFieldPoints(trx, ownerId, clock.now());
+}
+
+// All owners share this job's row and lock it until they commit, so it is a transaction's last write.
+function enqueueHistoryRead(trx: DatabaseTransaction): Promise<void> {
+  return enqueueJob(trx, 'readFieldHistories', {}, { key: 'readFieldHistories' });
+}

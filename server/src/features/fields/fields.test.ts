@@ -1,0 +1,209 @@
+import { randomUUID } from 'node:crypto';
+
+import { CROPS } from '@farm/core/crops/crop';
+import { createPolygon } from '@farm/core/geometry/polygon';
+import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
+
+import { isReferenceDataMissing, readReferenceJson } from '../../../../test/support/reference-data';
+import {
+  buildFieldInput,
+  createRectangle,
+  createTestField,
+} from '../../../../test/support/test-fields';
+import {
+  startTestServer,
+  type TestProducer,
+  type TestServer,
+} from '../../../../test/support/test-server';
+import { readOwnedField } from './field-store';
+
+let server: TestServer;
+let producer: TestProducer;
+
+beforeAll(async () => {
+  server = await startTestServer();
+});
+
+beforeEach(async () => {
+  producer = await server.signUp();
+});
+
+afterAll(() => server.stop());
+
+function updateField(id: string, body: object) {
+  return producer.api.updateField({ params: { id }, body });
+}
+
+function readStoredField(id: string) {
+  return readOwnedField(server.services.db, producer.profile.id, id);
+}
+
+/** Sends the requests concurrently, and returns the problem codes of those that fail. */
+async function createFields(fieldCount: number, overrides = {}) {
+  const requests = Array.from({ length: fieldCount }, () => createTestField(producer, overrides));
+  const results = await Promise.allSettled(requests);
+  return results.flatMap((result) =>
+    result.status === 'rejected' ? [result.reason.problem.code] : [],
+  );
+}
+
+describe('creating a field', () => {
+  test('returns the input with its area and season', async () => {
+    expect(await createTestField(producer)).toMatchObject({
+      ...buildFieldInput(),
+      ownerId: producer.profile.id,
+      areaHa: expect.closeTo(2, 3),
+      center: { longitude: expect.closeTo(32.8, 6), latitude: expect.closeTo(37.6, 6) },
+      season: { crop: 'maize', start: '2026-04-15', end: '2026-11-10' },
+    });
+  });
+
+  test('uses the usual start when there is no sowing date', async () => {
+    const field = await createTestField(producer, { crop: 'wheat', sowingDate: undefined });
+    expect(field).toMatchObject({ sowingDate: null, season: { start: '2025-11-01' } });
+  });
+
+  test.each([
+    [
+      'polygon',
+      'tooFewVertices',
+      createPolygon([
+        [
+          [32.8, 37.6],
+          [32.9, 37.6],
+        ],
+      ]),
+    ],
+    ['polygon', 'invalidPolygon', undefined],
+    ['sowingDate', 'sowingDateTooLate', '2027-06-16'],
+  ])('rejects %s with %s and stores nothing', async (path, message, value) => {
+    await expect(createTestField(producer, { [path]: value })).rejects.toMatchObject({
+      problem: { status: 400, errors: [{ path, message }] },
+    });
+    expect(await producer.api.listFields()).toEqual([]);
+  });
+
+  test('makes one field from concurrent requests with one id', async () => {
+    expect(await createFields(8, { id: randomUUID() })).toEqual([]);
+    expect(await producer.api.listFields()).toMatchObject([{ name: 'Lower field' }]);
+    expect(await producer.api.getScore()).toMatchObject({ points: 10 });
+  });
+
+  test('applies the changes in a repeated request', async () => {
+    const { id } = await createTestField(producer);
+    await createTestField(producer, { id, name: 'Upper field' });
+    expect(await producer.api.listFields()).toMatchObject([{ id, name: 'Upper field' }]);
+  });
+
+  test.skipIf(isReferenceDataMissing)('measures real fields within 0.1%', async () => {
+    const { features } = readReferenceJson('sites/flanders/fields.geojson');
+    expect(features).toHaveLength(10);
+    for (const { geometry, properties } of features) {
+      const { areaHa: expectedAreaHa, ...input } = properties;
+      const field = await createTestField(producer, { ...input, polygon: geometry });
+      expect(Math.abs(field.areaHa / expectedAreaHa - 1)).toBeLessThan(0.001);
+    }
+  });
+});
+
+describe("another owner's field id", () => {
+  test.each(['POST', 'PATCH', 'DELETE'])('%s answers 404 and changes nothing', async (method) => {
+    const { id } = await createTestField(producer);
+    const { token, api } = await server.signUp();
+    const path = method === 'POST' ? '/fields' : `/fields/${id}`;
+    const body = buildFieldInput({ id, name: 'Changed' });
+
+    const response = await server.sendRequest(method, path, { token, body });
+
+    expect(response.status).toBe(404);
+    expect(await producer.api.listFields()).toMatchObject([{ name: 'Lower field' }]);
+    expect(await api.listFields()).toEqual([]);
+  });
+});
+
+describe('holding limits', () => {
+  test('concurrent requests stop at 500 fields', async () => {
+    for (let batchIndex = 0; batchIndex < 9; batchIndex += 1) await createFields(55);
+    expect(await createFields(7)).toEqual(['tooManyFields', 'tooManyFields']);
+    expect(await producer.api.listFields()).toHaveLength(500);
+  });
+
+  const polygonOf990Ha = createRectangle({ widthM: 3300, heightM: 3000 });
+
+  test('concurrent requests stop at 20,000 ha', async () => {
+    expect(await createFields(21, { polygon: polygonOf990Ha })).toEqual(['totalAreaTooLarge']);
+  });
+
+  test('a redraw from 19,999 to 20,001 ha in total is rolled back', async () => {
+    await createFields(20, { polygon: polygonOf990Ha });
+    const polygon = createRectangle({ widthM: 1990, heightM: 1000 });
+    const { id } = await createTestField(producer, { polygon });
+
+    const redraw = updateField(id, { polygon: createRectangle({ widthM: 2010, heightM: 1000 }) });
+
+    await expect(redraw).rejects.toMatchObject({ problem: { code: 'totalAreaTooLarge' } });
+    expect(await readStoredField(id)).toMatchObject({ polygon, boundaryVersion: 1 });
+  });
+});
+
+describe('updating a field', () => {
+  test('changes only the given properties, and increments the revision', async () => {
+    const { id, revision } = await createTestField(producer);
+    const field = await updateField(id, { name: 'Upper field' });
+    expect(field).toMatchObject(buildFieldInput({ name: 'Upper field' }));
+    expect(field.revision).toBeGreaterThan(revision);
+  });
+
+  test('stores every crop', async () => {
+    const { id } = await createTestField(producer);
+    for (const crop of CROPS) expect(await updateField(id, { crop })).toMatchObject({ crop });
+  });
+
+  test('a redraw changes the area and the boundary version', async () => {
+    const { id } = await createTestField(producer);
+    await updateField(id, { polygon: createRectangle({ widthM: 300 }) });
+    expect(await readStoredField(id)).toMatchObject({
+      areaHa: expect.closeTo(3, 3),
+      boundaryVersion: 2,
+    });
+  });
+
+  test('saving the same polygon is not a redraw', async () => {
+    const { id } = await createTestField(producer);
+    await updateField(id, buildFieldInput({ name: 'Upper field' }));
+    expect(await readStoredField(id)).toMatchObject({ boundaryVersion: 1 });
+  });
+
+  test('a sowing date 90 days later corrects the current season', async () => {
+    const { id } = await createTestField(producer);
+    await updateField(id, { crop: 'potato', sowingDate: '2026-07-14' });
+    expect((await readStoredField(id)).seasons).toMatchObject([
+      { crop: 'potato', startDate: '2026-07-14' },
+    ]);
+  });
+
+  test('a sowing date 91 days later opens a season and keeps the old one', async () => {
+    const { id } = await createTestField(producer);
+    await updateField(id, { crop: 'potato', sowingDate: '2026-07-15' });
+    expect((await readStoredField(id)).seasons).toMatchObject([
+      { crop: 'maize', startDate: '2026-04-15' },
+      { crop: 'potato', startDate: '2026-07-15' },
+    ]);
+  });
+
+  test('a null sowing date clears the date', async () => {
+    const { id } = await createTestField(producer);
+    expect(await updateField(id, { sowingDate: null })).toMatchObject({
+      sowingDate: null,
+      season: { start: '2026-04-20' },
+    });
+  });
+});
+
+test('a deleted field answers 404', async () => {
+  const { id } = await createTestField(producer);
+  await producer.api.deleteField({ params: { id } });
+  await expect(producer.api.getField({ params: { id } })).rejects.toMatchObject({
+    problem: { status: 404 },
+  });
+});

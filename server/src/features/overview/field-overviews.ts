@@ -1,0 +1,67 @@
+import type { CalendarDate } from '@farm/core/calendar/calendar-date';
+import { isBareGroundExpected } from '@farm/core/fields/crop-stage';
+import { buildRasterUrl } from '@farm/core/imagery/raster-url';
+import { rasterCornersSchema } from '@farm/core/imagery/schemas';
+import type { FieldOverview } from '@farm/core/overview/schemas';
+import type { InferResult } from 'kysely';
+
+import type { Database } from '../../db/database';
+import { selectFields, toField } from '../fields/field-store';
+
+const MIN_PIXELS_TO_JUDGE = 10;
+
+type OverviewRow = InferResult<ReturnType<typeof selectFieldOverviews>>[number];
+
+/** The owner's fields, newest first. Each join is one index lookup a field. */
+export function selectFieldOverviews(db: Database, ownerId: string) {
+  return selectFields(db)
+    .innerJoin('fieldImagery', 'fieldImagery.fieldId', 'fields.id')
+    .leftJoinLateral(
+      (eb) =>
+        eb
+          .selectFrom('scenes')
+          .select(['scenes.id as sceneId', 'version as sceneVersion', 'capturedAt', 'meanIndex'])
+          .select((scene) => scene('grid', 'is not', null).as('hasRaster'))
+          .whereRef('scenes.fieldId', '=', 'fields.id')
+          .where('status', '=', 'ready')
+          .orderBy('capturedAt', 'desc')
+          .limit(1)
+          .as('latestScene'),
+      (join) => join.onTrue(),
+    )
+    .crossJoinLateral((eb) =>
+      eb
+        .selectFrom('zones')
+        .select((zones) => zones.fn.countAll<number>().as('redZoneCount'))
+        .whereRef('zones.fieldId', '=', 'fields.id')
+        .where('zones.state', '<>', 'resolved')
+        .as('unresolvedZones'),
+    )
+    .selectAll('latestScene')
+    .select(['redZoneCount', 'pixelCount', 'rasterCorners', 'historyDueAt'])
+    .where('fields.ownerId', '=', ownerId)
+    .orderBy('fields.sequenceNumber', 'desc');
+}
+
+export function toFieldOverview(row: OverviewRow, today: CalendarDate): FieldOverview {
+  return {
+    ...toField(row, today),
+    latestScene: toLatestScene(row),
+    redZoneCount: row.redZoneCount,
+    isTooSmallToJudge: row.pixelCount !== null && row.pixelCount < MIN_PIXELS_TO_JUDGE,
+    isReadingImagery: row.historyDueAt !== null,
+  };
+}
+
+function toLatestScene(row: OverviewRow): FieldOverview['latestScene'] {
+  const { sceneId: id, sceneVersion: version, capturedAt, meanIndex } = row;
+  if (id === null || version === null || capturedAt === null || meanIndex === null) return null;
+  return {
+    id,
+    capturedAt,
+    meanIndex,
+    rasterUrl: row.hasRaster ? buildRasterUrl({ id, version }) : null,
+    rasterCorners: rasterCornersSchema.parse(row.rasterCorners),
+    isBareGroundExpected: isBareGroundExpected(row.seasons, capturedAt),
+  };
+}
