@@ -15,6 +15,7 @@ const signedOutScreens = [
 const signedInScreens = [
   ['Tabs', 'Producer A', { screen: 'Profile' }],
   ['EditName', 'Your name', { displayName: 'Producer A' }],
+  ['FieldEditor', 'Find district', undefined],
 ];
 
 describe.each([
@@ -34,6 +35,16 @@ test('an account with no name is asked for one', async () => {
   await renderApp({ responses: { '/me': { ...profile, displayName: '' } } });
 
   expect(await screen.findByText('What should we call you?')).toBeOnTheScreen();
+});
+
+test('a screen that throws gives way to a message', async () => {
+  const consoleError = jest.spyOn(console, 'error').mockImplementation(() => undefined);
+  const navigation = await renderApp({ responses: { '/me': { ...profile, phone: 5 } } });
+
+  await act(async () => navigation.navigate('Tabs', { screen: 'Profile' }));
+
+  expect(await screen.findByText('Something went wrong. Try again.')).toBeOnTheScreen();
+  consoleError.mockRestore();
 });
 
 test('a screen whose query failed loads on retry', async () => {

@@ -56,7 +56,7 @@ export function BrowserMapRenderer(props: MapRendererProps) {
       ref={setMap}
       mapLib={maplibre}
       workerUrl={WORKER_URL}
-      mapStyle={mapStyle as maplibre.StyleSpecification}
+      mapStyle={mapStyle}
       style={{ position: 'absolute', inset: 0 }}
       initialViewState={{ longitude, latitude, zoom }}
       minZoom={MIN_ZOOM}

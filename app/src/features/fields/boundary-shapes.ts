@@ -8,7 +8,8 @@ import { getOuterVertices } from './boundary-edits';
 const { signal, onSignal, surface, danger, mutedText } = lightTheme.colors;
 
 const VALID_APPEARANCE = { color: signal, casingColor: onSignal, fillOpacity: 0.25 };
-const INVALID_APPEARANCE = { color: danger, casingColor: surface, fillOpacity: 0.25 };
+// No fill, because the engine cannot triangulate a ring that crosses itself.
+const INVALID_APPEARANCE = { color: danger, casingColor: surface };
 const OTHER_FIELD_APPEARANCE = { color: surface, casingColor: mutedText, fillOpacity: 0.3 };
 const POINT_APPEARANCE = { color: surface, casingColor: onSignal };
 const SELECTED_POINT_APPEARANCE = { color: signal, casingColor: onSignal, radius: 13 };

@@ -12,8 +12,8 @@ export const fieldMessages = {
     removePoint: { en: 'Remove point', tr: 'Noktayı sil' },
     clear: { en: 'Start over', tr: 'Baştan çiz' },
     startHint: {
-      en: 'Zoom in on your field, then tap its corners in order.',
-      tr: 'Tarlanıza yakınlaşın, sonra köşelerine sırayla dokunun.',
+      en: 'Find your district, zoom in on your field and tap its corners in order.',
+      tr: 'İlçenizi bulun, tarlanıza yakınlaşın ve köşelerine sırayla dokunun.',
     },
     drawHint: {
       en: 'Tap the next corner, or drag a point.',

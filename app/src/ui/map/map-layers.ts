@@ -26,7 +26,7 @@ export const shapeLayers = [
     type: 'line',
     filter: ['!=', ['get', 'kind'], 'point'],
     layout: { 'line-join': 'round', 'line-cap': 'round' },
-    paint: { 'line-color': ['get', 'casingColor'], 'line-width': 5 },
+    paint: { 'line-color': ['get', 'casingColor'], 'line-width': 6 },
   },
   {
     id: 'overlay-line',
@@ -34,7 +34,7 @@ export const shapeLayers = [
     type: 'line',
     filter: ['!=', ['get', 'kind'], 'point'],
     layout: { 'line-join': 'round', 'line-cap': 'round' },
-    paint: { 'line-color': ['get', 'color'], 'line-width': 2.5 },
+    paint: { 'line-color': ['get', 'color'], 'line-width': 3 },
   },
   {
     id: 'overlay-point',
