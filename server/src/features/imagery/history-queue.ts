@@ -1,0 +1,147 @@
+import { addDays, type CalendarDate } from '@farm/core/calendar/calendar-date';
+import { type RawBuilder, sql } from 'kysely';
+
+import type { Database, DatabaseTransaction } from '../../db/database';
+import { bumpFieldRevisions, lockFields } from '../fields/field-revisions';
+import { type ImageryField, selectImageryFields } from './field-grids';
+import { buildHistoryStart, getRecentHistoryStart } from './history-limits';
+
+const OLDER_STEP_DAYS = 180;
+/** About the side of a GeoTIFF block, which is 10 km. */
+const GROUP_RADIUS_DEGREES = 0.1;
+const MAX_GROUP_SIZE = 2000;
+/** After this, the fields of a step that never finished are claimed again. */
+const CLAIM_TIMEOUT_SECONDS = 5 * 60;
+
+/** A history's first step is `recent`, and every later one is `older`. */
+export type HistoryPhase = 'recent' | 'older';
+
+interface HistoryField extends ImageryField {
+  historyStart: CalendarDate;
+  historyReadFrom: CalendarDate | null;
+  historyFailureCount: number;
+}
+
+/** Neighbouring fields, and the days to read for them. */
+export interface HistoryStep {
+  fields: HistoryField[];
+  from: CalendarDate;
+  /** Exclusive. Null when the step reaches the present. */
+  until: CalendarDate | null;
+}
+
+/** Claims the due field whose unread days are the newest, together with its due neighbours. */
+export function claimHistoryStep(
+  db: Database,
+  phase: HistoryPhase,
+  today: CalendarDate,
+): Promise<HistoryStep | undefined> {
+  return db.transaction().execute(async (trx) => {
+    // Concurrent claims would split one neighbourhood, and each would fetch the same blocks.
+    await sql`select pg_advisory_xact_lock(hashtext(${`claimHistoryStep:${phase}`}))`.execute(trx);
+    const dueFields = trx
+      .selectFrom('fieldImagery')
+      .innerJoin('fields', 'fields.id', 'fieldImagery.fieldId')
+      .where('historyDueAt', '<=', sql<Date>`now()`)
+      .where('historyReadFrom', phase === 'recent' ? 'is' : 'is not', null);
+    const first = await dueFields
+      .select(['historyReadFrom as until', 'bounds'])
+      .orderBy('historyReadFrom', 'desc')
+      .orderBy('historyDueAt')
+      .limit(1)
+      .executeTakeFirst();
+    if (!first) return undefined;
+
+    const { until } = first;
+    const center = sql`center(${first.bounds}::box)`;
+    const from = until === null ? getRecentHistoryStart(today) : addDays(until, -OLDER_STEP_DAYS);
+    const group = await dueFields
+      .select('fields.id')
+      .where(sql<boolean>`bounds && box(circle(${center}, ${GROUP_RADIUS_DEGREES}))`)
+      .where((eb) => eb('historyReadFrom', 'is', null).or('historyReadFrom', '>', from))
+      .orderBy(sql`center(bounds) <-> ${center}`)
+      .limit(MAX_GROUP_SIZE)
+      .execute();
+    const fieldIds = group.map((field) => field.id);
+    return { fields: await claimFields(trx, fieldIds, today), from, until };
+  });
+}
+
+/** Records the step's progress. A history is complete when it has reached its present start. */
+export async function completeHistoryStep(
+  trx: DatabaseTransaction,
+  { fields, from }: HistoryStep,
+  today: CalendarDate,
+): Promise<void> {
+  await bumpFieldRevisions(
+    trx,
+    fields.map((field) => field.id),
+  );
+  const readFrom = sql`least(history_read_from, greatest(${from}::date, claimed.history_start))`;
+  await updateClaimedFields(
+    trx,
+    fields,
+    sql`
+      history_read_from = ${readFrom},
+      history_due_at = case when ${readFrom} > ${buildHistoryStart(today)} then now() end,
+      history_failure_count = 0`,
+  );
+}
+
+export async function postponeHistoryStep(
+  trx: DatabaseTransaction,
+  { fields }: HistoryStep,
+  delaySeconds: number,
+): Promise<void> {
+  await lockFields(
+    trx,
+    fields.map((field) => field.id),
+  );
+  await updateClaimedFields(
+    trx,
+    fields,
+    sql`
+      history_due_at = now() + make_interval(secs => ${delaySeconds}),
+      history_failure_count = history_failure_count + 1`,
+  );
+}
+
+/** Makes every failed history due at once. It skips locked rows, so it cannot deadlock. */
+export async function resumeFailedHistories(db: Database): Promise<void> {
+  await sql`
+    update field_imagery set history_due_at = now()
+    where field_id in (
+      select field_id from field_imagery where history_failure_count > 0
+      for no key update skip locked
+    )
+  `.execute(db);
+}
+
+async function claimFields(trx: DatabaseTransaction, fieldIds: string[], today: CalendarDate) {
+  await lockFields(trx, fieldIds);
+  const fields = await selectImageryFields(trx)
+    .select([buildHistoryStart(today).as('historyStart'), 'historyReadFrom', 'historyFailureCount'])
+    .where('fields.id', '=', sql<string>`any(${fieldIds})`)
+    .execute();
+  const expiry = sql`history_due_at = now() + make_interval(secs => ${CLAIM_TIMEOUT_SECONDS})`;
+  await updateClaimedFields(trx, fields, expiry);
+  return fields;
+}
+
+/** Leaves out a field that was redrawn since the claim, because its history has started anew. */
+async function updateClaimedFields(
+  trx: DatabaseTransaction,
+  fields: HistoryField[],
+  assignments: RawBuilder<unknown>,
+) {
+  await sql`
+    update field_imagery set ${assignments}
+    from unnest(
+      ${fields.map((field) => field.id)}::uuid[],
+      ${fields.map((field) => field.boundaryVersion)}::integer[],
+      ${fields.map((field) => field.historyStart)}::date[]
+    ) as claimed (id, boundary_version, history_start)
+    join fields using (id, boundary_version)
+    where field_imagery.field_id = fields.id
+  `.execute(trx);
+}
