@@ -1,4 +1,4 @@
-import type { Polygon } from 'geojson';
+import type { Polygon } from '@farm/core/geometry/polygon';
 
 import { type GridPoint, type PixelWindow, projectToPixelGrid } from './pixel-window';
 
@@ -29,7 +29,7 @@ export interface FootprintPixel extends GridPoint {
 /** A centre exactly on an edge belongs to the field on its east or south side, never to both. */
 export function computeFootprint(boundary: Polygon, epsg: number): Footprint {
   const rings = boundary.coordinates.map((ring) =>
-    ring.map(([longitude = NaN, latitude = NaN]) => projectToPixelGrid(epsg, longitude, latitude)),
+    ring.map(([longitude, latitude]) => projectToPixelGrid(epsg, longitude, latitude)),
   );
   const window = encloseRing(rings[0] ?? [], epsg);
   const spans: PixelSpan[] = [];

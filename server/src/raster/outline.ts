@@ -1,3 +1,5 @@
+import type { Polygon } from '@farm/core/geometry/polygon';
+
 import { type GridPoint, unprojectFromPixelGrid } from './pixel-window';
 
 /** A pixel side, directed so that its pixel lies on the left. */
@@ -26,7 +28,7 @@ const TURN_ORDER = [3, 0, 1];
  * The exact outline of 4-connected `pixels` in the zone `epsg`, as a valid GeoJSON polygon: a
  * counterclockwise shell, then clockwise holes.
  */
-export function traceOutline(pixels: readonly GridPoint[], epsg: number) {
+export function traceOutline(pixels: readonly GridPoint[], epsg: number): Polygon {
   const edges = collectBorderEdges(pixels);
   const unvisited = new Set(edges.values());
   const rings: GridPoint[][] = [];
@@ -42,7 +44,7 @@ export function traceOutline(pixels: readonly GridPoint[], epsg: number) {
     rings.push([...corners, ...corners.slice(0, 1)]);
   }
   return {
-    type: 'Polygon' as const,
+    type: 'Polygon',
     coordinates: rings.map((ring) => ring.map((corner) => unprojectFromPixelGrid(epsg, corner))),
   };
 }

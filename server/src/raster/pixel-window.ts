@@ -1,4 +1,6 @@
-import { type LongitudeLatitude, projectToUtm, unprojectFromUtm } from './utm';
+import type { Position } from '@farm/core/geometry/polygon';
+
+import { projectToUtm, unprojectFromUtm } from './utm';
 
 export const PIXEL_SIZE_M = 10;
 /** Seven decimals of a degree are about 1 cm. */
@@ -29,19 +31,14 @@ export function projectToPixelGrid(epsg: number, longitude: number, latitude: nu
   return { column: eastingM / PIXEL_SIZE_M, row: -northingM / PIXEL_SIZE_M };
 }
 
-export function unprojectFromPixelGrid(
-  epsg: number,
-  { column, row }: GridPoint,
-): LongitudeLatitude {
+export function unprojectFromPixelGrid(epsg: number, { column, row }: GridPoint): Position {
   const point = { eastingM: column * PIXEL_SIZE_M, northingM: -row * PIXEL_SIZE_M };
   const [longitude, latitude] = unprojectFromUtm(epsg, point);
   return [roundDegrees(longitude), roundDegrees(latitude)];
 }
 
 /** Top left, top right, bottom right, bottom left: the order of a MapLibre image source. */
-export function getWindowCorners(
-  window: PixelWindow,
-): [LongitudeLatitude, LongitudeLatitude, LongitudeLatitude, LongitudeLatitude] {
+export function getWindowCorners(window: PixelWindow): [Position, Position, Position, Position] {
   const { epsg, column, row, width, height } = window;
   return [
     unprojectFromPixelGrid(epsg, { column, row }),

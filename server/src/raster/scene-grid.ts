@@ -1,5 +1,5 @@
 import type { Footprint } from './footprint';
-import { type GridRectangle, PIXEL_SIZE_M } from './pixel-window';
+import type { GridRectangle } from './pixel-window';
 
 export const BAND_NAMES = ['red', 'nir', 'blue'] as const;
 export type BandName = (typeof BAND_NAMES)[number];
@@ -46,7 +46,7 @@ export function createSceneGrid(footprint: Footprint): SceneGrid {
 
 /** The column or row of the 20 m cell that holds a 10 m pixel's column or row. */
 export function toClassCell(pixelCoordinate: number) {
-  return Math.floor(pixelCoordinate * (PIXEL_SIZE_M / CLASS_CELL_SIZE_M));
+  return pixelCoordinate >> 1;
 }
 
 export function getClassWindow(pixels: GridRectangle): GridRectangle {

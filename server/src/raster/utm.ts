@@ -1,6 +1,5 @@
+import type { Position } from '@farm/core/geometry/polygon';
 import proj4, { type Converter } from 'proj4';
-
-export type LongitudeLatitude = [longitude: number, latitude: number];
 
 export interface UtmPoint {
   eastingM: number;
@@ -63,5 +62,5 @@ export function projectToUtm(epsg: number, longitude: number, latitude: number):
 export function unprojectFromUtm(epsg: number, { eastingM, northingM }: UtmPoint) {
   const converter = convertersByEpsg.get(epsg) ?? proj4(`EPSG:${epsg}`);
   convertersByEpsg.set(epsg, converter);
-  return converter.inverse<LongitudeLatitude>([eastingM, northingM]);
+  return converter.inverse<Position>([eastingM, northingM]);
 }

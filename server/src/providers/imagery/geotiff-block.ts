@@ -4,6 +4,7 @@ import { constants, inflate } from 'node:zlib';
 import { type GridRectangle, intersectRectangles } from '../../raster/pixel-window';
 import type { FetchRange } from './byte-range';
 import type { GeoTiffLayout } from './geotiff-layout';
+import { undoPredictor } from './geotiff-predictor';
 
 // Rows compress unevenly, so a prefix is fetched longer than its rows' share of the block.
 const PREFIX_MARGIN_SHARE = 0.05;
@@ -73,9 +74,8 @@ export async function readBlock(
       layout.bytesPerSample === 1
         ? new Uint8Array(buffer, byteOffset, sampleCount)
         : new Uint16Array(buffer, byteOffset, sampleCount);
-    const block = { extent, needed, samples };
-    if (layout.hasPredictor) undoPredictor(block);
-    return block;
+    if (layout.hasPredictor) undoPredictor(samples, extent, needed);
+    return { extent, needed, samples };
   } catch (error) {
     throw new Error(`Block ${blockIndex} of ${layout.url} is unreadable: ${String(error)}`, {
       cause: error,
@@ -96,8 +96,9 @@ async function inflateRows(
   const { url, blockWidth, blockHeight, bytesPerSample } = layout;
   const offset = layout.blockOffsets[blockIndex];
   const byteCount = layout.blockByteCounts[blockIndex];
-  if (offset === undefined || byteCount === undefined)
-    throw new Error('The header does not list it');
+  if (offset === undefined || byteCount === undefined) {
+    throw new Error('The header has no offset or byte count for it');
+  }
   const rowBytes = blockWidth * bytesPerSample;
   const neededBytes = rowCount * rowBytes;
   // A sparse file omits the blocks that hold no data.
@@ -119,20 +120,6 @@ async function inflateRows(
     throw new Error(`It inflates to ${rows.length} bytes, expected at least ${neededBytes}`);
   }
   return rows;
-}
-
-/** TIFF predictor 2 stores each sample as the difference from its west neighbour, modulo its range. */
-function undoPredictor({ samples, extent, needed }: DecodedBlock) {
-  const columnCount = needed.column + needed.width - extent.column;
-  for (let row = needed.row; row < needed.row + needed.height; row++) {
-    const start = (row - extent.row) * extent.width;
-    const end = start + columnCount;
-    let sum = 0;
-    for (let index = start; index < end; index++) {
-      sum = (sum + (samples[index] ?? 0)) | 0;
-      samples[index] = sum;
-    }
-  }
 }
 
 function encloseRectangles(a: GridRectangle, b: GridRectangle): GridRectangle {

@@ -37,8 +37,9 @@ export async function readGeoTiffLayout(
   const header = await fetchRange(url, 0, HEADER_BYTES);
   try {
     const image = await openImage(header);
-    assertFormat(image, expected);
     const directory = image.getFileDirectory();
+    const predictor = (await directory.loadValue('Predictor')) ?? NO_PREDICTOR;
+    assertFormat(image, predictor, expected);
     const [eastingM = NaN, northingM = NaN] = image.getOrigin();
     const { cellSizeM, bytesPerSample } = expected;
     return {
@@ -52,7 +53,7 @@ export async function readGeoTiffLayout(
       blockWidth: image.getTileWidth(),
       blockHeight: image.getTileHeight(),
       bytesPerSample,
-      hasPredictor: directory.getValue('Predictor') === HORIZONTAL_PREDICTOR,
+      hasPredictor: predictor === HORIZONTAL_PREDICTOR,
       blockOffsets:
         (await directory.loadValue(image.isTiled ? 'TileOffsets' : 'StripOffsets')) ?? [],
       blockByteCounts:
@@ -68,18 +69,15 @@ async function openImage(header: Uint8Array) {
   return file.getImage();
 }
 
-function assertFormat(image: GeoTIFFImage, { epsg, cellSizeM, bytesPerSample }: ExpectedFormat) {
+function assertFormat(image: GeoTIFFImage, predictor: number, expected: ExpectedFormat) {
+  const { epsg, cellSizeM, bytesPerSample } = expected;
   const directory = image.getFileDirectory();
   const [eastingM = NaN, northingM = NaN] = image.getOrigin();
   const [cellWidthM, cellHeightM] = image.getResolution();
   const checks: [name: string, actual: unknown, allowed: unknown[]][] = [
     ['little-endian', image.littleEndian, [true]],
     ['Compression', directory.getValue('Compression'), [DEFLATE_COMPRESSION]],
-    [
-      'Predictor',
-      directory.getValue('Predictor') ?? NO_PREDICTOR,
-      [NO_PREDICTOR, HORIZONTAL_PREDICTOR],
-    ],
+    ['Predictor', predictor, [NO_PREDICTOR, HORIZONTAL_PREDICTOR]],
     ['SamplesPerPixel', image.getSamplesPerPixel(), [1]],
     ['SampleFormat', image.getSampleFormat(), [UNSIGNED_SAMPLE_FORMAT]],
     ['BitsPerSample', image.getBitsPerSample(), [8 * bytesPerSample]],
