@@ -144,6 +144,13 @@ describe('boundarySchema', () => {
     expect(boundarySchema.parse({ ...square, coordinates })).toEqual(square);
   });
 
+  test('refuses 200,000 positions without parsing them', () => {
+    const polygon = { type: 'Polygon', coordinates: [Array(200_000).fill('malformed')] };
+    expect(boundarySchema.safeParse(polygon).error?.issues).toMatchObject([
+      { message: 'tooManyVertices' },
+    ]);
+  });
+
   test('keeps holes', () => {
     const polygon = parsePolygon(SQUARE, '1,1 2,1 2,2');
     expect(boundarySchema.parse(polygon)).toEqual(polygon);
@@ -155,7 +162,7 @@ describe('boundarySchema', () => {
     ['a latitude above 90', createRectangle({ latitude: 91 })],
     ['a longitude above 180', createRectangle({ longitude: 181 })],
     ['NaN', createRectangle({ longitude: NaN })],
-    ['200,000 malformed positions', { type: 'Polygon', coordinates: [Array(200_000).fill(0)] }],
+    ['100 malformed positions', { type: 'Polygon', coordinates: [Array(100).fill(0)] }],
   ])('reports %s as one invalidPolygon', (_description, value) => {
     expect(boundarySchema.safeParse(value).error?.issues).toMatchObject([
       { message: 'invalidPolygon' },

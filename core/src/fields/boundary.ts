@@ -14,6 +14,8 @@ import { hasSelfCrossing, hasValidHoles } from '../geometry/topology';
 const MIN_RING_VERTICES = 3;
 /** Over all rings, holes included. */
 const MAX_VERTICES = 100;
+/** Rings plus positions, repeated ones included. A larger input is refused before it is parsed. */
+const MAX_INPUT_ELEMENTS = 5000;
 const MIN_AREA_HA = 0.1;
 const MAX_AREA_HA = 1000;
 /** Imagery is read over a field's bounds, which a sliver of valid area could stretch without limit. */
@@ -66,19 +68,32 @@ const inputPositionSchema = z
   .tuple([z.number().min(-180).max(180), z.number().min(-90).max(90), z.number().optional()])
   .transform(([longitude, latitude]): Position => [longitude, latitude]);
 
+const inputRingsSchema = z.array(z.array(inputPositionSchema));
+
 const inputPolygonSchema = z.object({
   type: z.literal('Polygon'),
-  coordinates: z.array(z.array(inputPositionSchema)),
+  coordinates: z.array(z.unknown()),
 });
+
+function parseBoundary(value: unknown): Polygon | BoundaryProblem {
+  const uncheckedRings = inputPolygonSchema.safeParse(value).data?.coordinates;
+  if (!uncheckedRings) return 'invalidPolygon';
+  if (uncheckedRings.length + uncheckedRings.flat().length > MAX_INPUT_ELEMENTS)
+    return 'tooManyVertices';
+  const { data: coordinates } = inputRingsSchema.safeParse(uncheckedRings);
+  if (!coordinates) return 'invalidPolygon';
+  const problem = findBoundaryProblem({ type: 'Polygon', coordinates });
+  return problem ?? createPolygon(coordinates.map(listVertices));
+}
 
 /** Reports one `BoundaryProblem`, however many positions are invalid. Drops repeated points. */
 export const boundarySchema = z
   .custom<Polygon>()
   .transform((value, context) => {
-    const { data: polygon } = inputPolygonSchema.safeParse(value);
-    const problem = polygon ? findBoundaryProblem(polygon) : 'invalidPolygon';
-    if (problem) context.addIssue(problem);
-    return polygon ? createPolygon(polygon.coordinates.map(listVertices)) : z.NEVER;
+    const result = parseBoundary(value);
+    if (typeof result !== 'string') return result;
+    context.addIssue(result);
+    return value;
   })
   .meta({
     type: 'object',

@@ -6,7 +6,7 @@ import { findSeasonOn, getCurrentRecord, type Season, type SeasonRecord } from '
 const GROWTH_STAGES = ['initial', 'development', 'mid', 'late'] as const;
 
 /** FAO-56's four stages, then `finished`: an annual is ripe or harvested, a perennial dormant. */
-export type CropStage = (typeof GROWTH_STAGES)[number] | 'finished';
+type CropStage = (typeof GROWTH_STAGES)[number] | 'finished';
 
 /** The sowing day is day 1. A perennial counts from its usual start, also in the year of planting. */
 export function getGrowthDay({ crop, start }: Season, date: CalendarDate): number {

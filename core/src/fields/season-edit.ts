@@ -1,5 +1,5 @@
 import { addMonths, countDaysBetween, type CalendarDate } from '../calendar/calendar-date';
-import { getLatestUsualStart } from '../crops/crop-figures';
+import { getLatestUsualStart, isPerennial } from '../crops/crop-figures';
 import { getCurrentRecord, getCurrentSeason, type SeasonRecord } from './season';
 
 /** A sowing date more days than this after the current start opens a new season. */
@@ -9,7 +9,8 @@ const MAX_PLANNING_MONTHS = 12;
 export type SeasonInput = Pick<SeasonRecord, 'crop' | 'sowingDate'>;
 
 type SeasonEdit =
-  | { action: 'open' | 'correct'; record: SeasonRecord }
+  | { action: 'correct'; record: SeasonRecord }
+  | { action: 'open'; record: SeasonRecord; previousEndDate?: CalendarDate }
   | { action: 'reject'; problem: 'sowingDateTooLate' | 'beforePreviousSeason' };
 
 export function isSowingDateTooLate(sowingDate: CalendarDate, today: CalendarDate): boolean {
@@ -31,9 +32,11 @@ export function planSeasonEdit(
 
   const current = getCurrentRecord(records);
 
-  const currentStart = getCurrentSeason(records, today).start;
-  if (sowingDate !== null && countDaysBetween(currentStart, sowingDate) > MAX_CORRECTION_DAYS) {
-    return { action: 'open', record };
+  const { start, end } = getCurrentSeason(records, today);
+  if (sowingDate !== null && countDaysBetween(start, sowingDate) > MAX_CORRECTION_DAYS) {
+    // Without an end date, an undated annual could recur before a planned season starts.
+    const isUndatedAnnual = current.sowingDate === null && !isPerennial(current.crop);
+    return { action: 'open', record, previousEndDate: isUndatedAnnual ? end : undefined };
   }
 
   const previous = records[records.length - 2];

@@ -4,7 +4,7 @@ import { fieldSchema } from '../fields/schemas';
 import { sceneSchema } from '../imagery/schemas';
 
 const latestSceneSchema = sceneSchema
-  .pick({ id: true, capturedAt: true, rasterUrl: true, rasterCorners: true })
+  .pick({ id: true, version: true, capturedAt: true, rasterUrl: true, rasterCorners: true })
   .extend({
     meanIndex: z.number(),
     /** On `capturedAt` the field was fallow, not yet sown, just sown or harvested. */

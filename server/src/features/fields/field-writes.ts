@@ -5,19 +5,12 @@ import { isSamePolygon } from '@farm/core/geometry/polygon';
 import type { DatabaseTransaction } from '../../db/database';
 import { createNotFoundError, ProblemError } from '../../http/problem-error';
 import { enqueueJob } from '../../jobs/enqueue-job';
-import type { BankClock } from '../../services';
 import { reversePoints } from '../score/ledger';
 import { buildBoundaryColumns } from './boundary-columns';
 import type { StoredField } from './field-store';
 import { assertHoldingLimits, awardFieldPoints } from './holdings';
 import { saveSeason } from './save-season';
-
-export interface WriteContext {
-  /** Holds the lock from `lockHoldings` for `ownerId`. */
-  trx: DatabaseTransaction;
-  ownerId: string;
-  clock: BankClock;
-}
+import type { WriteContext } from './write-runner';
 
 export async function insertField(
   { trx, ownerId, clock }: WriteContext,

@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
 import { CROPS } from '@farm/core/crops/crop';
+import { findSeasonOn } from '@farm/core/fields/season';
 import { createPolygon } from '@farm/core/geometry/polygon';
+import { sql } from 'kysely';
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
 
 import { isReferenceDataMissing, readReferenceJson } from '../../../../test/support/reference-data';
@@ -15,6 +17,7 @@ import {
   type TestProducer,
   type TestServer,
 } from '../../../../test/support/test-server';
+import { createApi } from '../../api';
 import { readOwnedField } from './field-store';
 
 let server: TestServer;
@@ -45,6 +48,20 @@ async function createFields(fieldCount: number, overrides = {}) {
   return results.flatMap((result) =>
     result.status === 'rejected' ? [result.reason.problem.code] : [],
   );
+}
+
+async function insertFieldCopies(id: string, copyCount: number) {
+  const columns = sql`owner_id, name, irrigated, polygon, area_ha, bounds,
+    center_latitude, center_longitude, created_at, updated_at`;
+  await sql`
+    with copies as (
+      insert into fields (${columns})
+      select ${columns} from fields, generate_series(1, ${copyCount}) where id = ${id}
+      returning id, owner_id
+    )
+    insert into seasons (field_id, owner_id, crop, start_date)
+    select id, owner_id, 'maize', '2026-04-20' from copies
+  `.execute(server.services.db);
 }
 
 describe('creating a field', () => {
@@ -123,15 +140,27 @@ describe("another owner's field id", () => {
 
 describe('holding limits', () => {
   test('concurrent requests stop at 500 fields', async () => {
-    for (let batchIndex = 0; batchIndex < 9; batchIndex += 1) await createFields(55);
+    await insertFieldCopies((await createTestField(producer)).id, 494);
     expect(await createFields(7)).toEqual(['tooManyFields', 'tooManyFields']);
     expect(await producer.api.listFields()).toHaveLength(500);
   });
 
   const polygonOf990Ha = createRectangle({ widthM: 3300, heightM: 3000 });
 
-  test('concurrent requests stop at 20,000 ha', async () => {
-    expect(await createFields(21, { polygon: polygonOf990Ha })).toEqual(['totalAreaTooLarge']);
+  test('concurrent requests to separate API instances stop at 20,000 ha', async () => {
+    await createFields(19, { polygon: polygonOf990Ha });
+    const instances = await Promise.all([1, 2, 3].map(() => createApi(server.services)));
+    await Promise.all(instances.map(async (instance) => instance.ready()));
+    const request = {
+      method: 'POST' as const,
+      url: '/fields',
+      headers: { authorization: `Bearer ${producer.token}` },
+      body: buildFieldInput({ polygon: polygonOf990Ha }),
+    };
+
+    const responses = await Promise.all(instances.map((instance) => instance.inject(request)));
+
+    expect(responses.map(({ statusCode }) => statusCode).sort()).toEqual([201, 409, 409]);
   });
 
   test('a redraw from 19,999 to 20,001 ha in total is rolled back', async () => {
@@ -189,6 +218,12 @@ describe('updating a field', () => {
       { crop: 'maize', startDate: '2026-04-15' },
       { crop: 'potato', startDate: '2026-07-15' },
     ]);
+  });
+
+  test('a planned season stops an undated annual from recurring', async () => {
+    const { id } = await createTestField(producer, { crop: 'wheat', sowingDate: null });
+    await updateField(id, { crop: 'maize', sowingDate: '2027-04-20' });
+    expect(findSeasonOn((await readStoredField(id)).seasons, '2027-01-15')).toBeNull();
   });
 
   test('a null sowing date clears the date', async () => {

@@ -5,19 +5,14 @@ import type { fieldRoutes } from '@farm/core/fields/routes';
 import type { Handlers } from '../../http/handlers';
 import type { Services } from '../../services';
 import { readOwnedField, selectOwnedField, toField } from './field-store';
-import { deleteField, insertField, updateField, type WriteContext } from './field-writes';
-import { lockHoldings } from './holdings';
+import { deleteField, insertField, updateField } from './field-writes';
+import { createWriteRunner, type WriteContext } from './write-runner';
 
 export function createFieldHandlers({
   db,
   clock,
 }: Pick<Services, 'db' | 'clock'>): Handlers<typeof fieldRoutes> {
-  function runWrite<Result>(ownerId: string, write: (context: WriteContext) => Promise<Result>) {
-    return db.transaction().execute(async (trx) => {
-      await lockHoldings(trx, ownerId);
-      return write({ trx, ownerId, clock });
-    });
-  }
+  const runWrite = createWriteRunner({ db, clock });
 
   async function readSavedField({ trx, ownerId }: WriteContext, id: string) {
     return toField(await readOwnedField(trx, ownerId, id), clock.getToday());

@@ -8,16 +8,6 @@ import { awardPoints } from '../score/ledger';
 const MAX_FIELD_COUNT = 500;
 const MAX_TOTAL_AREA_HA = 20_000;
 
-/** Serializes one owner's field writes, because the limits and the points span all their fields. */
-export async function lockHoldings(trx: DatabaseTransaction, ownerId: string): Promise<void> {
-  await trx
-    .selectFrom('profiles')
-    .select('id')
-    .where('id', '=', ownerId)
-    .forNoKeyUpdate()
-    .executeTakeFirstOrThrow(() => new ProblemError('unauthenticated', 'The account was deleted'));
-}
-
 /** Runs after the write, which the thrown error rolls back. */
 export async function assertHoldingLimits(
   trx: DatabaseTransaction,

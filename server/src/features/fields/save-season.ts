@@ -1,5 +1,5 @@
 import type { CalendarDate } from '@farm/core/calendar/calendar-date';
-import { getCurrentRecord } from '@farm/core/fields/season';
+import { getCurrentRecord, type SeasonRecord } from '@farm/core/fields/season';
 import { planSeasonEdit, type SeasonInput } from '@farm/core/fields/season-edit';
 
 import type { DatabaseTransaction } from '../../db/database';
@@ -13,23 +13,27 @@ export async function saveSeason(
   input: SeasonInput,
   today: CalendarDate,
 ): Promise<void> {
+  const updateCurrentSeason = (columns: Partial<SeasonRecord>) =>
+    trx
+      .updateTable('seasons')
+      .set(columns)
+      .where('ownerId', '=', ownerId)
+      .where('fieldId', '=', fieldId)
+      .where('startDate', '=', getCurrentRecord(seasons).startDate)
+      .execute();
+
   const edit = planSeasonEdit(seasons, input, today);
   switch (edit.action) {
     case 'reject':
       throw createInvalidInputError([{ path: 'sowingDate', message: edit.problem }]);
+    case 'correct':
+      await updateCurrentSeason(edit.record);
+      return;
     case 'open':
+      if (edit.previousEndDate) await updateCurrentSeason({ endDate: edit.previousEndDate });
       await trx
         .insertInto('seasons')
         .values({ ...edit.record, ownerId, fieldId })
-        .execute();
-      return;
-    case 'correct':
-      await trx
-        .updateTable('seasons')
-        .set(edit.record)
-        .where('ownerId', '=', ownerId)
-        .where('fieldId', '=', fieldId)
-        .where('startDate', '=', getCurrentRecord(seasons).startDate)
         .execute();
   }
 }

@@ -58,6 +58,7 @@ function toLatestScene(row: OverviewRow): FieldOverview['latestScene'] {
   if (id === null || version === null || capturedAt === null || meanIndex === null) return null;
   return {
     id,
+    version,
     capturedAt,
     meanIndex,
     rasterUrl: row.hasRaster ? buildRasterUrl({ id, version }) : null,
