@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { getButton, getTextbox } from '../support/browser/controls';
 import { expect, test } from '../support/browser/fixtures';
-import { countMapPixels, dragFinger, tapMap } from '../support/browser/map-actions';
+import { countMapPixels, dragFinger, tapMap, waitForBaseMap } from '../support/browser/map-actions';
 import { createRectangle, createTestField } from '../support/test-fields';
 
 const CUMRA = { latitude: 37.5732, longitude: 32.77446 };
@@ -24,18 +24,21 @@ const DRAWN_AREA_HA = (200 * 110 * METERS_PER_PIXEL ** 2) / 10_000;
 test.use({ hasTouch: true });
 
 /** Leaves the editor of a new field centered on Çumra at zoom 16. */
-async function openNewField(page: Page) {
+async function openNewField(page: Page, { hasBaseMap = true } = {}) {
   await getButton(page, 'Add field').tap();
   await getButton(page, 'Find district').tap();
   await page.getByPlaceholder('Search').fill('cumra');
   await getButton(page, 'Çumra Konya').tap();
   await getButton(page, 'Zoom in').tap();
   await getButton(page, 'Zoom in').tap();
+  if (hasBaseMap) await waitForBaseMap(page);
 }
 
 async function openSavedField(page: Page) {
   await getFieldCard(page).tap();
   await getButton(page, 'Edit field').tap();
+  await expect(getButton(page, 'Point 1')).toBeVisible();
+  await waitForBaseMap(page);
 }
 
 async function drawPoints(page: Page, offsets: readonly (typeof CORNERS)[number][]) {
@@ -129,7 +132,7 @@ test('the boundary is drawn while the base map does not answer', async ({
 }) => {
   await page.route(server.standIns.imagery.mapStyleUrl, () => undefined);
   await openSignedIn();
-  await openNewField(page);
+  await openNewField(page, { hasBaseMap: false });
 
   await drawPoints(page, CORNERS);
 

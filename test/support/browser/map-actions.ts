@@ -1,4 +1,4 @@
-import type { Locator, Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 import { decode } from 'fast-png';
 
 /** In pixels, with y growing downwards. */
@@ -6,6 +6,9 @@ type Offset = readonly [x: number, y: number];
 
 type Color = readonly [red: number, green: number, blue: number];
 
+const PLAIN_GROUND_COLOR: Color = [205, 210, 215];
+/** Borders over the map have the ground's color too. */
+const MAX_BORDER_PIXEL_COUNT = 5000;
 const COLOR_TOLERANCE = 6;
 const DRAG_STEP_COUNT = 3;
 
@@ -48,6 +51,13 @@ export async function countMapPixels(page: Page, color: Color) {
     if (isMatch) pixelCount++;
   }
   return pixelCount;
+}
+
+/** The renderer restarts when the base map's style arrives, and misses a tap meanwhile. */
+export async function waitForBaseMap(page: Page) {
+  await expect
+    .poll(() => countMapPixels(page, PLAIN_GROUND_COLOR))
+    .toBeLessThan(MAX_BORDER_PIXEL_COUNT);
 }
 
 async function getBox(locator: Locator) {

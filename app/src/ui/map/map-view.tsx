@@ -10,8 +10,7 @@ import {
 
 import type { MapRendererProps } from '../../services/map';
 import { useServices } from '../../services/services';
-import { Text } from '../text';
-import { spacing, useColors } from '../theme';
+import { useColors } from '../theme';
 import { type DraggablePoints, MapHandles } from './map-handles';
 import { type MapCamera, type MapSize, resolveCamera } from './map-projection';
 import { useMapStyle } from './use-map-style';
@@ -23,14 +22,12 @@ interface MapViewProps extends Pick<MapRendererProps, 'shapes' | 'image' | 'onSh
   /** Change it to return to a `camera` whose value is unchanged. */
   cameraRevision?: number;
   draggablePoints?: DraggablePoints;
-  /** The source of `image`. The engine credits the base map. */
-  credit?: string;
   onPress?: (position: Position, zoom: number) => void;
   /** Must give the map a size. */
   style: StyleProp<ViewStyle>;
 }
 
-export function MapView({ style, credit, ...props }: MapViewProps) {
+export function MapView({ style, ...props }: MapViewProps) {
   const colors = useColors();
   const [size, setSize] = useState<MapSize>();
 
@@ -46,11 +43,6 @@ export function MapView({ style, credit, ...props }: MapViewProps) {
       onLayout={updateSize}
     >
       {size && <MeasuredMap {...props} size={size} />}
-      {credit !== undefined && (
-        <Text variant="caption" style={[styles.credit, { backgroundColor: colors.surface }]}>
-          {credit}
-        </Text>
-      )}
     </View>
   );
 }
@@ -62,7 +54,7 @@ function MeasuredMap({
   onPress,
   size,
   ...overlays
-}: Omit<MapViewProps, 'style' | 'credit'> & { size: MapSize }) {
+}: Omit<MapViewProps, 'style'> & { size: MapSize }) {
   const { MapRenderer } = useServices();
   const { mapStyle, styleKey } = useMapStyle();
   const [move, setMove] = useState<{ cameraKey: string; viewport: MapRendererProps['viewport'] }>();
@@ -72,7 +64,7 @@ function MeasuredMap({
   return (
     <>
       <MapRenderer
-        // After a style change, Android adds the overlays back in an arbitrary order.
+        // Android loses the overlay layers when the style changes before the previous one has loaded.
         key={styleKey}
         {...overlays}
         mapStyle={mapStyle}
@@ -93,5 +85,4 @@ function MeasuredMap({
 
 const styles = StyleSheet.create({
   map: { overflow: 'hidden' },
-  credit: { position: 'absolute', top: 0, left: 0, paddingHorizontal: spacing.xs },
 });
