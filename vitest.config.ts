@@ -6,7 +6,7 @@ export default defineConfig({
     globalSetup: 'test/support/template-database.ts',
     // Loading the server's modules once a worker, not once a file, halves the run.
     isolate: false,
-    testTimeout: 120_000,
+    testTimeout: 60_000,
     hookTimeout: 120_000,
   },
 });

@@ -22,13 +22,18 @@ export async function enqueueJob<Name extends JobName>(
   payload: JobPayloads[Name],
   { key, priority = 0, delaySeconds = 0 }: EnqueueOptions = {},
 ): Promise<void> {
-  await sql`
-    select from graphile_worker.add_job(
+  const addJob = sql<{ id: number | null }>`
+    select id from graphile_worker.add_job(
       ${name},
       ${JSON.stringify(payload)}::json,
       run_at => now() + make_interval(secs => ${delaySeconds}),
       max_attempts => ${MAX_ATTEMPTS},
       job_key => ${key ?? null},
       priority => ${priority}
-    )`.execute(db);
+    )`;
+  // add_job adds nothing when a worker takes the job with the same key during the call.
+  let jobId;
+  do {
+    jobId = (await addJob.execute(db)).rows[0]?.id;
+  } while (jobId === null);
 }

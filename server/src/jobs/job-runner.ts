@@ -3,6 +3,7 @@ import type { Pool } from 'pg';
 import type { Logger } from 'pino';
 
 import type { Job, Jobs, WorkerPool } from './job';
+import { superviseRunner } from './supervise-runner';
 
 const CONCURRENCY: Record<WorkerPool, number> = {
   general: 4,
@@ -19,22 +20,17 @@ export interface JobRunner {
   stop: () => Promise<void>;
 }
 
-export async function startJobRunner(
-  services: { pool: Pool; log: Logger },
-  jobs: Jobs,
-): Promise<JobRunner> {
+interface RunnerServices {
+  pool: Pool;
+  log: Logger;
+}
+
+export async function startJobRunner(services: RunnerServices, jobs: Jobs): Promise<JobRunner> {
   const namedJobs = Object.entries(jobs) as [string, Job<unknown>][];
   const runners = await Promise.all(
     Object.entries(CONCURRENCY).map(([workerPool, concurrency]) => {
       const poolJobs = namedJobs.filter(([, job]) => job.pool === workerPool);
-      return run({
-        pgPool: services.pool,
-        concurrency,
-        noHandleSignals: true,
-        logger: createWorkerLogger(services.log),
-        taskList: Object.fromEntries<Task>(poolJobs.map(([name, job]) => [name, job.run])),
-        parsedCronItems: parseCronItems(poolJobs.flatMap(([name, job]) => toCronItems(name, job))),
-      });
+      return superviseRunner(services.log, () => startRunner(services, poolJobs, concurrency));
     }),
   );
   return {
@@ -42,6 +38,23 @@ export async function startJobRunner(
       await Promise.all(runners.map((runner) => runner.stop()));
     },
   };
+}
+
+function startRunner(
+  { pool, log }: RunnerServices,
+  jobs: [string, Job<unknown>][],
+  concurrency: number,
+) {
+  return run({
+    pgPool: pool,
+    concurrency,
+    noHandleSignals: true,
+    logger: createWorkerLogger(log),
+    taskList: Object.fromEntries<Task>(jobs.map(([name, job]) => [name, job.run])),
+    parsedCronItems: parseCronItems(jobs.flatMap(([name, job]) => toCronItems(name, job))),
+    // Only in batch mode does the library wait for a job's outcome to be stored before it stops.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
+  });
 }
 
 function toCronItems(name: string, { schedule }: Job<unknown>) {
