@@ -73,6 +73,8 @@ export async function startTestServer(options: TestServerOptions = {}) {
     producerCount += 1;
     const contact = account.contact ?? `+90555${String(producerCount).padStart(7, '0')}`;
     const defaults = { displayName: `Producer ${producerCount}`, language: 'en' as const };
+    // Every test account signs in from the loopback address, whose limit a long test would reach.
+    await stack.services.db.deleteFrom('rateLimits').where('key', 'like', 'codesPer%').execute();
     await createClient().requestCode({ body: { contact } });
     const body = { ...defaults, ...account, contact, code: readCode(contact) };
     const { token, profile } = await createClient().verifyCode({ body });
