@@ -1,8 +1,7 @@
 import { z } from 'zod';
 
 import { calendarDateSchema } from '../calendar/calendar-date';
-
-const positionSchema = z.tuple([z.number(), z.number()]);
+import { positionSchema } from '../geometry/polygon';
 
 /** A raster's corners as [longitude, latitude]: top left, top right, bottom right, bottom left. */
 export const rasterCornersSchema = z.tuple([

@@ -1,0 +1,206 @@
+import { EventEmitter, once } from 'node:events';
+
+import { afterAll, beforeAll, beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
+
+import { createRectangle } from '../../../../test/support/test-fields';
+import {
+  addPass,
+  countImageryRequests,
+  createWatchedField,
+  resetImagery,
+} from '../../../../test/support/test-scenes';
+import { startTestServer, type TestServer } from '../../../../test/support/test-server';
+
+const NOW = '2026-06-15T09:00:00Z';
+
+let server: TestServer;
+beforeAll(async () => {
+  server = await startTestServer();
+});
+beforeEach(() => resetImagery(server, NOW));
+afterAll(() => server.stop());
+
+/** Pauses the next item's reading after its pixels are fetched and before they are stored. */
+function pauseNextRead() {
+  const { imagery } = server.services;
+  const { readItem } = imagery;
+  const events = new EventEmitter();
+  const spy = vi.spyOn(imagery, 'readItem').mockImplementationOnce(async function* (item, targets) {
+    for await (const batch of readItem(item, targets)) {
+      const resumed = once(events, 'resume');
+      events.emit('pause');
+      await resumed;
+      yield batch;
+    }
+  });
+  onTestFinished(() => spy.mockRestore());
+  return { paused: once(events, 'pause'), resumeRead: () => events.emit('resume') };
+}
+
+describe('the depth of a history', () => {
+  const DAYS = [
+    '2026-06-11',
+    '2025-06-15',
+    '2025-06-14',
+    '2025-03-01',
+    '2025-02-28',
+    '2024-06-15',
+    '2024-06-14',
+  ];
+
+  it.each([
+    ['12 months for a later sowing date', '2026-04-15', '2025-06-15'],
+    ['12 months without a sowing date', undefined, '2025-06-15'],
+    ['to an earlier sowing date', '2025-03-01', '2025-03-01'],
+    ['24 months at most', '2024-01-10', '2024-06-15'],
+  ])('reaches back %s', async (_depth, sowingDate, firstDay) => {
+    for (const day of DAYS) addPass(server, day);
+
+    const field = await createWatchedField(server, { crop: 'alfalfa', sowingDate });
+    await server.settle();
+
+    expect(await field.listSceneDays()).toEqual(DAYS.filter((day) => day >= firstDay));
+  });
+
+  it('grows when the sowing date is corrected to an earlier one', async () => {
+    addPass(server, '2025-03-01');
+    const field = await createWatchedField(server);
+    await server.settle();
+
+    await field.updateField({ sowingDate: '2025-03-01' });
+    await server.settle();
+
+    expect(await field.listSceneDays()).toEqual(['2025-03-01']);
+  });
+
+  it('misses no day where two steps meet', async () => {
+    const days = [
+      '2026-05-02',
+      '2026-05-01',
+      '2026-04-30',
+      '2025-11-03',
+      '2025-11-02',
+      '2025-11-01',
+    ];
+    for (const day of days) addPass(server, day);
+
+    const field = await createWatchedField(server);
+    await server.settle();
+
+    expect(await field.listSceneDays()).toEqual(days);
+  });
+});
+
+describe('the cost of a history', () => {
+  /** Fails the fields' first searches, so that all of them are waiting when the sweep runs. */
+  async function countAssetRequestsForWaitingFields(fieldCount: number) {
+    await resetImagery(server, NOW);
+    addPass(server, '2026-05-20');
+    addPass(server, '2026-01-20');
+    server.standIns.imagery.setFault({ kind: 'status', status: 503 });
+    for (let index = 0; index < fieldCount; index++) await createWatchedField(server);
+    await server.settle();
+    server.standIns.imagery.setFault(undefined);
+    return countImageryRequests(server, /assets/, () => server.runJob('sweepImagery'));
+  }
+
+  it('is the same for three waiting fields on the same blocks as for one', async () => {
+    const requestCountForOne = await countAssetRequestsForWaitingFields(1);
+
+    expect(requestCountForOne).toBeGreaterThan(0);
+    expect(await countAssetRequestsForWaitingFields(3)).toBe(requestCountForOne);
+  });
+
+  describe('once the daily budget is spent', () => {
+    const DAYS = ['2026-06-11', '2026-01-20', '2025-08-20'];
+    let firstField: Awaited<ReturnType<typeof createWatchedField>>;
+
+    beforeEach(async () => {
+      const budget = vi
+        .spyOn(server.services.settings, 'IMAGERY_HISTORY_GB_PER_DAY', 'get')
+        .mockReturnValue(1e-9);
+      for (const day of DAYS) addPass(server, day);
+      firstField = await createWatchedField(server);
+      await server.settle();
+      return () => budget.mockRestore();
+    });
+
+    it('reads only the newest scenes of a new field', async () => {
+      const field = await createWatchedField(server);
+      await server.settle();
+
+      expect(await field.listSceneDays()).toEqual(['2026-06-11']);
+    });
+
+    it('continues on the next day', async () => {
+      expect(await firstField.getOverview()).toMatchObject({ isReadingImagery: true });
+
+      server.clock.set('2026-06-16T09:00:00Z');
+      await server.runJob('sweepImagery');
+
+      expect(await firstField.listSceneDays()).toEqual(DAYS);
+      expect(await firstField.getOverview()).toMatchObject({ isReadingImagery: false });
+    });
+  });
+});
+
+describe('a history in progress', () => {
+  it('commits each scene without waiting for a slower one', async () => {
+    addPass(server, '2026-06-06');
+    addPass(server, '2026-06-11');
+    const { resumeRead } = pauseNextRead();
+    onTestFinished(() => void resumeRead());
+
+    const field = await createWatchedField(server);
+
+    await expect.poll(field.listSceneDays, { timeout: 60_000 }).toEqual(['2026-06-06']);
+  });
+
+  it('stores nothing of the old boundary after a redraw', async () => {
+    const newPolygon = createRectangle({ longitude: 32.9 });
+    addPass(server, '2026-06-11');
+    addPass(server, '2026-06-06', { polygon: newPolygon });
+    const { paused, resumeRead } = pauseNextRead();
+    const field = await createWatchedField(server);
+    await paused;
+
+    await field.updateField({ polygon: newPolygon });
+    resumeRead();
+    await server.settle();
+
+    expect(await field.listSceneDays()).toEqual(['2026-06-06']);
+  });
+
+  it('ends without a scene or an error after a deletion', async () => {
+    addPass(server, '2026-06-11');
+    const { paused, resumeRead } = pauseNextRead();
+    const field = await createWatchedField(server);
+    await paused;
+    const firstLogIndex = server.logLines.length;
+
+    await field.deleteField();
+    resumeRead();
+    await server.settle();
+
+    expect(await server.services.db.selectFrom('scenes').select('id').execute()).toEqual([]);
+    expect(server.logLines.slice(firstLogIndex).join()).not.toMatch(/failed/i);
+  });
+});
+
+describe('a redrawn boundary', () => {
+  it('has its complete history replaced', async () => {
+    const newPolygon = createRectangle({ longitude: 32.9 });
+    addPass(server, '2026-06-11', { index: 0.8 });
+    addPass(server, '2026-01-20', { index: 0.8 });
+    addPass(server, '2026-01-20', { index: 0.3, polygon: newPolygon });
+    const field = await createWatchedField(server);
+    await server.settle();
+
+    await field.updateField({ polygon: newPolygon });
+    await server.settle();
+
+    expect(await field.listScenes()).toMatchObject([
+      { capturedAt: '2026-01-20', meanIndex: expect.closeTo(0.3, 3) },
+    ]);
+  });
+});

@@ -1,0 +1,55 @@
+import type { ScriptedScene } from '../../dev/stand-ins/imagery/scripted-source';
+import { createRectangle, createTestField } from './test-fields';
+import type { TestServer } from './test-server';
+
+export const CLOUD_CLASS = 9;
+
+/** Adds a catalogue item captured on the morning of `day`, by default over the default test field. */
+export function addPass(server: TestServer, day: string, script: Partial<ScriptedScene> = {}) {
+  const defaults = { polygon: createRectangle(), capturedAt: `${day}T08:40:00Z` };
+  return server.scriptedImagery.addScene({ ...defaults, ...script });
+}
+
+/** A new producer's field. Its history is still being read when this resolves. */
+export async function createWatchedField(
+  server: TestServer,
+  overrides: Record<string, unknown> = {},
+) {
+  const producer = await server.signUp();
+  const { id } = await createTestField(producer, overrides);
+  const params = { id };
+  const listScenes = async () => (await producer.api.listScenes({ params, query: {} })).items;
+  return {
+    id,
+    producer,
+    listScenes,
+    listSceneDays: async () => (await listScenes()).map((scene) => scene.capturedAt),
+    getOverview: () => producer.api.getField({ params }),
+    updateField: (body: Record<string, unknown>) => producer.api.updateField({ params, body }),
+    deleteField: () => producer.api.deleteField({ params }),
+  };
+}
+
+/** Removes every field, catalogue item and fault, so that one server can serve many tests. */
+export async function resetImagery(server: TestServer, now: string) {
+  await server.settle();
+  for (const table of ['fields', 'imageryAreas', 'imageryItems', 'historyDownloads'] as const) {
+    await server.services.db.deleteFrom(table).execute();
+  }
+  server.scriptedImagery.clearScenes();
+  server.standIns.imagery.setFault(undefined);
+  server.standIns.imagery.requestUrls.length = 0;
+  server.clock.set(now);
+}
+
+/** Counts the requests matching `urlPattern` that the imagery stand-in gets during `action`. */
+export async function countImageryRequests(
+  server: TestServer,
+  urlPattern: RegExp,
+  action: () => Promise<unknown>,
+) {
+  const { requestUrls } = server.standIns.imagery;
+  const startIndex = requestUrls.length;
+  await action();
+  return requestUrls.slice(startIndex).filter((url) => urlPattern.test(url)).length;
+}
