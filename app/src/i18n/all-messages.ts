@@ -2,6 +2,7 @@ import type { ProblemCode } from '@farm/core/api/problem';
 
 import type { Message, Translations } from './message-tree';
 import { authMessages } from './messages/auth';
+import { chartMessages } from './messages/chart';
 import { cropMessages } from './messages/crops';
 import { fieldMessages } from './messages/fields';
 import { imageryMessages } from './messages/imagery';
@@ -14,6 +15,7 @@ import { zoneMessages } from './messages/zones';
 export const allMessages = {
   ui: uiMessages,
   map: mapMessages,
+  chart: chartMessages,
   auth: authMessages,
   profile: profileMessages,
   crops: cropMessages,

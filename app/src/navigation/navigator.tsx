@@ -13,6 +13,7 @@ import { useSession } from '../features/auth/session-provider';
 import { SignInScreen } from '../features/auth/sign-in-screen';
 import { VerifyCodeScreen } from '../features/auth/verify-code-screen';
 import { FieldEditorScreen } from '../features/fields/field-editor-screen';
+import { FieldDetailScreen } from '../features/overview/field-detail-screen';
 import { EditNameScreen, WelcomeScreen } from '../features/profile/name-screens';
 import { useLanguageSync } from '../features/profile/use-language-sync';
 import { useProfile } from '../features/profile/use-profile';
@@ -56,6 +57,7 @@ function SignedInStack() {
         <>
           <Stack.Screen name="Tabs" component={Tabs} />
           <Stack.Screen name="EditName" component={EditNameScreen} />
+          <Stack.Screen name="FieldDetail" component={FieldDetailScreen} />
           <Stack.Screen name="FieldEditor" component={FieldEditorScreen} />
         </>
       )}

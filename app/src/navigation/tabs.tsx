@@ -5,6 +5,7 @@ import {
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { FieldListScreen } from '../features/overview/field-list-screen';
 import { ProfileScreen } from '../features/profile/profile-screen';
 import { Icon, type IconName } from '../ui/icon';
 import { typography, useColors } from '../ui/theme';
@@ -34,6 +35,11 @@ export function Tabs() {
         },
       }}
     >
+      <Tab.Screen
+        name="FieldList"
+        component={FieldListScreen}
+        options={createTabOptions(t('ui.tabs.fields'), 'view-dashboard', 'view-dashboard-outline')}
+      />
       <Tab.Screen
         name="Profile"
         component={ProfileScreen}

@@ -9,11 +9,12 @@ import { MAIN_CONTROL_HEIGHT, spacing, useColors } from './theme';
 
 interface HeaderProps {
   title: string;
+  subtitle?: string;
   onBack?: () => void;
   actions?: ReactNode;
 }
 
-export function Header({ title, onBack, actions }: HeaderProps) {
+export function Header({ title, subtitle, onBack, actions }: HeaderProps) {
   const { t } = useTranslation();
   const colors = useColors();
   const insets = useSafeAreaInsets();
@@ -24,15 +25,16 @@ export function Header({ title, onBack, actions }: HeaderProps) {
         {onBack && (
           <IconButton icon="arrow-left" color="onFrame" label={t('ui.back')} onPress={onBack} />
         )}
-        <Text
-          variant="screenTitle"
-          color="onFrame"
-          role="heading"
-          numberOfLines={2}
-          style={[styles.title, !onBack && styles.leadingTitle]}
-        >
-          {title}
-        </Text>
+        <View style={[styles.title, !onBack && styles.leadingTitle]}>
+          <Text variant="screenTitle" color="onFrame" role="heading" numberOfLines={2}>
+            {title}
+          </Text>
+          {subtitle !== undefined && (
+            <Text variant="caption" color="onFrame">
+              {subtitle}
+            </Text>
+          )}
+        </View>
         {actions}
       </View>
     </View>

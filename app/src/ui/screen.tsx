@@ -1,6 +1,5 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useNavigation, useRoute } from '@react-navigation/native';
-import { type ReactNode, useContext } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -12,6 +11,7 @@ import { spacing, useColors } from './theme';
 
 interface ScreenLayoutProps {
   title: string;
+  subtitle?: string;
   /** Icon buttons at the end of the header. */
   actions?: ReactNode;
   /** Pinned under the content, and above the keyboard. */
@@ -22,15 +22,23 @@ interface ScreenLayoutProps {
   children: ReactNode;
 }
 
-export function Screen({ title, actions, footer, offlineMessage, children }: ScreenLayoutProps) {
+export function Screen({
+  title,
+  subtitle,
+  actions,
+  footer,
+  offlineMessage,
+  children,
+}: ScreenLayoutProps) {
   const { t } = useTranslation();
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const isOnline = useIsOnline();
   const navigation = useNavigation();
   const route = useRoute();
-  const isTab = useContext(BottomTabBarHeightContext) !== undefined;
-  const hasBackButton = !isTab && navigation.getState()?.routes[0]?.key !== route.key;
+  const navigatorState = navigation.getState();
+  const isTab = navigatorState?.type === 'tab';
+  const hasBackButton = !isTab && navigatorState?.routes[0]?.key !== route.key;
 
   return (
     <View
@@ -46,6 +54,7 @@ export function Screen({ title, actions, footer, offlineMessage, children }: Scr
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <Header
           title={title}
+          subtitle={subtitle}
           actions={actions}
           onBack={hasBackButton ? () => navigation.goBack() : undefined}
         />

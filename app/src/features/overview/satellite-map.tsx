@@ -1,0 +1,115 @@
+import type { Field } from '@farm/core/fields/schemas';
+import { computeBounds } from '@farm/core/geometry/bounds';
+import type { Scene } from '@farm/core/imagery/schemas';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import type { MapShape } from '../../services/map';
+import { Badge } from '../../ui/badge';
+import { Banner } from '../../ui/banner';
+import { IconButton } from '../../ui/icon-button';
+import { MapView } from '../../ui/map/map-view';
+import { CORNER_RADIUS, lightTheme, spacing, useColors } from '../../ui/theme';
+import { useRaster } from '../imagery/use-raster';
+import type { VisibleZone } from '../zones/visible-zones';
+import { causeIcons } from '../zones/zone-row';
+import { createZoneShapes } from '../zones/zone-shapes';
+
+/** Of the window's height. The rest shows the dates, the legend and the number of zones. */
+const MAP_HEIGHT_FRACTION = 0.48;
+const CLOUD_FILL_OPACITY = 0.75;
+
+interface SatelliteMapProps {
+  field: Field;
+  scene?: Scene;
+  zones?: VisibleZone[];
+  selectedZoneId?: string;
+  onSelectZone?: (zoneId: string) => void;
+}
+
+export function SatelliteMap({
+  field,
+  scene,
+  zones = [],
+  selectedZoneId,
+  onSelectZone,
+}: SatelliteMapProps) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const { height } = useWindowDimensions();
+  const [cameraRevision, setCameraRevision] = useState(0);
+  const raster = useRaster(field.id, scene);
+  const isCloudy = scene?.status === 'cloudy';
+  const isPurged = scene?.status === 'ready' && scene.rasterUrl === null;
+  const selectedCause = zones.find(({ zone }) => zone.id === selectedZoneId)?.zone.cause;
+  const boundary: MapShape = {
+    geometry: field.polygon,
+    color: lightTheme.colors.surface,
+    casingColor: lightTheme.colors.text,
+    fillOpacity: isCloudy ? CLOUD_FILL_OPACITY : 0,
+  };
+
+  return (
+    <View>
+      <MapView
+        style={{ height: Math.round(height * MAP_HEIGHT_FRACTION) }}
+        camera={{ bounds: computeBounds(field.polygon) }}
+        cameraRevision={cameraRevision}
+        image={raster.data}
+        shapes={[boundary, ...createZoneShapes(zones, selectedZoneId)]}
+        onShapePress={onSelectZone}
+      />
+      <View style={styles.controls}>
+        <View style={styles.badges}>
+          {raster.isLoading && (
+            <Badge tone="onMap" icon="progress-download" label={t('ui.loading')} />
+          )}
+          {isCloudy && <Badge tone="onMap" icon="cloud" label={t('imagery.cloudy.noImage')} />}
+          {isPurged && (
+            <Badge tone="onMap" icon="image-off-outline" label={t('imagery.raster.purged')} />
+          )}
+          {selectedCause && (
+            <Badge
+              tone="selected"
+              icon={causeIcons[selectedCause]}
+              label={t(`zones.cause.${selectedCause}`)}
+            />
+          )}
+        </View>
+        <IconButton
+          icon="image-filter-center-focus"
+          label={t('overview.showWholeField')}
+          onPress={() => setCameraRevision(cameraRevision + 1)}
+          style={[styles.button, { backgroundColor: colors.surface, borderColor: colors.outline }]}
+        />
+      </View>
+      {raster.isLoadingError && (
+        <Banner
+          message={t('imagery.raster.failed')}
+          action={
+            <IconButton
+              icon="refresh"
+              label={t('ui.retry')}
+              onPress={() => void raster.refetch()}
+            />
+          }
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: {
+    position: 'absolute',
+    width: '100%',
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: spacing.sm,
+    padding: spacing.sm,
+    pointerEvents: 'box-none',
+  },
+  badges: { flex: 1, alignItems: 'flex-start', gap: spacing.xs, pointerEvents: 'none' },
+  button: { borderWidth: 1, borderRadius: CORNER_RADIUS },
+});

@@ -1,0 +1,9 @@
+import type { MessageTree } from '../message-tree';
+
+export const chartMessages = {
+  summary: {
+    en: '{{label}}: lowest {{lowest}} on {{lowestDate}}, highest {{highest}} on {{highestDate}}.',
+    tr: '{{label}}: en düşük {{lowest}} ({{lowestDate}}), en yüksek {{highest}} ({{highestDate}}).',
+  },
+  empty: { en: 'No values in this period', tr: 'Bu dönemde değer yok' },
+} as const satisfies MessageTree;

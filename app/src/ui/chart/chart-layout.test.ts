@@ -1,0 +1,25 @@
+import { expect, test } from 'vitest';
+
+import { computeChartLayout } from './chart-layout';
+
+function computeLayout(values: (number | null)[], includedValues?: number[]) {
+  const series = values.map((value) => ({ points: [{ date: '2026-06-01', value }] }));
+  const period = { start: '2026-06-01', end: '2026-06-03' };
+  return computeChartLayout({ series, period, includedValues, formatValue: String }, 300, 14);
+}
+
+test('the value axis covers every series and the included values', () => {
+  const { valueTicks } = computeLayout([12, null, 38], [0]);
+
+  expect(valueTicks.map(({ label }) => label)).toEqual(['0', '10', '20', '30', '40']);
+});
+
+test('a period of a few days has one tick a day', () => {
+  expect(computeLayout([1]).dateTicks).toEqual(['2026-06-01', '2026-06-02', '2026-06-03']);
+});
+
+test('a constant series is drawn halfway up the plot', () => {
+  const { getY, plot } = computeLayout([5]);
+
+  expect(getY(5)).toBe((plot.top + plot.bottom) / 2);
+});

@@ -1,0 +1,64 @@
+import type { CalendarDate } from '@farm/core/calendar/calendar-date';
+import { scaleLinear, scaleUtc } from 'd3-scale';
+
+import { type ChartSeries, listDefinedPoints } from './chart-series';
+
+const PLOT_HEIGHT = 160;
+/** Room for the selected point's marker, and for half of the top label. */
+const PLOT_INSET = 12;
+const VALUE_TICK_COUNT = 4;
+// SVG text cannot be measured before it is drawn, so these are estimates, in font sizes.
+const CHARACTER_WIDTH_EM = 0.55;
+const DATE_TICK_SPACING_EM = 4.5;
+const DATE_AXIS_HEIGHT_EM = 1.8;
+
+export interface ChartData {
+  series: ChartSeries[];
+  /** The date axis. It must include every point. */
+  period: { start: CalendarDate; end: CalendarDate };
+  /** Values that the value axis includes whatever the data, such as 0. */
+  includedValues?: number[];
+  formatValue: (value: number) => string;
+}
+
+export type ChartLayout = ReturnType<typeof computeChartLayout>;
+
+/** Scales and ticks, in dp from the chart's top left corner. */
+export function computeChartLayout(data: ChartData, width: number, fontSize: number) {
+  const { series, period, includedValues = [], formatValue } = data;
+  const values = [
+    ...includedValues,
+    ...series.flatMap(listDefinedPoints).map(({ value }) => value),
+  ];
+  const top = PLOT_INSET;
+  const bottom = top + PLOT_HEIGHT;
+  const getY = scaleLinear([Math.min(...values), Math.max(...values)], [bottom, top]).nice(
+    VALUE_TICK_COUNT,
+  );
+  const valueTicks = getY
+    .ticks(VALUE_TICK_COUNT)
+    .map((value) => ({ y: getY(value), label: formatValue(value) }));
+
+  const labelLength = Math.max(...valueTicks.map(({ label }) => label.length));
+  const labelWidth = labelLength * CHARACTER_WIDTH_EM * fontSize;
+  const left = labelWidth + PLOT_INSET;
+  const right = width - PLOT_INSET;
+  const dateScale = scaleUtc([Date.parse(period.start), Date.parse(period.end)], [left, right]);
+  const dateTicks = dateScale
+    .ticks((right - left) / (DATE_TICK_SPACING_EM * fontSize))
+    // Over a few days, d3 also places ticks between midnights.
+    .filter((tick) => tick.getUTCHours() === 0)
+    .map((tick): CalendarDate => tick.toISOString().slice(0, 'YYYY-MM-DD'.length));
+
+  return {
+    width,
+    height: bottom + DATE_AXIS_HEIGHT_EM * fontSize,
+    plot: { left, right, top, bottom },
+    fontSize,
+    labelWidth,
+    valueTicks,
+    dateTicks,
+    getX: (date: CalendarDate) => dateScale(Date.parse(date)),
+    getY,
+  };
+}

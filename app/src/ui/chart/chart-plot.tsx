@@ -1,0 +1,63 @@
+import type { CalendarDate } from '@farm/core/calendar/calendar-date';
+import { least } from 'd3-array';
+import { useRef, useState } from 'react';
+import { type GestureResponderEvent, StyleSheet, useWindowDimensions, View } from 'react-native';
+import Svg from 'react-native-svg';
+
+import { typography } from '../theme';
+import { ChartAxes } from './chart-axes';
+import { type ChartData, computeChartLayout } from './chart-layout';
+import { ChartLine } from './chart-line';
+import { ChartCursor } from './chart-selection';
+import { listDefinedDates } from './chart-series';
+
+interface ChartPlotProps {
+  data: ChartData;
+  selectedDate: CalendarDate;
+  onSelectDate: (date: CalendarDate) => void;
+}
+
+export function ChartPlot({ data, selectedDate, onSelectDate }: ChartPlotProps) {
+  const { fontScale } = useWindowDimensions();
+  const [width, setWidth] = useState(0);
+  const pageLeftRef = useRef(0);
+  const layout = computeChartLayout(data, width, typography.caption.fontSize * fontScale);
+
+  function selectTouchedDate({ nativeEvent }: GestureResponderEvent) {
+    const x = nativeEvent.pageX - pageLeftRef.current;
+    const nearestDate = least(listDefinedDates(data.series), (date) =>
+      Math.abs(layout.getX(date) - x),
+    );
+    if (nearestDate !== undefined) onSelectDate(nearestDate);
+  }
+
+  function startGesture(event: GestureResponderEvent) {
+    // During a move, Android measures `locationX` from whichever view is under the finger.
+    pageLeftRef.current = event.nativeEvent.pageX - event.nativeEvent.locationX;
+    selectTouchedDate(event);
+  }
+
+  return (
+    <View
+      style={[styles.plot, { height: layout.height }]}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+      onStartShouldSetResponder={() => true}
+      onResponderGrant={startGesture}
+      onResponderMove={selectTouchedDate}
+    >
+      {width > 0 && (
+        <Svg width={width} height={layout.height}>
+          <ChartAxes layout={layout} />
+          {data.series.map((series) => (
+            <ChartLine key={series.label} series={series} layout={layout} />
+          ))}
+          <ChartCursor series={data.series} date={selectedDate} layout={layout} />
+        </Svg>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  plot: { pointerEvents: 'box-only' },
+});

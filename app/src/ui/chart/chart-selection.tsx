@@ -1,0 +1,64 @@
+import type { CalendarDate } from '@farm/core/calendar/calendar-date';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Circle, Line } from 'react-native-svg';
+
+import { Text } from '../text';
+import { spacing, useColors } from '../theme';
+import type { ChartLayout } from './chart-layout';
+import { useLineStroke } from './chart-line';
+import { type ChartSeries, findValueOn } from './chart-series';
+
+const MARKER_RADIUS = 6;
+const SAMPLE_SIZE = 16;
+
+interface ChartCursorProps {
+  series: ChartSeries[];
+  date: CalendarDate;
+  layout: ChartLayout;
+}
+
+export function ChartCursor({ series, date, layout }: ChartCursorProps) {
+  const colors = useColors();
+  const x = layout.getX(date);
+  return (
+    <>
+      <Line x1={x} x2={x} y1={layout.plot.top} y2={layout.plot.bottom} stroke={colors.outline} />
+      {series.map((line) => {
+        const value = findValueOn(line, date);
+        return (
+          value !== null && (
+            <Circle
+              key={line.label}
+              cx={x}
+              cy={layout.getY(value)}
+              r={MARKER_RADIUS}
+              fill={colors.signal}
+              stroke={colors[line.color]}
+              strokeWidth={2}
+            />
+          )
+        );
+      })}
+    </>
+  );
+}
+
+/** A series' value on the selected date. It is also the series' legend. */
+export function ChartReading({ series, valueText }: { series: ChartSeries; valueText: string }) {
+  const stroke = useLineStroke(series);
+  return (
+    <View style={styles.reading}>
+      <Svg width={SAMPLE_SIZE} height={SAMPLE_SIZE}>
+        <Line {...stroke} x2={SAMPLE_SIZE} y1={SAMPLE_SIZE / 2} y2={SAMPLE_SIZE / 2} />
+      </Svg>
+      <Text variant="caption" color="mutedText">
+        {series.label}
+      </Text>
+      <Text variant="panelTitle">{valueText}</Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  reading: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+});

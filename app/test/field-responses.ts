@@ -1,0 +1,34 @@
+const corners = [
+  [32.8, 37.601],
+  [32.802, 37.601],
+  [32.802, 37.6],
+  [32.8, 37.6],
+];
+
+export function buildScene(capturedAt: string, meanIndex: number) {
+  return {
+    id: capturedAt,
+    version: 1,
+    capturedAt,
+    status: 'ready',
+    cloudPct: 0,
+    meanIndex,
+    rasterUrl: `/scenes/${capturedAt}/rasters/1`,
+    rasterCorners: corners,
+    zones: [],
+  };
+}
+
+export const field = {
+  id: 'field-a',
+  name: 'Lower field',
+  crop: 'maize',
+  polygon: { type: 'Polygon', coordinates: [[...corners, corners[0]]] },
+  areaHa: 2,
+  season: { crop: 'maize', start: '2026-04-15', end: '2026-10-01' },
+  revision: 1,
+  latestScene: null,
+  redZoneCount: 0,
+  isTooSmallToJudge: false,
+  isReadingImagery: false,
+};

@@ -1,0 +1,146 @@
+import type { Page } from '@playwright/test';
+
+import { getButton, getHeading } from '../support/browser/controls';
+import { expect, test } from '../support/browser/fixtures';
+import { countMapPixels, tapMap } from '../support/browser/map-actions';
+import { measureOverlayFit } from '../support/browser/overlay-fit';
+import {
+  getReferencePath,
+  isReferenceDataMissing,
+  readReferenceJson,
+} from '../support/reference-data';
+import { createTestField } from '../support/test-fields';
+import { addPass, CLOUD_CLASS } from '../support/test-scenes';
+import type { TestServer } from '../support/test-server';
+
+const ZONE_RED = [229, 0, 31] as const;
+/** The overlay's colour for an index of 0.75. */
+const HEALTHY_GREEN = [19, 115, 88] as const;
+
+test.use({ hasTouch: true });
+
+/** The index falls by 0.2 over ten pixels, which are 0.1 ha, in the middle of the field. */
+function addPassesWithDrop(server: TestServer) {
+  addPass(server, '2026-06-04', { index: 0.75 });
+  addPass(server, '2026-06-09', {
+    index: 0.75,
+    patches: [{ widthPx: 5, heightPx: 2, index: 0.55 }],
+  });
+}
+
+function openField(page: Page) {
+  return page.getByRole('button', { name: 'Lower field' }).click();
+}
+
+function getDateOption(page: Page, name: string) {
+  return page.getByRole('radio', { name, exact: true });
+}
+
+test.describe('a field with a drop and then a cloudy pass', () => {
+  test.beforeEach(async ({ page, server, producer, openSignedIn }) => {
+    addPassesWithDrop(server);
+    addPass(server, '2026-06-14', { sceneClass: CLOUD_CLASS });
+    await createTestField(producer);
+    await server.settle();
+    await openSignedIn();
+    await openField(page);
+    await expect.poll(() => countMapPixels(page, HEALTHY_GREEN)).toBeGreaterThan(0);
+  });
+
+  test('shows one red zone, on the map and in the list', async ({ page }) => {
+    await expect(getHeading(page, '1 red zone')).toBeVisible();
+    await expect.poll(() => countMapPixels(page, ZONE_RED)).toBeGreaterThan(0);
+
+    await tapMap(page, [0, 0]);
+
+    const zoneRow = page.getByRole('button', {
+      name: 'Likely wild animals 0.10 ha (1.0 dekar) First seen 9 Jun 2026',
+    });
+    await expect(zoneRow).toHaveAttribute('aria-selected', 'true');
+  });
+
+  test('replaces the image of a cloudy date with a way to the nearest clear one', async ({
+    page,
+  }) => {
+    await getDateOption(page, '14 Jun 2026, Cloudy').click();
+    await expect(page.getByText('Cloud hid 100% of the field')).toBeVisible();
+    await expect.poll(() => countMapPixels(page, HEALTHY_GREEN)).toBe(0);
+
+    await getButton(page, 'Nearest clear image: 9 Jun').click();
+
+    await expect(getDateOption(page, '9 Jun 2026, 0.74')).toBeChecked();
+  });
+
+  test('opens the date that is touched on the curve', async ({ page }) => {
+    await page.getByRole('slider').tap();
+    await getButton(page, 'Show this date on the map').click();
+
+    await expect(getDateOption(page, '4 Jun 2026, 0.75')).toBeChecked();
+    await expect(getHeading(page, 'No red zones on this date')).toBeVisible();
+  });
+});
+
+test('a field with no image yet says that imagery is pending', async ({
+  page,
+  server,
+  producer,
+  openSignedIn,
+}) => {
+  await createTestField(producer);
+  await server.settle();
+  await openSignedIn();
+
+  await openField(page);
+
+  await expect(getHeading(page, 'Imagery pending (usually within 5 days)')).toBeVisible();
+});
+
+test("a new field's images and zones appear without a refresh", async ({
+  page,
+  server,
+  producer,
+  openSignedIn,
+}) => {
+  addPassesWithDrop(server);
+  server.standIns.imagery.setFault({ kind: 'status', status: 503 });
+  await createTestField(producer);
+  await server.settle();
+  await openSignedIn();
+  await openField(page);
+  await expect(getHeading(page, 'Reading satellite images')).toBeVisible();
+
+  server.standIns.imagery.setFault(undefined);
+  await server.runJob('sweepImagery');
+
+  await expect(getHeading(page, '1 red zone')).toBeVisible();
+});
+
+test.describe('on recorded Sentinel-2 scenes', () => {
+  test.skip(isReferenceDataMissing, 'REFERENCE_DATA is not set');
+  test.use({
+    serverOptions: {
+      site: getReferencePath('sites/flanders'),
+      now: '2019-11-30T12:00:00Z',
+      environment: { MAP_STYLE_URL: undefined },
+    },
+  });
+
+  test('the overlay lies on the boundary', async ({ page, server, producer, openSignedIn }) => {
+    const [{ geometry }] = readReferenceJson('sites/flanders/fields.geojson').features;
+    await createTestField(producer, { polygon: geometry, sowingDate: null });
+    await server.settle();
+    // A zone at the field's edge would cover the boundary line.
+    await page.route('**/zones', (route) => route.fulfill({ json: [] }));
+    await openSignedIn();
+
+    await openField(page);
+
+    await expect(async () => {
+      const fit = measureOverlayFit(await page.getByTestId('map').screenshot());
+      console.log('FIT', fit);
+      // A satellite pixel is 13 px wide here, and its square edge cannot follow the boundary.
+      expect(fit.centroidOffsetPx).toBeLessThan(4);
+      expect(fit.intersectionOverUnion).toBeGreaterThan(0.95);
+    }).toPass({ timeout: 30_000 });
+  });
+});
