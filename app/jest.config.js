@@ -4,6 +4,7 @@ const UNTRANSPILED_PACKAGE_PREFIXES = [
   '@?expo',
   '@react-navigation',
   '@maplibre',
+  'color',
   'd3-',
   'internmap',
   'standard-navigation',

@@ -7,6 +7,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { SessionProvider } from './features/auth/session-provider';
 import type { LoadedApp } from './load-app';
 import { ServicesContext } from './services/services';
+import { ErrorBoundary } from './ui/error-boundary';
 import { darkTheme, lightTheme } from './ui/theme';
 import { ToastProvider } from './ui/toast';
 
@@ -20,7 +21,9 @@ export function AppProviders({ app, children }: PropsWithChildren<{ app: LoadedA
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <SessionProvider store={app.sessionStore}>
             <PaperProvider theme={theme}>
-              <ToastProvider>{children}</ToastProvider>
+              <ErrorBoundary>
+                <ToastProvider>{children}</ToastProvider>
+              </ErrorBoundary>
             </PaperProvider>
           </SessionProvider>
         </SafeAreaProvider>

@@ -134,3 +134,11 @@ test('an unreachable server gets a retry with the typed contact', async ({ page 
 
   await expect(page.getByText(EMAIL)).toBeVisible();
 });
+
+test('an error that is off screen is scrolled into view', async ({ page }) => {
+  await page.setViewportSize({ width: 360, height: 380 });
+
+  await getButton(page, 'Send code').click();
+
+  await expect(page.getByRole('alert')).toBeInViewport();
+});

@@ -1,4 +1,5 @@
 import type { CalendarDate } from '@farm/core/calendar/calendar-date';
+import { StatusBar } from 'expo-status-bar';
 import { useTranslation } from 'react-i18next';
 import { DatePickerModal, en, registerTranslation, tr } from 'react-native-paper-dates';
 
@@ -27,24 +28,28 @@ export function DateDialog({ title, value, minDate, maxDate, onSelect, onClose }
   const today = useToday();
 
   return (
-    <DatePickerModal
-      visible
-      mode="single"
-      locale={language}
-      label={title}
-      saveLabel={t('ui.done')}
-      uppercase={false}
-      startWeekOnMonday
-      date={toLocalDate(value ?? today)}
-      validRange={{
-        startDate: minDate === undefined ? undefined : toLocalDate(minDate),
-        endDate: maxDate === undefined ? undefined : toLocalDate(maxDate),
-      }}
-      onDismiss={onClose}
-      onConfirm={({ date }) => {
-        if (date) onSelect(fromLocalDate(date));
-        onClose();
-      }}
-    />
+    <>
+      {/* The calendar covers the dark header with the surface colour. */}
+      <StatusBar style="auto" />
+      <DatePickerModal
+        visible
+        mode="single"
+        locale={language}
+        label={title}
+        saveLabel={t('ui.done')}
+        uppercase={false}
+        startWeekOnMonday
+        date={toLocalDate(value ?? today)}
+        validRange={{
+          startDate: minDate === undefined ? undefined : toLocalDate(minDate),
+          endDate: maxDate === undefined ? undefined : toLocalDate(maxDate),
+        }}
+        onDismiss={onClose}
+        onConfirm={({ date }) => {
+          if (date) onSelect(fromLocalDate(date));
+          onClose();
+        }}
+      />
+    </>
   );
 }

@@ -4,7 +4,7 @@ import {
   type TextInputProps as PaperTextInputProps,
 } from 'react-native-paper';
 
-import { CORNER_RADIUS, useColors } from './theme';
+import { CORNER_RADIUS, typography, useColors } from './theme';
 
 export type TextInputProps = Omit<PaperTextInputProps, 'label' | 'mode' | 'ref' | 'style'>;
 
@@ -14,7 +14,7 @@ export function TextInput(props: TextInputProps) {
     <PaperTextInput
       mode="outlined"
       outlineStyle={styles.outline}
-      style={{ backgroundColor: colors.surface }}
+      style={{ backgroundColor: colors.surface, fontSize: typography.body.fontSize }}
       {...props}
     />
   );

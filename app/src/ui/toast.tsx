@@ -1,5 +1,5 @@
-import { type PropsWithChildren, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { type PropsWithChildren, useCallback, useState } from 'react';
+import { Keyboard, StyleSheet } from 'react-native';
 import { Portal, Snackbar } from 'react-native-paper';
 
 import { useErrorText } from '../i18n/use-error-text';
@@ -21,8 +21,14 @@ export function useErrorToast() {
 
 export function ToastProvider({ children }: PropsWithChildren) {
   const [message, setMessage] = useState<string>();
+  const showToast = useCallback((newMessage: string) => {
+    // The keyboard would cover the toast.
+    Keyboard.dismiss();
+    setMessage(newMessage);
+  }, []);
+
   return (
-    <ToastContext value={setMessage}>
+    <ToastContext value={showToast}>
       {children}
       {message !== undefined && (
         <Portal key={message}>

@@ -30,7 +30,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   });
 
   return (
-    <FormScreen form={form} title={t('auth.appName')} submitLabel={t('auth.sendCode')} canDiscard>
+    <FormScreen form={form} title={t('ui.appName')} submitLabel={t('auth.sendCode')} canDiscard>
       {wasRevoked && <Banner icon="logout" message={t('errors.unauthenticated')} />}
       <ScrollContent>
         <View style={styles.picture}>

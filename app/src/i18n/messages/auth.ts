@@ -3,7 +3,6 @@ import { CODE_LENGTH, MIN_PASSWORD_LENGTH } from '@farm/core/auth/schemas';
 import type { MessageTree } from '../message-tree';
 
 export const authMessages = {
-  appName: { en: 'Farm Monitoring', tr: 'Tarla Takip' },
   headline: { en: 'See your fields from space', tr: 'Tarlanızı uydudan izleyin' },
   introduction: {
     en: 'Free for every producer. Sign in or sign up with a one-time code.',
@@ -19,7 +18,7 @@ export const authMessages = {
   resetTitle: { en: 'Reset your password', tr: 'Şifrenizi yenileyin' },
   codeSentTo: {
     en: `We sent a ${CODE_LENGTH}-digit code to`,
-    tr: `${CODE_LENGTH} haneli kodu şuraya gönderdik:`,
+    tr: `${CODE_LENGTH} haneli kodunuzu gönderdik:`,
   },
   code: { en: 'Code', tr: 'Kod' },
   resendCode: { en: 'Send a new code', tr: 'Yeni kod gönder' },

@@ -1,6 +1,7 @@
 import type { MessageTree } from '../message-tree';
 
 export const uiMessages = {
+  appName: { en: 'Farm Monitoring', tr: 'Tarla Takip' },
   back: { en: 'Back', tr: 'Geri' },
   cancel: { en: 'Cancel', tr: 'Vazgeç' },
   save: { en: 'Save', tr: 'Kaydet' },

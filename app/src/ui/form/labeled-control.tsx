@@ -5,6 +5,7 @@ import { Icon } from '../icon';
 import { Text } from '../text';
 import { spacing } from '../theme';
 import { useAnnouncement } from '../use-announcement';
+import { useScrollToError } from './use-scroll-to-error';
 
 interface LabeledControlProps {
   label: string;
@@ -15,9 +16,11 @@ interface LabeledControlProps {
 
 /** A control with its label above it, and its error or else its hint below. */
 export function LabeledControl({ label, hint, errorText, children }: LabeledControlProps) {
+  const viewRef = useScrollToError(errorText !== undefined);
   useAnnouncement(errorText);
+
   return (
-    <View style={styles.column}>
+    <View ref={viewRef} style={styles.column}>
       <Text variant="label">{label}</Text>
       {children}
       {errorText !== undefined && (

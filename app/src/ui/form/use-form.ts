@@ -5,6 +5,8 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import type { z } from 'zod';
 import { toFormikValidate } from 'zod-formik-adapter';
 
+import { useIsOnline } from '../../api/use-is-online';
+
 interface FormOptions<Values, Parsed, Result> {
   /** Its messages are codes from the `errors` section of a message file. */
   schema: z.ZodType<Parsed>;
@@ -25,6 +27,7 @@ export function useForm<Values extends FormikValues, Parsed, Result>({
   submit,
   onSuccess,
 }: FormOptions<Values, Parsed, Result>): Form<Values> {
+  const isOnline = useIsOnline();
   const [success, setSuccess] = useState<{ result: Result }>();
   const submission = useMutation({
     mutationFn: (values: Values) => submit(schema.parse(values), values),
@@ -52,7 +55,12 @@ export function useForm<Values extends FormikValues, Parsed, Result>({
     if (success) reportSuccess(success.result);
   }, [success]);
 
+  // The keyboard's return key submits too, and cannot be disabled as the button is.
+  function handleSubmit() {
+    if (isOnline && !formik.isSubmitting) formik.handleSubmit();
+  }
+
   // An error belongs to the values that caused it, so the next edit hides it.
   const submitError = submission.variables === formik.values ? submission.error : null;
-  return { ...formik, submitError };
+  return { ...formik, handleSubmit, submitError };
 }

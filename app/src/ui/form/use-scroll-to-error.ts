@@ -1,0 +1,21 @@
+import { useFormikContext } from 'formik';
+import { useContext, useEffect, useEffectEvent, useRef } from 'react';
+import type { View } from 'react-native';
+
+import { ScrollToViewContext } from '../scroll-content';
+
+/** A ref for a control's view, which is scrolled to when a submission ends with `hasError`. */
+export function useScrollToError(hasError: boolean) {
+  const { isSubmitting, submitCount } = useFormikContext();
+  const scrollToView = useContext(ScrollToViewContext);
+  const viewRef = useRef<View>(null);
+
+  const scrollIfInvalid = useEffectEvent(() => {
+    if (hasError && viewRef.current) scrollToView?.(viewRef.current);
+  });
+  useEffect(() => {
+    if (!isSubmitting) scrollIfInvalid();
+  }, [isSubmitting, submitCount]);
+
+  return viewRef;
+}
