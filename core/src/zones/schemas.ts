@@ -1,0 +1,73 @@
+import { z } from 'zod';
+
+import { calendarDateSchema } from '../calendar/calendar-date';
+import { coordinatesSchema, polygonSchema } from '../geometry/polygon';
+import { sceneSchema } from '../imagery/schemas';
+
+const causeBasisSchema = z.discriminatedUnion('kind', [
+  z.object({ kind: z.literal('notIrrigated') }),
+  /** The water balance is not known yet, so the cause may still change. */
+  z.object({ kind: z.literal('pending') }),
+  /** There was no season on `firstSeen`, and so no water balance. */
+  z.object({ kind: z.literal('betweenSeasons') }),
+  /** The root zone on `firstSeen`. */
+  z.object({
+    kind: z.literal('waterBalance'),
+    depletionMm: z.number(),
+    readilyAvailableMm: z.number(),
+  }),
+]);
+
+export type CauseBasis = z.infer<typeof causeBasisSchema>;
+
+export const zoneSchema = z.object({
+  id: z.uuid(),
+  fieldId: z.uuid(),
+  /** The scene of `firstSeen`. Null when a redrawn field has no scene of that day. */
+  sceneId: z.uuid().nullable(),
+  /** The outline of every drop that raised or extended the zone. */
+  polygon: polygonSchema,
+  areaHa: z.number(),
+  /** Always inside `polygon`, also when that is concave or has a hole. */
+  centroid: coordinatesSchema,
+  firstSeen: calendarDateSchema,
+  lastSeen: calendarDateSchema,
+  state: z.enum(['open', 'visited', 'resolved']),
+  /** Like `closedOn`, null unless the state is `resolved`. */
+  closedBy: z.enum(['owner', 'server']).nullable(),
+  closedOn: calendarDateSchema.nullable(),
+  /** Why the server closed the zone. */
+  closedReason: z.enum(['recovered', 'expired']).nullable(),
+  /** What the owner found on resolving the zone. */
+  finding: z.enum(['animals', 'irrigation', 'pestOrDisease', 'weather', 'nothing']).nullable(),
+  /** The likely cause, inferred from `causeBasis`. */
+  cause: z.enum(['irrigation', 'wildlife']),
+  causeBasis: causeBasisSchema,
+});
+
+export type Zone = z.infer<typeof zoneSchema>;
+
+/** `polygon` and `areaHa` are the patch's own. The rest belongs to the zone it raised or extended. */
+const redPatchSchema = zoneSchema.pick({
+  id: true,
+  cause: true,
+  firstSeen: true,
+  state: true,
+  polygon: true,
+  areaHa: true,
+});
+
+const explainedDropSchema = z.object({
+  reason: z.enum(['harvest', 'atmosphere', 'edge']),
+  polygon: polygonSchema,
+  areaHa: z.number(),
+});
+
+export type DropExplanation = z.infer<typeof explainedDropSchema>['reason'];
+
+export const sceneWithDropsSchema = sceneSchema.extend({
+  zones: z.array(redPatchSchema),
+  explained: z.array(explainedDropSchema),
+});
+
+export type SceneWithDrops = z.infer<typeof sceneWithDropsSchema>;

@@ -1,0 +1,85 @@
+import type { CalendarDate } from '@farm/core/calendar/calendar-date';
+import { sql } from 'kysely';
+
+import type { Database, DatabaseTransaction } from '../../db/database';
+
+export interface OutdatedField {
+  fieldId: string;
+  ownerId: string;
+  epsg: number;
+  /** The first day whose drops and zones must be computed again. */
+  startDate: CalendarDate;
+}
+
+/**
+ * Those of the locked fields that need a replay. Their marks are cleared in `trx`, so a failed
+ * job leaves them in place, and a concurrent one waits and then finds nothing to do.
+ */
+export async function claimOutdatedFields(
+  trx: DatabaseTransaction,
+  fieldIds: string[],
+  editedFieldIds: string[],
+): Promise<OutdatedField[]> {
+  // An edited field starts after its oldest grid, as the baseline of that scene may be purged.
+  const { rows } = await sql<OutdatedField>`
+    with cleared as (
+      update field_imagery set scenes_changed_from = null
+      where field_id = any(${fieldIds}) and scenes_changed_from is not null
+    ), edits as (
+      select field_id, min(captured_at) + 1 as start_date
+      from scenes
+      where field_id = any(${editedFieldIds}) and grid is not null
+      group by field_id
+    )
+    select field_id, owner_id, epsg, least(scenes_changed_from, start_date) as start_date
+    from field_imagery left join edits using (field_id)
+    where field_id = any(${fieldIds}) and least(scenes_changed_from, start_date) is not null
+  `.execute(trx);
+  return rows;
+}
+
+/** Those of the locked fields whose boundary, seasons or irrigation changed. Clears their marks. */
+export async function claimEditedFields(
+  trx: DatabaseTransaction,
+  fieldIds: string[],
+): Promise<string[]> {
+  const rows = await trx
+    .deleteFrom('zoneRebuilds')
+    .where('fieldId', '=', sql<string>`any(${fieldIds})`)
+    .returning('fieldId')
+    .execute();
+  return rows.map(({ fieldId }) => fieldId);
+}
+
+/** Up to `limit` fields for each kind of work. Each branch reads an index of waiting rows only. */
+export async function findFieldsAwaitingUpdate(
+  db: Database,
+  today: CalendarDate,
+  limit: number,
+): Promise<string[]> {
+  const { rows } = await sql<{ fieldId: string }>`
+    (
+      select field_id from field_imagery where scenes_changed_from is not null
+      order by field_id limit ${limit}
+    ) union (
+      select field_id from zone_rebuilds limit ${limit}
+    ) union (
+      select field_id from zones where state <> 'resolved' and expires_on <= ${today}
+      order by expires_on limit ${limit}
+    )
+  `.execute(db);
+  return rows.map(({ fieldId }) => fieldId);
+}
+
+export async function findFieldsAwaitingCause(db: Database, limit: number): Promise<string[]> {
+  const rows = await db
+    .selectFrom('zones')
+    .select('fieldId')
+    .where('moistureRequestId', 'is not', null)
+    .groupBy('fieldId')
+    // Random, so that fields whose weather stays missing cannot starve the others.
+    .orderBy(sql`random()`)
+    .limit(limit)
+    .execute();
+  return rows.map(({ fieldId }) => fieldId);
+}

@@ -1,0 +1,69 @@
+import type { CalendarDate } from '@farm/core/calendar/calendar-date';
+import { sql } from 'kysely';
+import pLimit from 'p-limit';
+
+import type { Database, DatabaseTransaction } from '../../db/database';
+import { decodeSceneGrid } from '../../raster/scene-grid-codec';
+import type { Services } from '../../services';
+import { bumpFieldRevisions, lockFields } from '../fields/field-revisions';
+import { claimEditedFields, claimOutdatedFields } from './outdated-fields';
+import { readReplayInputs, type ReplayInput } from './replay-inputs';
+import { enqueueDueCauses, requestCauses } from './update-causes';
+import { areRecordsEqual, recomputeRecords } from './zone-records';
+import {
+  closeExpiredZones,
+  deleteZonesOutOfBounds,
+  type Replacement,
+  replaceRecords,
+} from './zone-writes';
+
+/** Bounds a batch's grids in memory, and the time for which its fields stay locked. */
+const MAX_BATCH_AREA_HA = 2000;
+/** With two, PostgreSQL reads one batch while this process computes the other. */
+const BATCH_CONCURRENCY = 2;
+
+export async function updateZones(
+  { db, clock }: Pick<Services, 'db' | 'clock'>,
+  fieldIds: string[],
+): Promise<void> {
+  const batches = await splitByArea(db, fieldIds);
+  await pLimit(BATCH_CONCURRENCY).map(batches, (batch) =>
+    db.transaction().execute((trx) => updateBatch(trx, batch, clock.getToday())),
+  );
+}
+
+async function splitByArea(db: Database, fieldIds: string[]): Promise<string[][]> {
+  const { rows } = await sql<{ fieldIds: string[] }>`
+    select json_agg(id) as field_ids
+    from (
+      select id, sum(area_ha) over (order by id) as cumulative_area_ha
+      from fields where id = any(${fieldIds})
+    ) as areas
+    group by floor(cumulative_area_ha / ${MAX_BATCH_AREA_HA})
+  `.execute(db);
+  return rows.map((row) => row.fieldIds);
+}
+
+/** Everything is read under the fields' locks, so no redraw, deletion or new scene can interleave. */
+async function updateBatch(trx: DatabaseTransaction, fieldIds: string[], today: CalendarDate) {
+  await lockFields(trx, fieldIds);
+  const editedFieldIds = await claimEditedFields(trx, fieldIds);
+  const outdatedFields = await claimOutdatedFields(trx, fieldIds, editedFieldIds);
+
+  const replacements = (await readReplayInputs(trx, outdatedFields))
+    .map(replayField)
+    .filter(({ stored, recomputed }) => !areRecordsEqual(stored, recomputed));
+  await replaceRecords(trx, replacements);
+  const trimmedFieldIds = await deleteZonesOutOfBounds(trx, editedFieldIds);
+  const expiredFieldIds = await closeExpiredZones(trx, fieldIds, today);
+
+  const replacedFieldIds = replacements.map(({ fieldId }) => fieldId);
+  await bumpFieldRevisions(trx, [...replacedFieldIds, ...trimmedFieldIds, ...expiredFieldIds]);
+  await requestCauses(trx, editedFieldIds);
+  await enqueueDueCauses(trx, [...replacedFieldIds, ...editedFieldIds]);
+}
+
+function replayField({ fieldId, ownerId, stored, ...history }: ReplayInput): Replacement {
+  const scenes = history.scenes.map((scene) => ({ ...scene, grid: decodeSceneGrid(scene.grid) }));
+  return { fieldId, ownerId, stored, recomputed: recomputeRecords(stored, { ...history, scenes }) };
+}
