@@ -32,7 +32,8 @@ async function runDevelopmentStack(): Promise<void> {
   const app = options['api-only']
     ? undefined
     : await startBrowserApp({ apiUrl: stack.apiUrl, controlUrl: controls.url });
-  if (app) console.log(`App          ${app.url}`);
+  if (app)
+    console.log(`App          ${app.url} (blank for a minute while the first bundle builds)`);
   console.log('Sign-in codes appear here. Ctrl-C stops everything.');
 
   await stopSignal;
