@@ -48,8 +48,9 @@ export function mergeOutlines(outlines: Polygon[], epsg: number): ZoneShape {
 function findInteriorPoint(pixels: GridPoint[]): GridPoint {
   const meanColumn = meanBy(pixels, ({ column }) => column);
   const meanRow = meanBy(pixels, ({ row }) => row);
+  // Sorted, so that a tie does not depend on the order in which outlines were merged.
   const nearest = minBy(
-    pixels,
+    pixels.toSorted((a, b) => a.row - b.row || a.column - b.column),
     ({ column, row }) => (column - meanColumn) ** 2 + (row - meanRow) ** 2,
   );
   if (!nearest) throw new RangeError('pixels is empty');

@@ -1,6 +1,6 @@
 import type { CalendarDate } from '@farm/core/calendar/calendar-date';
 import type { SeasonRecord } from '@farm/core/fields/season';
-import { partition, sortBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit';
 
 import type { ComparedScene, Drop } from './drops';
 import {
