@@ -32,8 +32,8 @@ export function isUtmEpsg(epsg: number) {
 }
 
 /**
- * Agrees with proj4 within 0.1 mm. It runs for every vertex of every field in a pass, where
- * proj4's general pipeline is several times slower.
+ * Agrees with proj4 within 0.1 mm. It runs for every vertex of every field in a pass, so it
+ * avoids proj4's general datum pipeline.
  */
 export function projectToUtm(epsg: number, longitude: number, latitude: number): UtmPoint {
   const centralMeridian = (epsg % 100) * 6 - 183;

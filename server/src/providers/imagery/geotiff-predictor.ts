@@ -33,7 +33,7 @@ function accumulateBytes(samples: Uint8Array, start: number, count: number) {
   }
 }
 
-/** The hottest loop of a pass. Taking two little-endian 16-bit samples a step makes it a third faster. */
+/** This visits every pixel of a block. Taking two little-endian 16-bit samples a step makes it a third faster. */
 function accumulatePairs(pairs: Int32Array, start: number, count: number) {
   let east = 0;
   for (let index = start, end = start + count; index < end; index++) {

@@ -34,7 +34,8 @@ export async function* readItem<Target extends ReadTarget>(
   }
   const files = await openItemFiles(access, item);
   const classBlocks = await readClassBlocks(files, targets);
-  let waiting = targets;
+  // In row order, consecutive copies from a block find its rows in the CPU cache.
+  let waiting = targets.toSorted((a, b) => a.footprint.window.row - b.footprint.window.row);
   let open: OpenTarget<Target>[] = [];
 
   for (const { extent, endRow } of listBlockRows(files)) {
