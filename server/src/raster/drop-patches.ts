@@ -8,7 +8,7 @@ const MIN_DROP_HUNDREDTHS = 15;
 const MIN_PATCH_PIXELS = 5;
 const PIXELS_PER_HA = 10_000 / PIXEL_SIZE_M ** 2;
 
-export interface DropPatch {
+interface DropPatch {
   /** 4-connected, in index order. */
   pixels: FootprintPixel[];
   areaHa: number;

@@ -1,7 +1,7 @@
 import type { Position } from '@farm/core/geometry/polygon';
 import proj4, { type Converter } from 'proj4';
 
-export interface UtmPoint {
+interface UtmPoint {
   eastingM: number;
   northingM: number;
 }
