@@ -23,6 +23,7 @@ export const field = {
   id: 'field-a',
   name: 'Lower field',
   crop: 'maize',
+  sowingDate: '2026-04-15',
   polygon: { type: 'Polygon', coordinates: [[...corners, corners[0]]] },
   areaHa: 2,
   season: { crop: 'maize', start: '2026-04-15', end: '2026-10-01' },

@@ -11,6 +11,7 @@ import { Note } from '../../ui/note';
 import { Panel } from '../../ui/panel';
 import { Text } from '../../ui/text';
 import { spacing } from '../../ui/theme';
+import { isBareGroundExpectedOn } from './bare-ground';
 import { findNearestClearScene } from './clear-scenes';
 import { HealthBadge } from './health-badge';
 import { HealthLegend } from './health-legend';
@@ -30,8 +31,7 @@ export function SceneSummary({ field, scene, scenes, onSelectDate }: SceneSummar
   const { formatDate, formatNumber } = useFormats();
   const { capturedAt, meanIndex } = scene;
   const percent = formatNumber(Math.ceil(scene.cloudPct));
-  const isBareGroundExpected =
-    field.latestScene?.id === scene.id && field.latestScene.isBareGroundExpected;
+  const isBareGroundExpected = isBareGroundExpectedOn(field, capturedAt);
   const clearDate = findNearestClearScene(scenes, capturedAt)?.capturedAt;
 
   return (

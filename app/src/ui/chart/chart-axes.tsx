@@ -21,7 +21,11 @@ export function ChartAxes({ layout }: { layout: ChartLayout }) {
       {valueTicks.map(({ y, label }) => (
         <G key={y}>
           <Line x1={plot.left} x2={plot.right} y1={y} y2={y} stroke={colors.divider} />
-          <SvgText {...font} x={labelWidth} y={y + fontSize / 3} textAnchor="end">
+          <SvgText
+            {...font}
+            transform={`translate(${labelWidth} ${y + fontSize / 3})`}
+            textAnchor="end"
+          >
             {label}
           </SvgText>
         </G>
@@ -37,8 +41,7 @@ export function ChartAxes({ layout }: { layout: ChartLayout }) {
           />
           <SvgText
             {...font}
-            x={Math.min(getX(date), maxLabelX)}
-            y={tickBottom + fontSize}
+            transform={`translate(${Math.min(getX(date), maxLabelX)} ${tickBottom + fontSize})`}
             textAnchor="middle"
           >
             {formatDate(date, dateStyle)}
