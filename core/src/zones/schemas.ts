@@ -18,8 +18,6 @@ const causeBasisSchema = z.discriminatedUnion('kind', [
   }),
 ]);
 
-export type CauseBasis = z.infer<typeof causeBasisSchema>;
-
 export const zoneSchema = z.object({
   id: z.uuid(),
   fieldId: z.uuid(),

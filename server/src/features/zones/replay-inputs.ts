@@ -1,15 +1,16 @@
 import type { SeasonRecord } from '@farm/core/fields/season';
-import { sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 
 import type { DatabaseTransaction } from '../../db/database';
-import { readFields } from '../fields/field-store';
+import { selectFields } from '../fields/field-store';
 import type { ReadyScene } from './drops';
 import type { OutdatedField } from './outdated-fields';
 import type { DropRecord, ZoneRecord, ZoneRecords } from './zone-records';
 
 type EncodedScene = Omit<ReadyScene, 'grid'> & { grid: Buffer };
 
-export interface ReplayInput extends OutdatedField {
+export interface ReplayInput {
+  field: OutdatedField;
   scenes: EncodedScene[];
   seasons: SeasonRecord[];
   stored: ZoneRecords;
@@ -27,7 +28,25 @@ export async function readReplayInputs(
   const startDates = fields.map(({ startDate }) => startDate);
   const replays = sql`unnest(${fieldIds}::uuid[], ${startDates}::date[]) as replays (field_id, start_date)`;
 
-  const scenes = await sql<FieldRow<EncodedScene>>`
+  const zones = await readZones(trx, replays);
+  const zoneIds = zones.map(({ id }) => id);
+  const zonesByFieldId = groupByFieldId(zones);
+  const dropsByFieldId = groupByFieldId(await readDrops(trx, replays, zoneIds));
+  const scenesByFieldId = groupByFieldId(await readScenes(trx, replays));
+  const seasonsByFieldId = await readSeasons(trx, fieldIds);
+  return fields.map((field) => ({
+    field,
+    scenes: scenesByFieldId.get(field.fieldId) ?? [],
+    seasons: seasonsByFieldId.get(field.fieldId) ?? [],
+    stored: {
+      zones: zonesByFieldId.get(field.fieldId) ?? [],
+      drops: dropsByFieldId.get(field.fieldId) ?? [],
+    },
+  }));
+}
+
+async function readScenes(trx: DatabaseTransaction, replays: RawBuilder<unknown>) {
+  const { rows } = await sql<FieldRow<EncodedScene>>`
     select replays.field_id, grids.*
     from ${replays}, lateral (
       (
@@ -41,18 +60,29 @@ export async function readReplayInputs(
     ) as grids
     order by captured_at
   `.execute(trx);
+  return rows;
+}
 
-  const zones = await sql<FieldRow<ZoneRecord>>`
+async function readZones(trx: DatabaseTransaction, replays: RawBuilder<unknown>) {
+  const { rows } = await sql<FieldRow<ZoneRecord>>`
     select field_id, id, polygon, area_ha, centroid, baseline_date, first_seen, last_seen,
       expires_on, closed_by, closed_on, closed_reason, is_protected
     from ${replays} join zones using (field_id)
     where closed_on is null or greatest(closed_on, last_seen) >= start_date
   `.execute(trx);
+  return rows;
+}
 
-  const drops = await sql<FieldRow<DropRecord>>`
+/** Every drop of the zones, and the explained drops of the replayed scenes. */
+async function readDrops(
+  trx: DatabaseTransaction,
+  replays: RawBuilder<unknown>,
+  zoneIds: string[],
+) {
+  const { rows } = await sql<FieldRow<DropRecord>>`
     with reached as (
       select drops.*, field_id, captured_at from drops join scenes on scenes.id = scene_id
-      where zone_id = any(${zones.rows.map(({ id }) => id)})
+      where zone_id = any(${zoneIds})
       union all
       select drops.*, field_id, captured_at
       from ${replays} join scenes using (field_id) join drops on scene_id = scenes.id
@@ -63,22 +93,16 @@ export async function readReplayInputs(
     from reached
     order by captured_at, patch_index
   `.execute(trx);
+  return rows;
+}
 
-  const seasonsByFieldId = new Map(
-    (await readFields(trx, fieldIds)).map(({ id, seasons }) => [id, seasons]),
-  );
-  const scenesByFieldId = groupByFieldId(scenes.rows);
-  const zonesByFieldId = groupByFieldId(zones.rows);
-  const dropsByFieldId = groupByFieldId(drops.rows);
-  return fields.map((field) => ({
-    ...field,
-    scenes: scenesByFieldId.get(field.fieldId) ?? [],
-    seasons: seasonsByFieldId.get(field.fieldId) ?? [],
-    stored: {
-      zones: zonesByFieldId.get(field.fieldId) ?? [],
-      drops: dropsByFieldId.get(field.fieldId) ?? [],
-    },
-  }));
+async function readSeasons(trx: DatabaseTransaction, fieldIds: string[]) {
+  const rows = await trx
+    .selectFrom(selectFields(trx).as('fields'))
+    .select(['id', 'seasons'])
+    .where('id', '=', sql<string>`any(${fieldIds})`)
+    .execute();
+  return new Map(rows.map(({ id, seasons }) => [id, seasons]));
 }
 
 function groupByFieldId<Row extends { fieldId: string }>(rows: Row[]) {

@@ -63,7 +63,13 @@ async function updateBatch(trx: DatabaseTransaction, fieldIds: string[], today: 
   await enqueueDueCauses(trx, [...replacedFieldIds, ...editedFieldIds]);
 }
 
-function replayField({ fieldId, ownerId, stored, ...history }: ReplayInput): Replacement {
-  const scenes = history.scenes.map((scene) => ({ ...scene, grid: decodeSceneGrid(scene.grid) }));
-  return { fieldId, ownerId, stored, recomputed: recomputeRecords(stored, { ...history, scenes }) };
+function replayField({ field, scenes: encodedScenes, seasons, stored }: ReplayInput): Replacement {
+  const { fieldId, ownerId, startDate, epsg } = field;
+  const scenes = encodedScenes.map(({ id, capturedAt, grid }) => ({
+    id,
+    capturedAt,
+    grid: decodeSceneGrid(grid),
+  }));
+  const recomputed = recomputeRecords(stored, { startDate, scenes, seasons, epsg });
+  return { fieldId, ownerId, stored, recomputed };
 }

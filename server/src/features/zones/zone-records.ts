@@ -20,7 +20,7 @@ export interface ZoneRecords {
   drops: DropRecord[];
 }
 
-export interface FieldHistory {
+interface FieldHistory {
   /** The first day whose scene may have changed. */
   startDate: CalendarDate;
   /** The last ready scene before `startDate` and all later ones, in date order. */
@@ -32,6 +32,9 @@ export interface FieldHistory {
 /** The records that replace `stored`, which need not hold what ended before `history.startDate`. */
 export function recomputeRecords(stored: ZoneRecords, history: FieldHistory): ZoneRecords {
   const scenes = compareScenes(history.scenes);
+  if (stored.zones.length === 0 && scenes.every(({ drops }) => drops.length === 0)) {
+    return { zones: [], drops: [] };
+  }
   const zones = reconcileZones(toLastingZones(stored), {
     ...history,
     scenes,
