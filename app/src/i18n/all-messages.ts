@@ -7,6 +7,7 @@ import { cropMessages } from './messages/crops';
 import { fieldMessages } from './messages/fields';
 import { imageryMessages } from './messages/imagery';
 import { mapMessages } from './messages/map';
+import { numberMessages } from './messages/numbers';
 import { overviewMessages } from './messages/overview';
 import { profileMessages } from './messages/profile';
 import { uiMessages } from './messages/ui';
@@ -16,6 +17,7 @@ export const allMessages = {
   ui: uiMessages,
   map: mapMessages,
   chart: chartMessages,
+  numbers: numberMessages,
   auth: authMessages,
   profile: profileMessages,
   crops: cropMessages,
@@ -26,6 +28,7 @@ export const allMessages = {
   /** Keyed by the API's problem codes and by the message codes of the zod schemas. */
   errors: {
     ...uiMessages.errors,
+    ...numberMessages.errors,
     ...authMessages.errors,
     ...fieldMessages.errors,
   } satisfies Record<ProblemCode, Message>,

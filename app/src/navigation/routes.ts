@@ -6,6 +6,8 @@ export type TabParams = {
   Profile: undefined;
 };
 
+export type FieldTab = 'satellite' | 'activities';
+
 export type StackParams = {
   SignIn: undefined;
   PasswordSignIn: { contact: string };
@@ -15,7 +17,15 @@ export type StackParams = {
   EditName: { displayName: string };
   /** Without `fieldId` the editor adds a field. */
   FieldEditor: { fieldId: string } | undefined;
-  FieldDetail: { fieldId: string };
+  /** Without `tab` it opens on Satellite. */
+  FieldDetail: { fieldId: string; tab?: FieldTab };
+  ZoneDetail: { fieldId: string; zoneId: string };
+  ZoneRoute: { fieldId: string; zoneId: string };
+  /** Without `activityId` the form adds an activity. */
+  ActivityForm: { fieldId: string; activityId?: string };
+  ProductionHistory: { fieldId: string };
+  NewSeason: { fieldId: string };
+  UnsentWork: undefined;
 };
 
 export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;

@@ -32,6 +32,10 @@ export const uiMessages = {
       en: 'You are offline. Connect to continue.',
       tr: 'İnternet yok. Devam etmek için bağlanın.',
     },
+    queued: {
+      en: 'You are offline. You can still save.',
+      tr: 'İnternet yok. Yine de kaydedebilirsiniz.',
+    },
     noData: {
       en: 'This will load when your connection returns.',
       tr: 'Bağlantınız geldiğinde yüklenecek.',

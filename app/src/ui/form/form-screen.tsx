@@ -3,7 +3,6 @@ import { FormikProvider, type FormikValues } from 'formik';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useIsOnline } from '../../api/use-is-online';
 import { useErrorText } from '../../i18n/use-error-text';
 import { Banner } from '../banner';
 import { Button } from '../button';
@@ -23,7 +22,7 @@ interface FormScreenProps<Values extends FormikValues> {
   children: ReactNode;
 }
 
-/** A form with its main button pinned at the bottom. It cannot be submitted offline. */
+/** A form with its main button pinned at the bottom. */
 export function FormScreen<Values extends FormikValues>({
   form,
   title,
@@ -34,7 +33,6 @@ export function FormScreen<Values extends FormikValues>({
 }: FormScreenProps<Values>) {
   const { t } = useTranslation();
   const { describeError } = useErrorText();
-  const isOnline = useIsOnline();
 
   const footer = (
     <>
@@ -43,7 +41,7 @@ export function FormScreen<Values extends FormikValues>({
         kind="main"
         label={form.submitError instanceof ConnectionError ? t('ui.retry') : submitLabel}
         isLoading={form.isSubmitting}
-        isDisabled={!isOnline}
+        isDisabled={!form.canSubmit}
         onPress={form.handleSubmit}
       />
     </>
@@ -54,7 +52,7 @@ export function FormScreen<Values extends FormikValues>({
       title={title}
       actions={actions}
       footer={footer}
-      offlineMessage={t('ui.offline.blocked')}
+      offlineMessage={t(form.worksOffline ? 'ui.offline.queued' : 'ui.offline.blocked')}
     >
       <FormikProvider value={form}>{children}</FormikProvider>
       <DiscardGuard hasUnsavedChanges={form.dirty && !canDiscard} />

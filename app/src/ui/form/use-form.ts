@@ -15,10 +15,14 @@ interface FormOptions<Values, Parsed, Result> {
   submit: (parsed: Parsed, values: Values) => Promise<Result>;
   /** Runs once the form counts as saved, so it can navigate away with no question asked. */
   onSuccess?: (result: Result) => void;
+  /** `submit` needs no connection, as when it writes to the outbox. */
+  worksOffline?: boolean;
 }
 
 export type Form<Values extends FormikValues> = ReturnType<typeof useFormik<Values>> & {
   submitError: Error | null;
+  worksOffline: boolean;
+  canSubmit: boolean;
 };
 
 export function useForm<Values extends FormikValues, Parsed, Result>({
@@ -26,8 +30,9 @@ export function useForm<Values extends FormikValues, Parsed, Result>({
   initialValues,
   submit,
   onSuccess,
+  worksOffline = false,
 }: FormOptions<Values, Parsed, Result>): Form<Values> {
-  const isOnline = useIsOnline();
+  const canSubmit = useIsOnline() || worksOffline;
   const [success, setSuccess] = useState<{ result: Result }>();
   const submission = useMutation({
     mutationFn: (values: Values) => submit(schema.parse(values), values),
@@ -57,10 +62,10 @@ export function useForm<Values extends FormikValues, Parsed, Result>({
 
   // The keyboard's return key submits too, and cannot be disabled as the button is.
   function handleSubmit() {
-    if (isOnline && !formik.isSubmitting) formik.handleSubmit();
+    if (canSubmit && !formik.isSubmitting) formik.handleSubmit();
   }
 
   // An error belongs to the values that caused it, so the next edit hides it.
   const submitError = submission.variables === formik.values ? submission.error : null;
-  return { ...formik, handleSubmit, submitError };
+  return { ...formik, handleSubmit, submitError, worksOffline, canSubmit };
 }

@@ -1,0 +1,65 @@
+import { Decimal } from 'decimal.js';
+import { z } from 'zod';
+
+import type { Language } from '../text/language';
+
+/** A number holds any decimal of this many digits without changing one of them. */
+const MAX_DIGIT_COUNT = 15;
+
+const CURRENCY_MARK = /^(₺|TL|TRY)|(₺|TL\.?|TRY|lira)$/i;
+
+const notations = {
+  tr: { decimalMark: ',', pattern: /^(\d*|[1-9]\d{0,2}((\.\d{3})+|(\s\d{3})+))(,\d+)?$/ },
+  en: { decimalMark: '.', pattern: /^(\d*|[1-9]\d{0,2}((,\d{3})+|(\s\d{3})+))(\.\d+)?$/ },
+} satisfies Record<Language, unknown>;
+
+/** `1250.000` in Turkish is either 1250 with an English point, or 1.250.000 with a mark missing. */
+const LONE_MARK_BEFORE_THREE_DIGITS = /^[1-9][\d\s]*[.,]\d{3}$/;
+
+type ParsedNumber = { value: number } | { problem: 'invalidNumber' | 'ambiguousNumber' };
+
+/**
+ * Reads a non-negative number in the notation of `language`, or else in the other language's.
+ *
+ * | `text`     | Turkish | English |
+ * | ---------- | ------- | ------- |
+ * | `1.250,50` | 1250.5  | 1250.5  |
+ * | `1,250.50` | 1250.5  | 1250.5  |
+ * | `250.000`  | 250000  | 250     |
+ */
+export function parseNumber(text: string, language: Language): ParsedNumber {
+  const numeral = text.trim().replace(CURRENCY_MARK, '').trim();
+  const digitCount = keepDigits(numeral).length;
+  if (digitCount === 0 || digitCount > MAX_DIGIT_COUNT) return { problem: 'invalidNumber' };
+
+  const ownNotation = notations[language];
+  const notation = [ownNotation, ...Object.values(notations)].find(({ pattern }) =>
+    pattern.test(numeral),
+  );
+  if (!notation) return { problem: 'invalidNumber' };
+  if (notation !== ownNotation && LONE_MARK_BEFORE_THREE_DIGITS.test(numeral)) {
+    return { problem: 'ambiguousNumber' };
+  }
+  return { value: Number(numeral.split(notation.decimalMark).map(keepDigits).join('.')) };
+}
+
+/** `value` with the decimal mark of `language` and no group marks, as `parseNumber` reads it back. */
+export function toNumberText(value: number | null | undefined, language: Language): string {
+  if (value === null || value === undefined) return '';
+  return new Decimal(value).toFixed().replace('.', notations[language].decimalMark);
+}
+
+/** Turns typed text into a number, or into null when it is blank. Pipe it into the value's rules. */
+export function createTypedNumberSchema(language: Language) {
+  return z.string().transform((text, context) => {
+    if (text.trim() === '') return null;
+    const parsed = parseNumber(text, language);
+    if ('value' in parsed) return parsed.value;
+    context.addIssue(parsed.problem);
+    return z.NEVER;
+  });
+}
+
+function keepDigits(text: string): string {
+  return text.replace(/\D/g, '');
+}

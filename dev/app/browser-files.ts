@@ -1,0 +1,13 @@
+import type { Files } from '@farm/app/src/services/files';
+
+/** A desktop browser has no share sheet for files, so the file is downloaded. */
+export const browserFiles: Files = {
+  shareFile({ name, mediaType, content }) {
+    const link = document.createElement('a');
+    link.href = URL.createObjectURL(new Blob([content], { type: mediaType }));
+    link.download = name;
+    link.click();
+    URL.revokeObjectURL(link.href);
+    return Promise.resolve();
+  },
+};
