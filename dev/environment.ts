@@ -11,5 +11,5 @@ export function readEnvironment(): Environment {
 /** The variables of a file in the project's root, or none when it does not exist. */
 export function readEnvironmentFile(fileName: string): Environment {
   const fileUrl = new URL(`../${fileName}`, import.meta.url);
-  return existsSync(fileUrl) ? (parseEnv(readFileSync(fileUrl, 'utf8')) as Environment) : {};
+  return existsSync(fileUrl) ? parseEnv(readFileSync(fileUrl, 'utf8')) : {};
 }

@@ -41,11 +41,11 @@ export async function startHttpStandIn(
     if (fault?.kind === 'hang') reply.hijack();
     if (fault?.kind === 'status') await reply.status(fault.status).send(fault.body);
   });
-  server.addHook('onSend', (request, reply, payload: string | Buffer | undefined, done) => {
-    if (findFault(request.url)?.kind !== 'truncate' || !payload) return done(null, payload);
+  server.addHook('onSend', (request, reply, payload: string | Buffer | undefined) => {
+    if (findFault(request.url)?.kind !== 'truncate' || !payload) return Promise.resolve(payload);
     const bytes = Buffer.from(payload);
     reply.removeHeader('content-length');
-    done(null, bytes.subarray(0, Math.floor(bytes.length / 2)));
+    return Promise.resolve(bytes.subarray(0, Math.floor(bytes.length / 2)));
   });
   addRoutes(server);
 

@@ -27,9 +27,5 @@ export const contactSchema = z
   .trim()
   .min(1, 'required')
   .max(MAX_CONTACT_LENGTH, 'invalidContact')
-  .transform((text, context) => {
-    const contact = parseContact(text);
-    if (contact) return contact;
-    context.addIssue({ code: 'custom', message: 'invalidContact' });
-    return z.NEVER;
-  });
+  .transform(parseContact)
+  .pipe(z.custom<Contact>((contact) => contact !== undefined, 'invalidContact'));
