@@ -20,18 +20,18 @@ export const newPasswordSchema = passwordSchema.min(MIN_PASSWORD_LENGTH, 'passwo
 export const codeRequestSchema = z.object({
   contact: contactSchema,
   /** Language of the message. */
-  language: languageSchema.optional(),
+  language: languageSchema.nullish(),
 });
 
 export const codeVerificationSchema = z.object({
   contact: contactSchema,
   code: codeSchema,
   /** Names an account that has no name yet. */
-  displayName: displayNameSchema.optional(),
+  displayName: displayNameSchema.nullish(),
   /** Sets or resets the password, which ends the account's other sessions. */
-  password: newPasswordSchema.optional(),
+  password: newPasswordSchema.nullish(),
   /** Language of a new account. */
-  language: languageSchema.optional(),
+  language: languageSchema.nullish(),
 });
 
 export const passwordLoginSchema = z.object({

@@ -42,6 +42,13 @@ describe('sign-in by code', () => {
     expect(profile).toMatchObject({ displayName: 'Producer A', hasPassword: false });
   });
 
+  test('treats null for an optional property as absent', async () => {
+    const contact = createContact();
+    const body = { contact, code: await requestCode(contact), displayName: null, password: null };
+    const { profile } = await server.createClient().verifyCode({ body });
+    expect(profile).toMatchObject({ displayName: '', hasPassword: false });
+  });
+
   test('creates no account before the code is verified', async () => {
     const contact = createContact();
     await requestCode(contact);

@@ -29,18 +29,18 @@ export function signInWithCode(
   services: SignInServices,
   input: z.output<typeof codeVerificationSchema>,
 ): Promise<SignIn> {
-  const { contact, displayName = '', password, language = DEFAULT_LANGUAGE } = input;
+  const { contact, displayName, password, language } = input;
   const now = services.clock.now();
 
   return redeemCode(services, input, async (trx) => {
-    const passwordHash = password === undefined ? undefined : await hashPassword(password);
+    const passwordHash = password ? await hashPassword(password) : undefined;
     const row = await trx
       .insertInto('profiles')
       .values({
         [contact.kind]: contact.address,
-        displayName,
+        displayName: displayName ?? '',
         passwordHash,
-        language,
+        language: language ?? DEFAULT_LANGUAGE,
         createdAt: now,
       })
       .onConflict((conflict) =>
