@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 
 import { dailySeriesSchema } from '@farm/core/weather/daily-weather';
 import { deleteStoredWeather } from '@farm/server/features/weather/weather-store';
+import { allowEmptyBodies } from '@farm/server/http/empty-body';
 import { sendProblem } from '@farm/server/http/send-problem';
 import Fastify from 'fastify';
 import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
@@ -23,6 +24,7 @@ export async function startControlServer(stack: Stack, port: number) {
   const server = Fastify({ forceCloseConnections: true }).withTypeProvider<ZodTypeProvider>();
   server.setValidatorCompiler(validatorCompiler);
   server.setErrorHandler(sendProblem);
+  allowEmptyBodies(server);
 
   server.get('/', async (_request, reply) =>
     reply.type('text/html; charset=utf-8').send(await readFile(CONTROL_PAGE)),
