@@ -1,6 +1,7 @@
 import { afterAll, beforeAll, expect, test } from 'vitest';
 
 import { startTestServer, type TestServer } from '../../test/support/test-server';
+import { createFieldWithZone } from '../../test/support/test-zones';
 
 let server: TestServer;
 
@@ -16,4 +17,13 @@ function sendControlRequest(method: string, path: string, body?: unknown) {
 
 test('accepts a JSON content type without a body', async () => {
   expect((await sendControlRequest('POST', '/settle')).status).toBe(200);
+});
+
+test('an imagery run closes an expired zone without a new pass', async () => {
+  const field = await createFieldWithZone(server, { sowingDate: '2026-06-14' });
+
+  await sendControlRequest('PUT', '/clock', { now: '2026-07-12T09:00:00Z' });
+  await sendControlRequest('POST', '/run/imagery');
+
+  expect(await field.listZones()).toMatchObject([{ closedReason: 'expired' }]);
 });

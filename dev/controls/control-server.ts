@@ -42,7 +42,11 @@ export async function startControlServer(stack: Stack, port: number) {
     await deleteStoredWeather(services.db);
     return DONE;
   });
-  server.post('/run/imagery', () => runScheduledJob(services.db, 'sweepImagery').then(() => DONE));
+  server.post('/run/imagery', async () => {
+    await runScheduledJob(services.db, 'sweepImagery');
+    await runScheduledJob(services.db, 'sweepZones');
+    return DONE;
+  });
   server.post('/settle', () => waitForIdleQueue(services.db).then(() => DONE));
 
   return { url: await server.listen({ host: '127.0.0.1', port }), stop: () => server.close() };
