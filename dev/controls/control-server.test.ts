@@ -27,3 +27,14 @@ test('an imagery run closes an expired zone without a new pass', async () => {
 
   expect(await field.listZones()).toMatchObject([{ closedReason: 'expired' }]);
 });
+
+test('moving the clock forwards by an hour ends the hourly limit on codes', async () => {
+  const body = { contact: 'producer@farm.example' };
+  const requestCode = () => server.sendRequest('POST', '/auth/otp', { body });
+  await Promise.all(Array.from({ length: 5 }, requestCode));
+
+  const now = new Date(server.clock.now().getTime() + 61 * 60_000);
+  await sendControlRequest('PUT', '/clock', { now });
+
+  expect((await requestCode()).status).toBe(202);
+});

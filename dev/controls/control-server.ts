@@ -31,8 +31,14 @@ export async function startControlServer(stack: Stack, port: number) {
   );
   server.get('/messages', () => messages);
   server.get('/clock', () => ({ now: clock.now() }));
-  server.put('/clock', { schema: { body: clockSchema } }, ({ body }) => {
+  server.put('/clock', { schema: { body: clockSchema } }, async ({ body }) => {
+    const skippedMs = Math.max(Date.parse(body.now) - clock.now().getTime(), 0);
     clock.set(body.now);
+    // The rate limiter reads the system clock, so its windows are aged by the skipped time.
+    await services.db
+      .updateTable('rateLimits')
+      .set((eb) => ({ expire: eb('expire', '-', skippedMs) }))
+      .execute();
     return { now: clock.now() };
   });
   server.put('/weather', { schema: { body: weatherSchema } }, async ({ body }) => {
