@@ -185,4 +185,11 @@ describe('sign-in by password', () => {
     await repeatConcurrently(10, () => logIn(contact, 'wrong'));
     await expect(logIn(contact, PASSWORD)).rejects.toMatchObject(withProblem('rateLimited'));
   });
+
+  test('accepts a password that was reset after ten wrong ones', async () => {
+    const { contact } = await server.signUp({ password: 'forgotten password' });
+    await repeatConcurrently(10, () => logIn(contact, 'wrong'));
+    await server.signUp({ contact, password: PASSWORD });
+    await expect(logIn(contact, PASSWORD)).resolves.toHaveProperty('token');
+  });
 });

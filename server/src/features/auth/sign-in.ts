@@ -25,14 +25,14 @@ const LOGINS_PER_ADDRESS: RateLimit = {
 
 type SignInServices = Pick<Services, 'db' | 'pool' | 'clock' | 'settings'>;
 
-export function signInWithCode(
+export async function signInWithCode(
   services: SignInServices,
   input: z.output<typeof codeVerificationSchema>,
 ): Promise<SignIn> {
   const { contact, displayName, password, language } = input;
   const now = services.clock.now();
 
-  return redeemCode(services, input, async (trx) => {
+  const signIn = await redeemCode(services, input, async (trx) => {
     const passwordHash = password ? await hashPassword(password) : undefined;
     const row = await trx
       .insertInto('profiles')
@@ -54,6 +54,9 @@ export function signInWithCode(
     if (passwordHash) await trx.deleteFrom('sessions').where('ownerId', '=', row.id).execute();
     return { token: await createSession(trx, row.id, now), profile: toProfile(row) };
   });
+  // Failed attempts at a forgotten password must not lock out its replacement.
+  if (password) await resetRateLimit(services, LOGINS_PER_CONTACT, contact.address);
+  return signIn;
 }
 
 export async function signInWithPassword(
