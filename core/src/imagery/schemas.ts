@@ -15,7 +15,7 @@ export type RasterCorners = z.infer<typeof rasterCornersSchema>;
 
 export const sceneSchema = z.object({
   id: z.uuid(),
-  fieldId: z.uuid(),
+  fieldId: z.guid(),
   /** Goes up when a better image of the same day replaces this one. */
   version: z.number(),
   capturedAt: calendarDateSchema,
