@@ -7,6 +7,22 @@ const { API_URL, APP_ID = 'com.example.farmmonitoring' } = process.env as Record
   string | undefined
 >;
 
+/** What iOS shows in its permission prompts. */
+const purposeTexts = {
+  tr: {
+    NSLocationWhenInUseUsageDescription:
+      'Konumunuz, tarlanızdaki kırmızı bölgenin yönünü ve uzaklığını göstermek için kullanılır.',
+    NSCameraUsageDescription: 'Kamera, tarlada yaptığınız işin fotoğrafını çekmek için kullanılır.',
+    NSPhotoLibraryUsageDescription: 'Seçtiğiniz fotoğraf, tarlada yaptığınız işin kaydına eklenir.',
+  },
+  en: {
+    NSLocationWhenInUseUsageDescription:
+      'Your location is used to show the direction and distance to a red zone in your field.',
+    NSCameraUsageDescription: 'The camera is used to take a photo of your work in the field.',
+    NSPhotoLibraryUsageDescription: 'The photo you choose is added to the record of your work.',
+  },
+};
+
 const config: ExpoConfig = {
   name: 'Tarla Takip',
   slug: 'farm-monitoring-loan',
@@ -15,34 +31,43 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
+  locales: { tr: { ios: purposeTexts.tr }, en: { ios: purposeTexts.en } },
   extra: { apiUrl: API_URL },
   android: {
     package: APP_ID,
     allowBackup: false,
     adaptiveIcon: { foregroundImage: './assets/emblem.png', backgroundColor: FRAME_COLOR },
     // Expo's template and the libraries' manifests ask for these, and the app uses none.
+    // WRITE_EXTERNAL_STORAGE stays: below Android 10, expo-image-picker's camera requires it.
     blockedPermissions: [
-      'android.permission.ACCESS_COARSE_LOCATION',
-      'android.permission.ACCESS_FINE_LOCATION',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.USE_BIOMETRIC',
       'android.permission.USE_FINGERPRINT',
       'android.permission.VIBRATE',
-      'android.permission.WRITE_EXTERNAL_STORAGE',
     ],
   },
   ios: {
     bundleIdentifier: APP_ID,
     config: { usesNonExemptEncryption: false },
     infoPlist: {
+      ...purposeTexts.tr,
       // A debug build loads its bundle from Metro on the local network.
       NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
     },
   },
   plugins: [
     '@maplibre/maplibre-react-native',
+    ['expo-image-picker', { microphonePermission: false }],
     ['expo-localization', { supportedLocales: ['tr', 'en'] }],
+    [
+      'expo-location',
+      {
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
     ['expo-secure-store', { configureAndroidBackup: false, faceIDPermission: false }],
     [
       'expo-splash-screen',

@@ -20,6 +20,15 @@ export function computeBounds(polygon: Polygon): Bounds {
   };
 }
 
+export function extendBounds(bounds: Bounds, [longitude, latitude]: Position): Bounds {
+  return {
+    west: Math.min(bounds.west, longitude),
+    south: Math.min(bounds.south, latitude),
+    east: Math.max(bounds.east, longitude),
+    north: Math.max(bounds.north, latitude),
+  };
+}
+
 /** The center of the bounds. It may lie outside a concave polygon. */
 export function computeCenter(polygon: Polygon): Coordinates {
   const { west, south, east, north } = computeBounds(polygon);

@@ -23,3 +23,9 @@ export function computeDistanceM(start: Position, end: Position): number {
   const { s12: distanceM = 0 } = WGS84.Inverse(start[1], start[0], end[1], end[0]);
   return distanceM;
 }
+
+/** The initial bearing, clockwise from true north: at least 0 and under 360. */
+export function computeBearingDeg(start: Position, end: Position): number {
+  const { azi1: azimuthDeg = 0 } = WGS84.Inverse(start[1], start[0], end[1], end[0]);
+  return (azimuthDeg + 360) % 360;
+}
