@@ -47,16 +47,16 @@ test.describe('a field with a drop and then a cloudy pass', () => {
     await expect.poll(() => countMapPixels(page, HEALTHY_GREEN)).toBeGreaterThan(0);
   });
 
-  test('shows one red zone, on the map and in the list', async ({ page }) => {
+  test('shows one red zone, which a tap on the map opens', async ({ page }) => {
     await expect(getHeading(page, '1 red zone')).toBeVisible();
     await expect.poll(() => countMapPixels(page, ZONE_RED)).toBeGreaterThan(0);
+    await expect(page.getByRole('button', { name: 'Likely wild animals' })).toContainText(
+      '0.10 ha (1.0 dekar)',
+    );
 
     await tapMap(page, [0, 0]);
 
-    const zoneRow = page.getByRole('button', {
-      name: 'Likely wild animals 0.10 ha (1.0 dekar) First seen 9 Jun 2026',
-    });
-    await expect(zoneRow).toHaveAttribute('aria-selected', 'true');
+    await expect(getHeading(page, 'Red zone')).toBeVisible();
   });
 
   test('replaces the image of a cloudy date with a way to the nearest clear one', async ({

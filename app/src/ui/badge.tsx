@@ -8,7 +8,6 @@ const tones = {
   neutral: { background: 'background', content: 'text' },
   notice: { background: 'noticeTint', content: 'text' },
   danger: { background: 'dangerTint', content: 'danger' },
-  selected: { background: 'signal', content: 'onSignal' },
   onMap: { background: 'frame', content: 'onFrame' },
 } as const;
 

@@ -57,6 +57,7 @@ function createTextStyle(fontFamily: FontFamily, fontSize: number, lineHeight: n
 }
 
 export const typography = {
+  readout: createTextStyle('BarlowSemiCondensed_700Bold', 56, 62),
   figure: createTextStyle('BarlowSemiCondensed_700Bold', 34, 38),
   screenTitle: createTextStyle('BarlowSemiCondensed_700Bold', 24, 28),
   panelTitle: createTextStyle('BarlowSemiCondensed_600SemiBold', 20, 24),

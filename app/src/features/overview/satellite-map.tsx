@@ -10,11 +10,11 @@ import { Badge } from '../../ui/badge';
 import { Banner } from '../../ui/banner';
 import { IconButton } from '../../ui/icon-button';
 import { MapView } from '../../ui/map/map-view';
-import { CORNER_RADIUS, lightTheme, spacing, useColors } from '../../ui/theme';
+import { RecenterButton } from '../../ui/map/recenter-button';
+import { MIN_TARGET_SIZE, spacing } from '../../ui/theme';
 import { useRaster } from '../imagery/use-raster';
 import type { VisibleZone } from '../zones/visible-zones';
-import { causeIcons } from '../zones/zone-row';
-import { createZoneShapes } from '../zones/zone-shapes';
+import { createBoundaryShape, createPressableZoneShapes } from '../zones/zone-shapes';
 
 /** Of the window's height. The rest shows the dates, the legend and the number of zones. */
 const MAP_HEIGHT_FRACTION = 0.48;
@@ -24,29 +24,18 @@ interface SatelliteMapProps {
   field: Field;
   scene?: Scene;
   zones?: VisibleZone[];
-  selectedZoneId?: string;
-  onSelectZone?: (zoneId: string) => void;
+  onOpenZone?: (zoneId: string) => void;
 }
 
-export function SatelliteMap({
-  field,
-  scene,
-  zones = [],
-  selectedZoneId,
-  onSelectZone,
-}: SatelliteMapProps) {
+export function SatelliteMap({ field, scene, zones = [], onOpenZone }: SatelliteMapProps) {
   const { t } = useTranslation();
-  const colors = useColors();
   const { height } = useWindowDimensions();
   const [cameraRevision, setCameraRevision] = useState(0);
   const raster = useRaster(field.id, scene);
   const isCloudy = scene?.status === 'cloudy';
   const isPurged = scene?.status === 'ready' && scene.rasterUrl === null;
-  const selectedCause = zones.find(({ zone }) => zone.id === selectedZoneId)?.zone.cause;
   const boundary: MapShape = {
-    geometry: field.polygon,
-    color: lightTheme.colors.surface,
-    casingColor: lightTheme.colors.text,
+    ...createBoundaryShape(field.polygon),
     fillOpacity: isCloudy ? CLOUD_FILL_OPACITY : 0,
   };
 
@@ -57,33 +46,22 @@ export function SatelliteMap({
         camera={{ bounds: computeBounds(field.polygon) }}
         cameraRevision={cameraRevision}
         image={raster.data}
-        shapes={[boundary, ...createZoneShapes(zones, selectedZoneId)]}
-        onShapePress={onSelectZone}
+        shapes={[boundary, ...createPressableZoneShapes(zones)]}
+        onShapePress={onOpenZone}
       />
-      <View style={styles.controls}>
-        <View style={styles.badges}>
-          {raster.isLoading && (
-            <Badge tone="onMap" icon="progress-download" label={t('ui.loading')} />
-          )}
-          {isCloudy && <Badge tone="onMap" icon="cloud" label={t('imagery.cloudy.noImage')} />}
-          {isPurged && (
-            <Badge tone="onMap" icon="image-off-outline" label={t('imagery.raster.purged')} />
-          )}
-          {selectedCause && (
-            <Badge
-              tone="selected"
-              icon={causeIcons[selectedCause]}
-              label={t(`zones.cause.${selectedCause}`)}
-            />
-          )}
-        </View>
-        <IconButton
-          icon="image-filter-center-focus"
-          label={t('overview.showWholeField')}
-          onPress={() => setCameraRevision(cameraRevision + 1)}
-          style={[styles.button, { backgroundColor: colors.surface, borderColor: colors.outline }]}
-        />
+      <View style={styles.badges}>
+        {raster.isLoading && (
+          <Badge tone="onMap" icon="progress-download" label={t('ui.loading')} />
+        )}
+        {isCloudy && <Badge tone="onMap" icon="cloud" label={t('imagery.cloudy.noImage')} />}
+        {isPurged && (
+          <Badge tone="onMap" icon="image-off-outline" label={t('imagery.raster.purged')} />
+        )}
       </View>
+      <RecenterButton
+        label={t('overview.showWholeField')}
+        onPress={() => setCameraRevision(cameraRevision + 1)}
+      />
       {raster.isLoadingError && (
         <Banner
           message={t('imagery.raster.failed')}
@@ -101,15 +79,13 @@ export function SatelliteMap({
 }
 
 const styles = StyleSheet.create({
-  controls: {
+  badges: {
     position: 'absolute',
-    width: '100%',
-    flexDirection: 'row',
+    top: spacing.sm,
+    left: spacing.sm,
+    right: MIN_TARGET_SIZE + spacing.lg,
     alignItems: 'flex-start',
-    gap: spacing.sm,
-    padding: spacing.sm,
-    pointerEvents: 'box-none',
+    gap: spacing.xs,
+    pointerEvents: 'none',
   },
-  badges: { flex: 1, alignItems: 'flex-start', gap: spacing.xs, pointerEvents: 'none' },
-  button: { borderWidth: 1, borderRadius: CORNER_RADIUS },
 });

@@ -1,6 +1,7 @@
 import type { CalendarDate } from '@farm/core/calendar/calendar-date';
 import type { FieldOverview } from '@farm/core/overview/schemas';
 import type { SceneWithDrops, Zone } from '@farm/core/zones/schemas';
+import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
@@ -11,6 +12,7 @@ import { IndexCurve } from '../imagery/index-curve';
 import { NoImageMessage } from '../imagery/no-image-message';
 import { SceneDatePicker } from '../imagery/scene-date-picker';
 import { SceneSummary } from '../imagery/scene-summary';
+import { useLocalZones } from '../zones/sync/use-local-zones';
 import { useScenesAndZones } from '../zones/use-scenes-and-zones';
 import { listVisibleZones } from '../zones/visible-zones';
 import { ZoneList } from '../zones/zone-list';
@@ -33,35 +35,30 @@ interface SatelliteContentProps {
 }
 
 function SatelliteContent({ field, scenes, zones }: SatelliteContentProps) {
+  const navigation = useNavigation();
   const scrollRef = useRef<ScrollView>(null);
   const [selectedDate, setSelectedDate] = useState<CalendarDate>();
-  const [selectedZoneId, setSelectedZoneId] = useState<string>();
+  const localZones = useLocalZones(zones);
 
   const latestClearScene = scenes.find(isClearScene);
   const scene =
     scenes.find(({ capturedAt }) => capturedAt === selectedDate) ?? latestClearScene ?? scenes[0];
-  const visibleZones = scene ? listVisibleZones(zones, scene, latestClearScene?.capturedAt) : [];
+  const visibleZones = scene
+    ? listVisibleZones(localZones, scene, latestClearScene?.capturedAt)
+    : [];
 
   function showDateOnMap(date: CalendarDate) {
     setSelectedDate(date);
-    setSelectedZoneId(undefined);
     scrollRef.current?.scrollTo({ y: 0 });
   }
 
-  function showZoneOnMap(zoneId: string) {
-    setSelectedZoneId(zoneId);
-    scrollRef.current?.scrollTo({ y: 0 });
+  function openZone(zoneId: string) {
+    navigation.navigate('ZoneDetail', { fieldId: field.id, zoneId });
   }
 
   return (
     <ScrollView ref={scrollRef}>
-      <SatelliteMap
-        field={field}
-        scene={scene}
-        zones={visibleZones}
-        selectedZoneId={selectedZoneId}
-        onSelectZone={(zoneId) => setSelectedZoneId(zoneId === selectedZoneId ? undefined : zoneId)}
-      />
+      <SatelliteMap field={field} scene={scene} zones={visibleZones} onOpenZone={openZone} />
       {scene && (
         <SceneDatePicker
           scenes={scenes}
@@ -75,11 +72,7 @@ function SatelliteContent({ field, scenes, zones }: SatelliteContentProps) {
       )}
       {scene && latestClearScene && (
         <View style={styles.panels}>
-          <ZoneList
-            zones={visibleZones}
-            selectedZoneId={selectedZoneId}
-            onSelectZone={showZoneOnMap}
-          />
+          <ZoneList zones={visibleZones} onOpenZone={openZone} />
           <IndexCurve
             field={field}
             scenes={scenes}

@@ -1,11 +1,13 @@
 import type { CalendarDate } from '@farm/core/calendar/calendar-date';
 import type { Polygon } from '@farm/core/geometry/polygon';
-import type { SceneWithDrops, Zone } from '@farm/core/zones/schemas';
+import type { SceneWithDrops } from '@farm/core/zones/schemas';
 import { group, sum } from 'd3-array';
+
+import type { LocalZone } from './sync/local-zone';
 
 /** A zone as it is drawn on one date. */
 export interface VisibleZone {
-  zone: Zone;
+  zone: LocalZone;
   outlines: Polygon[];
   /** The parts of `outlines` whose index fell on this date. */
   innerPatches: Polygon[];
@@ -17,7 +19,7 @@ export interface VisibleZone {
  * its own patches, even those of zones that have been resolved since.
  */
 export function listVisibleZones(
-  zones: Zone[],
+  zones: LocalZone[],
   scene: SceneWithDrops,
   latestClearDate: CalendarDate | undefined,
 ): VisibleZone[] {

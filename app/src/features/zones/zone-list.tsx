@@ -13,11 +13,10 @@ const ROW_COUNT_STEP = 20;
 
 interface ZoneListProps {
   zones: VisibleZone[];
-  selectedZoneId: string | undefined;
-  onSelectZone: (zoneId: string) => void;
+  onOpenZone: (zoneId: string) => void;
 }
 
-export function ZoneList({ zones, selectedZoneId, onSelectZone }: ZoneListProps) {
+export function ZoneList({ zones, onOpenZone }: ZoneListProps) {
   const { t } = useTranslation();
   const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
 
@@ -35,8 +34,7 @@ export function ZoneList({ zones, selectedZoneId, onSelectZone }: ZoneListProps)
         <ZoneRow
           key={visibleZone.zone.id}
           visibleZone={visibleZone}
-          isSelected={visibleZone.zone.id === selectedZoneId}
-          onPress={() => onSelectZone(visibleZone.zone.id)}
+          onPress={() => onOpenZone(visibleZone.zone.id)}
         />
       ))}
       {zones.length > rowCount && (

@@ -1,20 +1,43 @@
+import type { Polygon } from '@farm/core/geometry/polygon';
+
 import type { MapShape } from '../../services/map';
 import { lightTheme } from '../../ui/theme';
+import type { LiveGuidance } from './use-guidance';
 import type { VisibleZone } from './visible-zones';
 
 // Imagery is the same in dark mode, so the shapes on it are too.
-const { signal, surface } = lightTheme.colors;
+const { outline, signal, surface, text, water } = lightTheme.colors;
 
-const ZONE_APPEARANCE = { color: '#E5001F', casingColor: surface, fillOpacity: 0.5 };
-const SELECTED_APPEARANCE = { ...ZONE_APPEARANCE, casingColor: signal, fillOpacity: 0.9 };
-const INNER_PATCH_APPEARANCE = { ...ZONE_APPEARANCE, casingColor: 'transparent' };
+const POSITION_RADIUS = 11;
 
-export function createZoneShapes(zones: VisibleZone[], selectedZoneId?: string): MapShape[] {
-  return zones.flatMap(({ zone: { id }, outlines, innerPatches }) => {
-    const appearance = id === selectedZoneId ? SELECTED_APPEARANCE : ZONE_APPEARANCE;
-    return [
-      ...outlines.map((geometry) => ({ id, geometry, ...appearance })),
-      ...innerPatches.map((geometry) => ({ geometry, ...INNER_PATCH_APPEARANCE })),
-    ];
-  });
+export function createBoundaryShape(geometry: Polygon): MapShape {
+  return { geometry, color: surface, casingColor: text };
+}
+
+export function createZoneShape(geometry: Polygon): MapShape {
+  return { geometry, color: '#E5001F', casingColor: surface, fillOpacity: 0.5 };
+}
+
+export function createPressableZoneShapes(zones: VisibleZone[]): MapShape[] {
+  return zones.flatMap(({ zone: { id }, outlines, innerPatches }) => [
+    ...outlines.map((polygon) => ({ ...createZoneShape(polygon), id })),
+    ...innerPatches.map((polygon) => ({ ...createZoneShape(polygon), casingColor: 'transparent' })),
+  ]);
+}
+
+/** The user's position, grey when stale, and the line from it to the zone. */
+export function createGuidanceShapes({ fix, quality, target }: LiveGuidance): MapShape[] {
+  const point: MapShape = {
+    geometry: { type: 'Point', coordinates: fix.position },
+    color: quality === 'stale' ? outline : water,
+    casingColor: surface,
+    radius: POSITION_RADIUS,
+  };
+  if (!target) return [point];
+  const line: MapShape = {
+    geometry: { type: 'LineString', coordinates: [fix.position, target.position] },
+    color: signal,
+    casingColor: text,
+  };
+  return [line, point];
 }

@@ -7,6 +7,7 @@ import type { MapStyle } from '../../services/map';
 import { useServices } from '../../services/services';
 import { useColors } from '../theme';
 
+const STYLE_STALE_TIME_MS = 24 * 60 * 60 * 1000;
 const EMPTY_STYLE: MapStyle = { version: 8, sources: {}, layers: [] };
 
 // Enough to tell a style from an error document. The engine validates the rest.
@@ -33,7 +34,7 @@ export function useMapStyle() {
   const { data: baseStyle } = useQuery({
     queryKey: ['mapStyle', styleUrl],
     queryFn: styleUrl ? ({ signal }) => fetchStyle(styleUrl, signal) : skipToken,
-    staleTime: Infinity,
+    staleTime: STYLE_STALE_TIME_MS,
     gcTime: Infinity,
   });
 

@@ -1,0 +1,63 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useFormats } from '../../i18n/use-formats';
+import { Panel } from '../../ui/panel';
+import { Text } from '../../ui/text';
+import { spacing } from '../../ui/theme';
+import type { LocalZone } from './sync/local-zone';
+import { useDistanceFormat } from './use-distance-format';
+import { useGuidance } from './use-guidance';
+import { ZoneBadges } from './zone-badges';
+import { ZoneCause } from './zone-cause';
+
+export function ZoneFacts({ zone }: { zone: LocalZone }) {
+  const { t } = useTranslation();
+  const { formatArea, formatDate } = useFormats();
+  const { closedOn, finding } = zone;
+
+  return (
+    <Panel>
+      <ZoneCause zone={zone}>
+        <ZoneBadges zone={zone} />
+      </ZoneCause>
+      {finding && <Fact label={t('zones.facts.finding')} value={t(`zones.finding.${finding}`)} />}
+      {zone.state !== 'resolved' && <DistanceFact zone={zone} />}
+      <Fact label={t('zones.facts.area')} value={formatArea(zone.areaHa)} />
+      <Fact label={t('zones.facts.firstSeen')} value={formatDate(zone.firstSeen)} />
+      {closedOn && <Fact label={t('zones.facts.closedOn')} value={formatDate(closedOn)} />}
+    </Panel>
+  );
+}
+
+function DistanceFact({ zone }: { zone: LocalZone }) {
+  const { t } = useTranslation();
+  const formatDistance = useDistanceFormat();
+  const { guidance } = useGuidance(zone.polygon);
+
+  function describeDistance() {
+    if (!guidance) return t('zones.facts.unknownDistance');
+    const distance = formatDistance(guidance.distanceM);
+    return guidance.quality === 'good' ? distance : t('zones.route.approximate', { distance });
+  }
+
+  return <Fact label={t('zones.facts.distance')} value={describeDistance()} />;
+}
+
+function Fact({ label, value }: { label: string; value: string }) {
+  return (
+    <View accessible style={styles.fact}>
+      <Text color="mutedText">{label}</Text>
+      <Text variant="panelTitle">{value}</Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fact: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
+});
