@@ -18,6 +18,7 @@ module.exports = {
     const { transform } = require(`jest-expo/${platform}/jest-preset`);
     return {
       preset: `jest-expo/${platform}`,
+      testEnvironment: '<rootDir>/test/sqlite-environment.cjs',
       testMatch: ['<rootDir>/src/**/*.test.tsx'],
       setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
       transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },

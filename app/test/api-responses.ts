@@ -19,4 +19,5 @@ export const apiResponses: Record<string, unknown> = {
     imageryCredit: { tr: 'Test görüntüsü', en: 'Test imagery' },
   },
   '/fields': [],
+  '/score/open': { points: 1, tier: 'bronze', benefits: [] },
 };

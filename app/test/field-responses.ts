@@ -27,6 +27,9 @@ export const field = {
   polygon: { type: 'Polygon', coordinates: [[...corners, corners[0]]] },
   areaHa: 2,
   season: { crop: 'maize', start: '2026-04-15', end: '2026-10-01' },
+  seasonRecords: [
+    { crop: 'maize', sowingDate: '2026-04-15', startDate: '2026-04-15', endDate: null },
+  ],
   revision: 1,
   latestScene: null,
   redZoneCount: 0,

@@ -1,7 +1,9 @@
+import type { ProducerApi } from '@farm/core/api/route-table';
 import type { FieldOverview } from '@farm/core/overview/schemas';
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { type QueryClient, queryOptions, useQuery } from '@tanstack/react-query';
 
 import { useApi } from '../../api/api-context';
+import { MEMORY_ONLY } from '../../offline/offline-cache';
 
 export const FIELD_LIST_KEY = ['fields'];
 
@@ -10,19 +12,42 @@ export function getFieldKey(fieldId: string) {
   return ['field', fieldId];
 }
 
-export function useFields() {
-  const api = useApi();
-  return useQuery({ queryKey: FIELD_LIST_KEY, queryFn: () => api.listFields() });
+/** The inverse of `getFieldKey`. Undefined for the key of a query that is not on one field. */
+export function parseFieldId([scope, fieldId]: readonly unknown[]): string | undefined {
+  return scope === 'field' && typeof fieldId === 'string' ? fieldId : undefined;
 }
 
-/** Starts from the list's copy, so that a field opens without waiting for the server. */
+function buildListOptions(api: ProducerApi) {
+  return queryOptions({ queryKey: FIELD_LIST_KEY, queryFn: () => api.listFields() });
+}
+
+export function useFields() {
+  return useQuery(buildListOptions(useApi()));
+}
+
+/** Starts from the list's copy, which is the stored one, so that a field opens offline too. */
 export function useField(fieldId: string) {
   const api = useApi();
-  const listState = useQueryClient().getQueryState<FieldOverview[]>(FIELD_LIST_KEY);
+  const list = useQuery({ ...buildListOptions(api), refetchOnMount: false });
   return useQuery({
     queryKey: getFieldKey(fieldId),
-    queryFn: () => api.getField({ params: { id: fieldId } }),
-    initialData: () => listState?.data?.find(({ id }) => id === fieldId),
-    initialDataUpdatedAt: listState?.dataUpdatedAt,
+    queryFn: async ({ client }) => {
+      const field = await api.getField({ params: { id: fieldId } });
+      updateListedField(client, field);
+      return field;
+    },
+    initialData: list.data?.find(({ id }) => id === fieldId),
+    initialDataUpdatedAt: list.dataUpdatedAt,
+    meta: MEMORY_ONLY,
   });
+}
+
+function updateListedField(queryClient: QueryClient, field: FieldOverview) {
+  const list = queryClient.getQueryState<FieldOverview[]>(FIELD_LIST_KEY);
+  const isOutdated = ({ id, revision }: FieldOverview) =>
+    id === field.id && revision < field.revision;
+  if (!list?.data?.some(isOutdated)) return;
+
+  const fields = list.data.map((listedField) => (isOutdated(listedField) ? field : listedField));
+  queryClient.setQueryData(FIELD_LIST_KEY, fields, { updatedAt: list.dataUpdatedAt });
 }

@@ -1,33 +1,21 @@
 import type { Field } from '@farm/core/fields/schemas';
-import { useQuery } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import type { SceneWithDrops, Zone } from '@farm/core/zones/schemas';
 
-import { useApi } from '../../api/api-context';
 import { fetchAllPages } from '../../api/fetch-all-pages';
-import { getFieldKey } from '../fields/field-queries';
+import { type FieldQuery, useFieldData } from '../fields/field-data';
 
-/** A field's scenes and zones, newest first. They are refetched when its revision goes up. */
-export function useScenesAndZones({ id, revision }: Field) {
-  const api = useApi();
-  const query = useQuery({
-    // The revision is not in the key, so that the previous data stays when a refetch fails.
-    queryKey: [...getFieldKey(id), 'scenesAndZones'],
-    queryFn: async () => {
-      const [scenes, zones] = await Promise.all([
-        fetchAllPages((page) => api.listScenes({ params: { id }, query: page })),
-        fetchAllPages((page) => api.listZones({ params: { id }, query: page })),
-      ]);
-      return { revision, scenes, zones };
-    },
-  });
+/** A field's scenes and zones, newest first. */
+export const scenesAndZonesQuery: FieldQuery<{ scenes: SceneWithDrops[]; zones: Zone[] }> = {
+  name: 'scenesAndZones',
+  fetchData: async (api, id) => {
+    const [scenes, zones] = await Promise.all([
+      fetchAllPages((page) => api.listScenes({ params: { id }, query: page })),
+      fetchAllPages((page) => api.listZones({ params: { id }, query: page })),
+    ]);
+    return { scenes, zones };
+  },
+};
 
-  const { refetch } = query;
-  const fetchedRevision = query.data?.revision;
-  useEffect(() => {
-    if (fetchedRevision !== undefined && fetchedRevision < revision) {
-      void refetch({ cancelRefetch: false });
-    }
-  }, [fetchedRevision, revision, refetch]);
-
-  return query;
+export function useScenesAndZones(field: Field) {
+  return useFieldData(scenesAndZonesQuery, field);
 }

@@ -1,0 +1,50 @@
+import { describe, expect, test } from 'vitest';
+import { z } from 'zod';
+
+import { profile } from '../../../test/api-responses';
+import { createMemorySecrets } from '../../../test/memory-secrets';
+import { openTestDatabase } from '../../../test/test-database';
+import { createDraftStore } from '../../offline/draft-store';
+import { trackOwnerData } from './owner-data';
+import { loadSessionStore, type SessionStore } from './session-store';
+
+async function signInAndStoreData() {
+  const database = await openTestDatabase();
+  const sessionStore = await loadSessionStore(createMemorySecrets());
+  const getOwnerData = await trackOwnerData(database, sessionStore);
+  await sessionStore.startSession({ token: 'first', profile });
+  getOwnerData().cache.queryClient.setQueryData(['profile'], profile);
+  await createDraftStore(getOwnerData().store).write('activity', { note: 'Urea' });
+  return { database, sessionStore, getOwnerData };
+}
+
+describe.each([
+  ['a sign-out', (store: SessionStore) => store.endSession()],
+  ['a 401', (store: SessionStore) => store.revokeToken('first')],
+])('%s', (_name, endSession) => {
+  test('deletes the cache', async () => {
+    const { database, sessionStore } = await signInAndStoreData();
+
+    await endSession(sessionStore);
+
+    expect(await database.execute('select * from cached_queries')).toEqual([]);
+  });
+
+  test("keeps the drafts for their owner's next sign-in", async () => {
+    const { sessionStore, getOwnerData } = await signInAndStoreData();
+
+    await endSession(sessionStore);
+    await sessionStore.startSession({ token: 'second', profile });
+
+    const draft = await createDraftStore(getOwnerData().store).read('activity', z.unknown());
+    expect(draft).toEqual({ note: 'Urea' });
+  });
+});
+
+test('a start with no session deletes the cache that an interrupted sign-out left', async () => {
+  const { database } = await signInAndStoreData();
+
+  await trackOwnerData(database, await loadSessionStore(createMemorySecrets()));
+
+  expect(await database.execute('select * from cached_queries')).toEqual([]);
+});

@@ -1,0 +1,64 @@
+import type { ProducerApi } from '@farm/core/api/route-table';
+import type { Field } from '@farm/core/fields/schemas';
+import { queryOptions, useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import { useApi } from '../../api/api-context';
+import type { OfflineCache } from '../../offline/offline-cache';
+import { getFieldKey } from './field-queries';
+
+/** A query on one field, whose data changes only when the field's revision goes up. */
+export interface FieldQuery<Data extends object> {
+  name: string;
+  fetchData: (api: ProducerApi, fieldId: string) => Promise<Data>;
+}
+
+type FieldRevision = Pick<Field, 'id' | 'revision'>;
+
+// The revision is not in the key, so that the previous data stays when a refetch fails.
+function getFieldDataKey(fieldQuery: FieldQuery<object>, fieldId: string) {
+  return [...getFieldKey(fieldId), fieldQuery.name];
+}
+
+export function buildFieldDataOptions<Data extends object>(
+  api: ProducerApi,
+  fieldQuery: FieldQuery<Data>,
+  { id, revision }: FieldRevision,
+) {
+  return queryOptions({
+    queryKey: getFieldDataKey(fieldQuery, id),
+    queryFn: async (): Promise<Data & { revision: number }> => ({
+      ...(await fieldQuery.fetchData(api, id)),
+      revision,
+    }),
+    staleTime: ({ state: { data } }) => (data && data.revision >= revision ? Infinity : 0),
+  });
+}
+
+export function useFieldData<Data extends object>(
+  fieldQuery: FieldQuery<Data>,
+  field: FieldRevision,
+) {
+  const query = useQuery(buildFieldDataOptions(useApi(), fieldQuery, field));
+
+  const { refetch } = query;
+  const fetchedRevision = query.data?.revision;
+  useEffect(() => {
+    if (fetchedRevision !== undefined && fetchedRevision < field.revision) {
+      void refetch({ cancelRefetch: false });
+    }
+  }, [fetchedRevision, field.revision, refetch]);
+
+  return query;
+}
+
+/** Applies a write that the server has confirmed to the cached data, if there is any. */
+export function updateFieldData<Data extends object>(
+  cache: OfflineCache,
+  fieldQuery: FieldQuery<Data>,
+  fieldId: string,
+  update: (data: Data) => Partial<Data>,
+): Promise<void> {
+  const queryKey = getFieldDataKey(fieldQuery, fieldId);
+  return cache.updateData<Data>(queryKey, (data) => ({ ...data, ...update(data) }));
+}
