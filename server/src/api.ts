@@ -1,6 +1,7 @@
 import { producerRoutes } from '@farm/core/api/route-table';
 import type { FastifyInstance } from 'fastify';
 
+import { createActivityHandlers } from './features/activities/handlers';
 import { createAnalysisHandlers } from './features/analysis/handlers';
 import { createAuthHandlers } from './features/auth/handlers';
 import { createProducerGuards } from './features/auth/producer-guards';
@@ -24,6 +25,7 @@ export async function createApi(services: Services): Promise<FastifyInstance> {
     ...createProfileHandlers(services),
     ...createScoreHandlers(services),
     ...createFieldHandlers(services),
+    ...createActivityHandlers(services),
     ...createImageryHandlers(services),
     ...createAnalysisHandlers(services),
     ...createZoneHandlers(services),

@@ -4,6 +4,7 @@ import type { Pool } from 'pg';
 import type { Logger } from 'pino';
 
 import type { Database } from './db/database';
+import type { FileStore } from './features/activities/file-store';
 import type { MailSender, SmsSender } from './features/auth/message-senders';
 import type { ImageryProvider } from './features/imagery/imagery-provider';
 import type { SoilProvider } from './features/soil/soil-provider';
@@ -23,6 +24,7 @@ export interface Services {
   db: Database;
   /** The pool under `db`, for libraries that take a `pg` pool. */
   pool: Pool;
+  fileStore: FileStore;
   mail: MailSender;
   sms: SmsSender;
   imagery: ImageryProvider;

@@ -17,6 +17,7 @@ const environmentSchema = z.object({
     .enum(['UTC', ...Intl.supportedValuesOf('timeZone')], 'Expected an IANA time zone')
     .default(DEFAULT_TIME_ZONE),
   HASH_KEY: z.string().min(32),
+  FILE_STORE_DIRECTORY: z.string().default('.data/files'),
 
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   MAIL_FROM: z.string(),

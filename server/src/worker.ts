@@ -1,3 +1,4 @@
+import { createActivityJobs } from './features/activities/jobs';
 import { createAuthJobs } from './features/auth/jobs';
 import { createImageryJobs } from './features/imagery/jobs';
 import { createZoneJobs } from './features/zones/jobs';
@@ -8,6 +9,7 @@ import type { Services } from './services';
 export function createWorkerJobs(services: Services): Jobs {
   return {
     ...createAuthJobs(services),
+    ...createActivityJobs(services),
     ...createImageryJobs(services),
     ...createZoneJobs(services),
   };

@@ -1,3 +1,7 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
 import { createApiClient } from '@farm/core/api/client';
 import { producerRoutes } from '@farm/core/api/route-table';
 import type { JobName } from '@farm/server/jobs/job-payloads';
@@ -31,13 +35,14 @@ export async function startTestServer(options: TestServerOptions = {}) {
   const database = await createTemporaryDatabase(readDatabaseUrl(), templateName);
   if (!templateName) await migrateDatabaseAt(database.url);
 
+  const fileDirectory = await mkdtemp(join(tmpdir(), 'farm-files-'));
   const scriptedImagery = createScriptedSource();
   const logLines: string[] = [];
   const stack = await startStack({
     databaseUrl: database.url,
     port: 0,
     now,
-    environment,
+    environment: { FILE_STORE_DIRECTORY: fileDirectory, ...environment },
     siteDirectory: site,
     imagerySource: site ? await loadRecordedSource(site) : scriptedImagery,
     writeLogLine: (line) => {
@@ -115,6 +120,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
       await controls.stop();
       await stack.stop();
       await database.drop();
+      await rm(fileDirectory, { recursive: true });
     },
   };
 }

@@ -1,6 +1,7 @@
 import { ApiError, ConnectionError } from './client-errors';
 import { problemSchema } from './problem';
 import {
+  BINARY_CONTENT_TYPE,
   getSuccessStatus,
   type Route,
   type RouteInput,
@@ -9,12 +10,14 @@ import {
 } from './route';
 
 const DEFAULT_TIMEOUT_MS = 10_000;
+const UPLOAD_TIMEOUT_MS = 120_000;
 
 export interface ApiClientOptions {
   baseUrl: string;
   fetch: (url: string, init: RequestInit) => Promise<Response>;
   /** Sent as the bearer token of every route that is not public. */
   token?: string;
+  /** Replaces the default of every route, which is longer for an upload. */
   timeoutMs?: number;
 }
 
@@ -43,7 +46,9 @@ export function createApiClient<Table extends RouteTable>(
 }
 
 async function sendRequest(route: Route, input: RequestInput, options: ApiClientOptions) {
-  const { baseUrl, fetch, token, timeoutMs = DEFAULT_TIMEOUT_MS } = options;
+  const defaultTimeoutMs = route.upload ? UPLOAD_TIMEOUT_MS : DEFAULT_TIMEOUT_MS;
+  const { baseUrl, fetch, token, timeoutMs = defaultTimeoutMs } = options;
+  const body = encodeBody(route, input);
   const controller = new AbortController();
   const timer = setTimeout(() => controller.abort(), timeoutMs);
   try {
@@ -51,9 +56,9 @@ async function sendRequest(route: Route, input: RequestInput, options: ApiClient
       method: route.method,
       headers: {
         ...(token && route.access !== 'public' && { authorization: `Bearer ${token}` }),
-        ...(route.body && { 'content-type': 'application/json' }),
+        ...(body && { 'content-type': body.contentType }),
       },
-      body: route.body && JSON.stringify(input.body),
+      body: body?.content,
       signal: controller.signal,
     });
     return await readResponse(route, response);
@@ -64,6 +69,13 @@ async function sendRequest(route: Route, input: RequestInput, options: ApiClient
   } finally {
     clearTimeout(timer);
   }
+}
+
+function encodeBody(route: Route, { body }: RequestInput) {
+  if (!route.body) return undefined;
+  return route.upload
+    ? { contentType: BINARY_CONTENT_TYPE, content: body as Uint8Array<ArrayBuffer> }
+    : { contentType: 'application/json', content: JSON.stringify(body) };
 }
 
 function buildPath(route: Route, { params = {}, query = {} }: RequestInput): string {

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { activityProblems } from '../activities/problems';
 import { authProblems } from '../auth/problems';
 import { fieldProblems } from '../fields/problems';
 
@@ -20,6 +21,7 @@ export const problemStatuses = {
   ...generalProblems,
   ...authProblems,
   ...fieldProblems,
+  ...activityProblems,
 } as const;
 
 export type ProblemCode = keyof typeof problemStatuses;

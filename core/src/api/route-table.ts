@@ -1,3 +1,4 @@
+import { activityRoutes } from '../activities/routes';
 import { authRoutes } from '../auth/routes';
 import { fieldRoutes } from '../fields/routes';
 import { imageryRoutes } from '../imagery/routes';
@@ -16,6 +17,7 @@ export const producerRoutes = {
   ...profileRoutes,
   ...scoreRoutes,
   ...fieldRoutes,
+  ...activityRoutes,
   ...soilRoutes,
   ...imageryRoutes,
   ...zoneRoutes,

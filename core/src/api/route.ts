@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import type { ProblemCode } from './problem';
+
 /** Who may call a route. `recentProducer` also requires a sign-in within the last 10 minutes. */
 export type Access = 'public' | 'producer' | 'recentProducer';
 
@@ -19,6 +21,8 @@ export interface Route {
   params?: z.ZodType;
   query?: z.ZodType;
   body?: z.ZodType;
+  /** Set when the body is a file's bytes instead of JSON. `body` is then `binaryBodySchema`. */
+  upload?: { maxBytes: number; tooLargeCode: ProblemCode };
   response: RouteResponse;
 }
 
@@ -55,9 +59,15 @@ export const pageQuerySchema = z.object({
   cursor: z.string().max(200).optional(),
 });
 
-export const idSchema = z.uuid().toLowerCase();
+export const idSchema = z.guid().toLowerCase();
 
 export const idParamsSchema = z.object({ id: idSchema });
+
+export const binaryBodySchema = z
+  .custom<Uint8Array>((body) => body instanceof Uint8Array, 'required')
+  .meta({ type: 'string', format: 'binary' });
+
+export const BINARY_CONTENT_TYPE = 'application/octet-stream';
 
 export function getSuccessStatus({ response }: Route): number {
   return ('status' in response ? response.status : undefined) ?? 200;

@@ -1,5 +1,5 @@
 import { idParamsSchema, type RouteTable } from '../api/route';
-import { fieldSchema, fieldUpdateSchema, newFieldSchema } from './schemas';
+import { fieldSchema, fieldUpdateSchema, newFieldSchema, newSeasonSchema } from './schemas';
 
 export const fieldRoutes = {
   createField: {
@@ -17,6 +17,15 @@ export const fieldRoutes = {
     access: 'producer',
     params: idParamsSchema,
     body: fieldUpdateSchema,
+    response: { kind: 'json', schema: fieldSchema },
+  },
+  startSeason: {
+    method: 'POST',
+    path: '/fields/:id/seasons',
+    summary: 'Starts a new season and keeps the previous one. Safe to repeat',
+    access: 'producer',
+    params: idParamsSchema,
+    body: newSeasonSchema,
     response: { kind: 'json', schema: fieldSchema },
   },
   deleteField: {

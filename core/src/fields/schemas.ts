@@ -6,7 +6,7 @@ import { cropSchema } from '../crops/crop';
 import { coordinatesSchema, polygonSchema } from '../geometry/polygon';
 import { createRequiredTextSchema } from '../text/text-schema';
 import { boundarySchema } from './boundary';
-import { seasonSchema } from './season';
+import { seasonRecordSchema, seasonSchema } from './season';
 import { isSowingDateTooLate } from './season-edit';
 
 const MAX_NAME_LENGTH = 60;
@@ -20,7 +20,7 @@ const fieldInputSchema = z.object({
 });
 
 /** With an `id` from the client, a repeated request makes one field. */
-export const newFieldSchema = fieldInputSchema.extend({ id: idSchema.optional() });
+export const newFieldSchema = fieldInputSchema.extend({ id: idSchema.nullish() });
 
 export type NewField = z.infer<typeof newFieldSchema>;
 
@@ -28,6 +28,10 @@ export type NewField = z.infer<typeof newFieldSchema>;
 export const fieldUpdateSchema = fieldInputSchema.partial();
 
 export type FieldUpdate = z.infer<typeof fieldUpdateSchema>;
+
+export const newSeasonSchema = z.object({ crop: cropSchema, sowingDate: calendarDateSchema });
+
+export type NewSeason = z.infer<typeof newSeasonSchema>;
 
 /** The request's rules, and the one that depends on `today`, which the server applies on saving. */
 export function createFieldFormSchema(today: CalendarDate) {
@@ -50,6 +54,8 @@ export const fieldSchema = z.object({
   center: coordinatesSchema,
   /** The current season, which may be planned, running or over. */
   season: seasonSchema,
+  /** Oldest first. `listSeasons` turns them into the field's seasons. */
+  seasonRecords: z.array(seasonRecordSchema),
   /** Incremented whenever the field or any data derived from it changes. */
   revision: z.number(),
   createdAt: z.string(),

@@ -6,11 +6,13 @@ import { getCurrentRecord, getCurrentSeason, type SeasonRecord } from './season'
 const MAX_CORRECTION_DAYS = 90;
 const MAX_PLANNING_MONTHS = 12;
 
-export type SeasonInput = Pick<SeasonRecord, 'crop' | 'sowingDate'>;
+type SeasonInput = Pick<SeasonRecord, 'crop' | 'sowingDate'>;
 
-type SeasonEdit =
-  | { action: 'correct'; record: SeasonRecord }
-  | { action: 'open'; record: SeasonRecord; previousEndDate?: CalendarDate }
+export type SeasonColumns = Omit<SeasonRecord, 'finalHarvestDates'>;
+
+export type SeasonEdit =
+  | { action: 'correct'; record: SeasonColumns }
+  | { action: 'open'; record: SeasonColumns; previousEndDate?: CalendarDate }
   | { action: 'reject'; problem: 'sowingDateTooLate' | 'beforePreviousSeason' };
 
 export function isSowingDateTooLate(sowingDate: CalendarDate, today: CalendarDate): boolean {
@@ -32,19 +34,40 @@ export function planSeasonEdit(
 
   const current = getCurrentRecord(records);
 
-  const { start, end } = getCurrentSeason(records, today);
+  const { start } = getCurrentSeason(records, today);
   if (sowingDate !== null && countDaysBetween(start, sowingDate) > MAX_CORRECTION_DAYS) {
-    // Without an end date, an undated annual could recur before a planned season starts.
-    const isUndatedAnnual = current.sowingDate === null && !isPerennial(current.crop);
-    return { action: 'open', record, previousEndDate: isUndatedAnnual ? end : undefined };
+    return planNewSeason(records, { crop, sowingDate }, today);
   }
 
   const previous = records[records.length - 2];
   if (previous && startDate <= previous.startDate) {
     return sowingDate === null
-      ? { action: 'correct', record: { ...current, crop, sowingDate } }
+      ? {
+          action: 'correct',
+          record: { ...record, startDate: current.startDate, endDate: current.endDate },
+        }
       : { action: 'reject', problem: 'beforePreviousSeason' };
   }
   const endDate = current.endDate !== null && current.endDate >= startDate ? current.endDate : null;
   return { action: 'correct', record: { ...record, endDate } };
+}
+
+/** Opens a season after the newest of `records`, however soon after it that is. */
+export function planNewSeason(
+  records: SeasonRecord[],
+  { crop, sowingDate }: SeasonInput & { sowingDate: CalendarDate },
+  today: CalendarDate,
+): SeasonEdit {
+  const current = getCurrentRecord(records);
+  if (isSowingDateTooLate(sowingDate, today)) {
+    return { action: 'reject', problem: 'sowingDateTooLate' };
+  }
+  if (sowingDate <= current.startDate) return { action: 'reject', problem: 'beforePreviousSeason' };
+
+  const record = { crop, sowingDate, startDate: sowingDate, endDate: null };
+  if (current.sowingDate !== null || isPerennial(current.crop)) return { action: 'open', record };
+  // Without an end date, an undated annual could recur before a planned season starts.
+  // Harvests are left out of that date, because they can still be edited.
+  const { end } = getCurrentSeason([{ ...current, finalHarvestDates: [] }], today);
+  return { action: 'open', record, previousEndDate: end };
 }

@@ -6,15 +6,19 @@ import { getLatestUsualStart, getUsualLengthDays, isPerennial } from '../crops/c
 
 const DAYS_AFTER_USUAL_LENGTH = 60;
 
-/** A season as stored. A perennial's record, or one with no sowing date, recurs every year. */
-export interface SeasonRecord {
-  crop: Crop;
-  sowingDate: CalendarDate | null;
+export const seasonRecordSchema = z.object({
+  crop: cropSchema,
+  sowingDate: z.string().nullable(),
   /** `sowingDate`, or else the crop's latest usual start when the record was written. */
-  startDate: CalendarDate;
+  startDate: z.string(),
   /** Set only when the owner ended the season. */
-  endDate: CalendarDate | null;
-}
+  endDate: z.string().nullable(),
+  /** The days of the field's final harvests after `startDate`, oldest first. */
+  finalHarvestDates: z.array(z.string()).optional(),
+});
+
+/** A season as stored. A perennial's record, or one with no sowing date, recurs every year. */
+export type SeasonRecord = z.infer<typeof seasonRecordSchema>;
 
 export const seasonSchema = z.object({ crop: cropSchema, start: z.string(), end: z.string() });
 
@@ -56,7 +60,11 @@ function resolveSeason(record: SeasonRecord, date: CalendarDate): Season {
   const { crop, endDate } = record;
   const start = resolveStart(record, date);
   const usualEnd = computeUsualEnd(crop, start);
-  return { crop, start, end: endDate !== null && endDate < usualEnd ? endDate : usualEnd };
+  const end = endDate !== null && endDate < usualEnd ? endDate : usualEnd;
+  if (isPerennial(crop)) return { crop, start, end };
+  // A harvest on the sowing day is that of the previous crop.
+  const harvestDate = record.finalHarvestDates?.find((day) => day > start && day <= end);
+  return { crop, start, end: harvestDate ?? end };
 }
 
 function resolveStart(record: SeasonRecord, date: CalendarDate): CalendarDate {

@@ -9,4 +9,11 @@ export const scoreRoutes = {
     access: 'producer',
     response: { kind: 'json', schema: scoreSchema },
   },
+  recordDailyOpen: {
+    method: 'POST',
+    path: '/score/open',
+    summary: 'Records that the app was opened, which earns a point once a day',
+    access: 'producer',
+    response: { kind: 'json', schema: scoreSchema },
+  },
 } as const satisfies RouteTable;

@@ -11,6 +11,7 @@ export const POINTS_BY_REASON = {
 export type ScoreReason = keyof typeof POINTS_BY_REASON;
 
 export const MAX_SCORED_FIELDS = 5;
+export const MAX_SCORED_ACTIVITIES_PER_DAY = 5;
 
 export const tierSchema = z.enum(['bronze', 'silver', 'gold']);
 

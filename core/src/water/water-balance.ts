@@ -7,13 +7,18 @@ import type { DailyWeather } from '../weather/daily-weather';
 import { getCropCoefficient } from './crop-coefficient';
 import { advanceDepletion, computeRootZone, type RootZone } from './root-zone';
 
+export interface Irrigation {
+  date: CalendarDate;
+  /** An irrigation with no amount refills the root zone. */
+  amountMm: number | null;
+}
+
 interface WaterBalanceInput {
   season: Season;
   waterLimits: WaterLimits;
   /** Consecutive days from the season's start. */
   weather: Pick<DailyWeather, 'date' | 'precipitationMm' | 'et0Mm'>[];
-  /** An irrigation with no amount refills the root zone. */
-  irrigations?: { date: CalendarDate; amountMm: number | null }[];
+  irrigations?: Irrigation[];
 }
 
 interface WaterBalance {

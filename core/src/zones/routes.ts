@@ -1,5 +1,5 @@
 import { idParamsSchema, pageQuerySchema, type RouteTable } from '../api/route';
-import { sceneWithDropsSchema, zoneSchema } from './schemas';
+import { sceneWithDropsSchema, zoneSchema, zoneUpdateSchema } from './schemas';
 
 export const zoneRoutes = {
   listScenes: {
@@ -19,5 +19,14 @@ export const zoneRoutes = {
     params: idParamsSchema,
     query: pageQuerySchema,
     response: { kind: 'page', itemSchema: zoneSchema },
+  },
+  updateZone: {
+    method: 'PATCH',
+    path: '/zones/:id',
+    summary: 'Marks a zone as visited or resolved. Safe to repeat, and never moves it backwards',
+    access: 'producer',
+    params: idParamsSchema,
+    body: zoneUpdateSchema,
+    response: { kind: 'json', schema: zoneSchema },
   },
 } as const satisfies RouteTable;

@@ -18,9 +18,17 @@ const causeBasisSchema = z.discriminatedUnion('kind', [
   }),
 ]);
 
+export const ZONE_FINDINGS = [
+  'animals',
+  'irrigation',
+  'pestOrDisease',
+  'weather',
+  'nothing',
+] as const;
+
 export const zoneSchema = z.object({
   id: z.uuid(),
-  fieldId: z.uuid(),
+  fieldId: z.guid(),
   /** The scene of `firstSeen`. Null when a redrawn field has no scene of that day. */
   sceneId: z.uuid().nullable(),
   /** The outline of every drop that raised or extended the zone. */
@@ -37,13 +45,22 @@ export const zoneSchema = z.object({
   /** Why the server closed the zone. */
   closedReason: z.enum(['recovered', 'expired']).nullable(),
   /** What the owner found on resolving the zone. */
-  finding: z.enum(['animals', 'irrigation', 'pestOrDisease', 'weather', 'nothing']).nullable(),
+  finding: z.enum(ZONE_FINDINGS).nullable(),
   /** The likely cause, inferred from `causeBasis`. */
   cause: z.enum(['irrigation', 'wildlife']),
   causeBasis: causeBasisSchema,
 });
 
 export type Zone = z.infer<typeof zoneSchema>;
+
+export const zoneUpdateSchema = z
+  .object({ state: z.enum(['visited', 'resolved']), finding: zoneSchema.shape.finding.optional() })
+  .refine(({ state, finding }) => state === 'resolved' || !finding, {
+    path: ['finding'],
+    error: 'A finding requires the state resolved',
+  });
+
+export type ZoneUpdate = z.infer<typeof zoneUpdateSchema>;
 
 /** `polygon` and `areaHa` are the patch's own. The rest belongs to the zone it raised or extended. */
 const redPatchSchema = zoneSchema.pick({

@@ -3,6 +3,7 @@ import type { Clock } from '@farm/core/calendar/clock';
 import type { Logger } from 'pino';
 
 import { createDatabase, createPool } from '../db/database';
+import { createDirectoryFileStore } from '../providers/file-store/directory-file-store';
 import { createStacImageryProvider } from '../providers/imagery/stac-imagery-provider';
 import { createSmtpMailSender } from '../providers/mail/smtp-mail-sender';
 import { createKannelSmsSender } from '../providers/sms/kannel-sms-sender';
@@ -20,6 +21,7 @@ export function createServices(settings: Settings, clock: Clock, log: Logger): S
     clock: { now: clock.now, getToday: () => toCalendarDate(clock.now(), settings.TIME_ZONE) },
     pool,
     db: createDatabase(pool),
+    fileStore: createDirectoryFileStore(settings.FILE_STORE_DIRECTORY),
     mail: createSmtpMailSender(settings),
     sms: createKannelSmsSender(settings),
     imagery: createStacImageryProvider(settings, log),

@@ -9,6 +9,7 @@ import {
   validatorCompiler,
 } from 'fastify-type-provider-zod';
 
+import { allowEmptyBodies } from './empty-body';
 import { ProblemError } from './problem-error';
 import { sendProblem } from './send-problem';
 
@@ -32,6 +33,7 @@ export async function createHttpServer(
   server.setValidatorCompiler(validatorCompiler);
   server.setSerializerCompiler(serializerCompiler);
   server.setErrorHandler(sendProblem);
+  allowEmptyBodies(server);
   server.setNotFoundHandler((request) => {
     throw new ProblemError('notFound', `No route for ${request.method} ${request.url}`);
   });

@@ -1,6 +1,18 @@
-import { problemSchema } from '@farm/core/api/problem';
-import { getSuccessStatus, type Page, type Route, type RouteTable } from '@farm/core/api/route';
-import type { FastifyInstance, FastifyReply, FastifyRequest, FastifySchema } from 'fastify';
+import { problemSchema, type ProblemCode } from '@farm/core/api/problem';
+import {
+  BINARY_CONTENT_TYPE,
+  getSuccessStatus,
+  type Page,
+  type Route,
+  type RouteTable,
+} from '@farm/core/api/route';
+import type {
+  FastifyInstance,
+  FastifyReply,
+  FastifyRequest,
+  FastifySchema,
+  RouteOptions,
+} from 'fastify';
 import { z } from 'zod';
 
 import type { AccessGuards, Handlers } from './handlers';
@@ -9,6 +21,9 @@ import { ProblemError } from './problem-error';
 declare module 'fastify' {
   interface FastifyRequest {
     caller: unknown;
+  }
+  interface FastifyContextConfig {
+    tooLargeCode?: ProblemCode;
   }
 }
 
@@ -23,7 +38,7 @@ export function registerRoutes<Table extends RouteTable>(
 ): void {
   for (const [name, route] of Object.entries(routes)) {
     const handle = handlers[name] as UntypedHandler;
-    server.route({
+    const options: RouteOptions = {
       method: route.method,
       url: route.path,
       schema: buildSchema(name, route),
@@ -37,8 +52,26 @@ export function registerRoutes<Table extends RouteTable>(
         const result = await handle({ params, query, body, caller, clientAddress });
         return sendResult(route, result, reply.status(getSuccessStatus(route)));
       },
-    });
+    };
+    if (route.upload) registerUploadRoute(server, options, route.upload);
+    else server.route(options);
   }
+}
+
+/** The route has a scope of its own, in which a body of any content type arrives as bytes. */
+function registerUploadRoute(
+  server: FastifyInstance,
+  options: RouteOptions,
+  { maxBytes, tooLargeCode }: NonNullable<Route['upload']>,
+): void {
+  server.register((scope, _options, done) => {
+    scope.removeAllContentTypeParsers();
+    scope.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, body, onParsed) =>
+      onParsed(null, body),
+    );
+    scope.route({ ...options, bodyLimit: maxBytes, config: { tooLargeCode } });
+    done();
+  });
 }
 
 function readBearerToken(request: FastifyRequest): string {
@@ -80,6 +113,7 @@ function buildSchema(name: string, route: Route): FastifySchema {
     ...(route.params && { params: route.params }),
     ...(route.query && { querystring: route.query }),
     ...(route.body && { body: route.body }),
+    ...(route.upload && { consumes: [BINARY_CONTENT_TYPE] }),
     response: {
       [getSuccessStatus(route)]: buildResponseSchema(route),
       default: { content: { 'application/problem+json': { schema: problemSchema } } },

@@ -38,8 +38,12 @@ function toProblemError(error: Error, request: FastifyRequest): ProblemError {
   }
   const { statusCode = 500 } = error as Partial<FastifyError>;
   if (statusCode === 413) {
-    const limitMb = request.routeOptions.bodyLimit / BYTES_PER_MB;
-    return new ProblemError('bodyTooLarge', `The request body exceeds the limit of ${limitMb} MB`);
+    const { bodyLimit, config } = request.routeOptions;
+    const limitMb = bodyLimit / BYTES_PER_MB;
+    return new ProblemError(
+      config.tooLargeCode ?? 'bodyTooLarge',
+      `The request body exceeds the limit of ${limitMb} MB`,
+    );
   }
   if (statusCode === 415) return new ProblemError('unsupportedMediaType', error.message);
   if (statusCode < 500) return new ProblemError('invalidInput', error.message);

@@ -4,6 +4,8 @@ type NoPayload = Record<string, never>;
 export interface JobPayloads {
   /** Deletes expired codes, sessions and rate limit counters. */
   purgeExpiredCredentials: NoPayload;
+  /** Deletes the stored files that no record refers to. */
+  purgeOrphanFiles: NoPayload;
   /** Reads the newest imagery of fields that are new or redrawn. */
   readFieldHistories: NoPayload;
   /** Reads the next period of older imagery, within the daily byte budget. */
@@ -14,6 +16,8 @@ export interface JobPayloads {
   readImageryItem: { itemId: string };
   /** Brings zones up to date after the fields' scenes, boundary or seasons changed. */
   updateZones: { fieldIds: string[] };
+  /** Makes the likely cause of the fields' zones due again, after their irrigations changed. */
+  invalidateZoneCauses: { fieldIds: string[] };
   /** Works out the likely cause of the fields' zones from the water balance. */
   updateZoneCauses: { fieldIds: string[] };
   /** Queues unfinished zone work, and closes zones that are out of date. */

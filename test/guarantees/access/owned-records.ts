@@ -1,3 +1,4 @@
+import { addTestPhoto, createTestActivity } from '../../support/test-activities';
 import { createTestField } from '../../support/test-fields';
 import type { TestServer } from '../../support/test-server';
 
@@ -15,5 +16,7 @@ export async function createOwnedRecords(server: TestServer) {
   const {
     items: [zone],
   } = await owner.api.listZones({ params, query: {} });
-  return { owner, field, scene, zone, ids: [owner.profile.id, field.id, scene.id, zone.id] };
+  const activity = await addTestPhoto(owner, await createTestActivity(owner, field.id));
+  const ids = [owner.profile.id, field.id, scene.id, zone.id, activity.id];
+  return { owner, field, scene, zone, activity, ids };
 }

@@ -1,7 +1,15 @@
+import { randomUUID } from 'node:crypto';
+
+import { createPlainImage } from '../../support/test-activities';
 import { buildFieldInput } from '../../support/test-fields';
-import { type AccessCases, fieldCase } from './access-case';
+import { type AccessCase, type AccessCases, fieldCase } from './access-case';
 
 const PASSWORD = 'correct horse';
+
+const activityCase: AccessCase = {
+  scope: 'owned',
+  buildInput: ({ activity }) => ({ params: activity }),
+};
 
 export const producerCases: AccessCases = {
   getHealth: { scope: 'public' },
@@ -32,6 +40,7 @@ export const producerCases: AccessCases = {
   getProfile: { scope: 'signedIn' },
   updateProfile: { scope: 'signedIn', buildInput: () => ({ body: { displayName: 'Renamed' } }) },
   getScore: { scope: 'signedIn' },
+  recordDailyOpen: { scope: 'signedIn' },
 
   listFields: { scope: 'signedIn' },
   getField: fieldCase,
@@ -43,10 +52,37 @@ export const producerCases: AccessCases = {
     scope: 'owned',
     buildInput: ({ field }) => ({ params: { id: field.id }, body: { name: 'Renamed' } }),
   },
+  startSeason: {
+    scope: 'owned',
+    buildInput: ({ field }) => ({
+      params: field,
+      body: { crop: 'wheat', sowingDate: '2026-10-20' },
+    }),
+  },
   deleteField: fieldCase,
   getFieldSoil: fieldCase,
 
+  listActivities: fieldCase,
+  saveActivity: {
+    scope: 'owned',
+    buildInput: ({ activity }) => ({ params: activity, body: { ...activity, note: 'Edited' } }),
+  },
+  deleteActivity: activityCase,
+  saveActivityPhoto: {
+    scope: 'owned',
+    buildInput: async ({ activity }) => ({
+      params: { id: activity.id, photoId: randomUUID() },
+      body: await createPlainImage().jpeg().toBuffer(),
+    }),
+  },
+  getActivityPhoto: activityCase,
+  deleteActivityPhoto: activityCase,
+
   listScenes: fieldCase,
   listZones: fieldCase,
+  updateZone: {
+    scope: 'owned',
+    buildInput: ({ zone }) => ({ params: zone, body: { state: 'resolved' } }),
+  },
   getSceneRaster: { scope: 'owned', buildInput: ({ scene }) => ({ params: scene }) },
 };

@@ -1,5 +1,6 @@
-import { afterAll, beforeEach, describe, expect, test } from 'vitest';
+import { afterAll, beforeEach, describe, expect, onTestFinished, test } from 'vitest';
 
+import { createTestActivity } from '../../../../test/support/test-activities';
 import { createRectangle, createTestField } from '../../../../test/support/test-fields';
 import { startTestServer } from '../../../../test/support/test-server';
 import { readFields } from '../fields/field-store';
@@ -110,6 +111,30 @@ describe('soil moisture', () => {
     standIns.weather.setDaily({ time: ['2026-05-10'], precipitation_sum: [10] });
     expect(await assessDates('2026-05-15')).toMatchObject([{ depletionMm: 12.5, isLow: false }]);
   });
+
+  // 10 mm on 2 ha is 200 m³. A refill on 10 May leaves five days' use.
+  test.each([
+    { qty: 10, unit: 'mm', expectedMm: 12.5 },
+    { qty: 200, unit: 'm³', expectedMm: 12.5 },
+    { qty: 200_000, unit: 'Litre', expectedMm: 12.5 },
+    { qty: 3, unit: 'saat', expectedMm: 7.5 },
+    { qty: null, unit: 'mm', expectedMm: 7.5 },
+  ])(
+    'lacks $expectedMm mm after an irrigation of $qty $unit',
+    async ({ qty, unit, expectedMm }) => {
+      const activity = await createTestActivity(producer, id, {
+        type: 'irrigation',
+        date: '2026-05-10',
+        qty,
+        unit,
+      });
+      onTestFinished(() => producer.api.deleteActivity({ params: activity }));
+
+      expect(await assessDates('2026-05-15')).toMatchObject([
+        { depletionMm: expect.closeTo(expectedMm) },
+      ]);
+    },
+  );
 
   test('is known for today, which the archive lacks', async () => {
     expect(await assessDates('2026-06-15')).toMatchObject([{ status: 'known' }]);

@@ -3,15 +3,16 @@ import { findSeasonOn, type Season } from '@farm/core/fields/season';
 import type { Topsoil } from '@farm/core/soil/topsoil';
 import { getWaterLimits } from '@farm/core/soil/water-limits';
 import { isSoilMoistureLow } from '@farm/core/water/root-zone';
-import { computeWaterBalance } from '@farm/core/water/water-balance';
+import { computeWaterBalance, type Irrigation } from '@farm/core/water/water-balance';
 
 import type { Services } from '../../services';
+import { readIrrigations } from '../activities/irrigations';
 import type { StoredField } from '../fields/field-store';
 import { loadTopsoils } from '../soil/soil-store';
 import { loadWeather, type Weather } from '../weather/weather-store';
 
 interface SoilMoistureRequest {
-  field: Pick<StoredField, 'centerLatitude' | 'centerLongitude' | 'seasons'>;
+  field: Pick<StoredField, 'id' | 'centerLatitude' | 'centerLongitude' | 'seasons'>;
   date: CalendarDate;
 }
 
@@ -38,19 +39,28 @@ export async function assessSoilMoisture(
 ): Promise<SoilMoisture[]> {
   const results = requests.map((): SoilMoisture => ({ status: 'notApplicable' }));
   const seasonRequests = requests.flatMap(({ field, date }, requestIndex) => {
-    const { centerLatitude: latitude, centerLongitude: longitude, seasons } = field;
+    const { id: fieldId, centerLatitude: latitude, centerLongitude: longitude, seasons } = field;
     const season = findSeasonOn(seasons, date);
     if (!season) return [];
-    return [{ requestIndex, season, latitude, longitude, start: season.start, end: date }];
+    return [{ requestIndex, fieldId, season, latitude, longitude, start: season.start, end: date }];
   });
   if (seasonRequests.length === 0) return results;
 
-  const [weatherResults, topsoils] = await Promise.all([
+  const [weatherResults, topsoils, irrigationsByFieldId] = await Promise.all([
     loadWeather(services, seasonRequests),
     loadTopsoils(services, seasonRequests),
+    readIrrigations(
+      services.db,
+      seasonRequests.map(({ fieldId }) => fieldId),
+    ),
   ]);
-  seasonRequests.forEach(({ requestIndex, season }, index) => {
-    results[requestIndex] = assessLastDay(season, weatherResults[index], topsoils[index] ?? null);
+  seasonRequests.forEach(({ requestIndex, fieldId, season }, index) => {
+    results[requestIndex] = assessLastDay(
+      season,
+      weatherResults[index],
+      topsoils[index] ?? null,
+      irrigationsByFieldId[fieldId] ?? [],
+    );
   });
   return results;
 }
@@ -59,11 +69,13 @@ function assessLastDay(
   season: Season,
   weather: Weather | undefined,
   topsoil: Topsoil | null,
+  irrigations: Irrigation[],
 ): SoilMoisture {
   const { rootZone, depletionsMm } = computeWaterBalance({
     season,
     waterLimits: getWaterLimits(topsoil),
     weather: weather?.days ?? [],
+    irrigations,
   });
   const depletionMm = depletionsMm.at(-1) ?? null;
   if (!weather || depletionMm === null) return { status: 'weatherMissing' };

@@ -27,7 +27,12 @@ export function selectFields(db: Database) {
     sql<SeasonRecord[]>`(
         select json_agg(
           json_build_object(
-            'crop', crop, 'sowingDate', sowing_date, 'startDate', start_date, 'endDate', end_date
+            'crop', crop, 'sowingDate', sowing_date, 'startDate', start_date, 'endDate', end_date,
+            'finalHarvestDates', array(
+              select distinct date from activities
+              where field_id = fields.id and is_final_harvest and date > start_date
+              order by date
+            )
           )
           order by start_date
         )
@@ -69,6 +74,7 @@ export function toField(field: StoredField, today: CalendarDate): Field {
     areaHa,
     center: { latitude: field.centerLatitude, longitude: field.centerLongitude },
     season: getCurrentSeason(seasons, today),
+    seasonRecords: seasons,
     revision,
     createdAt: field.createdAt.toISOString(),
     updatedAt: field.updatedAt.toISOString(),

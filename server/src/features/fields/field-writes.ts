@@ -1,5 +1,6 @@
-import type { FieldUpdate, NewField } from '@farm/core/fields/schemas';
+import type { FieldUpdate, NewField, NewSeason } from '@farm/core/fields/schemas';
 import { getCurrentRecord } from '@farm/core/fields/season';
+import { planNewSeason, planSeasonEdit } from '@farm/core/fields/season-edit';
 import { isSamePolygon } from '@farm/core/geometry/polygon';
 
 import type { DatabaseTransaction } from '../../db/database';
@@ -7,6 +8,7 @@ import { createNotFoundError, ProblemError } from '../../http/problem-error';
 import { enqueueJob } from '../../jobs/enqueue-job';
 import { reversePoints } from '../score/ledger';
 import { buildBoundaryColumns } from './boundary-columns';
+import { bumpFieldRevisions } from './field-revisions';
 import type { StoredField } from './field-store';
 import { assertHoldingLimits, awardFieldPoints } from './holdings';
 import { saveSeason } from './save-season';
@@ -35,7 +37,8 @@ export async function insertField(
       () => new ProblemError('notFound', `Field id ${id} is not available; send a new id`),
     );
   await assertHoldingLimits(trx, ownerId);
-  await saveSeason(trx, { id, ownerId, seasons: [] }, { crop, sowingDate }, clock.getToday());
+  const firstSeason = planSeasonEdit([], { crop, sowingDate }, clock.getToday());
+  await saveSeason(trx, { id, ownerId, seasons: [] }, firstSeason);
   await awardFieldPoints(trx, ownerId, now);
   await enqueueHistoryRead(trx);
 }
@@ -71,9 +74,27 @@ export async function updateField(
     .where('id', '=', field.id)
     .execute();
   if (isRedrawn) await assertHoldingLimits(trx, ownerId);
-  if (isSeasonChanged) await saveSeason(trx, field, { crop, sowingDate }, clock.getToday());
+  if (isSeasonChanged) {
+    const edit = planSeasonEdit(field.seasons, { crop, sowingDate }, clock.getToday());
+    await saveSeason(trx, field, edit);
+  }
   if (areZonesAffected) await enqueueJob(trx, 'updateZones', { fieldIds: [field.id] });
   if (isRedrawn || isSownEarlier) await enqueueHistoryRead(trx);
+}
+
+/** Writes nothing when the field already has `season`. */
+export async function startSeason(
+  { trx, clock }: WriteContext,
+  field: StoredField,
+  season: NewSeason,
+): Promise<void> {
+  const isRepeat = field.seasons.some(
+    ({ crop, sowingDate }) => crop === season.crop && sowingDate === season.sowingDate,
+  );
+  if (isRepeat) return;
+  await bumpFieldRevisions(trx, [field.id]);
+  await saveSeason(trx, field, planNewSeason(field.seasons, season, clock.getToday()));
+  await enqueueJob(trx, 'updateZones', { fieldIds: [field.id] });
 }
 
 export async function deleteField(
@@ -86,6 +107,12 @@ export async function deleteField(
     .where('id', '=', id)
     .returning('id')
     .executeTakeFirstOrThrow(() => createNotFoundError('field', id));
+  await trx
+    .insertInto('deletedFields')
+    .values({ ownerId, id })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+  await enqueueJob(trx, 'purgeOrphanFiles', {});
   await reversePoints(trx, { ownerId, fieldId: id }, clock.now());
   await awardFieldPoints(trx, ownerId, clock.now());
 }

@@ -5,7 +5,7 @@ import type { fieldRoutes } from '@farm/core/fields/routes';
 import type { Handlers } from '../../http/handlers';
 import type { Services } from '../../services';
 import { readOwnedField, selectOwnedField, toField } from './field-store';
-import { deleteField, insertField, updateField } from './field-writes';
+import { deleteField, insertField, startSeason, updateField } from './field-writes';
 import { createWriteRunner, type WriteContext } from './write-runner';
 
 export function createFieldHandlers({
@@ -32,6 +32,12 @@ export function createFieldHandlers({
     updateField: ({ caller: { ownerId }, params: { id }, body }) =>
       runWrite(ownerId, async (context) => {
         await updateField(context, await readOwnedField(context.trx, ownerId, id), body);
+        return readSavedField(context, id);
+      }),
+
+    startSeason: ({ caller: { ownerId }, params: { id }, body }) =>
+      runWrite(ownerId, async (context) => {
+        await startSeason(context, await readOwnedField(context.trx, ownerId, id), body);
         return readSavedField(context, id);
       }),
 

@@ -1,6 +1,5 @@
-import type { CalendarDate } from '@farm/core/calendar/calendar-date';
-import { getCurrentRecord, type SeasonRecord } from '@farm/core/fields/season';
-import { planSeasonEdit, type SeasonInput } from '@farm/core/fields/season-edit';
+import { getCurrentRecord } from '@farm/core/fields/season';
+import type { SeasonColumns, SeasonEdit } from '@farm/core/fields/season-edit';
 
 import type { DatabaseTransaction } from '../../db/database';
 import { createInvalidInputError } from '../../http/problem-error';
@@ -10,10 +9,9 @@ import type { StoredField } from './field-store';
 export async function saveSeason(
   trx: DatabaseTransaction,
   { id: fieldId, ownerId, seasons }: Pick<StoredField, 'id' | 'ownerId' | 'seasons'>,
-  input: SeasonInput,
-  today: CalendarDate,
+  edit: SeasonEdit,
 ): Promise<void> {
-  const updateCurrentSeason = (columns: Partial<SeasonRecord>) =>
+  const updateCurrentSeason = (columns: Partial<SeasonColumns>) =>
     trx
       .updateTable('seasons')
       .set(columns)
@@ -22,7 +20,6 @@ export async function saveSeason(
       .where('startDate', '=', getCurrentRecord(seasons).startDate)
       .execute();
 
-  const edit = planSeasonEdit(seasons, input, today);
   switch (edit.action) {
     case 'reject':
       throw createInvalidInputError([{ path: 'sowingDate', message: edit.problem }]);

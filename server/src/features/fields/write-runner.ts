@@ -13,7 +13,7 @@ export interface WriteContext {
 
 type Write<Result> = (context: WriteContext) => Promise<Result>;
 
-/** Serializes each owner's field writes, because the limits and the points span all their fields. */
+/** Serializes each owner's writes, because the limits and the points span all their fields. */
 export function createWriteRunner({ db, clock }: Pick<Services, 'db' | 'clock'>) {
   // The row lock alone is correct, but one owner's 500 requests would fill the pool waiting for it.
   const queuesByOwnerId = new Map<string, LimitFunction>();

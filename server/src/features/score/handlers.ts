@@ -3,13 +3,24 @@ import { getTier } from '@farm/core/score/score-rules';
 
 import type { Handlers } from '../../http/handlers';
 import type { Services } from '../../services';
-import { sumPoints } from './ledger';
+import { awardPoints, sumPoints } from './ledger';
 
-export function createScoreHandlers({ db }: Pick<Services, 'db'>): Handlers<typeof scoreRoutes> {
+export function createScoreHandlers({
+  db,
+  clock,
+}: Pick<Services, 'db' | 'clock'>): Handlers<typeof scoreRoutes> {
+  async function readScore(ownerId: string) {
+    const points = await sumPoints(db, ownerId);
+    return { points, tier: getTier(points), benefits: [] };
+  }
+
   return {
-    getScore: async ({ caller }) => {
-      const points = await sumPoints(db, caller.ownerId);
-      return { points, tier: getTier(points), benefits: [] };
+    getScore: ({ caller }) => readScore(caller.ownerId),
+
+    recordDailyOpen: async ({ caller: { ownerId } }) => {
+      const award = { ownerId, reason: 'dailyOpen' as const, sourceKey: clock.getToday() };
+      await db.transaction().execute((trx) => awardPoints(trx, [award], clock.now()));
+      return readScore(ownerId);
     },
   };
 }

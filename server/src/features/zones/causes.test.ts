@@ -1,5 +1,6 @@
 import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
 
+import { createTestActivity } from '../../../../test/support/test-activities';
 import { addPass, resetImagery } from '../../../../test/support/test-scenes';
 import { startTestServer, type TestServer } from '../../../../test/support/test-server';
 import {
@@ -74,6 +75,33 @@ describe('the likely cause', () => {
     await server.settle();
 
     expect((await field.listScenes())[0].zones).toMatchObject([{ cause: 'irrigation' }]);
+  });
+});
+
+describe('an irrigation logged after the zone was found', () => {
+  async function createIrrigatedField() {
+    const field = await createFieldWithZone(server, IRRIGATED_POTATO);
+    const activity = await createTestActivity(field.producer, field.id, {
+      type: 'irrigation',
+      date: '2026-06-10',
+    });
+    await server.settle();
+    return { field, activity };
+  }
+
+  it('corrects the cause', async () => {
+    const { field } = await createIrrigatedField();
+
+    expect(await field.listZones()).toMatchObject([{ cause: 'wildlife' }]);
+  });
+
+  it('stops counting when it is deleted', async () => {
+    const { field, activity } = await createIrrigatedField();
+
+    await field.producer.api.deleteActivity({ params: activity });
+    await server.settle();
+
+    expect(await field.listZones()).toMatchObject([{ cause: 'irrigation' }]);
   });
 });
 

@@ -2,14 +2,17 @@ import { idSchema, type Page, type pageQuerySchema } from '@farm/core/api/route'
 import { calendarDateSchema } from '@farm/core/calendar/calendar-date';
 import type { Coordinates, Polygon } from '@farm/core/geometry/polygon';
 import type { Zone } from '@farm/core/zones/schemas';
-import { sql } from 'kysely';
+import { sql, type InferResult } from 'kysely';
 import { z } from 'zod';
 
 import type { Database } from '../../db/database';
 import { createPage, parseCursor } from '../../http/pagination';
+import { createNotFoundError } from '../../http/problem-error';
 import type { SoilMoisture } from '../analysis/soil-moisture';
 import { readOwnedField } from '../fields/field-store';
 import { inferLikelyCause } from './likely-cause';
+
+type ZoneRow = InferResult<ReturnType<typeof selectOwnedZones>>[number];
 
 const sortKeySchema = z.tuple([calendarDateSchema, idSchema]);
 
@@ -20,30 +23,9 @@ export async function listZones(
   fieldId: string,
   { limit, cursor }: z.infer<typeof pageQuerySchema>,
 ): Promise<Page<Zone>> {
-  const { irrigated } = await readOwnedField(db, ownerId, fieldId);
+  await readOwnedField(db, ownerId, fieldId);
   const after = parseCursor(cursor, sortKeySchema);
-  let query = db
-    .selectFrom('zones')
-    .leftJoin('scenes', (join) =>
-      join.onRef('scenes.fieldId', '=', 'zones.fieldId').onRef('capturedAt', '=', 'firstSeen'),
-    )
-    .select([
-      'zones.id',
-      'zones.fieldId',
-      'scenes.id as sceneId',
-      'areaHa',
-      'firstSeen',
-      'lastSeen',
-      'state',
-      'closedBy',
-      'closedOn',
-      'closedReason',
-      'finding',
-      sql<Polygon>`polygon`.as('polygon'),
-      sql<Coordinates>`centroid`.as('centroid'),
-      sql<SoilMoisture | null>`soil_moisture`.as('soilMoisture'),
-    ])
-    .where('zones.ownerId', '=', ownerId)
+  let query = selectOwnedZones(db, ownerId)
     .where('zones.fieldId', '=', fieldId)
     .orderBy('firstSeen', 'desc')
     .orderBy('zones.id', 'desc')
@@ -51,9 +33,44 @@ export async function listZones(
   if (after)
     query = query.where((eb) => eb(eb.refTuple('firstSeen', 'zones.id'), '<', eb.tuple(...after)));
 
-  const zones = (await query.execute()).map(({ soilMoisture, ...zone }) => ({
-    ...zone,
-    ...inferLikelyCause(irrigated, soilMoisture),
-  }));
+  const zones = (await query.execute()).map(toZone);
   return createPage(zones, limit, ({ firstSeen, id }) => [firstSeen, id]);
+}
+
+export async function readOwnedZone(db: Database, ownerId: string, id: string): Promise<Zone> {
+  const row = await selectOwnedZones(db, ownerId)
+    .where('zones.id', '=', id)
+    .executeTakeFirstOrThrow(() => createNotFoundError('zone', id));
+  return toZone(row);
+}
+
+function selectOwnedZones(db: Database, ownerId: string) {
+  return db
+    .selectFrom('zones')
+    .innerJoin('fields', 'fields.id', 'zones.fieldId')
+    .leftJoin('scenes', (join) =>
+      join.onRef('scenes.fieldId', '=', 'zones.fieldId').onRef('capturedAt', '=', 'firstSeen'),
+    )
+    .select([
+      'zones.id',
+      'zones.fieldId',
+      'scenes.id as sceneId',
+      'irrigated',
+      'zones.areaHa',
+      'firstSeen',
+      'lastSeen',
+      'state',
+      'closedBy',
+      'closedOn',
+      'closedReason',
+      'finding',
+      sql<Polygon>`zones.polygon`.as('polygon'),
+      sql<Coordinates>`centroid`.as('centroid'),
+      sql<SoilMoisture | null>`soil_moisture`.as('soilMoisture'),
+    ])
+    .where('zones.ownerId', '=', ownerId);
+}
+
+function toZone({ irrigated, soilMoisture, ...zone }: ZoneRow): Zone {
+  return { ...zone, ...inferLikelyCause(irrigated, soilMoisture) };
 }

@@ -34,6 +34,14 @@ export async function enqueueDueCauses(
   await enqueueJob(trx, 'updateZoneCauses', { fieldIds: rows.map(({ fieldId }) => fieldId) });
 }
 
+export function invalidateZoneCauses(db: Database, fieldIds: string[]): Promise<void> {
+  return db.transaction().execute(async (trx) => {
+    await lockFields(trx, fieldIds);
+    await requestCauses(trx, fieldIds);
+    await enqueueDueCauses(trx, fieldIds);
+  });
+}
+
 /** A zone whose weather is missing stays due, and the sweep queues it again. */
 export async function updateZoneCauses(services: CauseServices, fieldIds: string[]): Promise<void> {
   const assessments = await assessDueZones(services, fieldIds);
