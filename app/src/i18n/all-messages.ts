@@ -1,6 +1,7 @@
 import type { ProblemCode } from '@farm/core/api/problem';
 
 import type { Message, Translations } from './message-tree';
+import { activityMessages } from './messages/activities';
 import { authMessages } from './messages/auth';
 import { chartMessages } from './messages/chart';
 import { cropMessages } from './messages/crops';
@@ -8,8 +9,10 @@ import { fieldMessages } from './messages/fields';
 import { imageryMessages } from './messages/imagery';
 import { mapMessages } from './messages/map';
 import { numberMessages } from './messages/numbers';
+import { outboxMessages } from './messages/outbox';
 import { overviewMessages } from './messages/overview';
 import { profileMessages } from './messages/profile';
+import { recordMessages } from './messages/record';
 import { uiMessages } from './messages/ui';
 import { zoneMessages } from './messages/zones';
 
@@ -24,6 +27,9 @@ export const allMessages = {
   fields: fieldMessages,
   imagery: imageryMessages,
   zones: zoneMessages,
+  activities: activityMessages,
+  record: recordMessages,
+  outbox: outboxMessages,
   overview: overviewMessages,
   /** Keyed by the API's problem codes and by the message codes of the zod schemas. */
   errors: {
@@ -31,6 +37,7 @@ export const allMessages = {
     ...numberMessages.errors,
     ...authMessages.errors,
     ...fieldMessages.errors,
+    ...activityMessages.errors,
   } satisfies Record<ProblemCode, Message>,
 };
 

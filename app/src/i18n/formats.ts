@@ -1,7 +1,9 @@
 import type { CalendarDate } from '@farm/core/calendar/calendar-date';
+import { toDekar } from '@farm/core/numbers/dekar';
 import type { Language } from '@farm/core/text/language';
 
-const DEKAR_PER_HECTARE = 10;
+/** Enough that a typed number is never shown rounded. */
+const MAX_FRACTION_DIGITS = 15;
 
 const localeTags: Record<Language, string> = { tr: 'tr-TR', en: 'en-GB' };
 
@@ -9,14 +11,25 @@ export function createFormats(language: Language) {
   const locale = localeTags[language];
   const createDateFormat = (options: Intl.DateTimeFormatOptions) =>
     new Intl.DateTimeFormat(locale, { ...options, timeZone: 'UTC' });
-  const createNumberFormat = (digits: number) =>
-    new Intl.NumberFormat(locale, { minimumFractionDigits: digits, maximumFractionDigits: digits });
+  const createNumberFormat = (
+    minimumFractionDigits: number,
+    maximumFractionDigits = minimumFractionDigits,
+  ) => new Intl.NumberFormat(locale, { minimumFractionDigits, maximumFractionDigits });
 
   const dateFormats = {
     dayMonthYear: createDateFormat({ day: 'numeric', month: 'short', year: 'numeric' }),
     dayMonth: createDateFormat({ day: 'numeric', month: 'short' }),
     month: createDateFormat({ month: 'short' }),
+    monthYear: createDateFormat({ month: 'long', year: 'numeric' }),
   };
+  const dateTimeFormat = new Intl.DateTimeFormat(locale, {
+    day: 'numeric',
+    month: 'short',
+    hour: '2-digit',
+    minute: '2-digit',
+  });
+  const decimalFormat = createNumberFormat(0, MAX_FRACTION_DIGITS);
+  const liraFormat = createNumberFormat(2, MAX_FRACTION_DIGITS);
   const numberFormats = {
     0: createNumberFormat(0),
     1: createNumberFormat(1),
@@ -26,11 +39,24 @@ export function createFormats(language: Language) {
   // Parsed and formatted in UTC, so that the phone's time zone cannot move the day.
   const formatDate = (date: CalendarDate, style: keyof typeof dateFormats = 'dayMonthYear') =>
     dateFormats[style].format(Date.parse(`${date}T00:00:00Z`));
+  /** An instant, in the phone's time zone. */
+  const formatDateTime = (epochMs: number) => dateTimeFormat.format(epochMs);
   const formatNumber = (value: number, fractionDigits: keyof typeof numberFormats = 0) =>
     numberFormats[fractionDigits].format(value);
+  const formatDecimal = (value: number) => decimalFormat.format(value);
+  const formatLira = (lira: number) => `${liraFormat.format(lira)} TL`;
   const formatHectares = (areaHa: number) => `${formatNumber(areaHa, 2)} ha`;
-  const formatDekar = (areaHa: number) => `${formatNumber(areaHa * DEKAR_PER_HECTARE, 1)} dekar`;
+  const formatDekar = (areaHa: number) => `${formatNumber(toDekar(areaHa), 1)} dekar`;
   const formatArea = (areaHa: number) => `${formatHectares(areaHa)} (${formatDekar(areaHa)})`;
 
-  return { formatDate, formatNumber, formatHectares, formatDekar, formatArea };
+  return {
+    formatDate,
+    formatDateTime,
+    formatNumber,
+    formatDecimal,
+    formatLira,
+    formatHectares,
+    formatDekar,
+    formatArea,
+  };
 }

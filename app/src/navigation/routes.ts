@@ -6,7 +6,9 @@ export type TabParams = {
   Profile: undefined;
 };
 
-export type FieldTab = 'satellite' | 'activities';
+export const FIELD_TABS = ['satellite', 'activities'] as const;
+
+export type FieldTab = (typeof FIELD_TABS)[number];
 
 export type StackParams = {
   SignIn: undefined;
@@ -22,7 +24,7 @@ export type StackParams = {
   ZoneDetail: { fieldId: string; zoneId: string };
   ZoneRoute: { fieldId: string; zoneId: string };
   /** Without `activityId` the form adds an activity. */
-  ActivityForm: { fieldId: string; activityId?: string };
+  ActivityForm: { fieldId: string; activityId?: string; restoresDraft?: boolean };
   ProductionHistory: { fieldId: string };
   NewSeason: { fieldId: string };
   UnsentWork: undefined;

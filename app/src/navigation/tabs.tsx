@@ -5,6 +5,7 @@ import {
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useDraftRecovery } from '../features/activities/activity-draft';
 import { FieldListScreen } from '../features/overview/field-list-screen';
 import { ProfileScreen } from '../features/profile/profile-screen';
 import { Icon, type IconName } from '../ui/icon';
@@ -19,6 +20,7 @@ export function Tabs() {
   const { t } = useTranslation();
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  useDraftRecovery();
 
   return (
     <Tab.Navigator

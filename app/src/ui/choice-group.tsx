@@ -1,26 +1,39 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from './icon';
+import { Icon, type IconName } from './icon';
 import type { Option } from './option';
 import { Text } from './text';
 import { CORNER_RADIUS, spacing, useColors } from './theme';
 import { Touchable } from './touchable';
 
-interface ChoiceGroupProps<Value> {
+// Each leaves room for the gaps, and the options then grow to fill their row.
+const columnWidths = { 2: '40%', 3: '30%' } as const;
+
+export interface ChoiceGroupProps<Value> {
   /** Read by screen readers. */
   label: string;
-  options: readonly Option<Value>[];
+  /** An option with an icon is drawn as a tile, with the icon above its label. */
+  options: readonly (Option<Value> & { icon?: IconName })[];
+  columnCount?: keyof typeof columnWidths;
   value: Value | undefined;
   onChange: (value: Value) => void;
 }
 
 /** A few options side by side, of which one is selected. */
-export function ChoiceGroup<Value>({ label, options, value, onChange }: ChoiceGroupProps<Value>) {
+export function ChoiceGroup<Value>({
+  label,
+  options,
+  columnCount = 2,
+  value,
+  onChange,
+}: ChoiceGroupProps<Value>) {
   const colors = useColors();
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
       {options.map((option) => {
         const isSelected = option.value === value;
+        const contentColor = isSelected ? 'onSignal' : 'text';
+        const icon = isSelected ? 'check-bold' : option.icon;
         return (
           <Touchable
             key={option.label}
@@ -30,14 +43,16 @@ export function ChoiceGroup<Value>({ label, options, value, onChange }: ChoiceGr
             onPress={() => onChange(option.value)}
             style={[
               styles.choice,
+              option.icon && styles.tile,
               {
+                flexBasis: columnWidths[columnCount],
                 backgroundColor: isSelected ? colors.signal : colors.surface,
                 borderColor: colors.outline,
               },
             ]}
           >
-            {isSelected && <Icon name="check-bold" color="onSignal" size={18} />}
-            <Text variant="label" color={isSelected ? 'onSignal' : 'text'} style={styles.label}>
+            {icon && <Icon name={icon} color={contentColor} size={option.icon ? 26 : 18} />}
+            <Text variant="label" color={contentColor} style={styles.label}>
               {option.label}
             </Text>
           </Touchable>
@@ -51,7 +66,6 @@ const styles = StyleSheet.create({
   group: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   choice: {
     flexGrow: 1,
-    flexBasis: '40%',
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
@@ -60,5 +74,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: CORNER_RADIUS,
   },
+  tile: { flexDirection: 'column', gap: 0, paddingHorizontal: spacing.xs },
   label: { flexShrink: 1 },
 });

@@ -14,6 +14,8 @@ interface ScreenLayoutProps {
   subtitle?: string;
   /** Icon buttons at the end of the header. */
   actions?: ReactNode;
+  /** A `TabBar`, joined to the header. */
+  tabBar?: ReactNode;
   /** Pinned under the content, and above the keyboard. */
   footer?: ReactNode;
   /** Replaces the offline banner's default text. */
@@ -26,6 +28,7 @@ export function Screen({
   title,
   subtitle,
   actions,
+  tabBar,
   footer,
   offlineMessage,
   children,
@@ -58,6 +61,7 @@ export function Screen({
           actions={actions}
           onBack={hasBackButton ? () => navigation.goBack() : undefined}
         />
+        {tabBar}
         {!isOnline && (
           <Banner icon="wifi-off" message={offlineMessage ?? t('ui.offline.staleData')} />
         )}

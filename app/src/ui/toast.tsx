@@ -16,7 +16,7 @@ export { useToast };
 export function useErrorToast() {
   const showToast = useToast();
   const { describeError } = useErrorText();
-  return (error: Error) => showToast(describeError(error));
+  return (error: unknown) => showToast(describeError(error));
 }
 
 export function ToastProvider({ children }: PropsWithChildren) {

@@ -1,18 +1,18 @@
-import { type Crop, CROPS } from '@farm/core/crops/crop';
+import type { Crop } from '@farm/core/crops/crop';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
-import { ChoiceField } from '../../ui/form/choice-field';
 import { DateField } from '../../ui/form/date-field';
-import { SelectField } from '../../ui/form/select-field';
 import { TextField } from '../../ui/form/text-field';
 import { useFormField } from '../../ui/form/use-form-field';
+import { YesNoField } from '../../ui/form/yes-no-field';
 import { Icon } from '../../ui/icon';
 import { ScrollContent } from '../../ui/scroll-content';
 import { Text } from '../../ui/text';
 import { spacing, useColors } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
+import { CropField } from './crop-field';
 
 interface FieldDetailsSheetProps {
   isOpen: boolean;
@@ -72,19 +72,8 @@ function DetailInputs() {
   return (
     <ScrollContent contentContainerStyle={styles.inputs}>
       <TextField name="name" label={t('fields.details.name')} returnKeyType="done" />
-      <SelectField
-        name="crop"
-        label={t('fields.details.crop')}
-        options={CROPS.map((crop) => ({ value: crop, label: t(`crops.${crop}`) }))}
-      />
-      <ChoiceField
-        name="irrigated"
-        label={t('fields.details.irrigated')}
-        options={[
-          { value: true, label: t('fields.details.yes') },
-          { value: false, label: t('fields.details.no') },
-        ]}
-      />
+      <CropField />
+      <YesNoField name="irrigated" label={t('fields.details.irrigated')} />
       <DateField name="sowingDate" label={t('fields.details.sowingDate')} isOptional />
     </ScrollContent>
   );

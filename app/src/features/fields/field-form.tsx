@@ -5,12 +5,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useToday } from '../../api/use-today';
+import { DeleteButton } from '../../ui/form/delete-button';
 import { FormScreen } from '../../ui/form/form-screen';
 import { useForm } from '../../ui/form/use-form';
 import { useToast } from '../../ui/toast';
 import { EMPTY_BOUNDARY } from './boundary-edits';
 import { BoundaryMap } from './boundary-map';
-import { DeleteFieldButton } from './delete-field-button';
 import { FieldDetailsSheet } from './field-details-sheet';
 import { useDeleteField, useSaveField } from './field-mutations';
 
@@ -60,12 +60,22 @@ export function FieldForm({ field }: { field?: Field }) {
     }
   }
 
+  const deleteButton = field && (
+    <DeleteButton
+      label={t('fields.deletion.action')}
+      dialogTitle={t('fields.deletion.title', { name: field.name })}
+      dialogMessage={t('fields.deletion.message')}
+      isDeleting={deletion.isPending}
+      onDelete={() => deletion.mutateAsync(field.id)}
+    />
+  );
+
   return (
     <FormScreen
       form={{ ...form, handleSubmit }}
       title={t(field ? 'fields.editTitle' : 'fields.newTitle')}
       submitLabel={t(isSheetNext ? 'fields.continue' : 'ui.save')}
-      actions={field && <DeleteFieldButton field={field} deletion={deletion} />}
+      actions={deleteButton}
       canDiscard={deletion.isPending || deletion.isSuccess}
     >
       <BoundaryMap field={field} problem={isUnfinished ? null : problem} isCovered={isSheetOpen} />

@@ -1,7 +1,7 @@
 import { ApiError } from '@farm/core/api/client-errors';
-import type { NewField } from '@farm/core/fields/schemas';
+import type { Field, NewField, NewSeason } from '@farm/core/fields/schemas';
 import type { FieldOverview } from '@farm/core/overview/schemas';
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { type QueryClient, useMutation, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { useApi } from '../../api/api-context';
@@ -20,16 +20,28 @@ export function useSaveField(fieldId: string | undefined) {
       fieldId === undefined
         ? await api.createField({ body: { ...body, id: newFieldId } })
         : await api.updateField({ params: { id: fieldId }, body });
-
-    // The refetch may fail, and an editor opened on the old values would save them back.
-    const applySaved = (field: FieldOverview) =>
-      field.id === saved.id ? { ...field, ...saved } : field;
-    const fieldKey = getFieldKey(saved.id);
-    queryClient.setQueryData<FieldOverview[]>(FIELD_LIST_KEY, (fields) => fields?.map(applySaved));
-    queryClient.setQueryData<FieldOverview>(fieldKey, (field) => field && applySaved(field));
-    void queryClient.invalidateQueries({ queryKey: FIELD_LIST_KEY });
-    void queryClient.invalidateQueries({ queryKey: fieldKey });
+    cacheSavedField(queryClient, saved);
   };
+}
+
+export function useStartSeason(fieldId: string) {
+  const api = useApi();
+  const queryClient = useQueryClient();
+
+  return async function startSeason(body: NewSeason) {
+    cacheSavedField(queryClient, await api.startSeason({ params: { id: fieldId }, body }));
+  };
+}
+
+function cacheSavedField(queryClient: QueryClient, saved: Field) {
+  // The refetch may fail, and an editor opened on the old values would save them back.
+  const applySaved = (field: FieldOverview) =>
+    field.id === saved.id ? { ...field, ...saved } : field;
+  const fieldKey = getFieldKey(saved.id);
+  queryClient.setQueryData<FieldOverview[]>(FIELD_LIST_KEY, (fields) => fields?.map(applySaved));
+  queryClient.setQueryData<FieldOverview>(fieldKey, (field) => field && applySaved(field));
+  void queryClient.invalidateQueries({ queryKey: FIELD_LIST_KEY });
+  void queryClient.invalidateQueries({ queryKey: fieldKey });
 }
 
 export function useDeleteField(onDeleted: () => void) {

@@ -1,18 +1,32 @@
+import type { FieldOverview } from '@farm/core/overview/schemas';
 import { useQueryClient } from '@tanstack/react-query';
+import type { ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormats } from '../../i18n/use-formats';
-import type { ScreenProps } from '../../navigation/routes';
+import { FIELD_TABS, type FieldTab, type ScreenProps } from '../../navigation/routes';
+import { Button } from '../../ui/button';
+import type { IconName } from '../../ui/icon';
 import { IconButton } from '../../ui/icon-button';
 import { QueryView } from '../../ui/query-view';
 import { Screen } from '../../ui/screen';
+import { TabBar } from '../../ui/tab-bar';
 import { useRefresh } from '../../ui/use-refresh';
+import { ActivitiesTab } from '../activities/activities-tab';
 import { FIELD_LIST_KEY, getFieldKey, useField } from '../fields/field-queries';
+import { NextSeasonPrompt } from '../record/next-season-prompt';
 import { SatelliteTab } from './satellite-tab';
 import { useImageryPolling } from './use-imagery-polling';
 
+const tabs: Record<FieldTab, { icon: IconName; Content: ComponentType<{ field: FieldOverview }> }> =
+  {
+    satellite: { icon: 'satellite-variant', Content: SatelliteTab },
+    activities: { icon: 'notebook-outline', Content: ActivitiesTab },
+  };
+
 export function FieldDetailScreen({ route, navigation }: ScreenProps<'FieldDetail'>) {
-  const { fieldId } = route.params;
+  const { fieldId, tab = 'satellite' } = route.params;
+  const { Content } = tabs[tab];
   const { t } = useTranslation();
   const { formatArea } = useFormats();
   const queryClient = useQueryClient();
@@ -39,13 +53,43 @@ export function FieldDetailScreen({ route, navigation }: ScreenProps<'FieldDetai
     </>
   );
 
+  const tabBar = (
+    <TabBar
+      tabs={FIELD_TABS.map((value) => ({
+        value,
+        label: t(`overview.tabs.${value}`),
+        icon: tabs[value].icon,
+      }))}
+      value={tab}
+      onChange={(value) => navigation.setParams({ tab: value })}
+    />
+  );
+
+  const footer = tab === 'activities' && (
+    <Button
+      kind="main"
+      icon="plus-thick"
+      label={t('activities.add')}
+      onPress={() => navigation.navigate('ActivityForm', { fieldId })}
+    />
+  );
+
   return (
     <Screen
       title={field?.name ?? ''}
       subtitle={field && `${t(`crops.${field.crop}`)} · ${formatArea(field.areaHa)}`}
       actions={field && actions}
+      tabBar={field && tabBar}
+      footer={field && footer}
     >
-      <QueryView query={query}>{(loadedField) => <SatelliteTab field={loadedField} />}</QueryView>
+      <QueryView query={query}>
+        {(loadedField) => (
+          <>
+            <NextSeasonPrompt field={loadedField} />
+            <Content field={loadedField} />
+          </>
+        )}
+      </QueryView>
     </Screen>
   );
 }

@@ -30,8 +30,6 @@ export const fieldMessages = {
     crop: { en: 'Crop', tr: 'Ürün' },
     sowingDate: { en: 'Sowing date (optional)', tr: 'Ekim tarihi (isteğe bağlı)' },
     irrigated: { en: 'Irrigated', tr: 'Sulanıyor mu?' },
-    yes: { en: 'Yes', tr: 'Evet' },
-    no: { en: 'No', tr: 'Hayır' },
   },
   deletion: {
     action: { en: 'Delete field', tr: 'Tarlayı sil' },
@@ -40,7 +38,6 @@ export const fieldMessages = {
       en: 'Its images, red zones and records are deleted too, and the points it earned are taken back. This cannot be undone.',
       tr: 'Görüntüleri, kırmızı bölgeleri ve kayıtları da silinir, kazandırdığı puanlar geri alınır. Bu işlem geri alınamaz.',
     },
-    confirm: { en: 'Delete', tr: 'Sil' },
     done: { en: 'Field deleted', tr: 'Tarla silindi' },
   },
   errors: {

@@ -12,7 +12,7 @@ export const numberMessages = {
       tr: 'Bu sayı iki türlü okunabilir. 1250 ya da 1250,5 gibi yazın.',
     },
     negativeAmount: { en: 'The amount cannot be below zero', tr: 'Tutar sıfırdan küçük olamaz' },
-    amountTooLarge: { en: 'At most 1,000,000,000 TL', tr: 'En fazla 1.000.000.000 TL olabilir' },
+    amountTooLarge: { en: 'At most 1,000,000,000', tr: 'En fazla 1.000.000.000 olabilir' },
     fractionOfKurus: {
       en: 'Type at most two digits after the decimal point',
       tr: 'Virgülden sonra en fazla iki basamak yazın',

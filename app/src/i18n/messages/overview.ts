@@ -5,6 +5,10 @@ export const overviewMessages = {
   fieldCount_one: { en: '{{count}} field', tr: '{{count}} tarla' },
   fieldCount_other: { en: '{{count}} fields', tr: '{{count}} tarla' },
   showWholeField: { en: 'Show the whole field', tr: 'Tarlanın tamamını göster' },
+  tabs: {
+    satellite: { en: 'Satellite', tr: 'Uydu' },
+    activities: { en: 'Activities', tr: 'İşlemler' },
+  },
   empty: {
     title: { en: 'Add your first field', tr: 'İlk tarlanızı ekleyin' },
     message: {

@@ -5,6 +5,9 @@ export const uiMessages = {
   back: { en: 'Back', tr: 'Geri' },
   cancel: { en: 'Cancel', tr: 'Vazgeç' },
   save: { en: 'Save', tr: 'Kaydet' },
+  delete: { en: 'Delete', tr: 'Sil' },
+  yes: { en: 'Yes', tr: 'Evet' },
+  no: { en: 'No', tr: 'Hayır' },
   done: { en: 'Done', tr: 'Tamam' },
   retry: { en: 'Try again', tr: 'Tekrar dene' },
   refresh: { en: 'Refresh', tr: 'Yenile' },
@@ -25,8 +28,8 @@ export const uiMessages = {
   offline: {
     title: { en: 'No connection', tr: 'Bağlantı yok' },
     staleData: {
-      en: 'You are offline. What you see may be out of date.',
-      tr: 'İnternet yok. Gördüğünüz bilgiler eski olabilir.',
+      en: 'You are offline.',
+      tr: 'İnternet yok.',
     },
     blocked: {
       en: 'You are offline. Connect to continue.',
@@ -43,8 +46,16 @@ export const uiMessages = {
   },
   loadFailed: { en: 'Could not load', tr: 'Yüklenemedi' },
   refreshFailed: {
-    en: 'Could not refresh. What you see may be out of date.',
-    tr: 'Yenilenemedi. Gördüğünüz bilgiler eski olabilir.',
+    en: 'Could not refresh. Last updated {{time}}',
+    tr: 'Yenilenemedi. Son güncelleme: {{time}}',
+  },
+  lastUpdated: { en: 'Last updated {{time}}', tr: 'Son güncelleme: {{time}}' },
+  storageFailed: {
+    title: { en: 'Could not open your records', tr: 'Kayıtlarınız açılamadı' },
+    message: {
+      en: 'Free some space on your phone, then close the app and open it again.',
+      tr: 'Telefonunuzda yer açın, sonra uygulamayı kapatıp yeniden açın.',
+    },
   },
   discard: {
     title: { en: 'Discard your changes?', tr: 'Değişiklikler silinsin mi?' },

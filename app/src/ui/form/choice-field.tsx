@@ -1,19 +1,19 @@
-import { ChoiceGroup } from '../choice-group';
-import type { Option } from '../option';
+import { ChoiceGroup, type ChoiceGroupProps } from '../choice-group';
 import { LabeledControl } from './labeled-control';
 import { useFormField } from './use-form-field';
 
-interface ChoiceFieldProps<Value> {
+interface ChoiceFieldProps<Value> extends Omit<ChoiceGroupProps<Value>, 'value' | 'onChange'> {
   name: string;
-  label: string;
-  options: readonly Option<Value>[];
+  hint?: string;
+  /** Replaces the update of the form, for a choice that changes other values too. */
+  onChange?: (value: Value) => void;
 }
 
-export function ChoiceField<Value>({ name, label, options }: ChoiceFieldProps<Value>) {
+export function ChoiceField<Value>({ name, hint, onChange, ...props }: ChoiceFieldProps<Value>) {
   const { value, setValue, errorText } = useFormField<Value>(name);
   return (
-    <LabeledControl label={label} errorText={errorText}>
-      <ChoiceGroup label={label} options={options} value={value} onChange={setValue} />
+    <LabeledControl label={props.label} hint={hint} errorText={errorText}>
+      <ChoiceGroup value={value} onChange={onChange ?? setValue} {...props} />
     </LabeledControl>
   );
 }

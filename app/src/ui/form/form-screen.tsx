@@ -13,6 +13,7 @@ import type { Form } from './use-form';
 interface FormScreenProps<Values extends FormikValues> {
   form: Form<Values>;
   title: string;
+  subtitle?: string;
   submitLabel: string;
   /** Icon buttons at the end of the header. */
   actions?: ReactNode;
@@ -26,6 +27,7 @@ interface FormScreenProps<Values extends FormikValues> {
 export function FormScreen<Values extends FormikValues>({
   form,
   title,
+  subtitle,
   submitLabel,
   actions,
   canDiscard = false,
@@ -50,6 +52,7 @@ export function FormScreen<Values extends FormikValues>({
   return (
     <Screen
       title={title}
+      subtitle={subtitle}
       actions={actions}
       footer={footer}
       offlineMessage={t(form.worksOffline ? 'ui.offline.queued' : 'ui.offline.blocked')}

@@ -1,0 +1,73 @@
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
+import { z } from 'zod';
+
+import type { ScreenProps } from '../../navigation/routes';
+import { useDraftStore } from '../../offline/draft-store';
+import { useServices } from '../../services/services';
+import type { Form } from '../../ui/form/use-form';
+import { useErrorToast } from '../../ui/toast';
+import { type ActivityFormValues, formValuesSchema } from './form-values';
+
+const DRAFT_KEY = 'activity';
+
+const draftSchema = z.object({ activityId: z.string().optional(), values: formValuesSchema });
+
+/** Keeps a draft of the changed form, and restores one. Returns a function that stores it now. */
+export function useActivityDraft({ values, dirty, setValues }: Form<ActivityFormValues>) {
+  const { activityId, restoresDraft } = useRoute<ScreenProps<'ActivityForm'>['route']>().params;
+  const { photos } = useServices();
+  const drafts = useDraftStore();
+  const showErrorToast = useErrorToast();
+
+  const saveDraft = () => drafts.write(DRAFT_KEY, { activityId, values });
+
+  async function restoreDraft() {
+    const draft = await drafts.read(DRAFT_KEY, draftSchema);
+    if (draft) await setValues(draft.values);
+    const newPhotoBase64 = await photos.recoverPhoto();
+    if (newPhotoBase64 !== null) await setValues((current) => ({ ...current, newPhotoBase64 }));
+  }
+
+  const handleMount = useEffectEvent(() => {
+    if (restoresDraft) restoreDraft().catch(showErrorToast);
+  });
+  useEffect(() => handleMount(), []);
+
+  const handleChange = useEffectEvent(() => {
+    // A storage failure must not interrupt typing. Saving the form reports it.
+    if (dirty) saveDraft().catch(() => undefined);
+  });
+  useEffect(() => handleChange(), [values]);
+
+  return saveDraft;
+}
+
+/** Deletes the draft when the user leaves the screen. A kill or a forced sign-out keeps it. */
+export function useDraftCleanup() {
+  const navigation = useNavigation();
+  const drafts = useDraftStore();
+  useEffect(
+    () => navigation.addListener('beforeRemove', () => void drafts.delete(DRAFT_KEY)),
+    [navigation, drafts],
+  );
+}
+
+/** Reopens, over its field's activities, a form that the user never left. */
+export function useDraftRecovery() {
+  const navigation = useNavigation();
+  const drafts = useDraftStore();
+
+  const reopenForm = useEffectEvent(async () => {
+    const draft = await drafts.read(DRAFT_KEY, draftSchema);
+    if (!draft) return;
+    const { fieldId } = draft.values;
+    navigation.navigate('FieldDetail', { fieldId, tab: 'activities' });
+    navigation.navigate('ActivityForm', {
+      fieldId,
+      activityId: draft.activityId,
+      restoresDraft: true,
+    });
+  });
+  useEffect(() => void reopenForm(), []);
+}

@@ -1,0 +1,65 @@
+import type { Field } from '@farm/core/fields/schemas';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useToday } from '../../api/use-today';
+import { useLanguage } from '../../i18n/use-language';
+import type { ScreenProps } from '../../navigation/routes';
+import { useServices } from '../../services/services';
+import { QueryView } from '../../ui/query-view';
+import { Screen } from '../../ui/screen';
+import { StateMessage } from '../../ui/state-message';
+import { useField } from '../fields/field-queries';
+import { useDraftCleanup } from './activity-draft';
+import { ActivityForm } from './activity-form';
+import { createBlankValues, toFormValues } from './form-values';
+import { useActivities } from './sync/use-activities';
+
+export function ActivityFormScreen({ route }: ScreenProps<'ActivityForm'>) {
+  const { fieldId, activityId } = route.params;
+  const { t } = useTranslation();
+  const today = useToday();
+  const fieldQuery = useField(fieldId);
+  const [newId] = useState(useServices().ids.createId);
+  const field = useRetainedValue(fieldQuery.data);
+  useDraftCleanup();
+
+  if (activityId === undefined) {
+    const initialValues = createBlankValues({ id: newId, fieldId, date: today });
+    return <ActivityForm fieldName={field?.name} initialValues={initialValues} />;
+  }
+  if (field) return <SavedActivityEditor field={field} activityId={activityId} />;
+  return (
+    <Screen title={t('activities.editTitle')}>
+      <QueryView query={fieldQuery}>{() => null}</QueryView>
+    </Screen>
+  );
+}
+
+function SavedActivityEditor({ field, activityId }: { field: Field; activityId: string }) {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const { query, activities } = useActivities(field);
+  const activity = useRetainedValue(activities.find(({ id }) => id === activityId));
+
+  if (activity) {
+    const initialValues = toFormValues(activity, language);
+    return (
+      <ActivityForm fieldName={field.name} initialValues={initialValues} activity={activity} />
+    );
+  }
+  return (
+    <Screen title={t('activities.editTitle')}>
+      <QueryView query={query}>
+        {() => <StateMessage icon="trash-can-outline" title={t('activities.deletion.done')} />}
+      </QueryView>
+    </Screen>
+  );
+}
+
+/** Keeps the form, and what was typed in it, when a refresh drops its record. */
+function useRetainedValue<Value>(value: Value | undefined): Value | undefined {
+  const [firstValue, setFirstValue] = useState(value);
+  if (firstValue === undefined && value !== undefined) setFirstValue(value);
+  return value ?? firstValue;
+}

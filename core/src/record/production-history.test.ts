@@ -1,0 +1,102 @@
+import { describe, expect, test } from 'vitest';
+
+import { computeActivityTotals } from './activity-totals';
+import { buildProductionHistory, findEndedSeason } from './production-history';
+
+const TODAY = '2026-06-15';
+const wheat = { crop: 'wheat', sowingDate: '2025-10-20', startDate: '2025-10-20', endDate: null };
+const maize = { crop: 'maize', sowingDate: '2026-06-10', startDate: '2026-06-10', endDate: null };
+
+function buildActivity(type: string, date: string, overrides = {}) {
+  return { type, date, qty: null, unit: null, cost: null, isFinalHarvest: false, ...overrides };
+}
+
+describe('totals on 20 dekar', () => {
+  const computeTotals = (type: string, ...overrides: object[]) =>
+    computeActivityTotals(
+      overrides.map((values) => buildActivity(type, TODAY, values)),
+      2,
+    );
+
+  test('harvests of 6 t and 4,000 kg yield 500 kg a dekar', () => {
+    const { harvest } = computeTotals('harvest', { qty: 6, unit: 't' }, { qty: 4000, unit: 'kg' });
+
+    expect(harvest).toEqual({ kg: 10_000, kgPerDekar: 500 });
+  });
+
+  test('a harvest with no weight is counted apart from the yield', () => {
+    const totals = computeTotals('harvest', { qty: 6, unit: 't' }, { qty: 40, unit: 'çuval' }, {});
+
+    expect(totals).toMatchObject({ harvest: { kg: 6000 }, unweighedHarvestCount: 2 });
+  });
+
+  test('a harvest of 0 kg is a yield of 0', () => {
+    expect(computeTotals('harvest', { qty: 0, unit: 'kg' }).harvest.kgPerDekar).toBe(0);
+  });
+
+  test('the weight of seed is no yield', () => {
+    expect(computeTotals('sowing', { qty: 400, unit: 'kg' }).harvest).toBeNull();
+  });
+
+  test('costs add up exactly, and the cost a dekar is whole kuruş', () => {
+    const { cost } = computeTotals('other', { cost: 0.1 }, { cost: 0.2 }, { cost: 19.99 }, {});
+
+    expect(cost).toEqual({ kurus: 2029, kurusPerDekar: 101 });
+  });
+});
+
+describe('the history', () => {
+  function listPeriods(seasonRecords, activities) {
+    return buildProductionHistory({ seasonRecords, areaHa: 2 }, activities, TODAY).map((period) => [
+      period.season?.crop ?? null,
+      period.activities.map(({ type }) => type),
+    ]);
+  }
+
+  test('lists a season with no activities', () => {
+    expect(listPeriods([wheat], [])).toEqual([['wheat', []]]);
+  });
+
+  test('keeps the activities before and between seasons', () => {
+    const activities = [
+      buildActivity('sowing', '2026-06-10'),
+      buildActivity('other', '2026-06-05'),
+      buildActivity('harvest', '2026-06-01', { isFinalHarvest: true }),
+      buildActivity('fertilising', '2025-10-19'),
+    ];
+
+    expect(listPeriods([wheat, maize], activities)).toEqual([
+      ['maize', ['sowing']],
+      [null, ['other']],
+      ['wheat', ['harvest']],
+      [null, ['fertilising']],
+    ]);
+  });
+
+  test("gives a harvest on the next crop's sowing day to the previous crop", () => {
+    const activities = ['sowing', 'harvest'].map((type) => buildActivity(type, '2026-06-10'));
+
+    expect(listPeriods([wheat, maize], activities)).toEqual([
+      ['maize', ['sowing']],
+      ['wheat', ['harvest']],
+    ]);
+  });
+
+  test('reopens a season whose final harvest is deleted on the phone', () => {
+    const records = [{ ...wheat, finalHarvestDates: ['2026-06-01'] }];
+
+    expect(listPeriods(records, [buildActivity('other', '2026-06-05')])).toEqual([
+      ['wheat', ['other']],
+    ]);
+  });
+});
+
+test.each([
+  ['a growing crop', wheat, TODAY, false],
+  ['a planned crop', maize, '2026-06-01', false],
+  ['a crop long past its usual length', wheat, '2027-01-01', true],
+  ['a crop whose final harvest is today', { ...wheat, finalHarvestDates: [TODAY] }, TODAY, true],
+  ['a harvested orchard', { ...wheat, crop: 'apple', finalHarvestDates: [TODAY] }, TODAY, false],
+])('whether the season of %s has ended', (_name, record, today, expected) => {
+  expect(findEndedSeason([record], today) !== null).toBe(expected);
+});

@@ -1,0 +1,65 @@
+import type { Activity } from '../activities/schemas';
+import { addDays, type CalendarDate } from '../calendar/calendar-date';
+import { isPerennial } from '../crops/crop-figures';
+import { listSeasons } from '../fields/list-seasons';
+import type { Field } from '../fields/schemas';
+import {
+  getCurrentRecord,
+  getCurrentSeason,
+  type Season,
+  type SeasonRecord,
+} from '../fields/season';
+import { type ActivityTotals, computeActivityTotals } from './activity-totals';
+
+export interface Period<Item extends Activity = Activity> {
+  /** Null for the time before, between or after seasons. */
+  season: Season | null;
+  activities: Item[];
+  totals: ActivityTotals;
+}
+
+/** Every season, and each gap around them that has an activity, newest first. */
+export function buildProductionHistory<Item extends Activity>(
+  { seasonRecords, areaHa }: Pick<Field, 'seasonRecords' | 'areaHa'>,
+  activities: Item[],
+  today: CalendarDate,
+): Period<Item>[] {
+  const periods: Omit<Period<Item>, 'totals'>[] = [];
+  const seasons = listSeasons(applyFinalHarvests(seasonRecords, activities), today);
+  const seasonStarts = new Set(seasons.map(({ start }) => start));
+  // A harvest on a sowing day is that of the previous crop.
+  const getDate = ({ type, date }: Activity) =>
+    type === 'harvest' && seasonStarts.has(date) ? addDays(date, -1) : date;
+
+  let remaining = activities;
+  for (const season of seasons) {
+    const sinceStart = remaining.filter((item) => getDate(item) >= season.start);
+    periods.push(
+      { season: null, activities: sinceStart.filter((item) => getDate(item) > season.end) },
+      { season, activities: sinceStart.filter((item) => getDate(item) <= season.end) },
+    );
+    remaining = remaining.filter((item) => getDate(item) < season.start);
+  }
+  periods.push({ season: null, activities: remaining });
+
+  return periods
+    .filter((period) => period.season !== null || period.activities.length > 0)
+    .map((period) => ({ ...period, totals: computeActivityTotals(period.activities, areaHa) }));
+}
+
+/** The newest season if it is over, so that the field has no crop on record. Otherwise null. */
+export function findEndedSeason(records: SeasonRecord[], today: CalendarDate): Season | null {
+  const season = getCurrentSeason(records, today);
+  const isHarvested =
+    !isPerennial(season.crop) && getCurrentRecord(records).finalHarvestDates?.includes(season.end);
+  return season.end < today || (season.end === today && isHarvested) ? season : null;
+}
+
+// `activities` may hold edits that the server, and so `records`, has not seen yet.
+function applyFinalHarvests(records: SeasonRecord[], activities: Activity[]): SeasonRecord[] {
+  const finalHarvestDates = activities
+    .filter(({ type, isFinalHarvest }) => type === 'harvest' && isFinalHarvest)
+    .map(({ date }) => date)
+    .sort();
+  return records.map((record) => ({ ...record, finalHarvestDates }));
+}
