@@ -4,8 +4,11 @@ import { useColorScheme } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { BackgroundTasks } from './background-tasks';
 import { SessionProvider } from './features/auth/session-provider';
+import { OutboxProvider } from './features/overview/unsent/outbox-provider';
 import type { LoadedApp } from './load-app';
+import { StorageFailure } from './offline/storage-failure';
 import { ServicesContext } from './services/services';
 import { ErrorBoundary } from './ui/error-boundary';
 import { darkTheme, lightTheme } from './ui/theme';
@@ -15,18 +18,27 @@ export function AppProviders({ app, children }: PropsWithChildren<{ app: LoadedA
   const theme = useColorScheme() === 'dark' ? darkTheme : lightTheme;
 
   // Paper renders dialogs at its provider, so every context that they use sits above it.
+  const content = app.getOwnerData ? (
+    <SessionProvider store={app.sessionStore} getOwnerData={app.getOwnerData}>
+      <OutboxProvider>
+        <PaperProvider theme={theme}>
+          <ErrorBoundary>
+            <BackgroundTasks />
+            <ToastProvider>{children}</ToastProvider>
+          </ErrorBoundary>
+        </PaperProvider>
+      </OutboxProvider>
+    </SessionProvider>
+  ) : (
+    <PaperProvider theme={theme}>
+      <StorageFailure />
+    </PaperProvider>
+  );
+
   return (
     <ServicesContext value={app.services}>
       <I18nextProvider i18n={app.i18n}>
-        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-          <SessionProvider store={app.sessionStore}>
-            <PaperProvider theme={theme}>
-              <ErrorBoundary>
-                <ToastProvider>{children}</ToastProvider>
-              </ErrorBoundary>
-            </PaperProvider>
-          </SessionProvider>
-        </SafeAreaProvider>
+        <SafeAreaProvider initialMetrics={initialWindowMetrics}>{content}</SafeAreaProvider>
       </I18nextProvider>
     </ServicesContext>
   );

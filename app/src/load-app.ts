@@ -1,6 +1,8 @@
-import { connectQueriesToDevice } from './api/query-client';
+import { connectQueriesToDevice } from './api/connect-queries';
+import { trackOwnerData } from './features/auth/owner-data';
 import { loadSessionStore } from './features/auth/session-store';
 import { createI18n } from './i18n/create-i18n';
+import { openDatabase } from './offline/open-database';
 import type { Services } from './services/services';
 import { loadFonts } from './ui/fonts';
 
@@ -9,10 +11,13 @@ export type LoadedApp = Awaited<ReturnType<typeof loadApp>>;
 /** Reads what the first screen needs. It sends no request, so the app starts offline too. */
 export async function loadApp(services: Services) {
   connectQueriesToDevice(services.network);
-  const [i18n, sessionStore] = await Promise.all([
+  const [i18n, sessionStore, database] = await Promise.all([
     createI18n(services),
     loadSessionStore(services.secrets),
+    // Without a database, the app shows only `StorageFailure`.
+    openDatabase(services.database).catch(() => null),
     loadFonts(),
   ]);
-  return { services, i18n, sessionStore };
+  const getOwnerData = database && (await trackOwnerData(database, sessionStore));
+  return { services, i18n, sessionStore, getOwnerData };
 }

@@ -5,31 +5,41 @@ import { AppProviders } from '../src/app-providers';
 import { loadApp } from '../src/load-app';
 import { Navigator } from '../src/navigation/navigator';
 import type { StackParams } from '../src/navigation/routes';
+import type { Services } from '../src/services/services';
 import { apiResponses, profile } from './api-responses';
+import { createFakeLocation } from './fake-location';
+import { createMemoryDatabase } from './memory-database';
 import { createMemorySecrets } from './memory-secrets';
 
 interface AppOptions {
   isSignedIn?: boolean;
   /** Laid over `apiResponses`. A path with no body fails like an unreachable server. */
   responses?: Record<string, unknown>;
+  /** Laid over the in-memory services. */
+  services?: Partial<Services>;
 }
 
 /** Mounts the whole app in English on in-memory services, and returns its navigator. */
-export async function renderApp({ isSignedIn = true, responses }: AppOptions = {}) {
+export async function renderApp({ isSignedIn = true, responses, services }: AppOptions = {}) {
   const session = JSON.stringify({ token: 'token', ownerId: profile.id });
   const app = await loadApp({
     apiUrl: 'https://api.example.org',
     clock: { now: () => new Date('2026-06-15T09:00:00Z') },
+    database: createMemoryDatabase(globalThis.sqlite3),
     fetch: async (url) => {
       const body = { ...apiResponses, ...responses }[new URL(url).pathname];
       if (body === undefined) throw new Error(`No response is defined for ${url}`);
       return new Response(JSON.stringify(body));
     },
+    files: { shareFile: async () => undefined },
     ids: { createId: () => '00000000-0000-4000-8000-0000000000ff' },
     locale: { getLanguageCodes: () => ['en'] },
+    location: createFakeLocation(),
     MapRenderer: () => null,
     network: { subscribe: () => () => undefined },
+    photos: { pickPhoto: async () => ({ status: 'canceled' }), recoverPhoto: async () => null },
     secrets: createMemorySecrets(isSignedIn ? { session } : {}),
+    ...services,
   });
 
   const navigation = createNavigationContainerRef<StackParams>();

@@ -1,21 +1,30 @@
 import { deviceIds } from '@farm/app/src/device/ids';
 import { deviceLocale } from '@farm/app/src/device/locale';
+import { openOpSqlite } from '@farm/app/src/device/op-sqlite';
+import { devicePhotos } from '@farm/app/src/device/photos';
 import { start } from '@farm/app/src/start';
 
+import { browserFiles } from './browser-files';
+import { browserLocation } from './browser-location';
 import { browserNetwork } from './browser-network';
 import { browserSecrets } from './browser-secrets';
 import { loadControlClock } from './control-clock';
 import { BrowserMapRenderer } from './map/browser-map-renderer';
+import { acquireTabLock } from './tab-lock';
 
-void loadControlClock().then((clock) =>
+void Promise.all([loadControlClock(), acquireTabLock()]).then(([clock]) =>
   start({
     apiUrl: `${location.origin}/api`,
     clock,
+    database: { open: openOpSqlite },
     fetch: (url, init) => fetch(url, init),
+    files: browserFiles,
     ids: deviceIds,
     locale: deviceLocale,
+    location: browserLocation,
     MapRenderer: BrowserMapRenderer,
     network: browserNetwork,
+    photos: devicePhotos,
     secrets: browserSecrets,
   }),
 );

@@ -56,12 +56,20 @@ export function createOfflineCache(store: OwnerStore) {
     if (isManualUpdate && isPersisted(query)) lastManualWrite = persister.persistQuery(query);
   });
 
-  /** Applies a write that the server has confirmed, and resolves when the result is stored. */
-  async function updateData<Data>(queryKey: QueryKey, update: (data: Data) => Data) {
+  /**
+   * Applies a write that the server has confirmed, and resolves when the result is stored.
+   * `fallbackData` is updated if the query was never fetched.
+   */
+  async function updateData<Data>(
+    queryKey: QueryKey,
+    update: (data: Data) => Data,
+    fallbackData?: Data,
+  ) {
     const filters = { queryKey, exact: true };
     const storedData =
       queryClient.getQueryData<Data>(queryKey) ??
-      (await persister.retrieveQuery<Data>(hashKey(queryKey)));
+      (await persister.retrieveQuery<Data>(hashKey(queryKey))) ??
+      fallbackData;
 
     // A response that is in flight may predate the write.
     const wasFetching = queryClient.isFetching(filters) > 0;
@@ -81,10 +89,11 @@ export function createOfflineCache(store: OwnerStore) {
     await persister.persistQueryByKey(options.queryKey, queryClient);
   }
 
+  /** Most recently written first. */
   async function listEntries(): Promise<CacheEntry[]> {
     const rows = await database.execute<{ key: string; queryKey: string; revision: number }>(
       `select key, query_key as queryKey, coalesce(revision, 0) as revision
-       from cached_queries where owner_id = ?`,
+       from cached_queries where owner_id = ? order by rowid desc`,
       [ownerId],
     );
     return rows.map((row) => ({ ...row, queryKey: JSON.parse(row.queryKey) as QueryKey }));

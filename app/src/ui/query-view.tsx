@@ -5,9 +5,8 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { useIsOnline } from '../api/use-is-online';
 import { useErrorText } from '../i18n/use-error-text';
-import { Banner } from './banner';
 import { Button } from './button';
-import { IconButton } from './icon-button';
+import { WithStaleNote } from './stale-note';
 import { StateMessage } from './state-message';
 import { spacing, useColors } from './theme';
 
@@ -29,24 +28,7 @@ export function QueryView<Data>({ query, empty, children }: QueryViewProps<Data>
 
   if (data !== undefined) {
     const isEmpty = Array.isArray(data) && data.length === 0;
-    return (
-      <>
-        {query.isError && isOnline && (
-          <Banner
-            message={t('ui.refreshFailed')}
-            action={
-              <IconButton
-                icon="refresh"
-                label={t('ui.retry')}
-                isDisabled={query.isFetching}
-                onPress={retryQuery}
-              />
-            }
-          />
-        )}
-        {isEmpty && empty ? empty : children(data)}
-      </>
-    );
+    return <WithStaleNote query={query}>{isEmpty && empty ? empty : children(data)}</WithStaleNote>;
   }
 
   if (!query.isError) {

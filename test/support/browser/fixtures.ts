@@ -3,6 +3,7 @@ import { test as base, expect } from '@playwright/test';
 
 import { startAppHost } from '../../../dev/app-host/app-host';
 import { startTestServer, type TestProducer, type TestServer } from '../test-server';
+import { storeSession } from './store-session';
 
 interface Fixtures {
   /** Option: the device's language. */
@@ -51,10 +52,7 @@ export const test = base.extend<Fixtures>({
 
   openSignedIn: async ({ page, appUrl, producer }, use) => {
     await use(async () => {
-      const session = JSON.stringify({ token: producer.token, ownerId: producer.profile.id });
-      // Any page of the app's origin can write its storage. An init script would undo a sign-out.
-      await page.goto(`${appUrl}/control/clock`);
-      await page.evaluate((value) => localStorage.setItem('session', value), session);
+      await storeSession(page, appUrl, producer);
       await page.goto(appUrl);
     });
   },

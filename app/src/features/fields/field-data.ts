@@ -4,7 +4,6 @@ import { queryOptions, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { useApi } from '../../api/api-context';
-import type { OfflineCache } from '../../offline/offline-cache';
 import { getFieldKey } from './field-queries';
 
 /** A query on one field, whose data changes only when the field's revision goes up. */
@@ -16,7 +15,7 @@ export interface FieldQuery<Data extends object> {
 type FieldRevision = Pick<Field, 'id' | 'revision'>;
 
 // The revision is not in the key, so that the previous data stays when a refetch fails.
-function getFieldDataKey(fieldQuery: FieldQuery<object>, fieldId: string) {
+export function getFieldDataKey(fieldQuery: FieldQuery<object>, fieldId: string) {
   return [...getFieldKey(fieldId), fieldQuery.name];
 }
 
@@ -50,15 +49,4 @@ export function useFieldData<Data extends object>(
   }, [fetchedRevision, field.revision, refetch]);
 
   return query;
-}
-
-/** Applies a write that the server has confirmed to the cached data, if there is any. */
-export function updateFieldData<Data extends object>(
-  cache: OfflineCache,
-  fieldQuery: FieldQuery<Data>,
-  fieldId: string,
-  update: (data: Data) => Partial<Data>,
-): Promise<void> {
-  const queryKey = getFieldDataKey(fieldQuery, fieldId);
-  return cache.updateData<Data>(queryKey, (data) => ({ ...data, ...update(data) }));
 }

@@ -14,12 +14,14 @@ import { Touchable } from '../../ui/touchable';
 import { FieldThumbnail } from '../imagery/field-thumbnail';
 import { HealthBadge } from '../imagery/health-badge';
 import { BareGroundNote, TooSmallNote } from '../imagery/health-notes';
+import { useRedZoneCount } from '../zones/sync/use-red-zone-count';
 
 export const FieldCard = memo(function FieldCard({ field }: { field: FieldOverview }) {
   const { t } = useTranslation();
   const { formatArea, formatDate } = useFormats();
   const navigation = useNavigation();
-  const { latestScene, redZoneCount } = field;
+  const { latestScene } = field;
+  const redZoneCount = useRedZoneCount(field);
 
   return (
     <Touchable onPress={() => navigation.navigate('FieldDetail', { fieldId: field.id })}>

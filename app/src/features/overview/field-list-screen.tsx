@@ -15,6 +15,7 @@ import { useRefresh } from '../../ui/use-refresh';
 import { useFields } from '../fields/field-queries';
 import { EmptyFieldList } from './empty-field-list';
 import { FieldCard } from './field-card';
+import { UnsentWorkBar } from './unsent/unsent-work-bar';
 import { useImageryPolling } from './use-imagery-polling';
 
 /** In screen heights. Each mounted card downloads its image, so this is far below the default. */
@@ -38,6 +39,7 @@ export function FieldListScreen() {
 
   return (
     <Screen title={t('ui.tabs.fields')} actions={refreshButton}>
+      <UnsentWorkBar />
       <QueryView query={query}>
         {(fields) => (
           <>

@@ -1,0 +1,14 @@
+import { useSession } from './features/auth/session-provider';
+import { useFieldPrefetch } from './features/overview/use-field-prefetch';
+import { useDailyOpen } from './features/score/use-daily-open';
+
+/** Work that goes on behind every screen while someone is signed in. */
+export function BackgroundTasks() {
+  return useSession().session && <SignedInTasks />;
+}
+
+function SignedInTasks() {
+  useFieldPrefetch();
+  useDailyOpen();
+  return null;
+}

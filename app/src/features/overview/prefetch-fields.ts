@@ -1,0 +1,96 @@
+import { ApiError } from '@farm/core/api/client-errors';
+import type { ProducerApi } from '@farm/core/api/route-table';
+import type { FieldOverview } from '@farm/core/overview/schemas';
+import { hashKey, type QueryKey } from '@tanstack/react-query';
+import { group } from 'd3-array';
+
+import type { CacheEntry, OfflineCache } from '../../offline/offline-cache';
+import { activitiesQuery } from '../activities/sync/activities-query';
+import { buildFieldDataOptions, type FieldQuery } from '../fields/field-data';
+import { parseFieldId } from '../fields/field-queries';
+import { buildRasterOptions, isRasterKey } from '../imagery/use-raster';
+import { scenesAndZonesQuery } from '../zones/use-scenes-and-zones';
+
+/** Stored for every field, along with its latest raster. Its seasons come with the field list. */
+const FIELD_QUERIES: FieldQuery<object>[] = [scenesAndZonesQuery, activitiesQuery];
+
+/** Leaves a connection for the open screen: Android runs at most five requests a host. */
+const CONCURRENT_FIELD_COUNT = 2;
+
+/** Activity photos are stored when they are viewed. */
+const MAX_PHOTO_COUNT = 50;
+
+interface PrefetchContext {
+  api: ProducerApi;
+  cache: OfflineCache;
+  signal?: AbortSignal;
+}
+
+/**
+ * Makes the stored data match `fields`. The stored revisions are its only record of progress, so
+ * a run after a failure or a restart fetches only what is still missing.
+ */
+export async function prefetchFields(context: PrefetchContext, fields: FieldOverview[]) {
+  const { cache, signal } = context;
+  const entries = await cache.listEntries();
+  await cache.evictEntries(listObsoleteEntries(entries, fields));
+
+  const entriesByFieldId = group(entries, ({ queryKey }) => parseFieldId(queryKey));
+  const pendingFields = [...fields];
+  const errors: unknown[] = [];
+
+  async function prefetchPendingFields() {
+    while (!signal?.aborted) {
+      const field = pendingFields.shift();
+      if (!field) return;
+      try {
+        await prefetchField(context, field, entriesByFieldId.get(field.id) ?? []);
+      } catch (error) {
+        errors.push(error);
+        if (!isLimitedToOneField(error)) pendingFields.length = 0;
+      }
+    }
+  }
+
+  await Promise.all(Array.from({ length: CONCURRENT_FIELD_COUNT }, prefetchPendingFields));
+  if (errors.length > 0) throw errors[0];
+}
+
+/** The data of deleted fields, and the oldest photos. */
+function listObsoleteEntries(entries: CacheEntry[], fields: FieldOverview[]) {
+  const fieldIds = new Set(fields.map(({ id }) => id));
+  const deletedFieldEntries = entries.filter(({ queryKey }) => {
+    const fieldId = parseFieldId(queryKey);
+    return fieldId !== undefined && !fieldIds.has(fieldId);
+  });
+  const photoEntries = entries.filter(({ queryKey }) => queryKey.includes('photo'));
+  return [...deletedFieldEntries, ...photoEntries.slice(MAX_PHOTO_COUNT)];
+}
+
+async function prefetchField(
+  { api, cache }: PrefetchContext,
+  field: FieldOverview,
+  entries: CacheEntry[],
+) {
+  const findEntry = (queryKey: QueryKey) =>
+    entries.find((entry) => hashKey(entry.queryKey) === hashKey(queryKey));
+
+  const rasterOptions = buildRasterOptions(api, field.id, field.latestScene);
+  const latestRaster = findEntry(rasterOptions.queryKey);
+  if (field.latestScene?.rasterUrl && !latestRaster) await cache.prefetchQuery(rasterOptions);
+
+  for (const fieldQuery of FIELD_QUERIES) {
+    const options = buildFieldDataOptions(api, fieldQuery, field);
+    const storedRevision = findEntry(options.queryKey)?.revision ?? 0;
+    if (storedRevision < field.revision) await cache.prefetchQuery(options);
+  }
+
+  // Last, because the scenes stored until now name an older raster as their latest.
+  await cache.evictEntries(
+    entries.filter((entry) => isRasterKey(entry.queryKey) && entry !== latestRaster),
+  );
+}
+
+function isLimitedToOneField(error: unknown): boolean {
+  return error instanceof ApiError && ['notFound', 'internalError'].includes(error.problem.code);
+}

@@ -1,0 +1,115 @@
+import type { Page, Request } from '@playwright/test';
+
+import { getButton, getHeading } from '../support/browser/controls';
+import { expect, test } from '../support/browser/fixtures';
+import { countMapPixels, waitForBaseMap } from '../support/browser/map-actions';
+import { createTestField } from '../support/test-fields';
+import { addPass } from '../support/test-scenes';
+
+const ZONE_RED = [229, 0, 31] as const;
+/** The overlay's colour for an index of 0.75. */
+const HEALTHY_GREEN = [19, 115, 88] as const;
+
+/** A phone holds the app itself, so only the page's own files still load. */
+async function restartOffline(page: Page, appUrl: string) {
+  await page.context().route(
+    (url) => url.origin !== appUrl || url.pathname.startsWith('/api/'),
+    (route) => route.abort('internetdisconnected'),
+  );
+  await page.addInitScript(() => Object.defineProperty(navigator, 'onLine', { value: false }));
+  await page.reload();
+}
+
+function getFieldCard(page: Page, name = 'Lower field') {
+  return page.getByRole('button', { name });
+}
+
+test('a cold start with no connection and no base map draws a field that was never opened', async ({
+  page,
+  server,
+  producer,
+  appUrl,
+  openSignedIn,
+}) => {
+  addPass(server, '2026-06-04', { index: 0.75 });
+  const patches = [{ widthPx: 5, heightPx: 2, index: 0.55 }];
+  addPass(server, '2026-06-09', { index: 0.75, patches });
+  await createTestField(producer);
+  await server.settle();
+  // A field's activities are requested after its other data is stored.
+  await Promise.all([page.waitForResponse('**/activities'), openSignedIn()]);
+  // Stores the base map's style, whose tiles are then unreachable.
+  await getButton(page, 'Add field').click();
+  await waitForBaseMap(page);
+
+  await restartOffline(page, appUrl);
+  await getFieldCard(page).click();
+
+  await expect(getHeading(page, '1 red zone')).toBeVisible();
+  await expect(page.getByRole('status').getByText(/^Last updated .*\d\d:\d\d$/)).toHaveCount(1);
+  await expect.poll(() => countMapPixels(page, HEALTHY_GREEN)).toBeGreaterThan(0);
+  await expect.poll(() => countMapPixels(page, ZONE_RED)).toBeGreaterThan(0);
+});
+
+test('a failed refresh keeps the data, says how old it is, and offers a retry', async ({
+  page,
+  producer,
+  openSignedIn,
+}) => {
+  await createTestField(producer);
+  await openSignedIn();
+  await expect(getFieldCard(page)).toBeVisible();
+  const staleNote = page.getByText(/^Could not refresh\. Last updated .*\d\d:\d\d$/);
+
+  await page.route('**/api/fields', (route) => route.abort(), { times: 1 });
+  await getButton(page, 'Refresh').click();
+  await expect(staleNote).toBeVisible();
+  await expect(getFieldCard(page)).toBeVisible();
+
+  await createTestField(producer, { name: 'Upper field' });
+  await getButton(page, 'Try again').click();
+  await expect(getFieldCard(page, 'Upper field')).toBeVisible();
+  await expect(staleNote).toBeHidden();
+});
+
+test('a refresh of 14 unchanged fields transfers under 20 KB', async ({
+  page,
+  server,
+  producer,
+  openSignedIn,
+}) => {
+  addPass(server, '2026-06-09');
+  for (let index = 0; index < 14; index++) await createTestField(producer);
+  await server.settle();
+  let requests: Request[] = [];
+  page.on('request', (request) => requests.push(request));
+  await openSignedIn();
+  await expect
+    .poll(() => requests.filter((request) => request.url().endsWith('/activities')).length)
+    .toBe(14);
+  requests = [];
+
+  await getButton(page, 'Refresh').click();
+  await expect(getButton(page, 'Refresh')).toBeEnabled();
+
+  expect(requests.map((request) => new URL(request.url()).pathname)).toEqual(['/api/fields']);
+  const byteCounts = Object.values(await requests[0].sizes());
+  expect(byteCounts.reduce((total, byteCount) => total + byteCount)).toBeLessThan(20_000);
+});
+
+test('a second tab says that the app is open, and starts when the first closes', async ({
+  page,
+  context,
+  appUrl,
+  openSignedIn,
+}) => {
+  await openSignedIn();
+  await expect(getHeading(page, 'Add your first field')).toBeVisible();
+  const secondPage = await context.newPage();
+  await secondPage.goto(appUrl);
+  await expect(secondPage.getByRole('alert')).toContainText('The app is open in another tab');
+
+  await page.close();
+
+  await expect(getHeading(secondPage, 'Add your first field')).toBeVisible();
+});
