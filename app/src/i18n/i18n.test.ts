@@ -46,3 +46,11 @@ test.each([
 ] as const)('a date in %s reads %s', (language, expected) => {
   expect(createFormats(language).formatDate('2026-02-01')).toBe(expected);
 });
+
+test.each([
+  ['tr', 1250.5, '1.250,50 TL'],
+  ['en', 1250.5, '1,250.50 TL'],
+  ['tr', 1.255, '1,255 TL'],
+] as const)('in %s, %d lira reads %s', (language, lira, expected) => {
+  expect(createFormats(language).formatLira(lira)).toBe(expected);
+});

@@ -1,10 +1,12 @@
 import { ACTIVITY_TYPES } from '@farm/core/activities/schemas';
+import { toNumberText } from '@farm/core/numbers/parse-number';
 import { useFormikContext } from 'formik';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
 import { useToday } from '../../api/use-today';
 import { useFormats } from '../../i18n/use-formats';
+import { useLanguage } from '../../i18n/use-language';
 import { ChoiceField } from '../../ui/form/choice-field';
 import { DateField } from '../../ui/form/date-field';
 import { NumberField } from '../../ui/form/number-field';
@@ -64,10 +66,14 @@ function TypeField() {
 
 function QuantityFields() {
   const { t } = useTranslation();
-  const { formatQuantity, getUnitLabel } = useActivityText();
+  const language = useLanguage();
+  const { getUnitLabel } = useActivityText();
   const { values } = useFormikContext<ActivityFormValues>();
   const units = new Set(UNITS_BY_TYPE[values.type ?? 'other']);
   if (values.unit) units.add(values.unit);
+  // With group marks, the echo of `4.000` would only repeat it.
+  const formatQuantity = (qty: number) =>
+    `${toNumberText(qty, language)} ${getUnitLabel(values.unit)}`;
 
   return (
     <>
@@ -75,7 +81,7 @@ function QuantityFields() {
         name="qty"
         label={t('activities.form.qty')}
         hint={t('activities.form.amountHint')}
-        formatValue={(qty) => formatQuantity(qty, values.unit)}
+        formatValue={formatQuantity}
       />
       <ChoiceField
         name="unit"

@@ -16,14 +16,12 @@ import { useActivityText } from './use-activity-text';
 
 /** Opens the activity's form, or else the reason why the server refused it. */
 export const ActivityRow = memo(function ActivityRow({ activity }: { activity: LocalActivity }) {
-  const { id, fieldId, type, date, qty, unit, cost, note } = activity;
+  const { id, fieldId, type, date, note } = activity;
   const colors = useColors();
   const navigation = useNavigation();
-  const { formatDate, formatLira } = useFormats();
-  const { getTitle, formatQuantity } = useActivityText();
-  const amounts = [qty !== null && formatQuantity(qty, unit), cost !== null && formatLira(cost)]
-    .filter(Boolean)
-    .join(' · ');
+  const { formatDate } = useFormats();
+  const { getTitle, formatAmounts } = useActivityText();
+  const amounts = formatAmounts(activity);
 
   function openActivity() {
     const isRefused = activity.refusalCode !== null || activity.photoState === 'refused';

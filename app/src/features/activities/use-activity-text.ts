@@ -6,22 +6,27 @@ import { useFormats } from '../../i18n/use-formats';
 
 export function useActivityText() {
   const { t } = useTranslation();
-  const { formatDecimal } = useFormats();
+  const { formatDecimal, formatLira } = useFormats();
 
-  function getTitle({ type, isFinalHarvest }: Activity): string {
+  function getTitle({ type, isFinalHarvest }: Pick<Activity, 'type' | 'isFinalHarvest'>): string {
     return t(isFinalHarvest ? 'activities.finalHarvest' : `activities.type.${type}`);
   }
 
   /** The API accepts any unit, and one that the app does not know is shown as it is. */
-  function getUnitLabel(unit: string): string {
+  function getUnitLabel(unit: string | null): string {
+    if (unit === null) return '';
     return isTranslatedUnit(unit) ? t(`activities.unit.${unit}`) : unit;
   }
 
-  function formatQuantity(qty: number, unit: string | null): string {
-    return unit ? `${formatDecimal(qty)} ${getUnitLabel(unit)}` : formatDecimal(qty);
+  /** Empty for an activity with neither a quantity nor a cost. */
+  function formatAmounts({ qty, unit, cost }: Pick<Activity, 'qty' | 'unit' | 'cost'>): string {
+    const amounts = [];
+    if (qty !== null) amounts.push(`${formatDecimal(qty)} ${getUnitLabel(unit)}`.trim());
+    if (cost !== null) amounts.push(formatLira(cost));
+    return amounts.join(' · ');
   }
 
-  return { getTitle, getUnitLabel, formatQuantity };
+  return { getTitle, getUnitLabel, formatAmounts };
 }
 
 function isTranslatedUnit(unit: string): unit is keyof typeof activityMessages.unit {

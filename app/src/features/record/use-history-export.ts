@@ -29,7 +29,7 @@ export function useHistoryExport(field: Field, periods: Period[]) {
     [t('activities.form.date'), ({ activity }) => activity && { date: activity.date }],
     [t('record.export.activity'), ({ activity }) => activity && getTitle(activity)],
     [t('activities.form.qty'), ({ activity }) => activity?.qty],
-    [t('activities.form.unit'), ({ activity }) => activity?.unit && getUnitLabel(activity.unit)],
+    [t('activities.form.unit'), ({ activity }) => activity && getUnitLabel(activity.unit)],
     [t('activities.form.cost'), ({ activity }) => activity?.cost],
     [t('activities.form.note'), ({ activity }) => activity?.note],
     [
