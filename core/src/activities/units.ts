@@ -5,7 +5,7 @@ import type { Activity } from './schemas';
 
 const KNOWN_UNITS = ['kg', 't', 'g', 'l', 'ml', 'm3', 'mm'] as const;
 
-export type KnownUnit = (typeof KNOWN_UNITS)[number];
+type KnownUnit = (typeof KNOWN_UNITS)[number];
 
 type Quantity = Pick<Activity, 'qty' | 'unit'>;
 type Factors = Partial<Record<KnownUnit, number>>;

@@ -49,3 +49,9 @@ test('the OpenAPI document describes every route of the table', async () => {
     expect.arrayContaining(Object.keys(producerRoutes)),
   );
 });
+
+test('a large JSON reply is compressed', async () => {
+  const response = await server.sendRequest('GET', '/openapi.json');
+  expect(response.headers.get('content-encoding')).toBe('gzip');
+  expect(await response.json()).toHaveProperty('paths');
+});

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import compress from '@fastify/compress';
 import helmet from '@fastify/helmet';
 import swagger from '@fastify/swagger';
 import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
@@ -43,6 +44,7 @@ export async function createHttpServer(
   });
 
   await server.register(helmet);
+  await server.register(compress, { encodings: ['gzip'], globalDecompression: false });
   await server.register(swagger, {
     openapi: {
       openapi: '3.1.0',
