@@ -2,13 +2,14 @@ import type { Page, Request } from '@playwright/test';
 
 import { getButton, getHeading } from '../support/browser/controls';
 import { expect, test } from '../support/browser/fixtures';
-import { countMapPixels, waitForBaseMap } from '../support/browser/map-actions';
+import {
+  countMapPixels,
+  HEALTHY_GREEN,
+  waitForBaseMap,
+  ZONE_RED,
+} from '../support/browser/map-actions';
 import { createTestField } from '../support/test-fields';
-import { addPass } from '../support/test-scenes';
-
-const ZONE_RED = [229, 0, 31] as const;
-/** The overlay's colour for an index of 0.75. */
-const HEALTHY_GREEN = [19, 115, 88] as const;
+import { addPass, addPassesWithDrop } from '../support/test-scenes';
 
 /** A phone holds the app itself, so only the page's own files still load. */
 async function restartOffline(page: Page, appUrl: string) {
@@ -31,9 +32,7 @@ test('a cold start with no connection and no base map draws a field that was nev
   appUrl,
   openSignedIn,
 }) => {
-  addPass(server, '2026-06-04', { index: 0.75 });
-  const patches = [{ widthPx: 5, heightPx: 2, index: 0.55 }];
-  addPass(server, '2026-06-09', { index: 0.75, patches });
+  addPassesWithDrop(server);
   await createTestField(producer);
   await server.settle();
   // A field's activities are requested after its other data is stored.

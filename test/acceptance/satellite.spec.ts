@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { getButton, getHeading } from '../support/browser/controls';
 import { expect, test } from '../support/browser/fixtures';
-import { countMapPixels, tapMap } from '../support/browser/map-actions';
+import { countMapPixels, HEALTHY_GREEN, tapMap, ZONE_RED } from '../support/browser/map-actions';
 import { measureOverlayFit } from '../support/browser/overlay-fit';
 import {
   getReferencePath,
@@ -10,23 +10,9 @@ import {
   readReferenceJson,
 } from '../support/reference-data';
 import { createTestField } from '../support/test-fields';
-import { addPass, CLOUD_CLASS } from '../support/test-scenes';
-import type { TestServer } from '../support/test-server';
-
-const ZONE_RED = [229, 0, 31] as const;
-/** The overlay's colour for an index of 0.75. */
-const HEALTHY_GREEN = [19, 115, 88] as const;
+import { addPass, addPassesWithDrop, CLOUD_CLASS } from '../support/test-scenes';
 
 test.use({ hasTouch: true });
-
-/** The index falls by 0.2 over ten pixels, which are 0.1 ha, in the middle of the field. */
-function addPassesWithDrop(server: TestServer) {
-  addPass(server, '2026-06-04', { index: 0.75 });
-  addPass(server, '2026-06-09', {
-    index: 0.75,
-    patches: [{ widthPx: 5, heightPx: 2, index: 0.55 }],
-  });
-}
 
 function openField(page: Page) {
   return page.getByRole('button', { name: 'Lower field' }).click();

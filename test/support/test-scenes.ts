@@ -10,6 +10,15 @@ export function addPass(server: TestServer, day: string, script: Partial<Scripte
   return server.scriptedImagery.addScene({ ...defaults, ...script });
 }
 
+/** The index falls by 0.2 over ten pixels, which are 0.1 ha, in the middle of the field. */
+export function addPassesWithDrop(server: TestServer) {
+  addPass(server, '2026-06-04', { index: 0.75 });
+  addPass(server, '2026-06-09', {
+    index: 0.75,
+    patches: [{ widthPx: 5, heightPx: 2, index: 0.55 }],
+  });
+}
+
 /** A new producer's field. Its history is still being read when this resolves. */
 export async function createWatchedField(
   server: TestServer,

@@ -6,6 +6,10 @@ type Offset = readonly [x: number, y: number];
 
 type Color = readonly [red: number, green: number, blue: number];
 
+export const ZONE_RED = [229, 0, 31] as const;
+/** The overlay's colour for an index of 0.75. */
+export const HEALTHY_GREEN = [19, 115, 88] as const;
+
 const PLAIN_GROUND_COLOR: Color = [205, 210, 215];
 /** Borders over the map have the ground's color too. */
 const MAX_BORDER_PIXEL_COUNT = 5000;
