@@ -13,6 +13,14 @@ import { useErrorToast, useToast } from '../../ui/toast';
 import type { LocalZone } from './sync/local-zone';
 import { useZoneWrites } from './sync/use-zone-writes';
 
+const findingIcons = {
+  animals: 'paw',
+  irrigation: 'water-alert',
+  pestOrDisease: 'bug',
+  weather: 'weather-hail',
+  nothing: 'sprout',
+} as const;
+
 interface ResolveZoneDialogProps {
   zone: LocalZone;
   onResolved: () => void;
@@ -41,7 +49,11 @@ export function ResolveZoneDialog({ zone, onResolved, onCancel }: ResolveZoneDia
         <ScrollView contentContainerStyle={styles.content}>
           <ChoiceGroup
             label={t('zones.resolve.question')}
-            options={ZONE_FINDINGS.map((value) => ({ value, label: t(`zones.finding.${value}`) }))}
+            options={ZONE_FINDINGS.map((value) => ({
+              value,
+              icon: findingIcons[value],
+              label: t(`zones.finding.${value}`),
+            }))}
             value={finding}
             onChange={(value) => setFinding(value === finding ? null : value)}
           />

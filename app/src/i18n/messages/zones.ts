@@ -48,12 +48,12 @@ export const zoneMessages = {
   finding: {
     animals: { en: 'Animal damage', tr: 'Hayvan zararı' },
     irrigation: { en: 'Irrigation problem', tr: 'Sulama sorunu' },
-    pestOrDisease: { en: 'Pest or disease', tr: 'Zararlı veya hastalık' },
+    pestOrDisease: { en: 'Pest or disease', tr: 'Zararlı, hastalık' },
     weather: { en: 'Weather damage', tr: 'Hava koşulları' },
     nothing: { en: 'Nothing wrong', tr: 'Sorun yok' },
   },
   resolve: {
-    open: { en: 'Mark resolved', tr: 'Bölgeyi kapat' },
+    open: { en: 'Mark resolved', tr: 'Sorun çözüldü' },
     question: { en: 'What did you find?', tr: 'Ne gördünüz?' },
     hint: {
       en: 'Choosing is optional. Saving closes the zone for good.',
