@@ -16,11 +16,16 @@ import { ToastProvider } from './ui/toast';
 
 export function AppProviders({ app, children }: PropsWithChildren<{ app: LoadedApp }>) {
   const theme = useColorScheme() === 'dark' ? darkTheme : lightTheme;
+  const storageFailure = (
+    <PaperProvider theme={theme}>
+      <StorageFailure />
+    </PaperProvider>
+  );
 
   // Paper renders dialogs at its provider, so every context that they use sits above it.
   const content = app.getOwnerData ? (
     <SessionProvider store={app.sessionStore} getOwnerData={app.getOwnerData}>
-      <OutboxProvider>
+      <OutboxProvider fallback={storageFailure}>
         <PaperProvider theme={theme}>
           <ErrorBoundary>
             <BackgroundTasks />
@@ -30,9 +35,7 @@ export function AppProviders({ app, children }: PropsWithChildren<{ app: LoadedA
       </OutboxProvider>
     </SessionProvider>
   ) : (
-    <PaperProvider theme={theme}>
-      <StorageFailure />
-    </PaperProvider>
+    storageFailure
   );
 
   return (

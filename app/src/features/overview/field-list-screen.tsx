@@ -20,6 +20,8 @@ import { useImageryPolling } from './use-imagery-polling';
 
 /** In screen heights. Each mounted card downloads its image, so this is far below the default. */
 const LIST_WINDOW_SIZE = 5;
+/** A card draws an SVG, so the default batch of ten makes scrolling stutter. */
+const CARDS_PER_BATCH = 3;
 
 export function FieldListScreen() {
   const { t } = useTranslation();
@@ -47,6 +49,7 @@ export function FieldListScreen() {
               data={fields}
               renderItem={({ item }) => <FieldCard field={item} />}
               windowSize={LIST_WINDOW_SIZE}
+              maxToRenderPerBatch={CARDS_PER_BATCH}
               refreshControl={refreshControl}
               contentContainerStyle={styles.list}
               ListHeaderComponent={fields.length > 1 ? <FieldTotals fields={fields} /> : null}
