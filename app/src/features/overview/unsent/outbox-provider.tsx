@@ -1,4 +1,4 @@
-import { type PropsWithChildren, useContext, useEffect, useState } from 'react';
+import { type PropsWithChildren, type ReactNode, useContext, useEffect, useState } from 'react';
 
 import { useApi } from '../../../api/api-context';
 import { useOfflineCache } from '../../../offline/offline-cache';
@@ -8,21 +8,27 @@ import { OwnerStoreContext, useOwnerStore } from '../../../offline/owner-store';
 import { useServices } from '../../../services/services';
 import { openOwnerOutbox } from './owner-outbox';
 
-/** Runs the outbox of whoever is signed in. */
-export function OutboxProvider({ children }: PropsWithChildren) {
-  const isSignedIn = useContext(OwnerStoreContext) !== undefined;
-  return isSignedIn ? <OwnerOutboxProvider>{children}</OwnerOutboxProvider> : children;
+interface OutboxProviderProps extends PropsWithChildren {
+  /** Shown in place of `children` if the outbox cannot be read. */
+  fallback: ReactNode;
 }
 
-function OwnerOutboxProvider({ children }: PropsWithChildren) {
+/** Runs the outbox of whoever is signed in. */
+export function OutboxProvider(props: OutboxProviderProps) {
+  const isSignedIn = useContext(OwnerStoreContext) !== undefined;
+  return isSignedIn ? <OwnerOutboxProvider {...props} /> : props.children;
+}
+
+function OwnerOutboxProvider({ fallback, children }: OutboxProviderProps) {
   const api = useApi();
   const cache = useOfflineCache();
   const ownerStore = useOwnerStore();
   const { ids } = useServices();
   const [outbox, setOutbox] = useState<Outbox>();
+  const [hasFailed, setHasFailed] = useState(false);
 
   useEffect(() => {
-    void openOwnerOutbox({ api, cache, ownerStore, ids }).then(setOutbox);
+    openOwnerOutbox({ api, cache, ownerStore, ids }).then(setOutbox, () => setHasFailed(true));
   }, [api, cache, ownerStore, ids]);
 
   useEffect(() => {
@@ -30,6 +36,7 @@ function OwnerOutboxProvider({ children }: PropsWithChildren) {
     return outbox?.stop;
   }, [outbox]);
 
+  if (hasFailed) return fallback;
   // No screen may show cached data before the unsent writes are laid over it.
   return outbox && <OutboxContext value={outbox}>{children}</OutboxContext>;
 }

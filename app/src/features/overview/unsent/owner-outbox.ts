@@ -31,5 +31,6 @@ export function openOwnerOutbox({ api, cache, ownerStore, ids }: OwnerOutboxOpti
 }
 
 function isSingleFieldQuery({ queryKey }: Query): boolean {
-  return parseFieldId(queryKey) === queryKey.at(-1);
+  const fieldId = parseFieldId(queryKey);
+  return fieldId !== undefined && queryKey.at(-1) === fieldId;
 }
