@@ -1,11 +1,8 @@
 import { Component, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Button } from './button';
-import { Header } from './header';
-import { StateMessage } from './state-message';
-import { useColors } from './theme';
+import { FailureScreen } from './failure-screen';
 
 /** Without it, an error thrown while rendering closes the app. A retry starts from the first screen. */
 export class ErrorBoundary extends Component<PropsWithChildren, { hasFailed: boolean }> {
@@ -23,15 +20,11 @@ export class ErrorBoundary extends Component<PropsWithChildren, { hasFailed: boo
 
 function FailureMessage({ onRetry }: { onRetry: () => void }) {
   const { t } = useTranslation();
-  const colors = useColors();
   return (
-    <View style={{ flex: 1, backgroundColor: colors.background }}>
-      <Header title={t('ui.appName')} />
-      <StateMessage
-        icon="alert-circle-outline"
-        title={t('errors.unexpected')}
-        action={<Button icon="refresh" label={t('ui.retry')} onPress={onRetry} />}
-      />
-    </View>
+    <FailureScreen
+      icon="alert-circle-outline"
+      title={t('errors.unexpected')}
+      action={<Button icon="refresh" label={t('ui.retry')} onPress={onRetry} />}
+    />
   );
 }
