@@ -8,7 +8,7 @@ const MIGRATIONS = [cacheAndDraftsMigration, outboxMigration];
 /** Opens `database` and applies each pending migration in a transaction of its own. */
 export async function openDatabase(
   database: Database,
-  migrations: string[][] = MIGRATIONS,
+  migrations = MIGRATIONS,
 ): Promise<DatabaseConnection> {
   const connection = await database.open();
   const [row] = await connection.execute<{ user_version: number }>('pragma user_version');
