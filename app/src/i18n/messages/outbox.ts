@@ -22,7 +22,6 @@ export const outboxMessages = {
     en: 'Waiting records are kept on this phone, and are sent when there is a connection.',
     tr: 'Bekleyen kayıtlar bu telefonda saklanır ve bağlantı olunca gönderilir.',
   },
-  offline: { en: 'You are offline.', tr: 'Bağlantı yok.' },
   sendNow: { en: 'Send now', tr: 'Şimdi gönder' },
   stillWaiting: {
     en: 'Could not send everything yet. The app keeps trying.',

@@ -21,7 +21,7 @@ export function UnsentWorkScreen() {
   return (
     <Screen
       title={t('outbox.title')}
-      offlineMessage={t('outbox.offline')}
+
       footer={hasWaitingWrite && <SendNowButton />}
     >
       <FlatList
