@@ -16,6 +16,7 @@ const signedInScreens = [
   ['Tabs', 'Producer A', { screen: 'Profile' }],
   ['EditName', 'Your name', { displayName: 'Producer A' }],
   ['FieldEditor', 'Find district', undefined],
+  ['UnsentWork', 'Nothing is waiting', undefined],
   ['NewSeason', 'What was sown next?', { fieldId: 'field-a' }],
 ];
 

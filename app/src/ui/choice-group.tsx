@@ -75,5 +75,5 @@ const styles = StyleSheet.create({
     borderRadius: CORNER_RADIUS,
   },
   tile: { flexDirection: 'column', gap: 0, paddingHorizontal: spacing.xs },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, textAlign: 'center' },
 });

@@ -56,7 +56,7 @@ export function createTypedNumberSchema(language: Language) {
     const parsed = parseNumber(text, language);
     if ('value' in parsed) return parsed.value;
     context.addIssue(parsed.problem);
-    return z.NEVER;
+    return null;
   });
 }
 

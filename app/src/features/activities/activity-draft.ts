@@ -24,9 +24,10 @@ export function useActivityDraft({ values, dirty, setValues }: Form<ActivityForm
 
   async function restoreDraft() {
     const draft = await drafts.read(DRAFT_KEY, draftSchema);
-    if (draft) await setValues(draft.values);
+    if (!draft) return;
+    await setValues(draft.values);
     const newPhotoBase64 = await photos.recoverPhoto();
-    if (newPhotoBase64 !== null) await setValues((current) => ({ ...current, newPhotoBase64 }));
+    if (newPhotoBase64 !== null) await setValues({ ...draft.values, newPhotoBase64 });
   }
 
   const handleMount = useEffectEvent(() => {
