@@ -82,7 +82,9 @@ export function createOfflineCache(store: OwnerStore) {
   }
 
   /** Stores a query's data, unless the stored data is fresh, and does not keep it in memory. */
-  async function prefetchQuery(options: QueryExecuteOptions) {
+  async function prefetchQuery<Data, Key extends QueryKey>(
+    options: QueryExecuteOptions<Data, Error, Data, Data, Key>,
+  ) {
     // A query's first fetch resolves to the stored data if there is any, however stale.
     await queryClient.query({ ...options, gcTime: 0, staleTime: 'static' });
     await queryClient.query({ ...options, gcTime: 0 });

@@ -41,10 +41,10 @@ export function FieldListScreen() {
 
   return (
     <Screen title={t('ui.tabs.fields')} actions={refreshButton}>
-      <UnsentWorkBar />
       <QueryView query={query}>
         {(fields) => (
           <>
+            <UnsentWorkBar />
             <FlatList
               data={fields}
               renderItem={({ item }) => <FieldCard field={item} />}
