@@ -2,9 +2,10 @@
 const FEATURE_LAYERS = [
   ['system', 'auth', 'score', 'weather', 'soil'],
   ['fields'],
-  ['imagery'],
+  ['activities', 'imagery'],
   ['analysis'],
   ['zones'],
+  ['record'],
   ['overview', 'profile'],
 ];
 
