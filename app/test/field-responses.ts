@@ -26,6 +26,7 @@ export const field = {
   sowingDate: '2026-04-15',
   polygon: { type: 'Polygon', coordinates: [[...corners, corners[0]]] },
   areaHa: 2,
+  pastAreas: [],
   season: { crop: 'maize', start: '2026-04-15', end: '2026-10-01' },
   seasonRecords: [
     { crop: 'maize', sowingDate: '2026-04-15', startDate: '2026-04-15', endDate: null },

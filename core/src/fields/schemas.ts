@@ -51,6 +51,8 @@ export const fieldSchema = z.object({
   irrigated: z.boolean(),
   polygon: polygonSchema,
   areaHa: z.number(),
+  /** The areas that redraws replaced, oldest first. */
+  pastAreas: z.array(z.object({ areaHa: z.number(), replacedOn: z.string() })),
   center: coordinatesSchema,
   /** The current season, which may be planned, running or over. */
   season: seasonSchema,

@@ -47,7 +47,8 @@ describe('totals on 20 dekar', () => {
 
 describe('the history', () => {
   function listPeriods(seasonRecords, activities) {
-    return buildProductionHistory({ seasonRecords, areaHa: 2 }, activities, TODAY).map((period) => [
+    const field = { seasonRecords, areaHa: 2, pastAreas: [] };
+    return buildProductionHistory(field, activities, TODAY).map((period) => [
       period.season?.crop ?? null,
       period.activities.map(({ type }) => type),
     ]);
@@ -88,6 +89,26 @@ describe('the history', () => {
     expect(listPeriods(records, [buildActivity('other', '2026-06-05')])).toEqual([
       ['wheat', ['other']],
     ]);
+  });
+});
+
+describe('after a redraw from 20 to 40 dekar on 12 June', () => {
+  const field = {
+    seasonRecords: [wheat, maize],
+    areaHa: 4,
+    pastAreas: [{ areaHa: 2, replacedOn: '2026-06-12' }],
+  };
+
+  test.each([
+    ['the time before the first season', '2025-10-01', 500],
+    ['an ended season', '2026-06-01', 500],
+    ['the running season', '2026-06-11', 250],
+  ])('10 t in %s, on %s, yield %i kg a dekar', (_name, date, expected) => {
+    const harvest = buildActivity('harvest', date, { qty: 10, unit: 't' });
+
+    const periods = buildProductionHistory(field, [harvest], TODAY);
+
+    expect(periods.flatMap(({ totals }) => totals.harvest?.kgPerDekar ?? [])).toEqual([expected]);
   });
 });
 

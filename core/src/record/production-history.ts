@@ -15,17 +15,19 @@ export interface Period<Item extends Activity = Activity> {
   /** Null for the time before, between or after seasons. */
   season: Season | null;
   activities: Item[];
+  /** The field's area on the period's last day. */
+  areaHa: number;
   totals: ActivityTotals;
 }
 
 /** Every season, and each gap around them that has an activity, newest first. */
 export function buildProductionHistory<Item extends Activity>(
-  { seasonRecords, areaHa }: Pick<Field, 'seasonRecords' | 'areaHa'>,
+  field: Pick<Field, 'seasonRecords' | 'areaHa' | 'pastAreas'>,
   activities: Item[],
   today: CalendarDate,
 ): Period<Item>[] {
-  const periods: Omit<Period<Item>, 'totals'>[] = [];
-  const seasons = listSeasons(applyFinalHarvests(seasonRecords, activities), today);
+  const periods: Pick<Period<Item>, 'season' | 'activities'>[] = [];
+  const seasons = listSeasons(applyFinalHarvests(field.seasonRecords, activities), today);
   const seasonStarts = new Set(seasons.map(({ start }) => start));
   // A harvest on a sowing day is that of the previous crop.
   const getDate = ({ type, date }: Activity) =>
@@ -44,7 +46,19 @@ export function buildProductionHistory<Item extends Activity>(
 
   return periods
     .filter((period) => period.season !== null || period.activities.length > 0)
-    .map((period) => ({ ...period, totals: computeActivityTotals(period.activities, areaHa) }));
+    .map((period) => {
+      const { areaHa } =
+        field.pastAreas.find(({ replacedOn }) => hasEndedBy(period, replacedOn)) ?? field;
+      return { ...period, areaHa, totals: computeActivityTotals(period.activities, areaHa) };
+    });
+}
+
+/** A period between seasons ends with its last activity. */
+function hasEndedBy(
+  { season, activities }: Pick<Period, 'season' | 'activities'>,
+  date: CalendarDate,
+) {
+  return season ? season.end <= date : activities.every((activity) => activity.date <= date);
 }
 
 /** The newest season if it is over, so that the field has no crop on record. Otherwise null. */

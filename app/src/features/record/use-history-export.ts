@@ -23,7 +23,7 @@ export function useHistoryExport(field: Field, periods: Period[]) {
 
   const columns: [heading: string, getCell: (row: Row) => Cell][] = [
     [t('record.export.field'), () => field.name],
-    [t('record.export.area'), () => roundToHundredths(toDekar(field.areaHa))],
+    [t('record.export.area'), ({ areaHa }) => roundToHundredths(toDekar(areaHa))],
     [t('fields.details.crop'), ({ season }) => season && t(`crops.${season.crop}`)],
     [t('record.export.seasonStart'), ({ season }) => season && { date: season.start }],
     [t('activities.form.date'), ({ activity }) => activity && { date: activity.date }],

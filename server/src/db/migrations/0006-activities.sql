@@ -36,6 +36,15 @@ create table activity_writes (
   primary key (activity_id, write_id)
 );
 
+-- The area that a field had until a redraw, for the figures per dekar of earlier seasons.
+create table past_field_areas (
+  field_id uuid not null references fields on delete cascade,
+  owner_id uuid not null,
+  replaced_on date not null,
+  area_ha double precision not null,
+  primary key (field_id, replaced_on)
+);
+
 -- Tombstones. They never expire, because a phone may stay offline for any length of time.
 create table deleted_activities (
   owner_id uuid not null references profiles on delete cascade,

@@ -39,6 +39,12 @@ export function selectFields(db: Database) {
         from seasons
         where field_id = fields.id
       )`.as('seasons'),
+    sql<Field['pastAreas']>`to_json(array(
+        select json_build_object('areaHa', area_ha, 'replacedOn', replaced_on)
+        from past_field_areas
+        where field_id = fields.id
+        order by replaced_on
+      ))`.as('pastAreas'),
   ]);
 }
 
@@ -72,6 +78,7 @@ export function toField(field: StoredField, today: CalendarDate): Field {
     irrigated,
     polygon,
     areaHa,
+    pastAreas: field.pastAreas,
     center: { latitude: field.centerLatitude, longitude: field.centerLongitude },
     season: getCurrentSeason(seasons, today),
     seasonRecords: seasons,

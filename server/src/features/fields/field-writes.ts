@@ -11,6 +11,7 @@ import { buildBoundaryColumns } from './boundary-columns';
 import { bumpFieldRevisions } from './field-revisions';
 import type { StoredField } from './field-store';
 import { assertHoldingLimits, awardFieldPoints } from './holdings';
+import { savePastArea } from './past-areas';
 import { saveSeason } from './save-season';
 import type { WriteContext } from './write-runner';
 
@@ -73,7 +74,10 @@ export async function updateField(
     .where('ownerId', '=', ownerId)
     .where('id', '=', field.id)
     .execute();
-  if (isRedrawn) await assertHoldingLimits(trx, ownerId);
+  if (isRedrawn) {
+    await assertHoldingLimits(trx, ownerId);
+    await savePastArea(trx, field, clock.getToday());
+  }
   if (isSeasonChanged) {
     const edit = planSeasonEdit(field.seasons, { crop, sowingDate }, clock.getToday());
     await saveSeason(trx, field, edit);
