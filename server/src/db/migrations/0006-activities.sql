@@ -49,6 +49,7 @@ create table past_field_areas (
 create table deleted_activities (
   owner_id uuid not null references profiles on delete cascade,
   id uuid not null,
+  is_deleted_with_field boolean not null default false,
   primary key (owner_id, id)
 );
 

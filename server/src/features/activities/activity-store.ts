@@ -43,20 +43,23 @@ export async function listActivities(
   return createPage(activities, limit, ({ date, enteredAt, id }) => [date, enteredAt, id]);
 }
 
-/** Throws `activityDeleted` if the owner deleted `id`. */
+/** Throws `activityDeleted` or `fieldDeleted` if the owner deleted `id` or its field. */
 export async function findOwnedActivity(
   db: Database,
   ownerId: string,
   id: string,
 ): Promise<StoredActivity | undefined> {
   const activity = await selectOwnedActivities(db, ownerId).where('id', '=', id).executeTakeFirst();
-  if (!activity && (await hasTombstone(db, 'deletedActivities', { ownerId, id }))) {
-    throw new ProblemError('activityDeleted', `Activity ${id} was deleted`);
-  }
-  return activity;
+  if (activity) return activity;
+
+  const tombstone = await findActivityTombstone(db, ownerId, id);
+  if (!tombstone) return undefined;
+  throw tombstone.isDeletedWithField
+    ? new ProblemError('fieldDeleted', `The field of activity ${id} was deleted`)
+    : new ProblemError('activityDeleted', `Activity ${id} was deleted`);
 }
 
-/** Throws `activityDeleted` or `notFound` unless the activity exists and belongs to `ownerId`. */
+/** Like `findOwnedActivity`, but throws `notFound` for an unknown id or another owner's. */
 export async function readOwnedActivity(
   db: Database,
   ownerId: string,
@@ -67,18 +70,13 @@ export async function readOwnedActivity(
   return activity;
 }
 
-export async function hasTombstone(
-  db: Database,
-  table: 'deletedActivities' | 'deletedFields',
-  { ownerId, id }: { ownerId: string; id: string },
-): Promise<boolean> {
-  const tombstone = await db
-    .selectFrom(table)
-    .select('id')
+export function findActivityTombstone(db: Database, ownerId: string, id: string) {
+  return db
+    .selectFrom('deletedActivities')
+    .select('isDeletedWithField')
     .where('ownerId', '=', ownerId)
     .where('id', '=', id)
     .executeTakeFirst();
-  return tombstone !== undefined;
 }
 
 export function toActivity(activity: StoredActivity): Activity {

@@ -15,7 +15,7 @@ import { bumpFieldRevisions } from '../fields/field-revisions';
 import { selectOwnedField } from '../fields/field-store';
 import type { WriteContext } from '../fields/write-runner';
 import { awardActivityPoints, reverseActivityPoints } from './activity-points';
-import { findOwnedActivity, hasTombstone, type StoredActivity } from './activity-store';
+import { findActivityTombstone, findOwnedActivity, type StoredActivity } from './activity-store';
 
 // Each write increments the field's revision first, which takes the lock that the zone jobs use.
 
@@ -47,7 +47,7 @@ export async function saveActivity(
 /** Leaves a tombstone also for an unknown id, whose creation may still be on its way. */
 export async function deleteActivity(context: WriteContext, id: string): Promise<void> {
   const { trx, ownerId } = context;
-  if (await hasTombstone(trx, 'deletedActivities', { ownerId, id })) return;
+  if (await findActivityTombstone(trx, ownerId, id)) return;
   await trx.insertInto('deletedActivities').values({ ownerId, id }).execute();
 
   // Not filtered by owner, because another owner's id is a 404 and an unknown id is not.
@@ -123,9 +123,13 @@ async function insertActivity(
 async function readTargetField({ trx, ownerId }: WriteContext, id: string) {
   const field = await selectOwnedField(trx, ownerId, id).executeTakeFirst();
   if (field) return field;
-  if (await hasTombstone(trx, 'deletedFields', { ownerId, id })) {
-    throw new ProblemError('fieldDeleted', `Field ${id} was deleted`);
-  }
+  const tombstone = await trx
+    .selectFrom('deletedFields')
+    .select('id')
+    .where('ownerId', '=', ownerId)
+    .where('id', '=', id)
+    .executeTakeFirst();
+  if (tombstone) throw new ProblemError('fieldDeleted', `Field ${id} was deleted`);
   throw createNotFoundError('field', id);
 }
 

@@ -112,6 +112,11 @@ describe('an upload is refused', () => {
     upload.destroy();
   });
 
+  test("when its activity's field was deleted", async () => {
+    await producer.api.deleteField({ params: { id: activity.fieldId } });
+    await expect(addPhoto()).rejects.toThrow('404 fieldDeleted');
+  });
+
   test('over 50 megapixels', async () => {
     const bytes = await createPlainImage(10_000, 5001).jpeg({ optimiseCoding: false }).toBuffer();
     await expect(addPhoto({ bytes })).rejects.toThrow(/photoTooManyPixels.*50 megapixels/);

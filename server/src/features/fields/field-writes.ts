@@ -2,6 +2,7 @@ import type { FieldUpdate, NewField, NewSeason } from '@farm/core/fields/schemas
 import { getCurrentRecord } from '@farm/core/fields/season';
 import { planNewSeason, planSeasonEdit } from '@farm/core/fields/season-edit';
 import { isSamePolygon } from '@farm/core/geometry/polygon';
+import { sql } from 'kysely';
 
 import type { DatabaseTransaction } from '../../db/database';
 import { createNotFoundError, ProblemError } from '../../http/problem-error';
@@ -105,6 +106,11 @@ export async function deleteField(
   { trx, ownerId, clock }: WriteContext,
   id: string,
 ): Promise<void> {
+  // A photo's request names only its activity, whose tombstone must give the reason.
+  await sql`
+    insert into deleted_activities (owner_id, id, is_deleted_with_field)
+    select owner_id, id, true from activities where owner_id = ${ownerId} and field_id = ${id}
+  `.execute(trx);
   await trx
     .deleteFrom('fields')
     .where('ownerId', '=', ownerId)
