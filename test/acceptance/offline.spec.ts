@@ -45,7 +45,10 @@ test('a cold start with no connection and no base map draws a field that was nev
   await getFieldCard(page).click();
 
   await expect(getHeading(page, '1 red zone')).toBeVisible();
-  await expect(page.getByRole('status').getByText(/^Last updated .*\d\d:\d\d$/)).toHaveCount(1);
+  const staleNote = page
+    .getByRole('status')
+    .getByText(/^You are offline\. Last updated .*\d\d:\d\d$/);
+  await expect(staleNote).toHaveCount(1);
   await expect.poll(() => countMapPixels(page, HEALTHY_GREEN)).toBeGreaterThan(0);
   await expect.poll(() => countMapPixels(page, ZONE_RED)).toBeGreaterThan(0);
 });

@@ -6,7 +6,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useIsOnline } from '../api/use-is-online';
 import { useErrorText } from '../i18n/use-error-text';
 import { Button } from './button';
-import { WithStaleNote } from './stale-note';
+import { useStaleNote } from './connection-banner';
 import { StateMessage } from './state-message';
 import { spacing, useColors } from './theme';
 
@@ -25,10 +25,11 @@ export function QueryView<Data>({ query, empty, children }: QueryViewProps<Data>
   const isOnline = useIsOnline();
   const { data } = query;
   const retryQuery = () => void query.refetch();
+  useStaleNote(query, data !== undefined && (!isOnline || query.isError));
 
   if (data !== undefined) {
     const isEmpty = Array.isArray(data) && data.length === 0;
-    return <WithStaleNote query={query}>{isEmpty && empty ? empty : children(data)}</WithStaleNote>;
+    return isEmpty && empty ? empty : children(data);
   }
 
   if (!query.isError) {

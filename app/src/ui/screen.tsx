@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useIsOnline } from '../api/use-is-online';
-import { Banner } from './banner';
+import { WithConnectionBanner } from './connection-banner';
 import { Header } from './header';
 import { spacing, useColors } from './theme';
 
@@ -36,7 +35,6 @@ export function Screen({
   const { t } = useTranslation();
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  const isOnline = useIsOnline();
   const navigation = useNavigation();
   const route = useRoute();
   const navigatorState = navigation.getState();
@@ -62,10 +60,9 @@ export function Screen({
           onBack={hasBackButton ? () => navigation.goBack() : undefined}
         />
         {tabBar}
-        {!isOnline && (
-          <Banner icon="wifi-off" message={offlineMessage ?? t('ui.offline.staleData')} />
-        )}
-        <View style={[styles.fill, { backgroundColor: colors.background }]}>{children}</View>
+        <WithConnectionBanner offlineMessage={offlineMessage ?? t('ui.offline.staleData')}>
+          <View style={[styles.fill, { backgroundColor: colors.background }]}>{children}</View>
+        </WithConnectionBanner>
         {footer ? (
           <View style={[styles.footer, { borderColor: colors.divider }]}>{footer}</View>
         ) : null}

@@ -1,3 +1,4 @@
+import { onlineManager } from '@tanstack/react-query';
 import { act, screen } from '@testing-library/react-native';
 
 import { field } from '../../test/field-responses';
@@ -20,4 +21,19 @@ test('a request that times out after 10 s leaves the stored data with a retry', 
   expect(screen.getByText(field.name)).toBeOnTheScreen();
   expect(screen.getByText(/^Could not refresh\. Last updated /)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Try again' })).toBeEnabled();
+});
+
+describe('offline', () => {
+  beforeEach(async () => {
+    await renderApp({ responses: { '/fields': [field] } });
+    await screen.findByText(field.name);
+    await act(async () => onlineManager.setOnline(false));
+  });
+  afterEach(() => act(async () => onlineManager.setOnline(true)));
+
+  test('one banner gives both the reason and the age of the data', () => {
+    expect(screen.getByText(/You are offline|Last updated/)).toHaveTextContent(
+      /^You are offline\. Last updated /,
+    );
+  });
 });

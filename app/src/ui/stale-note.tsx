@@ -1,5 +1,4 @@
 import { type UseQueryResult, useQueryClient } from '@tanstack/react-query';
-import { createContext, type PropsWithChildren, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -11,48 +10,43 @@ import { Text } from './text';
 import { spacing, useColors } from './theme';
 import { useAnnouncement } from './use-announcement';
 
-const HasOuterNoteContext = createContext(false);
+export type StaleQuery = Pick<UseQueryResult, 'dataUpdatedAt' | 'isFetching' | 'refetch'>;
 
-/** Says above `children` how old the data of `query` is, unless an outer note is showing. */
-export function WithStaleNote({ query, children }: PropsWithChildren<{ query: UseQueryResult }>) {
-  const hasOuterNote = useContext(HasOuterNoteContext);
-  const isStale = !useIsOnline() || query.isError;
-
-  return (
-    <HasOuterNoteContext value={hasOuterNote || isStale}>
-      {isStale && !hasOuterNote && <StaleNote query={query} />}
-      {children}
-    </HasOuterNoteContext>
-  );
+interface StaleNoteProps {
+  queries: StaleQuery[];
+  offlineMessage: string;
 }
 
-function StaleNote({ query }: { query: UseQueryResult }) {
+/** Says why the data is stale and when the oldest of `queries` was fetched, with a retry button. */
+export function StaleNote({ queries, offlineMessage }: StaleNoteProps) {
   const { t } = useTranslation();
   const { formatDateTime } = useFormats();
   const colors = useColors();
   const queryClient = useQueryClient();
-  // Offline, the screen's banner gives the reason.
-  const message = t(useIsOnline() ? 'ui.refreshFailed' : 'ui.lastUpdated', {
-    time: formatDateTime(query.dataUpdatedAt),
-  });
+  const isOnline = useIsOnline();
+  const oldestUpdateMs = Math.min(...queries.map(({ dataUpdatedAt }) => dataUpdatedAt));
+  const time = formatDateTime(oldestUpdateMs);
+  const message = isOnline
+    ? t('ui.refreshFailed', { time })
+    : `${offlineMessage} ${t('ui.lastUpdated', { time })}`;
   useAnnouncement(message);
 
   function retryQueries() {
-    void query.refetch();
-    // Covers the nested queries, whose own notes this one replaces.
+    for (const query of queries) void query.refetch();
+    // Covers the screen's queries that have no `QueryView`.
     void queryClient.refetchQueries({ type: 'active', stale: true }, { cancelRefetch: false });
   }
 
   return (
     <View style={[styles.note, { backgroundColor: colors.noticeTint }]}>
-      <Icon name="history" color="text" />
+      <Icon name={isOnline ? 'history' : 'wifi-off'} color="text" />
       <Text role="status" variant="caption" style={styles.message}>
         {message}
       </Text>
       <IconButton
         icon="refresh"
         label={t('ui.retry')}
-        isDisabled={query.isFetching}
+        isDisabled={queries.some(({ isFetching }) => isFetching)}
         onPress={retryQueries}
       />
     </View>
