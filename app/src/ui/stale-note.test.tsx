@@ -36,4 +36,8 @@ describe('offline', () => {
       /^You are offline\. Last updated /,
     );
   });
+
+  test("the time of the last update follows the app's clock", () => {
+    expect(screen.getByText(/Last updated 15 Jun/)).toBeOnTheScreen();
+  });
 });

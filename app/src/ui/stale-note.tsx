@@ -1,9 +1,11 @@
+import type { Clock } from '@farm/core/calendar/clock';
 import { type UseQueryResult, useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useIsOnline } from '../api/use-is-online';
 import { useFormats } from '../i18n/use-formats';
+import { useServices } from '../services/services';
 import { Icon } from './icon';
 import { IconButton } from './icon-button';
 import { Text } from './text';
@@ -21,11 +23,12 @@ interface StaleNoteProps {
 export function StaleNote({ queries, offlineMessage }: StaleNoteProps) {
   const { t } = useTranslation();
   const { formatDateTime } = useFormats();
+  const { clock } = useServices();
   const colors = useColors();
   const queryClient = useQueryClient();
   const isOnline = useIsOnline();
   const oldestUpdateMs = Math.min(...queries.map(({ dataUpdatedAt }) => dataUpdatedAt));
-  const time = formatDateTime(oldestUpdateMs);
+  const time = formatDateTime(toClockTimeMs(clock, oldestUpdateMs));
   const message = isOnline
     ? t('ui.refreshFailed', { time })
     : `${offlineMessage} ${t('ui.lastUpdated', { time })}`;
@@ -51,6 +54,12 @@ export function StaleNote({ queries, offlineMessage }: StaleNoteProps) {
       />
     </View>
   );
+}
+
+/** TanStack Query takes its timestamps from the system clock, which may differ from `clock`. */
+function toClockTimeMs(clock: Clock, systemTimeMs: number): number {
+  const ageMs = Date.now() - systemTimeMs;
+  return clock.now().getTime() - ageMs;
 }
 
 const styles = StyleSheet.create({
