@@ -4,21 +4,19 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useIsOnline } from '../../api/use-is-online';
 import { useToday } from '../../api/use-today';
 import { Icon } from '../../ui/icon';
 import { Text } from '../../ui/text';
 import { spacing, useColors } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 
-/** Asks what was sown next, once the field's season has ended and the answer can be sent. */
+/** Asks what was sown next, once the field's season has ended. */
 export function NextSeasonPrompt({ field }: { field: Field }) {
   const { t } = useTranslation();
   const colors = useColors();
   const navigation = useNavigation();
-  const isOnline = useIsOnline();
   const season = findEndedSeason(field.seasonRecords, useToday());
-  if (!season || !isOnline) return null;
+  if (!season) return null;
 
   return (
     <Touchable
