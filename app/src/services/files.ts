@@ -1,4 +1,4 @@
-export interface SharedFile {
+interface SharedFile {
   /** With its extension, and with no directory. */
   name: string;
   mediaType: string;
