@@ -5,11 +5,11 @@ import { CODE_LENGTH } from '@farm/core/auth/schemas';
 import type { Language } from '@farm/core/text/language';
 
 import type { DatabaseTransaction } from '../../db/database';
+import { computeKeyedHash } from '../../db/keyed-hash';
 import { ProblemError } from '../../http/problem-error';
+import { consumeRateLimit, getClientNetwork, type RateLimit } from '../../http/rate-limits';
 import type { Services } from '../../services';
 import { CODE_LIFETIME_MINUTES, composeCodeMessage } from './code-message';
-import { computeKeyedHash } from './keyed-hash';
-import { consumeRateLimit, getClientNetwork, type RateLimit } from './rate-limits';
 
 const MAX_ATTEMPTS_PER_CODE = 5;
 

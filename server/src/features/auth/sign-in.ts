@@ -4,11 +4,16 @@ import { sql } from 'kysely';
 import type { z } from 'zod';
 
 import { ProblemError } from '../../http/problem-error';
+import {
+  consumeRateLimit,
+  getClientNetwork,
+  type RateLimit,
+  resetRateLimit,
+} from '../../http/rate-limits';
 import type { Services } from '../../services';
 import { redeemCode } from './codes';
 import { hashPassword, verifyPassword } from './passwords';
 import { toProfile } from './profile-row';
-import { consumeRateLimit, getClientNetwork, type RateLimit, resetRateLimit } from './rate-limits';
 import { createSession } from './sessions';
 
 const LOGINS_PER_CONTACT: RateLimit = {

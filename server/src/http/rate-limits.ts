@@ -2,9 +2,9 @@ import type { ProblemCode } from '@farm/core/api/problem';
 import ipaddr from 'ipaddr.js';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 
-import { ProblemError } from '../../http/problem-error';
-import type { Services } from '../../services';
-import { computeKeyedHash } from './keyed-hash';
+import { computeKeyedHash } from '../db/keyed-hash';
+import type { Services } from '../services';
+import { ProblemError } from './problem-error';
 
 export interface RateLimit {
   name: string;
@@ -16,14 +16,15 @@ export type RateLimitServices = Pick<Services, 'pool' | 'settings'>;
 
 const SECONDS_PER_HOUR = 3600;
 
-/** Counts one use by `subject`, and throws the limit's problem when that exceeds the limit. */
+/** Counts `useCount` uses by `subject`, and throws the limit's problem if they exceed the limit. */
 export async function consumeRateLimit(
   { pool, settings }: RateLimitServices,
   limit: RateLimit,
   subject: string,
+  useCount = 1,
 ): Promise<void> {
   try {
-    await createLimiter(pool, limit).consume(computeKeyedHash(settings, subject));
+    await createLimiter(pool, limit).consume(computeKeyedHash(settings, subject), useCount);
   } catch (rejection) {
     if (!(rejection instanceof RateLimiterRes)) throw rejection;
     const waitMinutes = Math.ceil(rejection.msBeforeNext / 60_000);
