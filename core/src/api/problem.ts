@@ -1,8 +1,10 @@
 import { z } from 'zod';
 
 import { activityProblems } from '../activities/problems';
+import { analysisProblems } from '../analysis/problems';
 import { authProblems } from '../auth/problems';
 import { fieldProblems } from '../fields/problems';
+import { weatherProblems } from '../weather/problems';
 
 /** HTTP status of each error that any route can answer with. */
 export const generalProblems = {
@@ -22,6 +24,8 @@ export const problemStatuses = {
   ...authProblems,
   ...fieldProblems,
   ...activityProblems,
+  ...weatherProblems,
+  ...analysisProblems,
 } as const;
 
 export type ProblemCode = keyof typeof problemStatuses;

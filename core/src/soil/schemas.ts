@@ -6,3 +6,5 @@ export const fieldSoilSchema = z.object({
   texture: z.enum(SOIL_TEXTURES).nullable(),
   ph: z.number().nullable(),
 });
+
+export type FieldSoil = z.infer<typeof fieldSoilSchema>;

@@ -1,3 +1,4 @@
+import { removeFloatError } from '../numbers/round-number';
 import type { Topsoil } from './topsoil';
 
 export const SOIL_TEXTURES = [
@@ -25,8 +26,7 @@ export function classifyTexture({
 }: Pick<Topsoil, 'sandPct' | 'siltPct' | 'clayPct'>): SoilTexture | null {
   if (sandPct === null || siltPct === null || clayPct === null) return null;
   const totalPct = sandPct + siltPct + clayPct;
-  // Rounding keeps floating-point error from moving a mixture across a class border.
-  const normalizeShare = (share: number) => Number(((100 * share) / totalPct).toFixed(6));
+  const normalizeShare = (share: number) => removeFloatError((100 * share) / totalPct);
   const sand = normalizeShare(sandPct);
   const silt = normalizeShare(siltPct);
   const clay = normalizeShare(clayPct);

@@ -1,3 +1,4 @@
+import { removeFloatError } from '../numbers/round-number';
 import type { WaterLimits } from '../soil/water-limits';
 
 export interface RootZone {
@@ -19,7 +20,7 @@ export function computeRootZone(
 }
 
 export function isSoilMoistureLow(rootZone: RootZone, depletionMm: number): boolean {
-  return depletionMm > rootZone.readilyAvailableMm;
+  return removeFloatError(depletionMm - rootZone.readilyAvailableMm) > 0;
 }
 
 /** The depletion at the end of a day, by FAO-56 equation 85. Water above field capacity drains. */

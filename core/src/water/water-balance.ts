@@ -13,7 +13,7 @@ export interface Irrigation {
   amountMm: number | null;
 }
 
-interface WaterBalanceInput {
+export interface WaterBalanceInput {
   season: Season;
   waterLimits: WaterLimits;
   /** Consecutive days from the season's start. */
@@ -36,10 +36,11 @@ export function computeWaterBalance(input: WaterBalanceInput): WaterBalance {
   const figures = getCropFigures(season.crop, season.start);
   // The shallow end of the range errs towards reporting a shortage early.
   const rootZone = computeRootZone(waterLimits, figures.rootDepthM.min, figures.depletionFraction);
+  const firstGrowthDay = getGrowthDay(season, season.start);
 
   const depletionsMm: (number | null)[] = [];
   let depletionMm: number | null = 0;
-  for (const { date, precipitationMm, et0Mm } of weather) {
+  for (const [dayIndex, { date, precipitationMm, et0Mm }] of weather.entries()) {
     const dayIrrigations = irrigations.filter((irrigation) => irrigation.date === date);
     const irrigationMm = dayIrrigations.reduce((sumMm, { amountMm }) => sumMm + (amountMm ?? 0), 0);
     if (dayIrrigations.some(({ amountMm }) => amountMm === null)) {
@@ -48,7 +49,7 @@ export function computeWaterBalance(input: WaterBalanceInput): WaterBalance {
       depletionMm = null;
     } else {
       depletionMm = advanceDepletion(rootZone, depletionMm, {
-        cropDemandMm: getCropCoefficient(figures, getGrowthDay(season, date)) * et0Mm,
+        cropDemandMm: getCropCoefficient(figures, firstGrowthDay + dayIndex) * et0Mm,
         addedWaterMm: precipitationMm + irrigationMm,
       });
     }

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { type CalendarDate, calendarDateSchema } from '../calendar/calendar-date';
+import { removeFloatError } from '../numbers/round-number';
 
 /** One day's weather. Null is an unknown value, and never counts as zero. */
 export interface DailyWeather {
@@ -37,4 +38,20 @@ export function listSeriesDays(series: DailySeries): DailyWeather[] {
     precipitationMm: series.precipitation_sum?.[index] ?? null,
     et0Mm: series.et0_fao_evapotranspiration?.[index] ?? null,
   }));
+}
+
+export function toDailySeries(days: DailyWeather[]): Required<DailySeries> {
+  return {
+    time: days.map((day) => day.date),
+    temperature_2m_max: days.map((day) => day.maxTemperatureC),
+    temperature_2m_min: days.map((day) => day.minTemperatureC),
+    precipitation_sum: days.map((day) => day.precipitationMm),
+    et0_fao_evapotranspiration: days.map((day) => day.et0Mm),
+  };
+}
+
+export function getMeanTemperatureC(day: DailyWeather): number | null {
+  const { minTemperatureC, maxTemperatureC } = day;
+  if (minTemperatureC === null || maxTemperatureC === null) return null;
+  return removeFloatError((maxTemperatureC + minTemperatureC) / 2);
 }

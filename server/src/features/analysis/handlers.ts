@@ -1,26 +1,33 @@
+import type { analysisRoutes } from '@farm/core/analysis/routes';
+import { describeTopsoil } from '@farm/core/soil/describe-topsoil';
 import type { soilRoutes } from '@farm/core/soil/routes';
-import { classifyTexture } from '@farm/core/soil/texture';
 
 import type { Handlers } from '../../http/handlers';
 import { ProblemError } from '../../http/problem-error';
 import type { Services } from '../../services';
 import { readOwnedField } from '../fields/field-store';
 import { loadTopsoils } from '../soil/soil-store';
+import type { MeteredWeatherServices } from '../weather/metered-weather';
+import { analyzeField } from './field-analysis';
+import { getFieldCenter } from './field-center';
+import { buildOutlook } from './outlook';
 
 export function createAnalysisHandlers(
-  services: Pick<Services, 'db' | 'log' | 'soil'>,
-): Handlers<typeof soilRoutes> {
+  services: MeteredWeatherServices & Pick<Services, 'soil'>,
+): Handlers<typeof soilRoutes & typeof analysisRoutes> {
   return {
     getFieldSoil: async ({ caller, params }) => {
       const field = await readOwnedField(services.db, caller.ownerId, params.id);
-      const [topsoil] = await loadTopsoils(services, [
-        { latitude: field.centerLatitude, longitude: field.centerLongitude },
-      ]);
+      const [topsoil] = await loadTopsoils(services, [getFieldCenter(field)]);
       if (!topsoil) throw new ProblemError('serviceUnavailable', 'The soil provider failed');
-      return {
-        texture: classifyTexture(topsoil),
-        ph: topsoil.ph === null ? null : Math.round(topsoil.ph * 10) / 10,
-      };
+      return describeTopsoil(topsoil);
     },
+
+    getFieldAnalysis: async ({ caller, params, query }) => {
+      const field = await readOwnedField(services.db, caller.ownerId, params.id);
+      return analyzeField(services, field, query.seasonStart);
+    },
+
+    getOutlook: ({ caller }) => buildOutlook(services, caller.ownerId),
   };
 }

@@ -44,6 +44,14 @@ export async function loadTopsoils(
   return readTopsoils(db, cells);
 }
 
+/** The topsoil at each position, in order, or null where its tile is not stored. */
+export function readStoredTopsoils(
+  db: Database,
+  positions: Coordinates[],
+): Promise<(Topsoil | null)[]> {
+  return readTopsoils(db, positions.map(toTileCell));
+}
+
 function toTileCell({ latitude, longitude }: Coordinates): TileCell {
   const row = toAxisIndexes(latitude);
   // No tile starts at longitude 180, which is the same meridian as -180.

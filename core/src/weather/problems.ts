@@ -1,0 +1,5 @@
+export const weatherProblems = {
+  rangeReversed: 400,
+  rangeInFuture: 400,
+  rangeTooLong: 400,
+} as const;

@@ -1,0 +1,82 @@
+import { type CalendarDate, countDaysBetween } from '@farm/core/calendar/calendar-date';
+import type { Coordinates } from '@farm/core/geometry/polygon';
+import { toDailySeries } from '@farm/core/weather/daily-weather';
+import type { StoredWeather } from '@farm/core/weather/schemas';
+import { withTimeout } from 'es-toolkit';
+
+import { ProblemError } from '../../http/problem-error';
+import { consumeRateLimit, type RateLimit, type RateLimitServices } from '../../http/rate-limits';
+import type { WeatherServices } from './refresh-weather';
+import type { WeatherProvider } from './weather-provider';
+import { loadWeather, type Weather } from './weather-store';
+
+export type MeteredWeatherServices = WeatherServices & RateLimitServices;
+
+type RangeRequest = Coordinates & { start: CalendarDate; end: CalendarDate };
+
+/** The provider calls that one person's requests may cause. Reading stored weather is free. */
+const CALL_LIMITS = {
+  anyPosition: { name: 'positionWeatherCalls', maxPerHour: 200, problemCode: 'rateLimited' },
+  ownFields: { name: 'fieldWeatherCalls', maxPerHour: 2000, problemCode: 'rateLimited' },
+} satisfies Record<string, RateLimit>;
+
+// The provider counts 14 days of 10 variables at one position as a call, and 4 are requested.
+const DAYS_PER_CALL = 35;
+// Below the app's 10 s timeout, so that stored values reach it when the provider hangs.
+const PROVIDER_TIMEOUT_MS = 7000;
+
+/**
+ * The weather store for one API request. Beyond the person's call limit or the request's timeout,
+ * it answers as it does when the provider fails.
+ */
+export function createMeteredWeather(
+  services: MeteredWeatherServices,
+  ownerId: string,
+  scope: keyof typeof CALL_LIMITS,
+) {
+  const deadlineMs = performance.now() + PROVIDER_TIMEOUT_MS;
+  let limitError: ProblemError | undefined;
+
+  async function callProvider<Result>(callCount: number, sendRequest: () => Promise<Result>) {
+    const remainingMs = deadlineMs - performance.now();
+    if (remainingMs <= 0) throw new Error(`Weather requests exceeded ${PROVIDER_TIMEOUT_MS} ms`);
+    try {
+      await consumeRateLimit(services, CALL_LIMITS[scope], ownerId, callCount);
+    } catch (error) {
+      if (error instanceof ProblemError) limitError = error;
+      throw error;
+    }
+    return withTimeout(sendRequest, remainingMs);
+  }
+
+  const weather: WeatherProvider = {
+    fetchElevationsM: (positions) =>
+      callProvider(positions.length, () => services.weather.fetchElevationsM(positions)),
+    fetchForecast: (positions, pastDayCount) =>
+      callProvider(positions.length, () => services.weather.fetchForecast(positions, pastDayCount)),
+    fetchArchive: (positions, start, end) => {
+      const callsPerPosition = Math.ceil((countDaysBetween(start, end) + 1) / DAYS_PER_CALL);
+      return callProvider(positions.length * callsPerPosition, () =>
+        services.weather.fetchArchive(positions, start, end),
+      );
+    },
+  };
+
+  function loadRanges(requests: RangeRequest[]): Promise<Weather[]> {
+    return loadWeather({ ...services, weather }, requests);
+  }
+
+  /** Throws `rateLimited` or `serviceUnavailable` when no day of the range is stored. */
+  async function requireRange(request: RangeRequest): Promise<StoredWeather> {
+    const [stored] = (await loadRanges([request])).map(toStoredWeather);
+    if (stored) return stored;
+    throw limitError ?? new ProblemError('serviceUnavailable', 'The weather provider failed');
+  }
+
+  return { loadRanges, requireRange };
+}
+
+/** Null when no day is stored. */
+export function toStoredWeather({ days, fetchedAt, isStale }: Weather): StoredWeather | null {
+  return fetchedAt && { daily: toDailySeries(days), fetchedAt: fetchedAt.toISOString(), isStale };
+}
