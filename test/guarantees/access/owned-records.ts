@@ -1,6 +1,10 @@
+import { randomUUID } from 'node:crypto';
+
+import { notifyOwners } from '@farm/server/features/notifications/add-notifications';
+
 import { addTestPhoto, createTestActivity } from '../../support/test-activities';
 import { createTestField } from '../../support/test-fields';
-import type { TestServer } from '../../support/test-server';
+import type { TestProducer, TestServer } from '../../support/test-server';
 
 export type OwnedRecords = Awaited<ReturnType<typeof createOwnedRecords>>;
 
@@ -17,6 +21,17 @@ export async function createOwnedRecords(server: TestServer) {
     items: [zone],
   } = await owner.api.listZones({ params, query: {} });
   const activity = await addTestPhoto(owner, await createTestActivity(owner, field.id));
-  const ids = [owner.profile.id, field.id, scene.id, zone.id, activity.id];
-  return { owner, field, scene, zone, activity, ids };
+  const notification = await createNotification(server, owner);
+  const ids = [owner.profile.id, field.id, scene.id, zone.id, activity.id, notification.id];
+  return { owner, field, scene, zone, activity, notification, ids };
+}
+
+async function createNotification({ services }: TestServer, owner: TestProducer) {
+  const campaignId = randomUUID();
+  const text = { title: 'New campaign', body: 'Seed loan' };
+  const content = { kind: 'campaign' as const, campaignId, text: { en: text, tr: text } };
+  const event = { ownerIds: [owner.profile.id], eventKey: campaignId, content };
+  await services.db.transaction().execute((trx) => notifyOwners(trx, event, services.clock.now()));
+  const { items } = await owner.api.listNotifications({ query: {} });
+  return items[0];
 }

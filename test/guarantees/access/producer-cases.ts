@@ -5,6 +5,7 @@ import { buildFieldInput } from '../../support/test-fields';
 import { type AccessCase, type AccessCases, fieldCase } from './access-case';
 
 const PASSWORD = 'correct horse';
+const POSITION = { lat: 39.1, lon: 33.4 };
 
 const activityCase: AccessCase = {
   scope: 'owned',
@@ -60,7 +61,15 @@ export const producerCases: AccessCases = {
     }),
   },
   deleteField: fieldCase,
+
   getFieldSoil: fieldCase,
+  getFieldAnalysis: fieldCase,
+  getOutlook: { scope: 'signedIn' },
+  getWeatherForecast: { scope: 'signedIn', buildInput: () => ({ query: POSITION }) },
+  getWeatherHistory: {
+    scope: 'signedIn',
+    buildInput: () => ({ query: { ...POSITION, start: '2026-03-01', end: '2026-03-31' } }),
+  },
 
   listActivities: fieldCase,
   saveActivity: {
@@ -85,4 +94,17 @@ export const producerCases: AccessCases = {
     buildInput: ({ zone }) => ({ params: zone, body: { state: 'resolved' } }),
   },
   getSceneRaster: { scope: 'owned', buildInput: ({ scene }) => ({ params: scene }) },
+
+  listNotifications: { scope: 'signedIn' },
+  getUnreadCount: { scope: 'signedIn' },
+  markNotificationsRead: {
+    scope: 'signedIn',
+    buildInput: ({ notification }) => ({ body: { ids: [notification.id] } }),
+  },
+  getPushToggles: { scope: 'signedIn' },
+  updatePushToggles: { scope: 'signedIn', buildInput: () => ({ body: { climate: true } }) },
+  registerPushToken: {
+    scope: 'signedIn',
+    buildInput: () => ({ body: { token: `ExponentPushToken[${randomUUID()}]` } }),
+  },
 };
