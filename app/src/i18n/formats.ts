@@ -19,6 +19,9 @@ export function createFormats(language: Language) {
   const dateFormats = {
     dayMonthYear: createDateFormat({ day: 'numeric', month: 'short', year: 'numeric' }),
     dayMonth: createDateFormat({ day: 'numeric', month: 'short' }),
+    weekday: createDateFormat({ weekday: 'long' }),
+    shortWeekday: createDateFormat({ weekday: 'short' }),
+    weekdayDayMonth: createDateFormat({ weekday: 'long', day: 'numeric', month: 'long' }),
     month: createDateFormat({ month: 'short' }),
     monthYear: createDateFormat({ month: 'long', year: 'numeric' }),
   };
@@ -29,6 +32,7 @@ export function createFormats(language: Language) {
     minute: '2-digit',
   });
   const decimalFormat = createNumberFormat(0, MAX_FRACTION_DIGITS);
+  const tenthsFormat = createNumberFormat(0, 1);
   const liraFormat = createNumberFormat(2, MAX_FRACTION_DIGITS);
   const numberFormats = {
     0: createNumberFormat(0),
@@ -44,6 +48,10 @@ export function createFormats(language: Language) {
   const formatNumber = (value: number, fractionDigits: keyof typeof numberFormats = 0) =>
     numberFormats[fractionDigits].format(value);
   const formatDecimal = (value: number) => decimalFormat.format(value);
+  const formatTenths = (value: number) => tenthsFormat.format(value);
+  // Whole degrees would show -0.4 °C, a frost, as 0.
+  const formatTemperature = (temperatureC: number) => `${formatNumber(temperatureC, 1)}°`;
+  const formatRain = (rainMm: number) => `${formatTenths(rainMm)} mm`;
   const formatLira = (lira: number) => `${liraFormat.format(lira)} TL`;
   const formatHectares = (areaHa: number) => `${formatNumber(areaHa, 2)} ha`;
   const formatDekar = (areaHa: number) => `${formatNumber(toDekar(areaHa), 1)} dekar`;
@@ -54,6 +62,9 @@ export function createFormats(language: Language) {
     formatDateTime,
     formatNumber,
     formatDecimal,
+    formatTenths,
+    formatTemperature,
+    formatRain,
     formatLira,
     formatHectares,
     formatDekar,

@@ -5,5 +5,6 @@ export const chartMessages = {
     en: '{{label}}: lowest {{lowest}} on {{lowestDate}}, highest {{highest}} on {{highestDate}}.',
     tr: '{{label}}: en düşük {{lowest}} ({{lowestDate}}), en yüksek {{highest}} ({{highestDate}}).',
   },
+  noData: { en: 'No data', tr: 'Veri yok' },
   empty: { en: 'No values in this period', tr: 'Bu dönemde değer yok' },
 } as const satisfies MessageTree;

@@ -1,4 +1,4 @@
-import type { CalendarDate } from '@farm/core/calendar/calendar-date';
+import { type CalendarDate, countDaysBetween } from '@farm/core/calendar/calendar-date';
 import { scaleLinear, scaleUtc } from 'd3-scale';
 
 import { type ChartSeries, listDefinedPoints } from './chart-series';
@@ -19,13 +19,15 @@ export interface ChartData {
   /** Values that the value axis includes whatever the data, such as 0. */
   includedValues?: number[];
   formatValue: (value: number) => string;
+  /** For the value axis. Defaults to `formatValue`. */
+  formatTick?: (value: number) => string;
 }
 
 export type ChartLayout = ReturnType<typeof computeChartLayout>;
 
 /** Scales and ticks, in dp from the chart's top left corner. */
 export function computeChartLayout(data: ChartData, width: number, fontSize: number) {
-  const { series, period, includedValues = [], formatValue } = data;
+  const { series, period, includedValues = [], formatTick = data.formatValue } = data;
   const values = [
     ...includedValues,
     ...series.flatMap(listDefinedPoints).map(({ value }) => value),
@@ -37,7 +39,7 @@ export function computeChartLayout(data: ChartData, width: number, fontSize: num
   );
   const valueTicks = getY
     .ticks(VALUE_TICK_COUNT)
-    .map((value) => ({ y: getY(value), label: formatValue(value) }));
+    .map((value) => ({ y: getY(value), label: formatTick(value) }));
 
   const labelLength = Math.max(...valueTicks.map(({ label }) => label.length));
   const labelWidth = labelLength * CHARACTER_WIDTH_EM * fontSize;
@@ -56,6 +58,7 @@ export function computeChartLayout(data: ChartData, width: number, fontSize: num
     plot: { left, right, top, bottom },
     fontSize,
     labelWidth,
+    dayWidth: (right - left) / Math.max(countDaysBetween(period.start, period.end), 1),
     valueTicks,
     dateTicks,
     getX: (date: CalendarDate) => dateScale(Date.parse(date)),

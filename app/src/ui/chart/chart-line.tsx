@@ -5,21 +5,21 @@ import type { ChartLayout } from './chart-layout';
 import { type ChartSeries, splitAtGaps } from './chart-series';
 
 const DOT_RADIUS = 2.75;
-/** With more points than this, dots would merge into a thick line. */
-const MAX_DOT_COUNT = 60;
+/** On average. Closer dots would merge into a thick line. */
+const MIN_DOT_SPACING = 10;
 
-export function useLineStroke({ color, isDashed }: ChartSeries) {
+export function useLineStroke({ color, shape }: ChartSeries) {
   return {
     stroke: useColors()[color],
     strokeWidth: 2,
-    strokeDasharray: isDashed ? '6 4' : undefined,
+    strokeDasharray: shape === 'dashedLine' ? '6 4' : undefined,
   };
 }
 
 export function ChartLine({ series, layout }: { series: ChartSeries; layout: ChartLayout }) {
   const stroke = useLineStroke(series);
-  const { getX, getY } = layout;
-  const hasDots = series.points.length <= MAX_DOT_COUNT;
+  const { plot, getX, getY } = layout;
+  const hasDots = (plot.right - plot.left) / series.points.length >= MIN_DOT_SPACING;
 
   return splitAtGaps(series.points).map((segment, index) => (
     <G key={index}>

@@ -6,6 +6,7 @@ import Svg from 'react-native-svg';
 
 import { typography } from '../theme';
 import { ChartAxes } from './chart-axes';
+import { ChartBars } from './chart-bars';
 import { type ChartData, computeChartLayout } from './chart-layout';
 import { ChartLine } from './chart-line';
 import { ChartCursor } from './chart-selection';
@@ -48,9 +49,10 @@ export function ChartPlot({ data, selectedDate, onSelectDate }: ChartPlotProps) 
       {width > 0 && (
         <Svg width={width} height={layout.height}>
           <ChartAxes layout={layout} />
-          {data.series.map((series) => (
-            <ChartLine key={series.label} series={series} layout={layout} />
-          ))}
+          {data.series.map((series) => {
+            const Shape = series.shape === 'bars' ? ChartBars : ChartLine;
+            return <Shape key={series.label} series={series} layout={layout} />;
+          })}
           <ChartCursor series={data.series} date={selectedDate} layout={layout} />
         </Svg>
       )}

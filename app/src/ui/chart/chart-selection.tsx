@@ -46,19 +46,28 @@ export function ChartCursor({ series, date, layout }: ChartCursorProps) {
 /** A series' value on the selected date. It is also the series' legend. */
 export function ChartReading({ series, valueText }: { series: ChartSeries; valueText: string }) {
   const stroke = useLineStroke(series);
+  const middle = SAMPLE_SIZE / 2;
+  const sample =
+    series.shape === 'bars'
+      ? { x1: middle, x2: middle, y1: 2, y2: SAMPLE_SIZE - 2, strokeWidth: middle }
+      : { x2: SAMPLE_SIZE, y1: middle, y2: middle };
+
   return (
     <View style={styles.reading}>
-      <Svg width={SAMPLE_SIZE} height={SAMPLE_SIZE}>
-        <Line {...stroke} x2={SAMPLE_SIZE} y1={SAMPLE_SIZE / 2} y2={SAMPLE_SIZE / 2} />
-      </Svg>
-      <Text variant="caption" color="mutedText">
-        {series.label}
-      </Text>
+      <View style={styles.legend}>
+        <Svg width={SAMPLE_SIZE} height={SAMPLE_SIZE}>
+          <Line {...stroke} {...sample} />
+        </Svg>
+        <Text variant="caption" color="mutedText">
+          {series.label}
+        </Text>
+      </View>
       <Text variant="panelTitle">{valueText}</Text>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  reading: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  reading: { alignItems: 'flex-end' },
+  legend: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });

@@ -4,15 +4,15 @@ import type { ColorName } from '../theme';
 
 export interface ChartPoint {
   date: CalendarDate;
-  /** Null breaks the line. */
+  /** Null is a missing value. It breaks a line, and is shaded among bars. */
   value: number | null;
 }
 
 export interface ChartSeries {
   label: string;
   color: ColorName;
-  /** Tells a second series from the first without colour. */
-  isDashed?: boolean;
+  /** Defaults to `line`. A dashed line tells a second series from the first without colour. */
+  shape?: 'line' | 'dashedLine' | 'bars';
   /** Oldest first. */
   points: ChartPoint[];
 }

@@ -11,26 +11,28 @@ import { ChartPlot } from './chart-plot';
 import { ChartReading } from './chart-selection';
 import { type ChartSeries, findValueOn, listDefinedDates, listDefinedPoints } from './chart-series';
 
-const MISSING_VALUE_TEXT = '–';
-
 interface ChartProps extends ChartData {
-  /** The date whose values are shown. Unless a series has a value on it, the latest date is. */
+  /** The date whose values are shown. Unless a series has a point on it, the latest date is. */
   selectedDate: CalendarDate | undefined;
   onSelectDate: (date: CalendarDate) => void;
 }
 
-/** Lines over a date axis. A touch, or a screen reader's swipe, selects the date to read. */
+/** Lines and bars over a date axis. A touch, or a screen reader's swipe, selects a date. */
 export function Chart({ selectedDate, onSelectDate, ...data }: ChartProps) {
   const { t } = useTranslation();
   const { formatDate } = useFormats();
   const dates = listDefinedDates(data.series);
-  const date = dates.find((candidate) => candidate === selectedDate) ?? dates.at(-1);
-  if (date === undefined) return <Text color="mutedText">{t('chart.empty')}</Text>;
+  const allPoints = data.series.flatMap(({ points }) => points);
+  const date = allPoints.find((point) => point.date === selectedDate)?.date ?? dates.at(-1);
+  if (date === undefined || dates.length === 0) {
+    return <Text color="mutedText">{t('chart.empty')}</Text>;
+  }
 
-  const dateIndex = dates.indexOf(date);
+  const previousDate = dates.filter((candidate) => candidate < date).at(-1);
+  const nextDate = dates.find((candidate) => candidate > date);
   const readings = data.series.map((series) => {
     const value = findValueOn(series, date);
-    return { series, valueText: value === null ? MISSING_VALUE_TEXT : data.formatValue(value) };
+    return { series, valueText: value === null ? t('chart.noData') : data.formatValue(value) };
   });
   const readingTexts = readings.map(({ series, valueText }) => `${series.label} ${valueText}`);
 
@@ -51,7 +53,7 @@ export function Chart({ selectedDate, onSelectDate, ...data }: ChartProps) {
   }
 
   function selectAdjacentDate({ nativeEvent }: AccessibilityActionEvent) {
-    const adjacentDate = dates[dateIndex + (nativeEvent.actionName === 'increment' ? 1 : -1)];
+    const adjacentDate = nativeEvent.actionName === 'increment' ? nextDate : previousDate;
     if (adjacentDate !== undefined) onSelectDate(adjacentDate);
   }
 
@@ -65,7 +67,9 @@ export function Chart({ selectedDate, onSelectDate, ...data }: ChartProps) {
       onAccessibilityAction={selectAdjacentDate}
     >
       <View style={styles.readings}>
-        <Text variant="label">{formatDate(date)}</Text>
+        <Text variant="label" style={styles.date}>
+          {formatDate(date)}
+        </Text>
         {readings.map((reading) => (
           <ChartReading key={reading.series.label} {...reading} />
         ))}
@@ -78,10 +82,9 @@ export function Chart({ selectedDate, onSelectDate, ...data }: ChartProps) {
 const styles = StyleSheet.create({
   readings: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
+    alignItems: 'flex-end',
     columnGap: spacing.md,
     marginBottom: spacing.xs,
   },
+  date: { flex: 1 },
 });
