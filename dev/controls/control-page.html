@@ -61,6 +61,7 @@
         { daily: { time: [tomorrow], temperature_2m_max: [37] } },
       ],
       ['Look for new imagery', 'POST', 'run/imagery'],
+      ['Run the climate check', 'POST', 'run/alerts'],
       ['Wait for all jobs', 'POST', 'settle'],
     ];
 

@@ -53,6 +53,13 @@ export async function startControlServer(stack: Stack, port: number) {
     await runScheduledJob(services.db, 'sweepZones');
     return DONE;
   });
+  server.post('/run/alerts', async () => {
+    // The check skips the locations that it has finished today, so its progress is reset.
+    await services.db.deleteFrom('checkedDays').execute();
+    await services.db.deleteFrom('checkedLocations').execute();
+    await runScheduledJob(services.db, 'checkClimate');
+    return DONE;
+  });
   server.post('/settle', () => waitForIdleQueue(services.db).then(() => DONE));
 
   return { url: await server.listen({ host: '127.0.0.1', port }), stop: () => server.close() };

@@ -4,6 +4,7 @@ import type { Environment } from '../environment';
 import type { MessageListener } from './caught-message';
 import { startImageryStandIn } from './imagery/imagery-stand-in';
 import { startMailStandIn } from './mail/mail-stand-in';
+import { startPushStandIn } from './push/push-stand-in';
 import { startSmsStandIn } from './sms/sms-stand-in';
 import { startSoilStandIn } from './soil/soil-stand-in';
 import { startWeatherStandIn } from './weather/weather-stand-in';
@@ -24,6 +25,7 @@ export async function startStandIns(
   return {
     mail: await startMailStandIn(onMessage),
     sms: await startSmsStandIn(onMessage),
+    push: await startPushStandIn(onMessage),
     imagery: await startImageryStandIn({ clock, source: imagerySource }),
     weather: await startWeatherStandIn({ clock, siteDirectory }),
     soil: await startSoilStandIn(),
@@ -39,10 +41,13 @@ export function getStandInEnvironment(standIns: StandIns): Environment {
     KANNEL_USERNAME: standIns.sms.username,
     KANNEL_PASSWORD: standIns.sms.password,
     SMS_SENDER: 'FARM',
+    EXPO_PUSH_URL: standIns.push.url,
+    EXPO_ACCESS_TOKEN: standIns.push.accessToken,
     MAP_STYLE_URL: standIns.imagery.mapStyleUrl,
     STAC_URL: standIns.imagery.stacUrl,
     WEATHER_FORECAST_URL: standIns.weather.url,
     WEATHER_ARCHIVE_URL: standIns.weather.url,
+    WEATHER_CREDIT_URL: 'https://open-meteo.com/',
     SOIL_WCS_URL: `${standIns.soil.url}/mapserv`,
   };
 }

@@ -7,6 +7,7 @@ import type { Database } from './db/database';
 import type { FileStore } from './features/activities/file-store';
 import type { MailSender, SmsSender } from './features/auth/message-senders';
 import type { ImageryProvider } from './features/imagery/imagery-provider';
+import type { PushSender } from './features/notifications/push-sender';
 import type { SoilProvider } from './features/soil/soil-provider';
 import type { WeatherProvider } from './features/weather/weather-provider';
 import type { Settings } from './settings';
@@ -27,6 +28,7 @@ export interface Services {
   fileStore: FileStore;
   mail: MailSender;
   sms: SmsSender;
+  push: PushSender;
   imagery: ImageryProvider;
   weather: WeatherProvider;
   soil: SoilProvider;

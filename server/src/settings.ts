@@ -26,6 +26,8 @@ const environmentSchema = z.object({
   KANNEL_PASSWORD: z.string(),
   SMS_SENDER: z.string(),
   SMS_COUNTRIES: listSchema.pipe(z.array(z.string().regex(/^[A-Z]{2}$/))).default(['TR']),
+  EXPO_PUSH_URL: baseUrlSchema,
+  EXPO_ACCESS_TOKEN: z.string().optional(),
 
   MAP_STYLE_URL: httpUrlSchema.optional(),
   STAC_URL: baseUrlSchema,
@@ -37,6 +39,7 @@ const environmentSchema = z.object({
   WEATHER_FORECAST_URL: baseUrlSchema,
   WEATHER_ARCHIVE_URL: baseUrlSchema,
   WEATHER_API_KEY: z.string().optional(),
+  WEATHER_CREDIT_URL: httpUrlSchema,
   SOIL_WCS_URL: httpUrlSchema,
 });
 

@@ -1,6 +1,8 @@
 import { createActivityJobs } from './features/activities/jobs';
+import { createAlertJobs } from './features/alerts/jobs';
 import { createAuthJobs } from './features/auth/jobs';
 import { createImageryJobs } from './features/imagery/jobs';
+import { createNotificationJobs } from './features/notifications/jobs';
 import { createZoneJobs } from './features/zones/jobs';
 import type { Jobs } from './jobs/job';
 import type { Services } from './services';
@@ -12,5 +14,7 @@ export function createWorkerJobs(services: Services): Jobs {
     ...createActivityJobs(services),
     ...createImageryJobs(services),
     ...createZoneJobs(services),
+    ...createNotificationJobs(services),
+    ...createAlertJobs(services),
   };
 }

@@ -6,6 +6,7 @@ import { createDatabase, createPool } from '../db/database';
 import { createDirectoryFileStore } from '../providers/file-store/directory-file-store';
 import { createStacImageryProvider } from '../providers/imagery/stac-imagery-provider';
 import { createSmtpMailSender } from '../providers/mail/smtp-mail-sender';
+import { createExpoPushSender } from '../providers/push/expo-push-sender';
 import { createKannelSmsSender } from '../providers/sms/kannel-sms-sender';
 import { createSoilGridsProvider } from '../providers/soil/soilgrids-provider';
 import { createOpenMeteoProvider } from '../providers/weather/open-meteo-provider';
@@ -24,6 +25,7 @@ export function createServices(settings: Settings, clock: Clock, log: Logger): S
     fileStore: createDirectoryFileStore(settings.FILE_STORE_DIRECTORY),
     mail: createSmtpMailSender(settings),
     sms: createKannelSmsSender(settings),
+    push: createExpoPushSender(settings),
     imagery: createStacImageryProvider(settings, log),
     weather: createOpenMeteoProvider(settings),
     soil: createSoilGridsProvider(settings),

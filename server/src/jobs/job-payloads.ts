@@ -22,6 +22,16 @@ export interface JobPayloads {
   updateZoneCauses: { fieldIds: string[] };
   /** Queues unfinished zone work, and closes zones that are out of date. */
   sweepZones: NoPayload;
+  /** Queues `checkClimate` from the bank's morning until the day's check is complete. */
+  sweepAlerts: NoPayload;
+  /** Raises the climate alerts of the locations that have not been checked today. */
+  checkClimate: NoPayload;
+  /** Sends the next batch of waiting pushes. */
+  sendPushes: NoPayload;
+  /** Reads the receipts of accepted pushes, and deletes dead tokens. */
+  checkPushReceipts: NoPayload;
+  /** Deletes notifications beyond the retention period. */
+  purgeNotifications: NoPayload;
 }
 
 export type JobName = keyof JobPayloads;

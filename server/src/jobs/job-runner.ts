@@ -10,6 +10,7 @@ const CONCURRENCY: Record<WorkerPool, number> = {
   imagery: 2,
   fieldHistory: 4,
   weather: 2,
+  push: 1,
 };
 
 // A schedule that fell due within this period while no worker ran is caught up, once.

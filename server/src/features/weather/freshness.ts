@@ -1,4 +1,5 @@
 import { countDaysBetween, listDays } from '@farm/core/calendar/calendar-date';
+import { hasUnknownHazard } from '@farm/core/weather/hazards';
 
 import type { BankClock } from '../../services';
 import type {
@@ -14,6 +15,8 @@ const HOUR_MS = 3_600_000;
 const DAY_MS = 24 * HOUR_MS;
 
 const FORECAST_MAX_AGE_MS = 3 * HOUR_MS;
+/** Shorter than the interval between the climate check's retries, so that each one asks again. */
+const INCOMPLETE_FORECAST_MAX_AGE_MS = 10 * 60_000;
 /** The archive's newest days are null or preliminary for up to a week. */
 const ARCHIVE_DELAY_MS = 7 * DAY_MS;
 /** Covers the archive's delay plus the wait before it is fetched again. */
@@ -55,7 +58,12 @@ function isForecastDue(
 ): boolean {
   if (ageDays > MAX_FORECAST_PAST_DAYS || ageDays <= -FORECAST_DAY_COUNT) return false;
   if (archive && isComplete(archive)) return false;
-  return !forecast || nowMs - forecast.fetchedAt.getTime() >= FORECAST_MAX_AGE_MS;
+  return !forecast || !isForecastCurrent(forecast, nowMs);
+}
+
+export function isForecastCurrent(day: StoredDay, nowMs: number): boolean {
+  const maxAgeMs = hasUnknownHazard(day) ? INCOMPLETE_FORECAST_MAX_AGE_MS : FORECAST_MAX_AGE_MS;
+  return nowMs - day.fetchedAt.getTime() < maxAgeMs;
 }
 
 function isComplete(day: StoredDay): boolean {

@@ -11,12 +11,13 @@ export type WeatherServices = Pick<Services, 'db' | 'clock' | 'log' | 'weather'>
 /**
  * Fetches and stores `dueRanges`, which hold one range for each location. The first failure is
  * logged and ends the run, so a provider that is down or rate-limiting gets no more requests.
+ * Returns false after a failure.
  */
 export async function refreshWeather(
   services: WeatherServices,
   source: DaySource,
   dueRanges: LocationRange[],
-): Promise<void> {
+): Promise<boolean> {
   // A request has one date range for all of its locations, so similar ranges go together.
   const sortedRanges = [...dueRanges].sort((a, b) => a.start.localeCompare(b.start));
   try {
@@ -28,8 +29,10 @@ export async function refreshWeather(
         fetchAndStoreDays(services, source, claimedRanges),
       );
     }
+    return true;
   } catch (error) {
     services.log.warn({ err: error, source }, 'Weather refresh failed');
+    return false;
   }
 }
 
