@@ -21,6 +21,8 @@ export interface CacheEntry {
   queryKey: QueryKey;
   /** The data's `revision` property, or 0 when it has none. */
   revision: number;
+  /** The data's `version` property, or null when it has none. */
+  version: string | null;
 }
 
 export type OfflineCache = ReturnType<typeof createOfflineCache>;
@@ -93,8 +95,8 @@ export function createOfflineCache(store: OwnerStore) {
 
   /** Most recently written first. */
   async function listEntries(): Promise<CacheEntry[]> {
-    const rows = await database.execute<{ key: string; queryKey: string; revision: number }>(
-      `select key, query_key as queryKey, coalesce(revision, 0) as revision
+    const rows = await database.execute<Omit<CacheEntry, 'queryKey'> & { queryKey: string }>(
+      `select key, query_key as queryKey, coalesce(revision, 0) as revision, version
        from cached_queries where owner_id = ? order by rowid desc`,
       [ownerId],
     );

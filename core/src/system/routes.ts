@@ -10,6 +10,8 @@ const appConfigSchema = z.object({
   mapStyleUrl: z.string().nullable(),
   /** Shown beside imagery. `{year}` stands for the year of the scene. */
   imageryCredit: localizedTextSchema,
+  /** Linked beside weather data. */
+  weatherCreditUrl: z.string(),
 });
 
 export type AppConfig = z.infer<typeof appConfigSchema>;

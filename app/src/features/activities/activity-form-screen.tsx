@@ -1,4 +1,5 @@
 import type { Field } from '@farm/core/fields/schemas';
+import { toNumberText } from '@farm/core/numbers/parse-number';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -12,12 +13,13 @@ import { StateMessage } from '../../ui/state-message';
 import { useField } from '../fields/field-queries';
 import { useDraftCleanup } from './activity-draft';
 import { ActivityForm } from './activity-form';
-import { createBlankValues, toFormValues } from './form-values';
+import { type ActivityFormValues, createBlankValues, toFormValues } from './form-values';
 import { useActivities } from './sync/use-activities';
 
 export function ActivityFormScreen({ route }: ScreenProps<'ActivityForm'>) {
-  const { fieldId, activityId } = route.params;
+  const { fieldId, activityId, irrigation } = route.params;
   const { t } = useTranslation();
+  const language = useLanguage();
   const today = useToday();
   const fieldQuery = useField(fieldId);
   const [newId] = useState(useServices().ids.createId);
@@ -25,7 +27,15 @@ export function ActivityFormScreen({ route }: ScreenProps<'ActivityForm'>) {
   useDraftCleanup();
 
   if (activityId === undefined) {
-    const initialValues = createBlankValues({ id: newId, fieldId, date: today });
+    const blankValues = createBlankValues({ id: newId, fieldId, date: today });
+    const initialValues: ActivityFormValues = irrigation
+      ? {
+          ...blankValues,
+          type: 'irrigation',
+          qty: toNumberText(irrigation.amountMm, language),
+          unit: 'mm',
+        }
+      : blankValues;
     return <ActivityForm fieldName={field?.name} initialValues={initialValues} />;
   }
   if (field) return <SavedActivityEditor field={field} activityId={activityId} />;

@@ -13,14 +13,19 @@ import { Screen } from '../../ui/screen';
 import { TabBar } from '../../ui/tab-bar';
 import { useRefresh } from '../../ui/use-refresh';
 import { ActivitiesTab } from '../activities/activities-tab';
+import { AnalysisTab } from '../analysis/analysis-tab';
+import { OUTLOOK_KEY } from '../analysis/use-outlook';
 import { FIELD_LIST_KEY, getFieldKey, useField } from '../fields/field-queries';
 import { NextSeasonPrompt } from '../record/next-season-prompt';
 import { SatelliteTab } from './satellite-tab';
 import { useImageryPolling } from './use-imagery-polling';
+import { WeatherTab } from './weather-tab';
 
 const tabs: Record<FieldTab, { icon: IconName; Content: ComponentType<{ field: FieldOverview }> }> =
   {
     satellite: { icon: 'satellite-variant', Content: SatelliteTab },
+    analysis: { icon: 'chart-line', Content: AnalysisTab },
+    weather: { icon: 'weather-partly-cloudy', Content: WeatherTab },
     activities: { icon: 'notebook-outline', Content: ActivitiesTab },
   };
 
@@ -34,7 +39,7 @@ export function FieldDetailScreen({ route, navigation }: ScreenProps<'FieldDetai
   const field = query.data;
   const { refreshButton } = useRefresh(() =>
     Promise.all(
-      [getFieldKey(fieldId), FIELD_LIST_KEY].map((queryKey) =>
+      [getFieldKey(fieldId), FIELD_LIST_KEY, OUTLOOK_KEY].map((queryKey) =>
         queryClient.invalidateQueries({ queryKey }),
       ),
     ),
@@ -86,7 +91,7 @@ export function FieldDetailScreen({ route, navigation }: ScreenProps<'FieldDetai
         {(loadedField) => (
           <>
             <NextSeasonPrompt field={loadedField} />
-            <Content field={loadedField} />
+            <Content key={fieldId} field={loadedField} />
           </>
         )}
       </QueryView>

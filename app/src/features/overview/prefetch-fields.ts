@@ -1,4 +1,3 @@
-import { ApiError } from '@farm/core/api/client-errors';
 import type { ProducerApi } from '@farm/core/api/route-table';
 import type { FieldOverview } from '@farm/core/overview/schemas';
 import { hashKey, type QueryKey } from '@tanstack/react-query';
@@ -10,17 +9,15 @@ import { buildFieldDataOptions, type FieldQuery } from '../fields/field-data';
 import { parseFieldId } from '../fields/field-queries';
 import { buildRasterOptions, isRasterKey } from '../imagery/use-raster';
 import { scenesAndZonesQuery } from '../zones/use-scenes-and-zones';
+import { runPrefetchPool } from './prefetch-pool';
 
 /** Stored for every field, along with its latest raster. Its seasons come with the field list. */
 const FIELD_QUERIES: FieldQuery<object>[] = [scenesAndZonesQuery, activitiesQuery];
 
-/** Leaves a connection for the open screen: Android runs at most five requests a host. */
-const CONCURRENT_FIELD_COUNT = 2;
-
 /** Activity photos are stored when they are viewed. */
 const MAX_PHOTO_COUNT = 50;
 
-interface PrefetchContext {
+export interface PrefetchContext {
   api: ProducerApi;
   cache: OfflineCache;
   signal?: AbortSignal;
@@ -36,24 +33,9 @@ export async function prefetchFields(context: PrefetchContext, fields: FieldOver
   await cache.evictEntries(listObsoleteEntries(entries, fields));
 
   const entriesByFieldId = group(entries, ({ queryKey }) => parseFieldId(queryKey));
-  const pendingFields = [...fields];
-  const errors: unknown[] = [];
-
-  async function prefetchPendingFields() {
-    while (!signal?.aborted) {
-      const field = pendingFields.shift();
-      if (!field) return;
-      try {
-        await prefetchField(context, field, entriesByFieldId.get(field.id) ?? []);
-      } catch (error) {
-        errors.push(error);
-        if (!isLimitedToOneField(error)) pendingFields.length = 0;
-      }
-    }
-  }
-
-  await Promise.all(Array.from({ length: CONCURRENT_FIELD_COUNT }, prefetchPendingFields));
-  if (errors.length > 0) throw errors[0];
+  await runPrefetchPool(fields, signal, (field) =>
+    prefetchField(context, field, entriesByFieldId.get(field.id) ?? []),
+  );
 }
 
 /** The data of deleted fields, and the oldest photos. */
@@ -89,8 +71,4 @@ async function prefetchField(
   await cache.evictEntries(
     entries.filter((entry) => isRasterKey(entry.queryKey) && entry !== latestRaster),
   );
-}
-
-function isLimitedToOneField(error: unknown): boolean {
-  return error instanceof ApiError && ['notFound', 'internalError'].includes(error.problem.code);
 }

@@ -1,24 +1,39 @@
+import type { FieldOverview } from '@farm/core/overview/schemas';
 import { skipToken, useQuery } from '@tanstack/react-query';
 
 import { useApi } from '../../api/api-context';
+import { useTodayGetter } from '../../api/use-today';
 import { BACKGROUND_TASK_OPTIONS } from '../../offline/background-task';
 import { MEMORY_ONLY, useOfflineCache } from '../../offline/offline-cache';
 import { useFields } from '../fields/field-queries';
+import { useWeatherSource } from '../weather/use-weather-source';
+import { prefetchDailyData } from './prefetch-daily-data';
 import { prefetchFields } from './prefetch-fields';
 
-/** Runs `prefetchFields` at launch, and again whenever the listed revisions change. */
+/** Prefetches at launch, whenever the listed revisions change, and on a new day's first foreground. */
 export function useFieldPrefetch(): void {
   const api = useApi();
   const cache = useOfflineCache();
-  const fields = useFields().data;
+  const weatherSource = useWeatherSource();
+  const getToday = useTodayGetter();
+  const listedFields = useFields().data;
+
+  async function runPrefetch(fields: FieldOverview[], signal: AbortSignal) {
+    const context = { api, cache, weatherSource, signal, today: getToday() };
+    try {
+      await prefetchFields(context, fields);
+    } finally {
+      // One field's failure above must not leave every field without its weather.
+      await prefetchDailyData(context, fields);
+    }
+    return { prefetchedOn: context.today };
+  }
 
   useQuery({
     ...BACKGROUND_TASK_OPTIONS,
-    queryKey: ['fieldPrefetch', fields?.map(({ id, revision }) => [id, revision])],
-    queryFn: fields
-      ? ({ signal }) => prefetchFields({ api, cache, signal }, fields).then(() => null)
-      : skipToken,
-    staleTime: Infinity,
+    queryKey: ['fieldPrefetch', listedFields?.map(({ id, revision }) => [id, revision])],
+    queryFn: listedFields ? ({ signal }) => runPrefetch(listedFields, signal) : skipToken,
+    staleTime: ({ state }) => (state.data?.prefetchedOn === getToday() ? Infinity : 0),
     gcTime: 0,
     meta: MEMORY_ONLY,
   });

@@ -5,6 +5,7 @@ export const cacheAndDraftsMigration = [
     key text not null,
     query_key text generated always as (json_extract(json, '$.queryKey')) stored,
     revision integer generated always as (json_extract(json, '$.state.data.revision')) stored,
+    version text generated always as (json_extract(json, '$.state.data.version')) stored,
     json text not null,
     primary key (owner_id, key)
   )`,

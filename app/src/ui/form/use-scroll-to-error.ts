@@ -1,4 +1,4 @@
-import { useFormikContext } from 'formik';
+import { FormikContext, type FormikContextType } from 'formik';
 import { useContext, useEffect, useEffectEvent, useRef } from 'react';
 import type { View } from 'react-native';
 
@@ -6,7 +6,9 @@ import { ScrollToViewContext } from '../scroll-content';
 
 /** A ref for a control's view, which is scrolled to when a submission ends with `hasError`. */
 export function useScrollToError(hasError: boolean) {
-  const { isSubmitting, submitCount } = useFormikContext();
+  // Undefined outside a form, which Formik's own type omits.
+  const form = useContext(FormikContext) as FormikContextType<unknown> | undefined;
+  const { isSubmitting, submitCount } = form ?? {};
   const scrollToView = useContext(ScrollToViewContext);
   const viewRef = useRef<View>(null);
 

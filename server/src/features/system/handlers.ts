@@ -23,6 +23,7 @@ export function createSystemHandlers(
         timeZone: settings.TIME_ZONE,
         mapStyleUrl: settings.MAP_STYLE_URL ?? null,
         imageryCredit: { tr: settings.IMAGERY_CREDIT_TR, en: settings.IMAGERY_CREDIT_EN },
+        weatherCreditUrl: settings.WEATHER_CREDIT_URL,
       }),
     getOpenApiDocument: () => Promise.resolve(buildOpenApiDocument()),
   };
