@@ -9,6 +9,8 @@ export interface OutdatedField {
   epsg: number;
   /** The first day whose drops and zones must be computed again. */
   startDate: CalendarDate;
+  /** The day of the newest ready scene at the previous replay. Null before the first. */
+  comparedThrough: CalendarDate | null;
 }
 
 /**
@@ -23,7 +25,10 @@ export async function claimOutdatedFields(
   // An edited field starts after its oldest grid, as the baseline of that scene may be purged.
   const { rows } = await sql<OutdatedField>`
     with cleared as (
-      update field_imagery set scenes_changed_from = null
+      update field_imagery set scenes_changed_from = null, compared_through = (
+        select max(captured_at) from scenes
+        where field_id = field_imagery.field_id and status = 'ready'
+      )
       where field_id = any(${fieldIds}) and scenes_changed_from is not null
     ), edits as (
       select field_id, min(captured_at) + 1 as start_date
@@ -31,7 +36,8 @@ export async function claimOutdatedFields(
       where field_id = any(${editedFieldIds}) and grid is not null
       group by field_id
     )
-    select field_id, owner_id, epsg, least(scenes_changed_from, start_date) as start_date
+    select field_id, owner_id, epsg, compared_through,
+      least(scenes_changed_from, start_date) as start_date
     from field_imagery left join edits using (field_id)
     where field_id = any(${fieldIds}) and least(scenes_changed_from, start_date) is not null
   `.execute(trx);

@@ -1,11 +1,11 @@
-import type { CalendarDate } from '@farm/core/calendar/calendar-date';
 import { sql } from 'kysely';
 import pLimit from 'p-limit';
 
 import type { Database, DatabaseTransaction } from '../../db/database';
 import { decodeSceneGrid } from '../../raster/scene-grid-codec';
-import type { Services } from '../../services';
+import type { BankClock, Services } from '../../services';
 import { bumpFieldRevisions, lockFields } from '../fields/field-revisions';
+import { announceNewZones } from './announce-zones';
 import { claimEditedFields, claimOutdatedFields } from './outdated-fields';
 import { readReplayInputs, type ReplayInput } from './replay-inputs';
 import { enqueueDueCauses, requestCauses } from './update-causes';
@@ -28,7 +28,7 @@ export async function updateZones(
 ): Promise<void> {
   const batches = await splitByArea(db, fieldIds);
   await pLimit(BATCH_CONCURRENCY).map(batches, (batch) =>
-    db.transaction().execute((trx) => updateBatch(trx, batch, clock.getToday())),
+    db.transaction().execute((trx) => updateBatch(trx, batch, clock)),
   );
 }
 
@@ -45,7 +45,7 @@ async function splitByArea(db: Database, fieldIds: string[]): Promise<string[][]
 }
 
 /** Everything is read under the fields' locks, so no redraw, deletion or new scene can interleave. */
-async function updateBatch(trx: DatabaseTransaction, fieldIds: string[], today: CalendarDate) {
+async function updateBatch(trx: DatabaseTransaction, fieldIds: string[], clock: BankClock) {
   await lockFields(trx, fieldIds);
   const editedFieldIds = await claimEditedFields(trx, fieldIds);
   const outdatedFields = await claimOutdatedFields(trx, fieldIds, editedFieldIds);
@@ -55,12 +55,13 @@ async function updateBatch(trx: DatabaseTransaction, fieldIds: string[], today: 
     .filter(({ stored, recomputed }) => !areRecordsEqual(stored, recomputed));
   await replaceRecords(trx, replacements);
   const trimmedFieldIds = await deleteZonesOutOfBounds(trx, editedFieldIds);
-  const expiredFieldIds = await closeExpiredZones(trx, fieldIds, today);
+  const expiredFieldIds = await closeExpiredZones(trx, fieldIds, clock.getToday());
 
   const replacedFieldIds = replacements.map(({ fieldId }) => fieldId);
   await bumpFieldRevisions(trx, [...replacedFieldIds, ...trimmedFieldIds, ...expiredFieldIds]);
   await requestCauses(trx, editedFieldIds);
   await enqueueDueCauses(trx, [...replacedFieldIds, ...editedFieldIds]);
+  await announceNewZones(trx, outdatedFields, replacements, clock);
 }
 
 function replayField({ field, scenes: encodedScenes, seasons, stored }: ReplayInput): Replacement {
