@@ -1,8 +1,10 @@
 import { type CalendarDate, listDays } from '@farm/core/calendar/calendar-date';
 import type { Coordinates } from '@farm/core/geometry/polygon';
 import type { DailyWeather } from '@farm/core/weather/daily-weather';
+import { memoize } from 'es-toolkit';
 
 import type { Database } from '../../db/database';
+import type { BankClock } from '../../services';
 import { listDueRanges } from './freshness';
 import { refreshWeather, type WeatherServices } from './refresh-weather';
 import {
@@ -46,19 +48,18 @@ export async function loadWeather(
   });
   const findStored = await loadStoredDays(services, mergeRangesByLocation(ranges));
 
+  // Neighbouring fields share a location, and so a result.
+  const getWeather = memoize(
+    (range: LocationRange) => buildWeather(range, findStored, services.clock),
+    {
+      getCacheKey: ({ location, start, end }) => `${location.id}:${start}:${end}`,
+    },
+  );
   return requests.map(({ start, end }, index) => {
     const location = locations[index];
-    const dates = listDays(start, end);
-    if (!location) {
-      return { days: dates.map((date) => mergeSources(date, {})), fetchedAt: null, isStale: true };
-    }
-    const hasDueDays = (source: DaySource) =>
-      listDueRanges(source, [{ location, start, end }], findStored, services.clock).length > 0;
-    return {
-      days: dates.map((date) => mergeSources(date, findStored(location.id, date))),
-      fetchedAt: findLatestFetchTime(dates.map((date) => findStored(location.id, date))),
-      isStale: DAY_SOURCES.some(hasDueDays),
-    };
+    if (location) return getWeather({ location, start, end });
+    const days = listDays(start, end).map((date) => mergeSources(date, {}));
+    return { days, fetchedAt: null, isStale: true };
   });
 }
 
@@ -79,6 +80,22 @@ async function loadStoredDays(
     findStored = await readStoredDays(services.db, ranges);
   }
   return findStored;
+}
+
+function buildWeather(
+  range: LocationRange,
+  findStored: StoredDayLookup,
+  clock: BankClock,
+): Weather {
+  const { location, start, end } = range;
+  const dates = listDays(start, end);
+  const hasDueDays = (source: DaySource) =>
+    listDueRanges(source, [range], findStored, clock).length > 0;
+  return {
+    days: dates.map((date) => mergeSources(date, findStored(location.id, date))),
+    fetchedAt: findLatestFetchTime(dates.map((date) => findStored(location.id, date))),
+    isStale: DAY_SOURCES.some(hasDueDays),
+  };
 }
 
 function mergeRangesByLocation(ranges: LocationRange[]): LocationRange[] {
