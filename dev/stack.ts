@@ -17,7 +17,7 @@ import {
 } from './stand-ins/stand-ins';
 
 /** Keys that protect nothing but development data. */
-const DEVELOPMENT_KEYS: Environment = {
+export const DEVELOPMENT_KEYS: Environment = {
   HASH_KEY: 'development-hash-key-not-for-production',
 };
 
