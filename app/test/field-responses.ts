@@ -26,6 +26,7 @@ export const field = {
   sowingDate: '2026-04-15',
   polygon: { type: 'Polygon', coordinates: [[...corners, corners[0]]] },
   areaHa: 2,
+  center: { latitude: 37.6005, longitude: 32.801 },
   pastAreas: [],
   season: { crop: 'maize', start: '2026-04-15', end: '2026-10-01' },
   seasonRecords: [
@@ -34,6 +35,7 @@ export const field = {
   revision: 1,
   latestScene: null,
   redZoneCount: 0,
+  openZones: [],
   isTooSmallToJudge: false,
   isReadingImagery: false,
 };

@@ -17,6 +17,8 @@ interface BannerProps {
   icon?: IconName;
   /** A control at the end of the row. */
   action?: ReactNode;
+  /** Smaller text and padding, for use inside a panel. */
+  isCompact?: boolean;
 }
 
 export function Banner({
@@ -24,15 +26,23 @@ export function Banner({
   tone = 'notice',
   icon = 'alert-circle-outline',
   action,
+  isCompact = false,
 }: BannerProps) {
   const colors = useColors();
   const { background, content } = tones[tone];
   useAnnouncement(message);
 
   return (
-    <View style={[styles.banner, { backgroundColor: colors[background] }]}>
+    <View
+      style={[styles.banner, isCompact && styles.compact, { backgroundColor: colors[background] }]}
+    >
       <Icon name={icon} color={content} />
-      <Text role="alert" color={content} style={styles.message}>
+      <Text
+        role="alert"
+        variant={isCompact ? 'caption' : 'body'}
+        color={content}
+        style={styles.message}
+      >
         {message}
       </Text>
       {action}
@@ -48,5 +58,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
+  compact: { gap: spacing.sm, paddingHorizontal: spacing.sm, paddingVertical: spacing.sm },
   message: { flex: 1 },
 });
