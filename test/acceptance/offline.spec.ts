@@ -8,18 +8,9 @@ import {
   waitForBaseMap,
   ZONE_RED,
 } from '../support/browser/map-actions';
+import { restartOffline } from '../support/browser/restart-offline';
 import { createTestField } from '../support/test-fields';
 import { addPass, addPassesWithDrop } from '../support/test-scenes';
-
-/** A phone holds the app itself, so only the page's own files still load. */
-async function restartOffline(page: Page, appUrl: string) {
-  await page.context().route(
-    (url) => url.origin !== appUrl || url.pathname.startsWith('/api/'),
-    (route) => route.abort('internetdisconnected'),
-  );
-  await page.addInitScript(() => Object.defineProperty(navigator, 'onLine', { value: false }));
-  await page.reload();
-}
 
 function getFieldCard(page: Page, name = 'Lower field') {
   return page.getByRole('button', { name });
@@ -87,7 +78,7 @@ test('a refresh of 14 unchanged fields transfers under 20 KB', async ({
   page.on('request', (request) => requests.push(request));
   await openSignedIn();
   await expect
-    .poll(() => requests.filter((request) => request.url().endsWith('/activities')).length)
+    .poll(() => requests.filter((request) => request.url().includes('/analysis')).length)
     .toBe(14);
   requests = [];
 
