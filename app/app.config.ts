@@ -2,10 +2,12 @@ import type { ExpoConfig } from 'expo/config';
 
 const FRAME_COLOR = '#1C2024';
 
-const { API_URL, APP_ID = 'com.example.farmmonitoring' } = process.env as Record<
-  string,
-  string | undefined
->;
+const {
+  API_URL,
+  APP_ID = 'com.example.farmmonitoring',
+  EXPO_PROJECT_ID,
+  GOOGLE_SERVICES_FILE,
+} = process.env as Record<string, string | undefined>;
 
 /** What iOS shows in its permission prompts. */
 const purposeTexts = {
@@ -32,9 +34,10 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
   locales: { tr: { ios: purposeTexts.tr }, en: { ios: purposeTexts.en } },
-  extra: { apiUrl: API_URL },
+  extra: { apiUrl: API_URL, eas: { projectId: EXPO_PROJECT_ID } },
   android: {
     package: APP_ID,
+    googleServicesFile: GOOGLE_SERVICES_FILE,
     allowBackup: false,
     adaptiveIcon: { foregroundImage: './assets/emblem.png', backgroundColor: FRAME_COLOR },
     // Expo's template and the libraries' manifests ask for these, and the app uses none.
@@ -68,6 +71,7 @@ const config: ExpoConfig = {
         motionUsagePermission: false,
       },
     ],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: FRAME_COLOR }],
     ['expo-secure-store', { configureAndroidBackup: false, faceIDPermission: false }],
     [
       'expo-splash-screen',

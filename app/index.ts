@@ -1,4 +1,5 @@
 import { readApiUrl } from './src/device/api-url';
+import { createApiWeatherSource } from './src/device/api-weather-source';
 import { deviceDatabase } from './src/device/database';
 import { deviceFiles } from './src/device/files';
 import { deviceIds } from './src/device/ids';
@@ -7,12 +8,14 @@ import { deviceLocation } from './src/device/location';
 import { NativeMapRenderer } from './src/device/map/native-map-renderer';
 import { createDeviceNetwork } from './src/device/network';
 import { devicePhotos } from './src/device/photos';
+import { createDevicePush } from './src/device/push';
 import { deviceSecrets } from './src/device/secrets';
 import { start } from './src/start';
 
 start({
   apiUrl: readApiUrl(),
   clock: { now: () => new Date() },
+  createWeatherSource: createApiWeatherSource,
   database: deviceDatabase,
   fetch,
   files: deviceFiles,
@@ -22,5 +25,6 @@ start({
   MapRenderer: NativeMapRenderer,
   network: createDeviceNetwork(),
   photos: devicePhotos,
+  push: createDevicePush(),
   secrets: deviceSecrets,
 });

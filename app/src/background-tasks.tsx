@@ -1,4 +1,6 @@
 import { useSession } from './features/auth/session-provider';
+import { useInboxSync } from './features/notifications/inbox-queries';
+import { usePushRegistrationSync } from './features/notifications/use-push-registration';
 import { useFieldPrefetch } from './features/overview/use-field-prefetch';
 import { useDailyOpen } from './features/score/use-daily-open';
 
@@ -10,5 +12,7 @@ export function BackgroundTasks() {
 function SignedInTasks() {
   useFieldPrefetch();
   useDailyOpen();
+  useInboxSync();
+  usePushRegistrationSync();
   return null;
 }

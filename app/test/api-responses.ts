@@ -17,7 +17,11 @@ export const apiResponses: Record<string, unknown> = {
     timeZone: 'Europe/Istanbul',
     mapStyleUrl: null,
     imageryCredit: { tr: 'Test görüntüsü', en: 'Test imagery' },
+    weatherCreditUrl: 'https://weather.example.org/',
   },
   '/fields': [],
+  '/notifications': [],
+  '/notifications/toggles': { climate: false, zone: false, campaign: false, application: false },
+  '/notifications/unread': { unreadCount: 0 },
   '/score/open': { points: 1, tier: 'bronze', benefits: [] },
 };

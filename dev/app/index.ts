@@ -1,3 +1,4 @@
+import { createApiWeatherSource } from '@farm/app/src/device/api-weather-source';
 import { deviceIds } from '@farm/app/src/device/ids';
 import { deviceLocale } from '@farm/app/src/device/locale';
 import { openOpSqlite } from '@farm/app/src/device/op-sqlite';
@@ -7,6 +8,7 @@ import { start } from '@farm/app/src/start';
 import { browserFiles } from './browser-files';
 import { browserLocation } from './browser-location';
 import { browserNetwork } from './browser-network';
+import { browserPush } from './browser-push';
 import { browserSecrets } from './browser-secrets';
 import { loadControlClock } from './control-clock';
 import { BrowserMapRenderer } from './map/browser-map-renderer';
@@ -16,6 +18,7 @@ void Promise.all([loadControlClock(), acquireTabLock()]).then(([clock]) =>
   start({
     apiUrl: `${location.origin}/api`,
     clock,
+    createWeatherSource: createApiWeatherSource,
     database: { open: openOpSqlite },
     fetch: (url, init) => fetch(url, init),
     files: browserFiles,
@@ -25,6 +28,7 @@ void Promise.all([loadControlClock(), acquireTabLock()]).then(([clock]) =>
     MapRenderer: BrowserMapRenderer,
     network: browserNetwork,
     photos: devicePhotos,
+    push: browserPush,
     secrets: browserSecrets,
   }),
 );

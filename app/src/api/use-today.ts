@@ -1,13 +1,16 @@
 import { type CalendarDate, toCalendarDate } from '@farm/core/calendar/calendar-date';
 import { DEFAULT_TIME_ZONE } from '@farm/core/system/routes';
+import { focusManager } from '@tanstack/react-query';
+import { useSyncExternalStore } from 'react';
 
 import { useServices } from '../services/services';
 import { useAppConfig } from './use-app-config';
 
-/** Today in the bank's time zone, which may differ from the phone's. */
+const subscribeToFocus = (listener: () => void) => focusManager.subscribe(listener);
+
+/** Today in the bank's time zone, which may differ from the phone's. Updated on foreground. */
 export function useToday(): CalendarDate {
-  const getToday = useTodayGetter();
-  return getToday();
+  return useSyncExternalStore(subscribeToFocus, useTodayGetter());
 }
 
 /** `useToday` for a callback, which may run on a later day than the render. */

@@ -14,7 +14,9 @@ import { useSession } from '../features/auth/session-provider';
 import { SignInScreen } from '../features/auth/sign-in-screen';
 import { VerifyCodeScreen } from '../features/auth/verify-code-screen';
 import { FieldEditorScreen } from '../features/fields/field-editor-screen';
+import { AlertGroupScreen } from '../features/notifications/alert-group-screen';
 import { FieldDetailScreen } from '../features/overview/field-detail-screen';
+import { TodayGroupScreen } from '../features/overview/today/today-group-screen';
 import { UnsentWorkScreen } from '../features/overview/unsent/unsent-work-screen';
 import { EditNameScreen, WelcomeScreen } from '../features/profile/name-screens';
 import { useLanguageSync } from '../features/profile/use-language-sync';
@@ -71,6 +73,8 @@ function SignedInStack() {
           <Stack.Screen name="ProductionHistory" component={ProductionHistoryScreen} />
           <Stack.Screen name="NewSeason" component={NewSeasonScreen} />
           <Stack.Screen name="UnsentWork" component={UnsentWorkScreen} />
+          <Stack.Screen name="AlertGroup" component={AlertGroupScreen} />
+          <Stack.Screen name="TodayGroup" component={TodayGroupScreen} />
         </>
       )}
     </Stack.Navigator>

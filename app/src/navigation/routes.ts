@@ -1,12 +1,15 @@
+import type { AttentionKind } from '@farm/core/overview/attention';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 export type TabParams = {
   FieldList: undefined;
+  /** Without `tab` it opens on the inbox. */
+  Notifications: { tab: 'inbox' | 'settings' } | undefined;
   Profile: undefined;
 };
 
-export const FIELD_TABS = ['satellite', 'activities'] as const;
+export const FIELD_TABS = ['satellite', 'analysis', 'weather', 'activities'] as const;
 
 export type FieldTab = (typeof FIELD_TABS)[number];
 
@@ -24,10 +27,18 @@ export type StackParams = {
   ZoneDetail: { fieldId: string; zoneId: string };
   ZoneRoute: { fieldId: string; zoneId: string };
   /** Without `activityId` the form adds an activity. */
-  ActivityForm: { fieldId: string; activityId?: string; restoresDraft?: boolean };
+  ActivityForm: {
+    fieldId: string;
+    activityId?: string;
+    restoresDraft?: boolean;
+    /** Prefills a new activity. */
+    irrigation?: { amountMm: number | null };
+  };
   ProductionHistory: { fieldId: string };
   NewSeason: { fieldId: string };
   UnsentWork: undefined;
+  AlertGroup: { entryKey: string };
+  TodayGroup: { kind: AttentionKind };
 };
 
 export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;

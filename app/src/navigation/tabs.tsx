@@ -3,9 +3,13 @@ import {
   createBottomTabNavigator,
 } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useDraftRecovery } from '../features/activities/activity-draft';
+import { useUnreadCount } from '../features/notifications/inbox-queries';
+import { NotificationsScreen } from '../features/notifications/notifications-screen';
+import { usePushTaps } from '../features/notifications/use-push-taps';
 import { FieldListScreen } from '../features/overview/field-list-screen';
 import { ProfileScreen } from '../features/profile/profile-screen';
 import { Icon, type IconName } from '../ui/icon';
@@ -13,6 +17,7 @@ import { typography, useColors } from '../ui/theme';
 import type { TabParams } from './routes';
 
 const TAB_BAR_HEIGHT = 64;
+const MAX_BADGE_COUNT = 99;
 
 const Tab = createBottomTabNavigator<TabParams>();
 
@@ -20,7 +25,15 @@ export function Tabs() {
   const { t } = useTranslation();
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const unreadCount = useUnreadCount();
   useDraftRecovery();
+  usePushTaps();
+
+  const unreadOptions: BottomTabNavigationOptions = {
+    tabBarAccessibilityLabel: t('notifications.unreadTabLabel', { count: unreadCount }),
+    tabBarBadge: unreadCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : unreadCount,
+    tabBarBadgeStyle: [styles.badge, { backgroundColor: colors.signal, color: colors.onSignal }],
+  };
 
   return (
     <Tab.Navigator
@@ -29,7 +42,9 @@ export function Tabs() {
         tabBarActiveTintColor: colors.signal,
         tabBarInactiveTintColor: colors.onFrame,
         tabBarLabelPosition: 'below-icon',
-        tabBarLabelStyle: typography.caption,
+        tabBarAllowFontScaling: false,
+        tabBarLabelStyle: styles.label,
+        tabBarItemStyle: styles.item,
         tabBarStyle: {
           height: TAB_BAR_HEIGHT + insets.bottom,
           backgroundColor: colors.frame,
@@ -41,6 +56,14 @@ export function Tabs() {
         name="FieldList"
         component={FieldListScreen}
         options={createTabOptions(t('ui.tabs.fields'), 'view-dashboard', 'view-dashboard-outline')}
+      />
+      <Tab.Screen
+        name="Notifications"
+        component={NotificationsScreen}
+        options={{
+          ...createTabOptions(t('ui.tabs.notifications'), 'bell', 'bell-outline'),
+          ...(unreadCount > 0 && unreadOptions),
+        }}
       />
       <Tab.Screen
         name="Profile"
@@ -69,3 +92,11 @@ function createTabOptions(
     ),
   };
 }
+
+const styles = StyleSheet.create({
+  // Five Turkish labels fit in 360 dp only condensed, unscaled and without the item's 5 dp padding.
+  label: { ...typography.caption, fontFamily: typography.panelTitle.fontFamily, fontSize: 13 },
+  item: { marginHorizontal: -5 },
+  // Clear of the active icon, which has the same color.
+  badge: { fontFamily: typography.label.fontFamily, end: -12 },
+});

@@ -15,6 +15,7 @@ import { useRefresh } from '../../ui/use-refresh';
 import { useFields } from '../fields/field-queries';
 import { EmptyFieldList } from './empty-field-list';
 import { FieldCard } from './field-card';
+import { TodayPanel } from './today/today-panel';
 import { UnsentWorkBar } from './unsent/unsent-work-bar';
 import { useImageryPolling } from './use-imagery-polling';
 
@@ -52,7 +53,8 @@ export function FieldListScreen() {
               maxToRenderPerBatch={CARDS_PER_BATCH}
               refreshControl={refreshControl}
               contentContainerStyle={styles.list}
-              ListHeaderComponent={fields.length > 1 ? <FieldTotals fields={fields} /> : null}
+              ListHeaderComponent={fields.length > 0 ? <ListHeader fields={fields} /> : null}
+              ListHeaderComponentStyle={styles.header}
               ListEmptyComponent={<EmptyFieldList onAddField={openEditor} />}
             />
             {fields.length > 0 && (
@@ -74,12 +76,21 @@ export function FieldListScreen() {
   );
 }
 
+function ListHeader({ fields }: { fields: FieldOverview[] }) {
+  return (
+    <>
+      <TodayPanel fields={fields} />
+      {fields.length > 1 && <FieldTotals fields={fields} />}
+    </>
+  );
+}
+
 function FieldTotals({ fields }: { fields: FieldOverview[] }) {
   const { t } = useTranslation();
   const { formatArea } = useFormats();
   const totalAreaHa = sum(fields, ({ areaHa }) => areaHa);
   return (
-    <Text color="mutedText">
+    <Text color="mutedText" style={styles.totals}>
       {t('overview.fieldCount', { count: fields.length })} · {formatArea(totalAreaHa)}
     </Text>
   );
@@ -92,6 +103,9 @@ const styles = StyleSheet.create({
     padding: spacing.lg,
     paddingBottom: MAIN_CONTROL_HEIGHT + 2 * spacing.lg,
   },
+  // Cancels the list's gap, which an empty header would otherwise leave.
+  header: { marginBottom: -spacing.md },
+  totals: { marginBottom: spacing.md },
   addButton: {
     position: 'absolute',
     right: spacing.lg,

@@ -1,6 +1,6 @@
 import type { FieldOverview } from '@farm/core/overview/schemas';
 import type { UseQueryResult } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { QueryView } from '../../ui/query-view';
@@ -26,13 +26,27 @@ interface ZoneLoaderProps {
 export function ZoneLoader({ fieldId, ...props }: ZoneLoaderProps & { fieldId: string }) {
   const query = useField(fieldId);
   if (!query.data) return <NoZoneScreen query={query} />;
-  return <FieldZoneLoader field={query.data} {...props} />;
+  return <FieldZoneLoader field={query.data} fieldQuery={query} {...props} />;
 }
 
-function FieldZoneLoader({ field, zoneId, children }: ZoneLoaderProps & { field: FieldOverview }) {
+interface FieldZoneLoaderProps extends ZoneLoaderProps {
+  field: FieldOverview;
+  fieldQuery: UseQueryResult;
+}
+
+function FieldZoneLoader({ field, fieldQuery, zoneId, children }: FieldZoneLoaderProps) {
   const query = useScenesAndZones(field);
   const zone = useLocalZones(query.data?.zones ?? []).find(({ id }) => id === zoneId);
-  return zone ? children({ field, zone, query }) : <NoZoneScreen query={query} />;
+
+  // A notification can name a zone that is newer than the stored field.
+  const isMissing = query.data !== undefined && !zone;
+  const { refetch: refetchField } = fieldQuery;
+  useEffect(() => {
+    if (isMissing) void refetchField({ cancelRefetch: false });
+  }, [isMissing, refetchField]);
+
+  if (zone) return children({ field, zone, query });
+  return <NoZoneScreen query={fieldQuery.isFetching || fieldQuery.isError ? fieldQuery : query} />;
 }
 
 function NoZoneScreen({ query }: { query: UseQueryResult }) {
@@ -40,13 +54,17 @@ function NoZoneScreen({ query }: { query: UseQueryResult }) {
   return (
     <Screen title={t('zones.title')}>
       <QueryView query={query}>
-        {() => (
-          <StateMessage
-            icon="map-marker-off-outline"
-            title={t('zones.missing.title')}
-            message={t('zones.missing.message')}
-          />
-        )}
+        {() =>
+          query.isFetching ? (
+            <StateMessage icon="progress-download" title={t('ui.loading')} />
+          ) : (
+            <StateMessage
+              icon="map-marker-off-outline"
+              title={t('zones.missing.title')}
+              message={t('zones.missing.message')}
+            />
+          )
+        }
       </QueryView>
     </Screen>
   );

@@ -7,7 +7,26 @@ export const overviewMessages = {
   showWholeField: { en: 'Show the whole field', tr: 'Tarlanın tamamını göster' },
   tabs: {
     satellite: { en: 'Satellite', tr: 'Uydu' },
+    analysis: { en: 'Analysis', tr: 'Analiz' },
+    weather: { en: 'Weather', tr: 'Hava' },
     activities: { en: 'Activities', tr: 'İşlemler' },
+  },
+  today: {
+    title: { en: 'Today', tr: 'Bugün' },
+    kinds: {
+      zone: { en: 'New red zone', tr: 'Yeni kırmızı bölge' },
+      irrigation: { en: 'Irrigation due', tr: 'Sulama zamanı' },
+    },
+    nothingLeft: { en: 'Nothing is left here', tr: 'Burada bekleyen iş kalmadı' },
+    forecastMissing: {
+      en: 'The forecast is incomplete, so weather hazards may be missing.',
+      tr: 'Hava tahmini eksik. Bazı hava uyarıları görünmeyebilir.',
+    },
+    zoneCount: { en: '{{count}} new red zones', tr: '{{count}} yeni kırmızı bölge' },
+    days: {
+      today: { en: 'Today', tr: 'Bugün' },
+      tomorrow: { en: 'Tomorrow', tr: 'Yarın' },
+    },
   },
   empty: {
     title: { en: 'Add your first field', tr: 'İlk tarlanızı ekleyin' },

@@ -19,10 +19,12 @@ export const uiMessages = {
     en: 'Nothing found. Check the spelling.',
     tr: 'Sonuç bulunamadı. Yazımı kontrol edin.',
   },
+  moreFields: { en: 'and {{count}} more fields', tr: 've {{count}} tarla daha' },
   showPassword: { en: 'Show characters', tr: 'Karakterleri göster' },
   hidePassword: { en: 'Hide characters', tr: 'Karakterleri gizle' },
   tabs: {
     fields: { en: 'Fields', tr: 'Tarlalar' },
+    notifications: { en: 'Notifications', tr: 'Bildirimler' },
     profile: { en: 'Profile', tr: 'Profil' },
   },
   offline: {

@@ -4,6 +4,7 @@ import { buildRasterUrl } from '@farm/core/imagery/raster-url';
 import { rasterCornersSchema } from '@farm/core/imagery/schemas';
 import type { FieldOverview } from '@farm/core/overview/schemas';
 import type { InferResult } from 'kysely';
+import { jsonBuildObject } from 'kysely/helpers/postgres';
 
 import type { Database } from '../../db/database';
 import { selectFields, toField } from '../fields/field-store';
@@ -33,12 +34,21 @@ export function selectFieldOverviews(db: Database, ownerId: string) {
       eb
         .selectFrom('zones')
         .select((zones) => zones.fn.countAll<number>().as('redZoneCount'))
+        .select((zones) =>
+          zones.fn
+            .jsonAgg(
+              jsonBuildObject({ id: zones.ref('zones.id'), firstSeen: zones.ref('firstSeen') }),
+            )
+            .orderBy('zones.id')
+            .filterWhere('zones.state', '=', 'open')
+            .as('openZones'),
+        )
         .whereRef('zones.fieldId', '=', 'fields.id')
         .where('zones.state', '<>', 'resolved')
         .as('unresolvedZones'),
     )
     .selectAll('latestScene')
-    .select(['redZoneCount', 'pixelCount', 'rasterCorners', 'historyDueAt'])
+    .select(['redZoneCount', 'openZones', 'pixelCount', 'rasterCorners', 'historyDueAt'])
     .where('fields.ownerId', '=', ownerId)
     .orderBy('fields.sequenceNumber', 'desc');
 }
@@ -48,6 +58,8 @@ export function toFieldOverview(row: OverviewRow, today: CalendarDate): FieldOve
     ...toField(row, today),
     latestScene: toLatestScene(row),
     redZoneCount: row.redZoneCount,
+    // `json_agg` of no rows is null.
+    openZones: (row.openZones as FieldOverview['openZones'] | null) ?? [],
     isTooSmallToJudge: row.pixelCount !== null && row.pixelCount < MIN_PIXELS_TO_JUDGE,
     isReadingImagery: row.historyDueAt !== null,
   };

@@ -46,6 +46,7 @@ test('a field with no imagery has no scene and no zones', async () => {
   expect(await createSettledField()).toMatchObject({
     latestScene: null,
     redZoneCount: 0,
+    openZones: [],
     isTooSmallToJudge: false,
     isReadingImagery: false,
   });
@@ -68,10 +69,13 @@ test("bare ground is judged on the scene's date", async () => {
   expect((await createSettledField()).latestScene).toMatchObject({ isBareGroundExpected: true });
 });
 
-test('counts an unresolved zone', async () => {
+test('counts and lists an open zone', async () => {
   addScene('2026-06-06', { index: 0.7 });
   addScene('2026-06-11', { index: 0.7, patches: [{ widthPx: 4, heightPx: 4, index: 0.4 }] });
-  expect(await createSettledField()).toMatchObject({ redZoneCount: 1 });
+  expect(await createSettledField()).toMatchObject({
+    redZoneCount: 1,
+    openZones: [{ firstSeen: '2026-06-11' }],
+  });
 });
 
 test.each([

@@ -23,16 +23,19 @@ export function createZoneSenders(api: ProducerApi, cache: OfflineCache) {
         });
       },
     });
-    if (update.state === 'resolved') await updateRedZoneCount(cache, fieldId);
+    await updateListedZones(cache, fieldId);
   });
 }
 
-async function updateRedZoneCount(cache: OfflineCache, fieldId: string) {
+async function updateListedZones(cache: OfflineCache, fieldId: string) {
   const queryKey = getFieldDataKey(scenesAndZonesQuery, fieldId);
   const zones = cache.queryClient.getQueryData<{ zones: Zone[] }>(queryKey)?.zones;
   if (!zones) return;
   const redZoneCount = countRedZones(zones);
+  const openZones = zones
+    .filter(({ state }) => state === 'open')
+    .map(({ id, firstSeen }) => ({ id, firstSeen }));
   await cache.updateData<FieldOverview[]>(FIELD_LIST_KEY, (fields) =>
-    fields.map((field) => (field.id === fieldId ? { ...field, redZoneCount } : field)),
+    fields.map((field) => (field.id === fieldId ? { ...field, redZoneCount, openZones } : field)),
   );
 }

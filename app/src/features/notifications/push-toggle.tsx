@@ -1,0 +1,61 @@
+import type { NotificationKind } from '@farm/core/notifications/schemas';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Switch } from 'react-native-paper';
+
+import { Text } from '../../ui/text';
+import { spacing, useColors } from '../../ui/theme';
+import { useErrorToast } from '../../ui/toast';
+import { Touchable } from '../../ui/touchable';
+import { useSetPushToggle } from './push-queries';
+
+interface PushToggleProps {
+  kind: NotificationKind;
+  isOn: boolean;
+  requestPermission: () => Promise<boolean>;
+}
+
+export function PushToggle({ kind, isOn, requestPermission }: PushToggleProps) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const showErrorToast = useErrorToast();
+  const update = useSetPushToggle(kind);
+  const isChecked = update.isPending ? update.variables : isOn;
+
+  async function togglePush() {
+    if (isChecked) await update.mutateAsync(false);
+    else if (await requestPermission()) await update.mutateAsync(true);
+  }
+
+  return (
+    <Touchable
+      role="switch"
+      aria-checked={isChecked}
+      onPress={() => void togglePush().catch(showErrorToast)}
+      style={[styles.row, { borderColor: colors.divider }]}
+    >
+      <View style={styles.text}>
+        <Text variant="label">{t(`notifications.kinds.${kind}.name`)}</Text>
+        <Text variant="caption" color="mutedText">
+          {t(`notifications.kinds.${kind}.description`)}
+        </Text>
+      </View>
+      {/* The whole row is the control, as the switch alone is too small for a thumb. */}
+      <View aria-hidden style={styles.indicator}>
+        <Switch value={isChecked} />
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingTop: spacing.md,
+    borderTopWidth: 1,
+  },
+  text: { flex: 1 },
+  indicator: { pointerEvents: 'none' },
+});

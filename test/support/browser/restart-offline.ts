@@ -1,0 +1,11 @@
+import type { Page } from '@playwright/test';
+
+/** A phone holds the app itself, so only the page's own files still load. */
+export async function restartOffline(page: Page, appUrl: string) {
+  await page.context().route(
+    (url) => url.origin !== appUrl || url.pathname.startsWith('/api/'),
+    (route) => route.abort('internetdisconnected'),
+  );
+  await page.addInitScript(() => Object.defineProperty(navigator, 'onLine', { value: false }));
+  await page.reload();
+}
