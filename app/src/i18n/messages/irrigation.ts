@@ -32,8 +32,8 @@ export const irrigationMessages = {
   basis: {
     title: { en: 'What this rests on', tr: 'Neye göre hesaplandı?' },
     weather: {
-      en: 'Since {{date}}: {{rain}} mm of rain and {{et0}} mm of evapotranspiration. Later days follow the forecast.',
-      tr: '{{date}} tarihinden beri {{rain}} mm yağış, {{et0}} mm buharlaşma. Sonraki günler hava tahminine göre.',
+      en: 'From {{date}} through today: {{rain}} mm of rain and {{et0}} mm of evapotranspiration. Later days follow the forecast.',
+      tr: '{{date}} tarihinden beri, bugün dahil {{rain}} mm yağış, {{et0}} mm buharlaşma. Sonraki günler hava tahminine göre.',
     },
     irrigation: {
       en: '{{amount}} mm of logged irrigation, the last on {{date}}.',

@@ -23,3 +23,12 @@ test('a constant series is drawn halfway up the plot', () => {
 
   expect(getY(5)).toBe((plot.top + plot.bottom) / 2);
 });
+
+test('two months on a phone have a tick every second week', () => {
+  const period = { start: '2026-04-15', end: '2026-06-14' };
+  const data = { series: [], period, includedValues: [0, 4], formatValue: String };
+
+  const { dateTicks } = computeChartLayout(data, 296, 14);
+
+  expect(dateTicks).toEqual(['2026-04-19', '2026-05-03', '2026-05-17', '2026-05-31', '2026-06-14']);
+});

@@ -46,11 +46,15 @@ export function computeChartLayout(data: ChartData, width: number, fontSize: num
   const left = labelWidth + PLOT_INSET;
   const right = width - PLOT_INSET;
   const dateScale = scaleUtc([Date.parse(period.start), Date.parse(period.end)], [left, right]);
-  const dateTicks = dateScale
-    .ticks((right - left) / (DATE_TICK_SPACING_EM * fontSize))
+  const tickCount = Math.max((right - left) / (DATE_TICK_SPACING_EM * fontSize), 1);
+  const candidateTicks = dateScale
+    .ticks(tickCount)
     // Over a few days, d3 also places ticks between midnights.
     .filter((tick) => tick.getUTCHours() === 0)
     .map((tick): CalendarDate => tick.toISOString().slice(0, 'YYYY-MM-DD'.length));
+  // d3 has no interval between a week and a month, so it may return twice `tickCount`.
+  const tickStride = Math.ceil(candidateTicks.length / Math.ceil(tickCount));
+  const dateTicks = candidateTicks.filter((_tick, index) => index % tickStride === 0);
 
   return {
     width,
