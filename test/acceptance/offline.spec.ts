@@ -82,11 +82,15 @@ test('a refresh of 14 unchanged fields transfers under 20 KB', async ({
     .toBe(14);
   requests = [];
 
-  await getButton(page, 'Refresh').click();
+  await Promise.all([page.waitForResponse('**/unread'), getButton(page, 'Refresh').click()]);
   await expect(getButton(page, 'Refresh')).toBeEnabled();
 
-  expect(requests.map((request) => new URL(request.url()).pathname)).toEqual(['/api/fields']);
-  const byteCounts = Object.values(await requests[0].sizes());
+  expect(requests.map((request) => new URL(request.url()).pathname)).toEqual([
+    '/api/fields',
+    '/api/notifications/unread',
+  ]);
+  const sizes = await Promise.all(requests.map((request) => request.sizes()));
+  const byteCounts = sizes.flatMap((size) => Object.values(size));
   expect(byteCounts.reduce((total, byteCount) => total + byteCount)).toBeLessThan(20_000);
 });
 
