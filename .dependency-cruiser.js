@@ -1,8 +1,8 @@
 /** A feature may import only the features of earlier layers. */
 const FEATURE_LAYERS = [
-  ['system', 'auth', 'score', 'weather', 'soil'],
+  ['system', 'auth', 'score', 'notifications', 'weather', 'soil'],
   ['fields'],
-  ['activities', 'imagery'],
+  ['activities', 'imagery', 'alerts'],
   ['analysis'],
   ['zones'],
   ['record'],

@@ -7,10 +7,12 @@ import { createAuthHandlers } from './features/auth/handlers';
 import { createProducerGuards } from './features/auth/producer-guards';
 import { createFieldHandlers } from './features/fields/handlers';
 import { createImageryHandlers } from './features/imagery/handlers';
+import { createNotificationHandlers } from './features/notifications/handlers';
 import { createOverviewHandlers } from './features/overview/handlers';
 import { createProfileHandlers } from './features/profile/handlers';
 import { createScoreHandlers } from './features/score/handlers';
 import { createSystemHandlers } from './features/system/handlers';
+import { createWeatherHandlers } from './features/weather/handlers';
 import { createZoneHandlers } from './features/zones/handlers';
 import { createHttpServer } from './http/http-server';
 import { registerRoutes } from './http/register-routes';
@@ -29,6 +31,8 @@ export async function createApi(services: Services): Promise<FastifyInstance> {
     ...createImageryHandlers(services),
     ...createAnalysisHandlers(services),
     ...createZoneHandlers(services),
+    ...createNotificationHandlers(services),
+    ...createWeatherHandlers(services),
     ...createOverviewHandlers(services),
   };
   registerRoutes(server, producerRoutes, producerHandlers, createProducerGuards(services));

@@ -2,18 +2,21 @@ import type { ProblemCode } from '@farm/core/api/problem';
 
 import type { Message, Translations } from './message-tree';
 import { activityMessages } from './messages/activities';
+import { analysisMessages } from './messages/analysis';
 import { authMessages } from './messages/auth';
 import { chartMessages } from './messages/chart';
 import { cropMessages } from './messages/crops';
 import { fieldMessages } from './messages/fields';
 import { imageryMessages } from './messages/imagery';
 import { mapMessages } from './messages/map';
+import { notificationMessages } from './messages/notifications';
 import { numberMessages } from './messages/numbers';
 import { outboxMessages } from './messages/outbox';
 import { overviewMessages } from './messages/overview';
 import { profileMessages } from './messages/profile';
 import { recordMessages } from './messages/record';
 import { uiMessages } from './messages/ui';
+import { weatherMessages } from './messages/weather';
 import { zoneMessages } from './messages/zones';
 
 export const allMessages = {
@@ -30,6 +33,9 @@ export const allMessages = {
   activities: activityMessages,
   record: recordMessages,
   outbox: outboxMessages,
+  weather: weatherMessages,
+  analysis: analysisMessages,
+  notifications: notificationMessages,
   overview: overviewMessages,
   /** Keyed by the API's problem codes and by the message codes of the zod schemas. */
   errors: {
@@ -38,6 +44,8 @@ export const allMessages = {
     ...authMessages.errors,
     ...fieldMessages.errors,
     ...activityMessages.errors,
+    ...weatherMessages.errors,
+    ...analysisMessages.errors,
   } satisfies Record<ProblemCode, Message>,
 };
 

@@ -1,12 +1,15 @@
 import { activityRoutes } from '../activities/routes';
+import { analysisRoutes } from '../analysis/routes';
 import { authRoutes } from '../auth/routes';
 import { fieldRoutes } from '../fields/routes';
 import { imageryRoutes } from '../imagery/routes';
+import { notificationRoutes } from '../notifications/routes';
 import { overviewRoutes } from '../overview/routes';
 import { profileRoutes } from '../profile/routes';
 import { scoreRoutes } from '../score/routes';
 import { soilRoutes } from '../soil/routes';
 import { systemRoutes } from '../system/routes';
+import { weatherRoutes } from '../weather/routes';
 import { zoneRoutes } from '../zones/routes';
 import type { ApiClient } from './client';
 
@@ -21,6 +24,9 @@ export const producerRoutes = {
   ...soilRoutes,
   ...imageryRoutes,
   ...zoneRoutes,
+  ...notificationRoutes,
+  ...weatherRoutes,
+  ...analysisRoutes,
   ...overviewRoutes,
 };
 
