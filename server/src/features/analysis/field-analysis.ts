@@ -20,7 +20,7 @@ export async function analyzeField(
   const today = services.clock.getToday();
   const seasonStart = resolveSeasonStart(field, requestedStart, today);
   const center = getFieldCenter(field);
-  const meteredWeather = createMeteredWeather(services, field.ownerId, 'ownFields');
+  const meteredWeather = createMeteredWeather(services, field.ownerId);
   const [weather, [topsoil]] = await Promise.all([
     meteredWeather.requireRange({ ...center, ...getAnalysisRange(seasonStart, today) }),
     loadReadyTopsoils(services, [center]),

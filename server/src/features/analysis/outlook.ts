@@ -35,7 +35,7 @@ export async function buildOutlook(
   const advisedFields = fields.filter((field) => 'season' in field);
 
   async function loadFieldWeather() {
-    const { loadRanges } = createMeteredWeather(services, ownerId, 'ownFields');
+    const { loadRanges } = createMeteredWeather(services, ownerId);
     const { start, end } = getForecastRange(today);
     // Forecasts load first, so that a slow archive cannot use up the timeout and hide a hazard.
     const forecasts = await loadRanges(fields.map(({ center }) => ({ ...center, start, end })));

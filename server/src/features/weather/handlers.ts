@@ -22,7 +22,7 @@ export function createWeatherHandlers(
     { lat, lon, start, end }: { lat: number; lon: number; start: CalendarDate; end: CalendarDate },
   ): Promise<WeatherReport> {
     const position = { latitude: lat, longitude: lon };
-    const { requireRange } = createMeteredWeather(services, ownerId, 'anyPosition');
+    const { requireRange } = createMeteredWeather(services, ownerId);
     return { ...position, ...(await requireRange({ ...position, start, end })) };
   }
 

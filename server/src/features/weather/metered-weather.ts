@@ -14,10 +14,13 @@ export type MeteredWeatherServices = WeatherServices & RateLimitServices;
 
 type RangeRequest = Coordinates & { start: CalendarDate; end: CalendarDate };
 
-/** The provider calls that one person's requests may cause. Reading stored weather is free. */
+/**
+ * The provider calls that one person's requests may cause. Reading stored weather is free. The
+ * archive has its own limit, so that history cannot use up the calls that reveal a hazard.
+ */
 const CALL_LIMITS = {
-  anyPosition: { name: 'positionWeatherCalls', maxPerHour: 200, problemCode: 'rateLimited' },
-  ownFields: { name: 'fieldWeatherCalls', maxPerHour: 2000, problemCode: 'rateLimited' },
+  forecast: { name: 'weatherForecastCalls', maxPerHour: 1000, problemCode: 'rateLimited' },
+  archive: { name: 'weatherArchiveCalls', maxPerHour: 2000, problemCode: 'rateLimited' },
 } satisfies Record<string, RateLimit>;
 
 // The provider counts 14 days of 10 variables at one position as a call, and 4 are requested.
@@ -29,19 +32,19 @@ const PROVIDER_TIMEOUT_MS = 7000;
  * The weather store for one API request. Beyond the person's call limit or the request's timeout,
  * it answers as it does when the provider fails.
  */
-export function createMeteredWeather(
-  services: MeteredWeatherServices,
-  ownerId: string,
-  scope: keyof typeof CALL_LIMITS,
-) {
+export function createMeteredWeather(services: MeteredWeatherServices, ownerId: string) {
   const deadlineMs = performance.now() + PROVIDER_TIMEOUT_MS;
   let limitError: ProblemError | undefined;
 
-  async function callProvider<Result>(callCount: number, sendRequest: () => Promise<Result>) {
+  async function callProvider<Result>(
+    limit: RateLimit,
+    callCount: number,
+    sendRequest: () => Promise<Result>,
+  ) {
     const remainingMs = deadlineMs - performance.now();
     if (remainingMs <= 0) throw new Error(`Weather requests exceeded ${PROVIDER_TIMEOUT_MS} ms`);
     try {
-      await consumeRateLimit(services, CALL_LIMITS[scope], ownerId, callCount);
+      await consumeRateLimit(services, limit, ownerId, callCount);
     } catch (error) {
       if (error instanceof ProblemError) limitError = error;
       throw error;
@@ -51,12 +54,16 @@ export function createMeteredWeather(
 
   const weather: WeatherProvider = {
     fetchElevationsM: (positions) =>
-      callProvider(positions.length, () => services.weather.fetchElevationsM(positions)),
+      callProvider(CALL_LIMITS.forecast, positions.length, () =>
+        services.weather.fetchElevationsM(positions),
+      ),
     fetchForecast: (positions, pastDayCount) =>
-      callProvider(positions.length, () => services.weather.fetchForecast(positions, pastDayCount)),
+      callProvider(CALL_LIMITS.forecast, positions.length, () =>
+        services.weather.fetchForecast(positions, pastDayCount),
+      ),
     fetchArchive: (positions, start, end) => {
       const callsPerPosition = Math.ceil((countDaysBetween(start, end) + 1) / DAYS_PER_CALL);
-      return callProvider(positions.length * callsPerPosition, () =>
+      return callProvider(CALL_LIMITS.archive, positions.length * callsPerPosition, () =>
         services.weather.fetchArchive(positions, start, end),
       );
     },

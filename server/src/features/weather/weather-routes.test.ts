@@ -1,6 +1,6 @@
 import { afterAll, beforeEach, describe, expect, test } from 'vitest';
 
-import { startTestServer } from '../../../../test/support/test-server';
+import { startTestServer, type TestProducer } from '../../../../test/support/test-server';
 import { deleteStoredWeather } from './weather-store';
 
 const POSITION = { lat: 39.1, lon: 33.4 };
@@ -105,36 +105,51 @@ describe.each([
   });
 });
 
-describe("one person's provider calls", () => {
-  // Each costs 11 calls for the year, and at most 1 for the elevation: 19 exceed the 200 allowed.
-  const YEAR_QUERIES = Array.from({ length: 19 }, (_item, index) => ({
-    ...POSITION,
-    start: `${2000 + index}-01-01`,
-    end: `${2000 + index}-12-31`,
-  }));
+test('one person gets a year of history for 20 locations that are new to the server', async () => {
+  const producer = await server.signUp();
+  const staleFlags: boolean[] = [];
 
-  async function signUpBeyondLimit() {
-    const producer = await server.signUp();
-    for (const query of YEAR_QUERIES) {
-      await producer.api.getWeatherHistory({ query }).catch(() => undefined);
-    }
-    return producer;
+  for (let index = 0; index < 20; index += 1) {
+    const query = { lat: 38, lon: 30 + index / 2, start: '2025-06-15', end: '2026-06-15' };
+    staleFlags.push((await producer.api.getWeatherHistory({ query })).isStale);
   }
 
-  test('stop at the hourly limit', async () => {
-    const producer = await signUpBeyondLimit();
-    weather.requestUrls.length = 0;
+  expect(staleFlags).not.toContain(true);
+});
 
-    await expect(producer.api.getWeatherForecast({ query: POSITION })).rejects.toMatchObject({
+describe("beyond one person's hourly limit of archive calls", () => {
+  const query = { ...POSITION, start: '2024-03-01', end: '2024-03-31' };
+  let producer: TestProducer;
+
+  beforeEach(async () => {
+    producer = await server.signUp();
+    await server.services.db.deleteFrom('rateLimits').execute();
+    await producer.api.getWeatherHistory({ query });
+    await server.services.db
+      .updateTable('rateLimits')
+      .set({ points: 2000 })
+      .where('key', 'like', 'weatherArchiveCalls:%')
+      .execute();
+    await deleteStoredWeather(server.services.db);
+    weather.requestUrls.length = 0;
+  });
+
+  test('history is refused without a provider request', async () => {
+    await expect(producer.api.getWeatherHistory({ query })).rejects.toMatchObject({
       problem: { code: 'rateLimited' },
     });
     expect(weather.requestUrls).toEqual([]);
   });
 
-  test("are not needed for weather that another person's request stored", async () => {
-    const producer = await signUpBeyondLimit();
-    const storedReport = await getForecast();
+  test("history that another person's request stored is served", async () => {
+    const storedReport = await api.getWeatherHistory({ query });
 
-    expect(await producer.api.getWeatherForecast({ query: POSITION })).toEqual(storedReport);
+    expect(await producer.api.getWeatherHistory({ query })).toEqual(storedReport);
+  });
+
+  test('the forecast is still fetched', async () => {
+    expect(await producer.api.getWeatherForecast({ query: POSITION })).toMatchObject({
+      isStale: false,
+    });
   });
 });
