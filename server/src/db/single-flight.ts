@@ -8,6 +8,11 @@ import type { Database } from './database';
 const LEASE_SECONDS = 60;
 const POLL_INTERVAL_MS = 100;
 
+export interface Deadline {
+  /** The `performance.now()` at which to stop waiting for other callers' fetches. */
+  deadlineMs?: number;
+}
+
 /**
  * Calls `fetchAndStore` with the items whose keys no other caller, in any process, is fetching, then
  * waits until the others' fetches have ended. Those may have failed, and a claimed item may have
@@ -20,6 +25,7 @@ export async function runSingleFlight<Item>(
   db: Database,
   itemsByKey: Map<string, Item>,
   fetchAndStore: (claimedItems: Item[]) => Promise<void>,
+  { deadlineMs = Infinity }: Deadline = {},
 ): Promise<void> {
   const keys = [...itemsByKey.keys()];
   const claimedKeys = await claimLeases(db, keys);
@@ -34,6 +40,8 @@ export async function runSingleFlight<Item>(
   await waitForLeases(
     db,
     keys.filter((key) => !claimedKeys.includes(key)),
+    // During an outage new callers keep claiming the same key, so every wait needs a deadline.
+    Math.min(deadlineMs, performance.now() + LEASE_SECONDS * 1000),
   );
 }
 
@@ -53,11 +61,9 @@ async function claimLeases(db: Database, keys: string[]): Promise<string[]> {
   return rows.map(({ key }) => key);
 }
 
-async function waitForLeases(db: Database, keys: string[]): Promise<void> {
-  // During an outage new callers keep claiming the same key, so the wait needs its own limit.
-  const timeout = AbortSignal.timeout(LEASE_SECONDS * 1000);
+async function waitForLeases(db: Database, keys: string[], deadlineMs: number): Promise<void> {
   let heldKeys = keys;
-  while (heldKeys.length > 0 && !timeout.aborted) {
+  while (heldKeys.length > 0 && performance.now() < deadlineMs) {
     await sleep(POLL_INTERVAL_MS);
     const leases = await db
       .selectFrom('fetchLeases')

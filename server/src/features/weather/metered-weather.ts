@@ -70,7 +70,7 @@ export function createMeteredWeather(services: MeteredWeatherServices, ownerId: 
   };
 
   function loadRanges(requests: RangeRequest[]): Promise<Weather[]> {
-    return loadWeather({ ...services, weather }, requests);
+    return loadWeather({ ...services, weather, deadlineMs }, requests);
   }
 
   /** Throws `rateLimited` or `serviceUnavailable` when no day of the range is stored. */

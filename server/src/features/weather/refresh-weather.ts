@@ -1,12 +1,12 @@
 import { countDaysBetween } from '@farm/core/calendar/calendar-date';
 
-import { runSingleFlight } from '../../db/single-flight';
+import { type Deadline, runSingleFlight } from '../../db/single-flight';
 import type { Services } from '../../services';
 import { listDueRanges } from './freshness';
 import { listRequestBatches } from './request-batches';
 import { type DaySource, type LocationRange, readStoredDays, saveDays } from './stored-days';
 
-export type WeatherServices = Pick<Services, 'db' | 'clock' | 'log' | 'weather'>;
+export type WeatherServices = Pick<Services, 'db' | 'clock' | 'log' | 'weather'> & Deadline;
 
 /**
  * Fetches and stores `dueRanges`, which hold one range for each location. The first failure is
@@ -25,8 +25,11 @@ export async function refreshWeather(
       const rangesByKey = new Map(
         batch.map((range) => [`${source}:${range.location.id}:${range.start}:${range.end}`, range]),
       );
-      await runSingleFlight(services.db, rangesByKey, (claimedRanges) =>
-        fetchAndStoreDays(services, source, claimedRanges),
+      await runSingleFlight(
+        services.db,
+        rangesByKey,
+        (claimedRanges) => fetchAndStoreDays(services, source, claimedRanges),
+        { deadlineMs: services.deadlineMs },
       );
     }
     return true;

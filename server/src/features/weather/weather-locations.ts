@@ -2,7 +2,7 @@ import type { Coordinates } from '@farm/core/geometry/polygon';
 import { sql } from 'kysely';
 
 import type { Database } from '../../db/database';
-import { runSingleFlight } from '../../db/single-flight';
+import { type Deadline, runSingleFlight } from '../../db/single-flight';
 import type { Services } from '../../services';
 import { listRequestBatches } from './request-batches';
 import type { WeatherPosition } from './weather-provider';
@@ -24,10 +24,10 @@ interface Square extends Coordinates {
  * stored yet and the provider fails.
  */
 export async function resolveWeatherLocations(
-  services: Pick<Services, 'db' | 'log' | 'weather'>,
+  services: Pick<Services, 'db' | 'log' | 'weather'> & Deadline,
   positions: Coordinates[],
 ): Promise<(WeatherLocation | null)[]> {
-  const { db, log } = services;
+  const { db, log, deadlineMs } = services;
   let squares = await findSquares(db, positions);
   const unknownSquaresByKey = new Map(
     squares
@@ -37,7 +37,9 @@ export async function resolveWeatherLocations(
   if (unknownSquaresByKey.size > 0) {
     try {
       for (const batch of listRequestBatches([...unknownSquaresByKey])) {
-        await runSingleFlight(db, new Map(batch), (claimed) => locateSquares(services, claimed));
+        await runSingleFlight(db, new Map(batch), (claimed) => locateSquares(services, claimed), {
+          deadlineMs,
+        });
       }
     } catch (error) {
       log.warn({ err: error }, 'Elevation lookup failed');

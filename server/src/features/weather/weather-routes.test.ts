@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { afterAll, beforeEach, describe, expect, test } from 'vitest';
 
 import { startTestServer, type TestProducer } from '../../../../test/support/test-server';
@@ -103,6 +104,20 @@ describe.each([
 
     await expect(getForecast()).rejects.toMatchObject({ problem: { status: 503 } });
   });
+});
+
+test("the stored forecast is served while another process's fetch hangs", async () => {
+  const { db } = server.services;
+  const storedReport = await getForecast();
+  server.advanceClock(FOUR_HOURS_MS);
+  await sql`
+    insert into fetch_leases (key, expires_at)
+    select 'forecast:' || id || ':2026-06-15:2026-06-21', now() + interval '1 minute'
+    from weather_locations`.execute(db);
+
+  const report = await getForecast().finally(() => db.deleteFrom('fetchLeases').execute());
+
+  expect(report).toEqual({ ...storedReport, isStale: true });
 });
 
 test('one person gets a year of history for 20 locations that are new to the server', async () => {
