@@ -6,17 +6,19 @@ import { useLanguage } from '../../i18n/use-language';
 import { BACKGROUND_TASK_OPTIONS } from '../../offline/background-task';
 import { MEMORY_ONLY } from '../../offline/offline-cache';
 import { useServices } from '../../services/services';
-import { useHasPushPermission, useIsAnyToggleOn, usePushChannels } from './push-queries';
+import { useHasPushPermission, usePushChannels } from './push-queries';
 
 const queryKey = ['pushRegistration'];
 
-/** Sends the phone's push token to the server. No token is fetched while every toggle is off. */
+/**
+ * Sends the phone's push token to the server. It does so with every toggle off too, which takes
+ * the token from a previous session whose sign-out never reached the server.
+ */
 export function usePushRegistration() {
   const api = useApi();
   const { push } = useServices();
   const channels = usePushChannels();
   const hasPermission = useHasPushPermission();
-  const isAnyToggleOn = useIsAnyToggleOn();
 
   return useQuery({
     ...BACKGROUND_TASK_OPTIONS,
@@ -25,7 +27,7 @@ export function usePushRegistration() {
       await api.registerPushToken({ body: { token: await push.fetchToken(channels) } });
       return null;
     },
-    enabled: hasPermission === true && isAnyToggleOn,
+    enabled: hasPermission === true,
     staleTime: Infinity,
     meta: MEMORY_ONLY,
   });
