@@ -41,6 +41,8 @@ export function selectFieldOverviews(db: Database, ownerId: string) {
             )
             .orderBy('zones.id')
             .filterWhere('zones.state', '=', 'open')
+            // `json_agg` of no rows is null.
+            .$castTo<FieldOverview['openZones'] | null>()
             .as('openZones'),
         )
         .whereRef('zones.fieldId', '=', 'fields.id')
@@ -58,8 +60,7 @@ export function toFieldOverview(row: OverviewRow, today: CalendarDate): FieldOve
     ...toField(row, today),
     latestScene: toLatestScene(row),
     redZoneCount: row.redZoneCount,
-    // `json_agg` of no rows is null.
-    openZones: (row.openZones as FieldOverview['openZones'] | null) ?? [],
+    openZones: row.openZones ?? [],
     isTooSmallToJudge: row.pixelCount !== null && row.pixelCount < MIN_PIXELS_TO_JUDGE,
     isReadingImagery: row.historyDueAt !== null,
   };
