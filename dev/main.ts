@@ -1,9 +1,12 @@
+import { printAdminInvitation } from './admin-invitation';
 import { startBrowserApp } from './app-host/browser-app';
+import { startBackOfficeHost } from './back-office-host';
 import { startControlServer } from './controls/control-server';
 import { loadDataSource } from './data-source';
 import { getDatabaseName, readDatabaseUrl } from './database/database-url';
 import { prepareDatabase } from './database/prepare-database';
 import { readOptions } from './options';
+import { addSamples } from './samples/add-samples';
 import { startStack } from './stack';
 import { StartupError } from './startup-error';
 
@@ -24,10 +27,14 @@ async function runDevelopmentStack(): Promise<void> {
     onMessage: ({ channel, to, text }) => console.log(`[${channel} to ${to}] ${text}`),
     writeLogLine: (line) => process.stderr.write(line),
   });
+  await addSamples(stack.services);
   const controls = await startControlServer(stack, options.PORT + 1);
+  const backOffice = await startBackOfficeHost({ apiUrl: stack.apiUrl });
   console.log(`Database     ${getDatabaseName(databaseUrl)} (${source.name} data)`);
   console.log(`API          ${stack.apiUrl}`);
   console.log(`Controls     ${controls.url}`);
+  console.log(`Back office  ${backOffice.url}`);
+  await printAdminInvitation(stack.services, backOffice.url);
 
   const app = options['api-only']
     ? undefined
@@ -37,7 +44,7 @@ async function runDevelopmentStack(): Promise<void> {
   console.log('Sign-in codes appear here. Ctrl-C stops everything.');
 
   await stopSignal;
-  await Promise.all([app?.stop(), controls.stop(), stack.stop()]);
+  await Promise.all([app?.stop(), backOffice.stop(), controls.stop(), stack.stop()]);
 }
 
 function describeError(error: unknown): unknown {

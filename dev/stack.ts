@@ -1,6 +1,7 @@
 import { createApi } from '@farm/server/api';
 import { createLogger } from '@farm/server/entry/create-logger';
 import { createServices } from '@farm/server/entry/create-services';
+import { serveBackOffice } from '@farm/server/http/serve-back-office';
 import type { Jobs } from '@farm/server/jobs/job';
 import { startJobRunner } from '@farm/server/jobs/job-runner';
 import { parseSettings } from '@farm/server/settings';
@@ -18,6 +19,7 @@ import {
 
 /** Keys that protect nothing but development data. */
 export const DEVELOPMENT_KEYS: Environment = {
+  NATIONAL_ID_KEYS: Buffer.alloc(32, 'development-only').toString('base64'),
   HASH_KEY: 'development-hash-key-not-for-production',
 };
 
@@ -30,6 +32,8 @@ interface StackOptions extends StandInData {
   now?: string;
   /** Server settings that override the stand-ins' addresses and the defaults. */
   environment?: Environment;
+  /** A build of the back office, which the API then serves as it does in production. */
+  backOfficeDirectory?: string;
   onMessage?: MessageListener;
   writeLogLine: (line: string) => void;
 }
@@ -55,6 +59,7 @@ export async function startStack(options: StackOptions) {
   const services = createServices(settings, clock, log);
 
   const api = await createApi(services);
+  if (options.backOfficeDirectory) await serveBackOffice(api, options.backOfficeDirectory);
   const apiUrl = await api.listen({ host: settings.HOST, port: options.port });
   const jobs = createWorkerJobs(services);
   const runner = await startJobRunner(services, options.now ? omitSchedules(jobs) : jobs);

@@ -1,16 +1,26 @@
 import { producerRoutes } from '@farm/core/api/route-table';
+import { staffRoutes } from '@farm/core/api/staff-route-table';
 import type { FastifyInstance } from 'fastify';
 
 import { createActivityHandlers } from './features/activities/handlers';
 import { createAnalysisHandlers } from './features/analysis/handlers';
 import { createAuthHandlers } from './features/auth/handlers';
 import { createProducerGuards } from './features/auth/producer-guards';
+import { createCampaignHandlers } from './features/campaigns/handlers';
 import { createFieldHandlers } from './features/fields/handlers';
 import { createImageryHandlers } from './features/imagery/handlers';
+import { createLoanHandlers } from './features/loans/handlers';
 import { createNotificationHandlers } from './features/notifications/handlers';
 import { createOverviewHandlers } from './features/overview/handlers';
+import { createPriceHandlers } from './features/prices/handlers';
 import { createProfileHandlers } from './features/profile/handlers';
 import { createScoreHandlers } from './features/score/handlers';
+import { createStaffAdminHandlers } from './features/staff/admin-handlers';
+import { createStaffAuthHandlers } from './features/staff/auth-handlers';
+import { createStaffBenefitHandlers } from './features/staff/benefit-handlers';
+import { createStaffCampaignHandlers } from './features/staff/campaign-handlers';
+import { createStaffPriceHandlers } from './features/staff/price-handlers';
+import { createStaffGuards } from './features/staff/staff-guards';
 import { createSystemHandlers } from './features/system/handlers';
 import { createWeatherHandlers } from './features/weather/handlers';
 import { createZoneHandlers } from './features/zones/handlers';
@@ -33,8 +43,20 @@ export async function createApi(services: Services): Promise<FastifyInstance> {
     ...createZoneHandlers(services),
     ...createNotificationHandlers(services),
     ...createWeatherHandlers(services),
+    ...createCampaignHandlers(services),
+    ...createPriceHandlers(services),
+    ...createLoanHandlers(services),
     ...createOverviewHandlers(services),
   };
-  registerRoutes(server, producerRoutes, producerHandlers, createProducerGuards(services));
+  const staffHandlers = {
+    ...createStaffAuthHandlers(services),
+    ...createStaffAdminHandlers(services),
+    ...createStaffCampaignHandlers(services),
+    ...createStaffPriceHandlers(services),
+    ...createStaffBenefitHandlers(services),
+  };
+  const guards = { ...createProducerGuards(services), ...createStaffGuards(services) };
+  registerRoutes(server, producerRoutes, producerHandlers, guards);
+  registerRoutes(server, staffRoutes, staffHandlers, guards);
   return server;
 }

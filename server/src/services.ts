@@ -26,6 +26,8 @@ export interface Services {
   /** The pool under `db`, for libraries that take a `pg` pool. */
   pool: Pool;
   fileStore: FileStore;
+  /** The bank's store for loan files, where the settings name one. */
+  archive: Pick<FileStore, 'putFile'> | null;
   mail: MailSender;
   sms: SmsSender;
   push: PushSender;

@@ -11,12 +11,17 @@ const environmentSchema = z.object({
   DATABASE_POOL_SIZE: positiveIntegerSchema.default(20),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+  BACK_OFFICE_ORIGIN: httpUrlSchema.transform((url) => new URL(url).origin).optional(),
   TRUSTED_PROXIES: listSchema.default([]),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
   TIME_ZONE: z
     .enum(['UTC', ...Intl.supportedValuesOf('timeZone')], 'Expected an IANA time zone')
     .default(DEFAULT_TIME_ZONE),
   HASH_KEY: z.string().min(32),
+  NATIONAL_ID_KEYS: listSchema.pipe(z.array(z.base64().length(44, 'Expected 32 bytes in base64'))),
+  BSMV_PCT: z.coerce.number().min(0).max(100).default(5),
+  KKDF_PCT: z.coerce.number().min(0).max(100).default(0),
+  ARCHIVE_DIRECTORY: z.string().optional(),
   FILE_STORE_DIRECTORY: z.string().default('.data/files'),
 
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),

@@ -1,6 +1,7 @@
 import { createActivityJobs } from './features/activities/jobs';
 import { createAlertJobs } from './features/alerts/jobs';
 import { createAuthJobs } from './features/auth/jobs';
+import { createCampaignJobs } from './features/campaigns/jobs';
 import { createImageryJobs } from './features/imagery/jobs';
 import { createNotificationJobs } from './features/notifications/jobs';
 import { createZoneJobs } from './features/zones/jobs';
@@ -16,5 +17,6 @@ export function createWorkerJobs(services: Services): Jobs {
     ...createZoneJobs(services),
     ...createNotificationJobs(services),
     ...createAlertJobs(services),
+    ...createCampaignJobs(services),
   };
 }

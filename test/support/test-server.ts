@@ -16,13 +16,15 @@ import { loadRecordedSource } from '../../dev/stand-ins/imagery/recorded-source'
 import { createScriptedSource } from '../../dev/stand-ins/imagery/scripted-source';
 
 const DEFAULT_NOW = '2026-06-15T09:00:00Z';
-const REQUEST_TIMEOUT_MS = 60_000;
+export const REQUEST_TIMEOUT_MS = 60_000;
 
 interface TestServerOptions {
   now?: string;
   /** A recorded site's directory. Without it, imagery holds only what `scriptedImagery` is given. */
   site?: string;
   environment?: Environment;
+  /** A build of the back office to serve under /staff. */
+  backOfficeDirectory?: string;
 }
 
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
@@ -30,7 +32,7 @@ export type TestProducer = Awaited<ReturnType<TestServer['signUp']>>;
 
 /** The real API and worker on a database of their own, with every provider on its stand-in. */
 export async function startTestServer(options: TestServerOptions = {}) {
-  const { now = DEFAULT_NOW, site, environment } = options;
+  const { now = DEFAULT_NOW, site, environment, backOfficeDirectory } = options;
   const templateName = process.env.TEMPLATE_DATABASE_NAME;
   const database = await createTemporaryDatabase(readDatabaseUrl(), templateName);
   if (!templateName) await migrateDatabaseAt(database.url);
@@ -43,6 +45,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
     port: 0,
     now,
     environment: { FILE_STORE_DIRECTORY: fileDirectory, ...environment },
+    backOfficeDirectory,
     siteDirectory: site,
     imagerySource: site ? await loadRecordedSource(site) : scriptedImagery,
     writeLogLine: (line) => {

@@ -4,6 +4,8 @@ import { activityProblems } from '../activities/problems';
 import { analysisProblems } from '../analysis/problems';
 import { authProblems } from '../auth/problems';
 import { fieldProblems } from '../fields/problems';
+import { loanProblems } from '../loans/problems';
+import { profileProblems } from '../profile/problems';
 import { weatherProblems } from '../weather/problems';
 
 /** HTTP status of each error that any route can answer with. */
@@ -26,6 +28,8 @@ export const problemStatuses = {
   ...activityProblems,
   ...weatherProblems,
   ...analysisProblems,
+  ...loanProblems,
+  ...profileProblems,
 } as const;
 
 export type ProblemCode = keyof typeof problemStatuses;

@@ -1,10 +1,13 @@
 import { activityRoutes } from '../activities/routes';
 import { analysisRoutes } from '../analysis/routes';
 import { authRoutes } from '../auth/routes';
+import { campaignRoutes } from '../campaigns/routes';
 import { fieldRoutes } from '../fields/routes';
 import { imageryRoutes } from '../imagery/routes';
+import { loanRoutes } from '../loans/routes';
 import { notificationRoutes } from '../notifications/routes';
 import { overviewRoutes } from '../overview/routes';
+import { priceRoutes } from '../prices/routes';
 import { profileRoutes } from '../profile/routes';
 import { scoreRoutes } from '../score/routes';
 import { soilRoutes } from '../soil/routes';
@@ -27,6 +30,9 @@ export const producerRoutes = {
   ...notificationRoutes,
   ...weatherRoutes,
   ...analysisRoutes,
+  ...campaignRoutes,
+  ...priceRoutes,
+  ...loanRoutes,
   ...overviewRoutes,
 };
 

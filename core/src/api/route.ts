@@ -1,9 +1,13 @@
 import { z } from 'zod';
 
+import type { StaffRole } from '../staff/roles';
 import type { ProblemCode } from './problem';
 
-/** Who may call a route. `recentProducer` also requires a sign-in within the last 10 minutes. */
-export type Access = 'public' | 'producer' | 'recentProducer';
+/**
+ * Who may call a route. `recentProducer` also requires a sign-in within the last 10 minutes.
+ * `staff` admits every role, and a role also admits an admin.
+ */
+export type Access = 'public' | 'producer' | 'recentProducer' | 'staff' | StaffRole;
 
 export type RouteResponse =
   | { kind: 'empty'; status: 202 | 204 }

@@ -23,6 +23,9 @@ export function createServices(settings: Settings, clock: Clock, log: Logger): S
     pool,
     db: createDatabase(pool),
     fileStore: createDirectoryFileStore(settings.FILE_STORE_DIRECTORY),
+    archive: settings.ARCHIVE_DIRECTORY
+      ? createDirectoryFileStore(settings.ARCHIVE_DIRECTORY)
+      : null,
     mail: createSmtpMailSender(settings),
     sms: createKannelSmsSender(settings),
     push: createExpoPushSender(settings),

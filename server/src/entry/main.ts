@@ -1,5 +1,12 @@
+import { fileURLToPath } from 'node:url';
+
+import { buildInvitationUrl } from '@farm/core/staff/back-office-url';
+import { invitationRequestSchema } from '@farm/core/staff/schemas';
+
 import { createApi } from '../api';
 import { migrateDatabase } from '../db/migrate';
+import { inviteAdmin } from '../features/staff/invitations';
+import { serveBackOffice } from '../http/serve-back-office';
 import { startJobRunner } from '../jobs/job-runner';
 import type { Services } from '../services';
 import { parseSettings, SettingsError } from '../settings';
@@ -7,11 +14,15 @@ import { createWorkerJobs } from '../worker';
 import { createLogger } from './create-logger';
 import { createServices } from './create-services';
 
-const COMMANDS = new Map<string, (services: Services) => Promise<void>>([
+// Relative to the bundle, server/dist/main.js.
+const BACK_OFFICE_DIRECTORY = fileURLToPath(new URL('../../backoffice/dist', import.meta.url));
+
+const COMMANDS = new Map<string, (services: Services, argument?: string) => Promise<void>>([
   ['all', runAll],
   ['api', runApi],
   ['worker', runWorker],
   ['migrate', ({ pool }) => migrateDatabase(pool)],
+  ['invite-admin', printAdminInvitation],
 ]);
 
 async function runAll(services: Services): Promise<void> {
@@ -21,6 +32,7 @@ async function runAll(services: Services): Promise<void> {
 
 async function runApi(services: Services): Promise<void> {
   const api = await createApi(services);
+  await serveBackOffice(api, BACK_OFFICE_DIRECTORY);
   await api.listen({ host: services.settings.HOST, port: services.settings.PORT });
   await waitForStopSignal();
   await api.close();
@@ -33,22 +45,37 @@ async function runWorker(services: Services): Promise<void> {
   await runner.stop();
 }
 
+async function printAdminInvitation(services: Services, argument?: string): Promise<void> {
+  const { data: email } = invitationRequestSchema.shape.email.safeParse(argument);
+  if (!email) exitWithUsage('Expected an e-mail address: npm start -- invite-admin EMAIL');
+
+  await migrateDatabase(services.pool);
+  const { token, expiresAt } = await inviteAdmin(services, email);
+  const { BACK_OFFICE_ORIGIN, HOST, PORT } = services.settings;
+  console.log(`Single-use invitation for ${email}, valid until ${expiresAt}:`);
+  console.log(buildInvitationUrl(BACK_OFFICE_ORIGIN ?? `http://${HOST}:${PORT}`, token));
+}
+
+function exitWithUsage(message: string): never {
+  console.error(message);
+  process.exit(2);
+}
+
 function waitForStopSignal(): Promise<unknown> {
   return new Promise((resolve) => process.once('SIGINT', resolve).once('SIGTERM', resolve));
 }
 
-const [commandName = 'all'] = process.argv.slice(2);
+const [commandName = 'all', commandArgument] = process.argv.slice(2);
 const runCommand = COMMANDS.get(commandName);
 if (!runCommand) {
-  console.error(`Unknown command "${commandName}". Use one of: ${[...COMMANDS.keys()].join(', ')}`);
-  process.exit(2);
+  exitWithUsage(`Unknown command "${commandName}". Use one of: ${[...COMMANDS.keys()].join(', ')}`);
 }
 
 try {
   const settings = parseSettings(process.env);
   const systemClock = { now: () => new Date() };
   const services = createServices(settings, systemClock, createLogger(settings.LOG_LEVEL));
-  await runCommand(services);
+  await runCommand(services, commandArgument);
   await services.pool.end();
 } catch (error) {
   console.error(error instanceof SettingsError ? error.message : error);

@@ -1,11 +1,20 @@
+import type { Readable } from 'node:stream';
+
 import type { ParsedRouteInput, Route, RouteResult, RouteTable } from '@farm/core/api/route';
+import type { StaffRole } from '@farm/core/staff/roles';
 
 export interface ProducerCaller {
   ownerId: string;
   sessionId: string;
 }
 
-interface CallersByAccess {
+export interface StaffCaller {
+  staffId: string;
+  sessionId: string;
+  role: StaffRole;
+}
+
+interface CallersByAccess extends Record<'staff' | StaffRole, StaffCaller> {
   public: undefined;
   producer: ProducerCaller;
   recentProducer: ProducerCaller;
@@ -23,9 +32,13 @@ export type HandlerRequest<R extends Route> = ParsedRouteInput<R> & {
   clientAddress: string;
 };
 
+/** A file's handler may return a stream in place of the bytes. */
+type HandlerResult<R extends Route> =
+  RouteResult<R> | (R['response'] extends { kind: 'file' } ? Readable : never);
+
 /** One handler for each route of `Table`. */
 export type Handlers<Table extends RouteTable> = {
   [Name in keyof Table]: (
     request: HandlerRequest<Table[Name]>,
-  ) => Promise<RouteResult<Table[Name]>>;
+  ) => Promise<HandlerResult<Table[Name]>>;
 };

@@ -17,6 +17,22 @@ import { sendProblem } from './send-problem';
 const MAX_JSON_BYTES = 1024 * 1024;
 const REQUEST_TIMEOUT_MS = 5 * 60_000;
 
+const CONTENT_SECURITY_POLICY = {
+  useDefaults: false,
+  directives: {
+    defaultSrc: ["'self'"],
+    // The back office's components insert their styles at run time.
+    styleSrc: ["'self'", "'unsafe-inline'"],
+    // Vite inlines small assets.
+    imgSrc: ["'self'", 'data:'],
+    fontSrc: ["'self'", 'data:'],
+    formAction: ["'self'"],
+    baseUri: ["'none'"],
+    objectSrc: ["'none'"],
+    frameAncestors: ["'none'"],
+  },
+};
+
 /** A Fastify server with validation, limits, headers and errors set up, and no routes yet. */
 export async function createHttpServer(
   log: FastifyBaseLogger,
@@ -43,7 +59,7 @@ export async function createHttpServer(
     done();
   });
 
-  await server.register(helmet);
+  await server.register(helmet, { contentSecurityPolicy: CONTENT_SECURITY_POLICY });
   await server.register(compress, { encodings: ['gzip'], globalDecompression: false });
   await server.register(swagger, {
     openapi: {

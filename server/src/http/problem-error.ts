@@ -1,12 +1,13 @@
 import type { InputError, ProblemCode } from '@farm/core/api/problem';
+import type { StaffProblemCode } from '@farm/core/staff/problems';
 
 /** Thrown by a handler to answer with a problem document. `detail` is sent to the caller. */
 export class ProblemError extends Error {
   override readonly name = 'ProblemError';
-  readonly code: ProblemCode;
+  readonly code: ProblemCode | StaffProblemCode;
   readonly inputErrors: InputError[] | undefined;
 
-  constructor(code: ProblemCode, detail: string, options: ProblemOptions = {}) {
+  constructor(code: ProblemCode | StaffProblemCode, detail: string, options: ProblemOptions = {}) {
     super(detail, { cause: options.cause });
     this.code = code;
     this.inputErrors = options.inputErrors;

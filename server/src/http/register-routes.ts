@@ -6,6 +6,7 @@ import {
   type Route,
   type RouteTable,
 } from '@farm/core/api/route';
+import { BACK_OFFICE_PATH } from '@farm/core/staff/back-office-url';
 import type {
   FastifyInstance,
   FastifyReply,
@@ -38,18 +39,25 @@ export function registerRoutes<Table extends RouteTable>(
 ): void {
   for (const [name, route] of Object.entries(routes)) {
     const handle = handlers[name] as UntypedHandler;
+    const authenticate = async (request: FastifyRequest) => {
+      if (route.access === 'public') return;
+      request.caller = await guards[route.access](readBearerToken(request));
+    };
     const options: RouteOptions = {
       method: route.method,
       url: route.path,
       schema: buildSchema(name, route),
       // Runs before the body is read, so that an unknown caller cannot make the server parse one.
-      onRequest: async (request) => {
-        if (route.access === 'public') return;
-        request.caller = await guards[route.access](readBearerToken(request));
-      },
+      onRequest: authenticate,
       handler: async (request, reply) => {
         const { params, query, body, caller, ip: clientAddress } = request;
-        const result = await handle({ params, query, body, caller, clientAddress });
+        const result = await handle({ params, query, body, caller, clientAddress }).catch(
+          async (error: unknown) => {
+            // A request that fails because its account was deleted meanwhile is a 401, not a 500.
+            if (!(error instanceof ProblemError)) await authenticate(request);
+            throw error;
+          },
+        );
         return sendResult(route, result, reply.status(getSuccessStatus(route)));
       },
     };
@@ -109,6 +117,8 @@ function buildSchema(name: string, route: Route): FastifySchema {
   return {
     operationId: name,
     summary: route.summary,
+    // The OpenAPI document is public, so it leaves the staff routes out.
+    hide: route.path.startsWith(BACK_OFFICE_PATH),
     security: route.access === 'public' ? [] : [{ bearer: [] }],
     ...(route.params && { params: route.params }),
     ...(route.query && { querystring: route.query }),

@@ -1,18 +1,20 @@
 import { STATUS_CODES } from 'node:http';
 
 import { type Problem, problemStatuses } from '@farm/core/api/problem';
+import { staffProblems } from '@farm/core/staff/problems';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
 
 import { createInvalidInputError, ProblemError } from './problem-error';
 
+const STATUS_BY_CODE = { ...problemStatuses, ...staffProblems };
 const MAX_REPORTED_INPUT_ERRORS = 20;
 const BYTES_PER_MB = 1024 * 1024;
 
 /** Fastify's error handler: answers any error as RFC 9457 `application/problem+json`. */
 export function sendProblem(error: Error, request: FastifyRequest, reply: FastifyReply): void {
   const { code, message, inputErrors } = toProblemError(error, request);
-  const status = problemStatuses[code];
+  const status = STATUS_BY_CODE[code];
   if (status >= 500) request.log.error({ err: error }, 'Request failed');
 
   const problem: Problem = {

@@ -32,6 +32,8 @@ export interface JobPayloads {
   checkPushReceipts: NoPayload;
   /** Deletes notifications beyond the retention period. */
   purgeNotifications: NoPayload;
+  /** Sends the next batch of notices for the campaigns that have been published. */
+  announceCampaigns: NoPayload;
 }
 
 export type JobName = keyof JobPayloads;
