@@ -15,6 +15,7 @@ function buildInput({
   weather = {},
   zoneDate = '',
   shortageDate = '',
+  isStale = false,
 } = {}) {
   const days = listDays('2026-06-15', '2026-06-21').map((date) => ({
     date,
@@ -29,7 +30,7 @@ function buildInput({
   const shortage = shortageDate ? { date: shortageDate } : null;
   const irrigation = { status: 'advised', shortage, throughDate: '2026-06-21' };
   const outlook = {
-    forecasts: [{ daily: toDailySeries(days) }],
+    forecasts: [{ daily: toDailySeries(days), isStale }],
     fields: fields.map(({ id }) => ({ fieldId: id, forecastIndex: 0, irrigation })),
   };
   return { today, fields, outlook, handledZoneIds: [] };
@@ -98,6 +99,7 @@ test.each([
   ['is missing', { ...buildInput(), outlook: undefined }],
   ['has a null', buildInput({ weather: { '2026-06-16': { minTemperatureC: null } } })],
   ['ends too early', buildInput({ today: '2026-06-20' })],
+  ['the provider failed to refresh', buildInput({ isStale: true })],
 ])('a forecast that %s is incomplete', (_description, input) => {
   expect(computeAttention(input).isForecastComplete).toBe(false);
 });

@@ -53,7 +53,8 @@ export function computeAttention({ today, fields, outlook, handledZoneIds }: Att
     const forecast = forecastIndex === null ? undefined : outlook?.forecasts[forecastIndex];
     const forecastDays = forecast ? listSeriesDays(forecast.daily) : [];
     const days = forecastDays.filter(({ date }) => date >= today && date <= lastDate);
-    if (days.length <= LOOKAHEAD_DAYS || days.some(hasUnknownHazard)) isForecastComplete = false;
+    const hasUnknownDays = days.length <= LOOKAHEAD_DAYS || days.some(hasUnknownHazard);
+    if (hasUnknownDays || forecast?.isStale) isForecastComplete = false;
 
     const findings = [
       ...findHazards(days),
