@@ -16,6 +16,7 @@ import { createPriceHandlers } from './features/prices/handlers';
 import { createProfileHandlers } from './features/profile/handlers';
 import { createScoreHandlers } from './features/score/handlers';
 import { createStaffAdminHandlers } from './features/staff/admin-handlers';
+import { createApplicationHandlers } from './features/staff/application-handlers';
 import { createStaffAuthHandlers } from './features/staff/auth-handlers';
 import { createStaffBenefitHandlers } from './features/staff/benefit-handlers';
 import { createStaffCampaignHandlers } from './features/staff/campaign-handlers';
@@ -51,6 +52,7 @@ export async function createApi(services: Services): Promise<FastifyInstance> {
   const staffHandlers = {
     ...createStaffAuthHandlers(services),
     ...createStaffAdminHandlers(services),
+    ...createApplicationHandlers(services),
     ...createStaffCampaignHandlers(services),
     ...createStaffPriceHandlers(services),
     ...createStaffBenefitHandlers(services),

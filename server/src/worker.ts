@@ -3,6 +3,7 @@ import { createAlertJobs } from './features/alerts/jobs';
 import { createAuthJobs } from './features/auth/jobs';
 import { createCampaignJobs } from './features/campaigns/jobs';
 import { createImageryJobs } from './features/imagery/jobs';
+import { createLoanJobs } from './features/loans/jobs';
 import { createNotificationJobs } from './features/notifications/jobs';
 import { createZoneJobs } from './features/zones/jobs';
 import type { Jobs } from './jobs/job';
@@ -18,5 +19,6 @@ export function createWorkerJobs(services: Services): Jobs {
     ...createNotificationJobs(services),
     ...createAlertJobs(services),
     ...createCampaignJobs(services),
+    ...createLoanJobs(services),
   };
 }

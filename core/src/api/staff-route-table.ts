@@ -1,4 +1,5 @@
 import { staffCampaignRoutes } from '../campaigns/staff-routes';
+import { loanStaffRoutes } from '../loans/staff-routes';
 import { staffPriceRoutes } from '../prices/staff-routes';
 import { staffBenefitRoutes } from '../score/staff-routes';
 import { staffAdminRoutes, staffAuthRoutes } from '../staff/staff-routes';
@@ -8,6 +9,7 @@ import type { ApiClient } from './client';
 export const staffRoutes = {
   ...staffAuthRoutes,
   ...staffAdminRoutes,
+  ...loanStaffRoutes,
   ...staffCampaignRoutes,
   ...staffPriceRoutes,
   ...staffBenefitRoutes,

@@ -34,6 +34,8 @@ export interface JobPayloads {
   purgeNotifications: NoPayload;
   /** Sends the next batch of notices for the campaigns that have been published. */
   announceCampaigns: NoPayload;
+  /** Writes the waiting exports of applications to the bank's archive. */
+  archiveApplications: NoPayload;
 }
 
 export type JobName = keyof JobPayloads;
