@@ -2,6 +2,7 @@ import { useSession } from './features/auth/session-provider';
 import { useInboxSync } from './features/notifications/inbox-queries';
 import { usePushRegistrationSync } from './features/notifications/use-push-registration';
 import { useFieldPrefetch } from './features/overview/use-field-prefetch';
+import { useScorePrefetch } from './features/score/score-queries';
 import { useDailyOpen } from './features/score/use-daily-open';
 
 /** Work that goes on behind every screen while someone is signed in. */
@@ -11,6 +12,7 @@ export function BackgroundTasks() {
 
 function SignedInTasks() {
   useFieldPrefetch();
+  useScorePrefetch();
   useDailyOpen();
   useInboxSync();
   usePushRegistrationSync();

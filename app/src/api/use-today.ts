@@ -8,6 +8,10 @@ import { useAppConfig } from './use-app-config';
 
 const subscribeToFocus = (listener: () => void) => focusManager.subscribe(listener);
 
+export function useBankTimeZone(): string {
+  return useAppConfig().data?.timeZone ?? DEFAULT_TIME_ZONE;
+}
+
 /** Today in the bank's time zone, which may differ from the phone's. Updated on foreground. */
 export function useToday(): CalendarDate {
   return useSyncExternalStore(subscribeToFocus, useTodayGetter());
@@ -16,6 +20,6 @@ export function useToday(): CalendarDate {
 /** `useToday` for a callback, which may run on a later day than the render. */
 export function useTodayGetter(): () => CalendarDate {
   const { clock } = useServices();
-  const timeZone = useAppConfig().data?.timeZone ?? DEFAULT_TIME_ZONE;
+  const timeZone = useBankTimeZone();
   return () => toCalendarDate(clock.now(), timeZone);
 }

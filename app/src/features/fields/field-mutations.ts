@@ -6,6 +6,7 @@ import { useState } from 'react';
 
 import { useApi } from '../../api/api-context';
 import { useServices } from '../../services/services';
+import { refreshScore } from '../score/score-queries';
 import { FIELD_LIST_KEY, getFieldKey } from './field-queries';
 
 /** Returns a function that updates the field `fieldId`, or adds a field when it is undefined. */
@@ -21,6 +22,7 @@ export function useSaveField(fieldId: string | undefined) {
         ? await api.createField({ body: { ...body, id: newFieldId } })
         : await api.updateField({ params: { id: fieldId }, body });
     cacheSavedField(queryClient, saved);
+    if (fieldId === undefined) void refreshScore(queryClient);
   };
 }
 
@@ -66,6 +68,7 @@ export function useDeleteField(onDeleted: () => void) {
       );
       queryClient.removeQueries({ queryKey: getFieldKey(fieldId) });
       void queryClient.invalidateQueries({ queryKey: FIELD_LIST_KEY });
+      void refreshScore(queryClient);
     },
   });
 }

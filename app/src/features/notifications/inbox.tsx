@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, type ScrollViewProps, StyleSheet } from 'react-native';
 
 import { Button } from '../../ui/button';
+import { NextPageButton } from '../../ui/next-page-button';
 import { QueryView } from '../../ui/query-view';
 import { StateMessage } from '../../ui/state-message';
 import { spacing } from '../../ui/theme';
@@ -26,14 +27,6 @@ export function Inbox({ refreshControl, onOpenSettings }: InboxProps) {
       action={<Button label={t('notifications.empty.action')} onPress={onOpenSettings} />}
     />
   );
-  const nextPageButton = (
-    <Button
-      label={t('notifications.showOlder')}
-      isLoading={query.isFetchingNextPage}
-      onPress={() => void query.fetchNextPage()}
-      style={styles.nextPage}
-    />
-  );
 
   return (
     <QueryView query={query}>
@@ -45,7 +38,7 @@ export function Inbox({ refreshControl, onOpenSettings }: InboxProps) {
           contentContainerStyle={styles.list}
           ListHeaderComponent={unreadCount > 0 ? <MarkAllReadButton /> : null}
           ListEmptyComponent={emptyMessage}
-          ListFooterComponent={query.hasNextPage ? nextPageButton : null}
+          ListFooterComponent={<NextPageButton query={query} />}
         />
       )}
     </QueryView>
@@ -71,5 +64,4 @@ function MarkAllReadButton() {
 const styles = StyleSheet.create({
   list: { flexGrow: 1 },
   markAllRead: { alignSelf: 'flex-end' },
-  nextPage: { margin: spacing.lg },
 });

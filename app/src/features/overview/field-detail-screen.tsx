@@ -16,6 +16,8 @@ import { ActivitiesTab } from '../activities/activities-tab';
 import { AnalysisTab } from '../analysis/analysis-tab';
 import { OUTLOOK_KEY } from '../analysis/use-outlook';
 import { FIELD_LIST_KEY, getFieldKey, useField } from '../fields/field-queries';
+import { PRICES_KEY } from '../prices/price-queries';
+import { PriceTab } from '../prices/price-tab';
 import { NextSeasonPrompt } from '../record/next-season-prompt';
 import { SatelliteTab } from './satellite-tab';
 import { useImageryPolling } from './use-imagery-polling';
@@ -27,6 +29,7 @@ const tabs: Record<FieldTab, { icon: IconName; Content: ComponentType<{ field: F
     analysis: { icon: 'chart-line', Content: AnalysisTab },
     weather: { icon: 'weather-partly-cloudy', Content: WeatherTab },
     activities: { icon: 'notebook-outline', Content: ActivitiesTab },
+    price: { icon: 'tag-outline', Content: PriceTab },
   };
 
 export function FieldDetailScreen({ route, navigation }: ScreenProps<'FieldDetail'>) {
@@ -39,7 +42,7 @@ export function FieldDetailScreen({ route, navigation }: ScreenProps<'FieldDetai
   const field = query.data;
   const { refreshButton } = useRefresh(() =>
     Promise.all(
-      [getFieldKey(fieldId), FIELD_LIST_KEY, OUTLOOK_KEY].map((queryKey) =>
+      [getFieldKey(fieldId), FIELD_LIST_KEY, OUTLOOK_KEY, PRICES_KEY].map((queryKey) =>
         queryClient.invalidateQueries({ queryKey }),
       ),
     ),

@@ -6,6 +6,7 @@ import { useTodayGetter } from '../../api/use-today';
 import { BACKGROUND_TASK_OPTIONS } from '../../offline/background-task';
 import { MEMORY_ONLY, useOfflineCache } from '../../offline/offline-cache';
 import { useFields } from '../fields/field-queries';
+import { usePricePrefetch } from '../prices/price-queries';
 import { useWeatherSource } from '../weather/use-weather-source';
 import { prefetchDailyData } from './prefetch-daily-data';
 import { prefetchFields } from './prefetch-fields';
@@ -17,6 +18,7 @@ export function useFieldPrefetch(): void {
   const weatherSource = useWeatherSource();
   const getToday = useTodayGetter();
   const listedFields = useFields().data;
+  usePricePrefetch(listedFields?.map(({ crop }) => crop) ?? []);
 
   async function runPrefetch(fields: FieldOverview[], signal: AbortSignal) {
     const context = { api, cache, weatherSource, signal, today: getToday() };

@@ -8,7 +8,6 @@ export const notificationMessages = {
   unreadTabLabel: { en: 'Notifications, {{count}} unread', tr: 'Bildirimler, {{count}} okunmamış' },
   unread: { en: 'Unread', tr: 'Okunmadı' },
   markAllRead: { en: 'Mark all as read', tr: 'Tümünü okundu say' },
-  showOlder: { en: 'Show older', tr: 'Daha eskileri göster' },
   empty: {
     title: { en: 'No notifications yet', tr: 'Henüz bildirim yok' },
     message: {

@@ -10,6 +10,7 @@ export const overviewMessages = {
     analysis: { en: 'Analysis', tr: 'Analiz' },
     weather: { en: 'Weather', tr: 'Hava' },
     activities: { en: 'Activities', tr: 'İşlemler' },
+    price: { en: 'Price', tr: 'Fiyat' },
   },
   today: {
     title: { en: 'Today', tr: 'Bugün' },

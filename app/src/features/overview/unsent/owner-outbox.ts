@@ -7,6 +7,7 @@ import type { OwnerStore } from '../../../offline/owner-store';
 import type { Ids } from '../../../services/ids';
 import { createActivitySenders } from '../../activities/sync/activity-senders';
 import { FIELD_LIST_KEY, parseFieldId } from '../../fields/field-queries';
+import { refreshScore } from '../../score/score-queries';
 import { createZoneSenders } from '../../zones/sync/zone-senders';
 
 interface OwnerOutboxOptions {
@@ -26,6 +27,7 @@ export function openOwnerOutbox({ api, cache, ownerStore, ids }: OwnerOutboxOpti
     onWritesSent: () => {
       void cache.queryClient.invalidateQueries({ queryKey: FIELD_LIST_KEY });
       void cache.queryClient.invalidateQueries({ predicate: isSingleFieldQuery });
+      void refreshScore(cache.queryClient);
     },
   });
 }

@@ -1,0 +1,32 @@
+import type { CalendarDate } from '@farm/core/calendar/calendar-date';
+import type { PriceHistory } from '@farm/core/prices/price-series';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useFormats } from '../../i18n/use-formats';
+import { Chart } from '../../ui/chart/chart';
+import { insertGaps } from '../../ui/chart/chart-series';
+
+/** Bridges a holiday and a weekly bulletin's missed week, but not a season without trading. */
+const MAX_GAP_DAYS = 14;
+
+export function PriceChart({ history: { period, prices } }: { history: PriceHistory }) {
+  const { t } = useTranslation();
+  const { formatDecimal, formatLira } = useFormats();
+  const [selectedDate, setSelectedDate] = useState<CalendarDate>();
+  const points = insertGaps(
+    prices.map(({ date, pricePerKg }) => ({ date, value: pricePerKg })),
+    MAX_GAP_DAYS,
+  );
+
+  return (
+    <Chart
+      series={[{ label: t('prices.chart.series'), color: 'text', points }]}
+      period={period}
+      formatValue={formatLira}
+      formatTick={formatDecimal}
+      selectedDate={selectedDate}
+      onSelectDate={setSelectedDate}
+    />
+  );
+}

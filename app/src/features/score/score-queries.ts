@@ -1,0 +1,68 @@
+import type { Page } from '@farm/core/api/route';
+import type { ScoreEvent } from '@farm/core/score/schemas';
+import {
+  type InfiniteData,
+  type QueryClient,
+  useInfiniteQuery,
+  useQuery,
+} from '@tanstack/react-query';
+
+import { useApi } from '../../api/api-context';
+import { BACKGROUND_TASK_OPTIONS } from '../../offline/background-task';
+
+const HISTORY_PAGE_SIZE = 30;
+
+const SCORE_KEY = ['score'];
+const SUMMARY_KEY = [...SCORE_KEY, 'summary'];
+const HISTORY_KEY = [...SCORE_KEY, 'history'];
+
+type HistoryPages = InfiniteData<Page<ScoreEvent>>;
+
+const selectEvents = ({ pages }: HistoryPages) => pages.flatMap(({ items }) => items);
+
+export function useScore() {
+  const api = useApi();
+  return useQuery({
+    ...BACKGROUND_TASK_OPTIONS,
+    queryKey: SUMMARY_KEY,
+    queryFn: () => api.getScore(),
+  });
+}
+
+export function useScoreHistory() {
+  const api = useApi();
+  return useInfiniteQuery({
+    ...BACKGROUND_TASK_OPTIONS,
+    queryKey: HISTORY_KEY,
+    queryFn: ({ pageParam }) =>
+      api.listScoreEvents({ query: { cursor: pageParam ?? undefined, limit: HISTORY_PAGE_SIZE } }),
+    initialPageParam: null as string | null,
+    getNextPageParam: ({ nextCursor }) => nextCursor,
+    select: selectEvents,
+  });
+}
+
+/** Stores the score and its history before their tab is first opened. */
+export function useScorePrefetch(): void {
+  useScore();
+  useScoreHistory();
+}
+
+/** Call after every write that may earn or reverse points. */
+export async function refreshScore(queryClient: QueryClient) {
+  // Invalidation alone would reuse a query's first request, which may predate the write.
+  await queryClient.cancelQueries({ queryKey: SCORE_KEY });
+  await queryClient.invalidateQueries({ queryKey: SCORE_KEY });
+}
+
+/** A refetch requests every loaded page, so older pages are kept only while they are shown. */
+export function dropOlderHistoryPages(queryClient: QueryClient): void {
+  const state = queryClient.getQueryState<HistoryPages>(HISTORY_KEY);
+  if (!state?.data || state.data.pages.length === 1) return;
+  const { pages, pageParams } = state.data;
+  queryClient.setQueryData(
+    HISTORY_KEY,
+    { pages: pages.slice(0, 1), pageParams: pageParams.slice(0, 1) },
+    { updatedAt: state.dataUpdatedAt },
+  );
+}
