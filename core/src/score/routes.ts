@@ -1,5 +1,5 @@
-import type { RouteTable } from '../api/route';
-import { scoreSchema } from './schemas';
+import { pageQuerySchema, type RouteTable } from '../api/route';
+import { scoreEventSchema, scoreSchema } from './schemas';
 
 export const scoreRoutes = {
   getScore: {
@@ -15,5 +15,13 @@ export const scoreRoutes = {
     summary: 'Records that the app was opened, which earns a point once a day',
     access: 'producer',
     response: { kind: 'json', schema: scoreSchema },
+  },
+  listScoreEvents: {
+    method: 'GET',
+    path: '/score/events',
+    summary: "The caller's awards and reversals, newest first",
+    access: 'producer',
+    query: pageQuerySchema,
+    response: { kind: 'page', itemSchema: scoreEventSchema },
   },
 } as const satisfies RouteTable;

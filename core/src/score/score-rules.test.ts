@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { getTier } from './score-rules';
+import { getNextTier, getTier } from './score-rules';
 
 test.each([
   [0, 'bronze'],
@@ -10,4 +10,12 @@ test.each([
   [500, 'gold'],
 ])('%i points are %s', (points, expected) => {
   expect(getTier(points)).toBe(expected);
+});
+
+test.each([
+  [199, { tier: 'silver', missingPoints: 1 }],
+  [200, { tier: 'gold', missingPoints: 300 }],
+  [500, null],
+])('the next tier at %i points is %o', (points, expected) => {
+  expect(getNextTier(points)).toEqual(expected);
 });

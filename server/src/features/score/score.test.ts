@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
+import { afterAll, afterEach, beforeAll, beforeEach, describe, expect, test } from 'vitest';
 
 import { createTestField } from '../../../../test/support/test-fields';
 import {
@@ -7,7 +7,9 @@ import {
   type TestProducer,
   type TestServer,
 } from '../../../../test/support/test-server';
+import { signInStaff } from '../../../../test/support/test-staff';
 import { awardPoints, reversePoints } from './ledger';
+import { summarizePoints } from './point-history';
 
 let server: TestServer;
 let producer: TestProducer;
@@ -50,7 +52,12 @@ function reverseZonePoints(sourceKey: string) {
 }
 
 test('a new account is bronze with no points', async () => {
-  expect(await producer.api.getScore()).toEqual({ points: 0, tier: 'bronze', benefits: [] });
+  expect(await producer.api.getScore()).toEqual({
+    points: 0,
+    tier: 'bronze',
+    benefits: [],
+    benefitsAhead: [],
+  });
 });
 
 test('a source record is awarded once', async () => {
@@ -109,4 +116,56 @@ test('field points equal 10 × min(5, fields held) after concurrent creations an
     fields.push(...(await Promise.all(creations)));
     expect(await getPoints()).toBe(10 * Math.min(5, fields.length));
   }
+});
+
+test('the history is paged, with a reversal before its award', async () => {
+  await awardZonePoints('zone-1');
+  await reverseZonePoints('zone-1');
+
+  const first = await producer.api.listScoreEvents({ query: { limit: 1 } });
+  const second = await producer.api.listScoreEvents({ query: { cursor: first.nextCursor } });
+
+  expect([...first.items, ...second.items].map(({ points }) => points)).toEqual([-5, 5]);
+});
+
+test('the summary is net of reversals', async () => {
+  await Promise.all(['zone-1', 'zone-2', 'zone-3'].map((key) => awardZonePoints(key)));
+  await reverseZonePoints('zone-1');
+
+  const summary = await summarizePoints(server.services.db, producer.profile.id);
+
+  expect(summary).toContainEqual({ reason: 'zoneResolved', awardCount: 2, points: 10 });
+});
+
+describe('benefits', () => {
+  const text = { en: 'No fee', tr: 'Ücretsiz' };
+
+  afterEach(() => server.services.db.deleteFrom('tierBenefits').execute());
+
+  test('silver unlocks those of bronze and silver, and has gold ahead', async () => {
+    const { api } = await signInStaff(server, 'editor');
+    for (const tier of ['gold', 'silver', 'bronze'])
+      await api.createBenefit({ body: { tier, text } });
+    await Promise.all(
+      Array.from({ length: 40 }, (_item, index) => awardZonePoints(`zone-${index}`)),
+    );
+
+    expect(await producer.api.getScore()).toMatchObject({
+      tier: 'silver',
+      benefits: [
+        { tier: 'bronze', text },
+        { tier: 'silver', text },
+      ],
+      benefitsAhead: [{ tier: 'gold', text }],
+    });
+  });
+
+  test('an edit from an outdated version is refused', async () => {
+    const { api } = await signInStaff(server, 'editor');
+    const { id, version } = await api.createBenefit({ body: { tier: 'gold', text } });
+    const edit = { params: { id }, body: { tier: 'silver', text, version } };
+    await api.updateBenefit(edit);
+
+    await expect(api.updateBenefit(edit)).rejects.toThrow('409 editConflict');
+  });
 });
