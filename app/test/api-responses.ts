@@ -1,3 +1,5 @@
+import { loanConfig } from './loan-responses';
+
 export const profile = {
   id: '00000000-0000-4000-8000-000000000001',
   displayName: 'Producer A',
@@ -19,9 +21,15 @@ export const apiResponses: Record<string, unknown> = {
     imageryCredit: { tr: 'Test görüntüsü', en: 'Test imagery' },
     weatherCreditUrl: 'https://weather.example.org/',
   },
+  '/applications': [],
+  '/campaigns': [],
   '/fields': [],
+  '/loan-config': loanConfig,
   '/notifications': [],
   '/notifications/toggles': { climate: false, zone: false, campaign: false, application: false },
   '/notifications/unread': { unreadCount: 0 },
+  '/prices': [],
+  '/score': { points: 1, tier: 'bronze', benefits: [], benefitsAhead: [] },
+  '/score/events': [],
   '/score/open': { points: 1, tier: 'bronze', benefits: [] },
 };

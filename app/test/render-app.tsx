@@ -37,7 +37,11 @@ export async function renderApp({ isSignedIn = true, responses, services }: AppO
       if (body === undefined) throw new Error(`No response is defined for ${url}`);
       return typeof body === 'function' ? body(init) : new Response(JSON.stringify(body));
     },
-    files: { shareFile: async () => undefined },
+    files: {
+      shareFile: async () => undefined,
+      shareDownload: async () => undefined,
+      deleteSharedFiles: () => undefined,
+    },
     ids: { createId: () => '00000000-0000-4000-8000-0000000000ff' },
     locale: { getLanguageCodes: () => ['en'] },
     location: createFakeLocation(),

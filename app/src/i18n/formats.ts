@@ -25,15 +25,25 @@ export function createFormats(language: Language) {
     month: createDateFormat({ month: 'short' }),
     monthYear: createDateFormat({ month: 'long', year: 'numeric' }),
   };
-  const dateTimeFormat = new Intl.DateTimeFormat(locale, {
+  const dateTimeOptions: Intl.DateTimeFormatOptions = {
     day: 'numeric',
     month: 'short',
     hour: '2-digit',
     minute: '2-digit',
+  };
+  const dateTimeFormat = new Intl.DateTimeFormat(locale, dateTimeOptions);
+  const fullDateTimeFormat = new Intl.DateTimeFormat(locale, {
+    ...dateTimeOptions,
+    year: 'numeric',
   });
   const decimalFormat = createNumberFormat(0, MAX_FRACTION_DIGITS);
   const tenthsFormat = createNumberFormat(0, 1);
   const liraFormat = createNumberFormat(2, MAX_FRACTION_DIGITS);
+  const percentFormat = new Intl.NumberFormat(locale, {
+    style: 'percent',
+    minimumFractionDigits: 2,
+    maximumFractionDigits: 2,
+  });
   const numberFormats = {
     0: createNumberFormat(0),
     1: createNumberFormat(1),
@@ -45,6 +55,7 @@ export function createFormats(language: Language) {
     dateFormats[style].format(Date.parse(`${date}T00:00:00Z`));
   /** An instant, in the phone's time zone. */
   const formatDateTime = (epochMs: number) => dateTimeFormat.format(epochMs);
+  const formatFullDateTime = (epochMs: number) => fullDateTimeFormat.format(epochMs);
   const formatNumber = (value: number, fractionDigits: keyof typeof numberFormats = 0) =>
     numberFormats[fractionDigits].format(value);
   const formatDecimal = (value: number) => decimalFormat.format(value);
@@ -53,6 +64,10 @@ export function createFormats(language: Language) {
   const formatTemperature = (temperatureC: number) => `${formatNumber(temperatureC, 1)}°`;
   const formatRain = (rainMm: number) => `${formatTenths(rainMm)} mm`;
   const formatLira = (lira: number) => `${liraFormat.format(lira)} TL`;
+  /** Omits the kuruş of a whole amount. */
+  const formatShortLira = (lira: number) =>
+    Number.isInteger(lira) ? `${formatNumber(lira)} TL` : formatLira(lira);
+  const formatPercent = (valuePct: number) => percentFormat.format(valuePct / 100);
   const formatHectares = (areaHa: number) => `${formatNumber(areaHa, 2)} ha`;
   const formatDekar = (areaHa: number) => `${formatNumber(toDekar(areaHa), 1)} dekar`;
   const formatArea = (areaHa: number) => `${formatHectares(areaHa)} (${formatDekar(areaHa)})`;
@@ -60,12 +75,15 @@ export function createFormats(language: Language) {
   return {
     formatDate,
     formatDateTime,
+    formatFullDateTime,
     formatNumber,
     formatDecimal,
     formatTenths,
     formatTemperature,
     formatRain,
     formatLira,
+    formatShortLira,
+    formatPercent,
     formatHectares,
     formatDekar,
     formatArea,

@@ -1,14 +1,15 @@
 import { ApiError, ConnectionError } from '@farm/core/api/client-errors';
 import { useTranslation } from 'react-i18next';
 
-import { allMessages } from './all-messages';
+/** The values of a message's placeholders. */
+export type ErrorParams = Record<string, string | number>;
 
 export function useErrorText() {
   const { t } = useTranslation();
 
   /** The text for a problem code or a zod message code. A newer server may send an unknown one. */
-  function translateErrorCode(code: string): string {
-    return t(`errors.${isKnownCode(code) ? code : 'unexpected'}`);
+  function translateErrorCode(code: string, params?: ErrorParams): string {
+    return t(`errors.${code}`, { ...params, defaultValue: t('errors.unexpected') });
   }
 
   /** The text for anything that a request or a save has thrown. */
@@ -18,8 +19,4 @@ export function useErrorText() {
   }
 
   return { translateErrorCode, describeError };
-}
-
-function isKnownCode(code: string): code is keyof typeof allMessages.errors {
-  return code in allMessages.errors;
 }

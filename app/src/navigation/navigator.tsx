@@ -14,13 +14,22 @@ import { useSession } from '../features/auth/session-provider';
 import { SignInScreen } from '../features/auth/sign-in-screen';
 import { VerifyCodeScreen } from '../features/auth/verify-code-screen';
 import { FieldEditorScreen } from '../features/fields/field-editor-screen';
+import { ApplicationDetailScreen } from '../features/loans/application-detail-screen';
+import { CampaignDetailScreen } from '../features/loans/campaign-detail-screen';
+import { LoanApplicationScreen } from '../features/loans/loan-application-screen';
+import { MyApplicationsScreen } from '../features/loans/my-applications-screen';
 import { AlertGroupScreen } from '../features/notifications/alert-group-screen';
 import { FieldDetailScreen } from '../features/overview/field-detail-screen';
 import { TodayGroupScreen } from '../features/overview/today/today-group-screen';
 import { UnsentWorkScreen } from '../features/overview/unsent/unsent-work-screen';
-import { EditNameScreen, WelcomeScreen } from '../features/profile/name-screens';
+import { ChangePasswordScreen } from '../features/profile/change-password-screen';
+import { ChangeContactScreen, VerifyContactScreen } from '../features/profile/contact-screens';
+import { DeleteAccountScreen } from '../features/profile/delete-account-screen';
+import { DownloadDataScreen } from '../features/profile/download-data-screen';
+import { EditProfileScreen } from '../features/profile/edit-profile-screen';
 import { useLanguageSync } from '../features/profile/use-language-sync';
 import { useProfile } from '../features/profile/use-profile';
+import { WelcomeScreen } from '../features/profile/welcome-screen';
 import { NewSeasonScreen } from '../features/record/new-season-screen';
 import { ProductionHistoryScreen } from '../features/record/production-history-screen';
 import { ZoneDetailScreen } from '../features/zones/zone-detail-screen';
@@ -64,7 +73,12 @@ function SignedInStack() {
       ) : (
         <>
           <Stack.Screen name="Tabs" component={Tabs} />
-          <Stack.Screen name="EditName" component={EditNameScreen} />
+          <Stack.Screen name="EditProfile" component={EditProfileScreen} />
+          <Stack.Screen name="ChangeContact" component={ChangeContactScreen} />
+          <Stack.Screen name="VerifyContact" component={VerifyContactScreen} />
+          <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
+          <Stack.Screen name="DownloadData" component={DownloadDataScreen} />
+          <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
           <Stack.Screen name="FieldDetail" component={FieldDetailScreen} />
           <Stack.Screen name="FieldEditor" component={FieldEditorScreen} />
           <Stack.Screen name="ZoneDetail" component={ZoneDetailScreen} />
@@ -75,6 +89,10 @@ function SignedInStack() {
           <Stack.Screen name="UnsentWork" component={UnsentWorkScreen} />
           <Stack.Screen name="AlertGroup" component={AlertGroupScreen} />
           <Stack.Screen name="TodayGroup" component={TodayGroupScreen} />
+          <Stack.Screen name="CampaignDetail" component={CampaignDetailScreen} />
+          <Stack.Screen name="LoanApplication" component={LoanApplicationScreen} />
+          <Stack.Screen name="MyApplications" component={MyApplicationsScreen} />
+          <Stack.Screen name="ApplicationDetail" component={ApplicationDetailScreen} />
         </>
       )}
     </Stack.Navigator>

@@ -4,12 +4,14 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 export type TabParams = {
   FieldList: undefined;
+  Campaigns: undefined;
+  Score: undefined;
   /** Without `tab` it opens on the inbox. */
   Notifications: { tab: 'inbox' | 'settings' } | undefined;
   Profile: undefined;
 };
 
-export const FIELD_TABS = ['satellite', 'analysis', 'weather', 'activities'] as const;
+export const FIELD_TABS = ['satellite', 'analysis', 'weather', 'activities', 'price'] as const;
 
 export type FieldTab = (typeof FIELD_TABS)[number];
 
@@ -19,7 +21,12 @@ export type StackParams = {
   VerifyCode: { contact: string; isPasswordReset: boolean };
   Welcome: undefined;
   Tabs: NavigatorScreenParams<TabParams> | undefined;
-  EditName: { displayName: string };
+  EditProfile: { displayName: string; region: string; isBankCustomer: boolean };
+  ChangeContact: { currentContact: string };
+  VerifyContact: { contact: string };
+  ChangePassword: undefined;
+  DownloadData: undefined;
+  DeleteAccount: undefined;
   /** Without `fieldId` the editor adds a field. */
   FieldEditor: { fieldId: string } | undefined;
   /** Without `tab` it opens on Satellite. */
@@ -39,6 +46,11 @@ export type StackParams = {
   UnsentWork: undefined;
   AlertGroup: { entryKey: string };
   TodayGroup: { kind: AttentionKind };
+  CampaignDetail: { campaignId: string };
+  /** `campaignId` is null for no campaign. With `draftId` the form continues that draft. */
+  LoanApplication: { campaignId: string | null; draftId?: string };
+  MyApplications: undefined;
+  ApplicationDetail: { applicationId: string };
 };
 
 export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;

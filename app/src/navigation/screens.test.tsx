@@ -14,8 +14,14 @@ const signedOutScreens = [
 
 const signedInScreens = [
   ['Tabs', 'Producer A', { screen: 'Profile' }],
-  ['EditName', 'Your name', { displayName: 'Producer A' }],
+  ['EditProfile', 'Konya', { displayName: 'Producer A', region: 'Konya', isBankCustomer: false }],
+  ['ChangeContact', 'New phone or e-mail', { currentContact: '+905550000001' }],
+  ['VerifyContact', 'new@example.org', { contact: 'new@example.org' }],
+  ['ChangePassword', 'New password', undefined],
+  ['DownloadData', 'All your photos', undefined],
+  ['DeleteAccount', 'What is deleted', undefined],
   ['FieldEditor', 'Find district', undefined],
+  ['MyApplications', 'No applications yet', undefined],
   ['UnsentWork', 'Nothing is waiting', undefined],
   ['NewSeason', 'What was sown next?', { fieldId: 'field-a' }],
 ];

@@ -7,11 +7,13 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useDraftRecovery } from '../features/activities/activity-draft';
+import { CampaignsScreen } from '../features/loans/campaigns-screen';
 import { useUnreadCount } from '../features/notifications/inbox-queries';
 import { NotificationsScreen } from '../features/notifications/notifications-screen';
 import { usePushTaps } from '../features/notifications/use-push-taps';
 import { FieldListScreen } from '../features/overview/field-list-screen';
 import { ProfileScreen } from '../features/profile/profile-screen';
+import { ScoreScreen } from '../features/score/score-screen';
 import { Icon, type IconName } from '../ui/icon';
 import { typography, useColors } from '../ui/theme';
 import type { TabParams } from './routes';
@@ -56,6 +58,16 @@ export function Tabs() {
         name="FieldList"
         component={FieldListScreen}
         options={createTabOptions(t('ui.tabs.fields'), 'view-dashboard', 'view-dashboard-outline')}
+      />
+      <Tab.Screen
+        name="Campaigns"
+        component={CampaignsScreen}
+        options={createTabOptions(t('ui.tabs.campaigns'), 'bank', 'bank-outline')}
+      />
+      <Tab.Screen
+        name="Score"
+        component={ScoreScreen}
+        options={createTabOptions(t('ui.tabs.score'), 'medal', 'medal-outline')}
       />
       <Tab.Screen
         name="Notifications"

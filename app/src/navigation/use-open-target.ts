@@ -14,6 +14,10 @@ export function useOpenTarget() {
       navigation.push('ZoneDetail', { fieldId: target.fieldId, zoneId: target.zoneId });
     } else if (target.type === 'weather' || target.type === 'satellite') {
       navigation.push('FieldDetail', { fieldId: target.fieldId, tab: target.type });
+    } else if (target.type === 'campaign') {
+      navigation.push('CampaignDetail', { campaignId: target.campaignId });
+    } else if (target.type === 'application') {
+      navigation.push('ApplicationDetail', { applicationId: target.applicationId });
     } else {
       navigation.popTo('Tabs', { screen: 'Notifications', params: { tab: 'inbox' } });
     }

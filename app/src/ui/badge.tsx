@@ -8,6 +8,7 @@ const tones = {
   neutral: { background: 'background', content: 'text' },
   notice: { background: 'noticeTint', content: 'text' },
   danger: { background: 'dangerTint', content: 'danger' },
+  strong: { background: 'text', content: 'surface' },
   onMap: { background: 'frame', content: 'onFrame' },
 } as const;
 

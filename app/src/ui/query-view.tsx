@@ -11,14 +11,24 @@ import { StateMessage } from './state-message';
 import { spacing, useColors } from './theme';
 
 interface QueryViewProps<Data> {
-  query: UseQueryResult<Data>;
+  query: UseQueryResult<Data | undefined>;
   /** Shown in place of `children` when the data is an empty array. */
   empty?: ReactNode;
+  /** Shown when the query has succeeded and its `select` finds no record. */
+  missing?: ReactNode;
+  /** Replaces the heading of both the error and the offline state. */
+  errorTitle?: string;
   children: (data: Data) => ReactNode;
 }
 
 /** A query's loading, offline, error and empty states. Cached data stays when a refetch fails. */
-export function QueryView<Data>({ query, empty, children }: QueryViewProps<Data>) {
+export function QueryView<Data>({
+  query,
+  empty,
+  missing,
+  errorTitle,
+  children,
+}: QueryViewProps<Data>) {
   const { t } = useTranslation();
   const { describeError } = useErrorText();
   const colors = useColors();
@@ -31,6 +41,8 @@ export function QueryView<Data>({ query, empty, children }: QueryViewProps<Data>
     const isEmpty = Array.isArray(data) && data.length === 0;
     return isEmpty && empty ? empty : children(data);
   }
+
+  if (query.isSuccess && !query.isFetching) return missing;
 
   if (!query.isError) {
     return (
@@ -47,14 +59,14 @@ export function QueryView<Data>({ query, empty, children }: QueryViewProps<Data>
   return isOnline ? (
     <StateMessage
       icon="alert-circle-outline"
-      title={t('ui.loadFailed')}
+      title={errorTitle ?? t('ui.loadFailed')}
       message={describeError(query.error)}
       action={retryButton}
     />
   ) : (
     <StateMessage
       icon="wifi-off"
-      title={t('ui.offline.title')}
+      title={errorTitle ?? t('ui.offline.title')}
       message={t('ui.offline.noData')}
       action={retryButton}
     />

@@ -1,10 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { useFormats } from '../../i18n/use-formats';
+import { Fact } from '../../ui/fact';
 import { Panel } from '../../ui/panel';
-import { Text } from '../../ui/text';
-import { spacing } from '../../ui/theme';
 import type { LocalZone } from './sync/local-zone';
 import { useDistanceFormat } from './use-distance-format';
 import { useGuidance } from './use-guidance';
@@ -43,21 +41,3 @@ function DistanceFact({ zone }: { zone: LocalZone }) {
 
   return <Fact label={t('zones.facts.distance')} value={describeDistance()} />;
 }
-
-function Fact({ label, value }: { label: string; value: string }) {
-  return (
-    <View accessible style={styles.fact}>
-      <Text color="mutedText">{label}</Text>
-      <Text variant="panelTitle">{value}</Text>
-    </View>
-  );
-}
-
-const styles = StyleSheet.create({
-  fact: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: spacing.md,
-  },
-});

@@ -15,6 +15,7 @@ export const uiMessages = {
   choose: { en: 'Choose', tr: 'Seçin' },
   clear: { en: 'Clear', tr: 'Temizle' },
   search: { en: 'Search', tr: 'Ara' },
+  showOlder: { en: 'Show older', tr: 'Daha eskileri göster' },
   noMatches: {
     en: 'Nothing found. Check the spelling.',
     tr: 'Sonuç bulunamadı. Yazımı kontrol edin.',
@@ -24,6 +25,8 @@ export const uiMessages = {
   hidePassword: { en: 'Hide characters', tr: 'Karakterleri gizle' },
   tabs: {
     fields: { en: 'Fields', tr: 'Tarlalar' },
+    campaigns: { en: 'Campaigns', tr: 'Kampanyalar' },
+    score: { en: 'Score', tr: 'Puan' },
     notifications: { en: 'Notifications', tr: 'Bildirimler' },
     profile: { en: 'Profile', tr: 'Profil' },
   },

@@ -10,11 +10,10 @@ import { Screen } from '../screen';
 import { DiscardGuard } from './discard-guard';
 import type { Form } from './use-form';
 
-interface FormScreenProps<Values extends FormikValues> {
+interface FormProps<Values extends FormikValues> {
   form: Form<Values>;
   title: string;
   subtitle?: string;
-  submitLabel: string;
   /** Icon buttons at the end of the header. */
   actions?: ReactNode;
   /** Lets the screen close with no question, as when its record is being deleted. */
@@ -26,26 +25,39 @@ interface FormScreenProps<Values extends FormikValues> {
 /** A form with its main button pinned at the bottom. */
 export function FormScreen<Values extends FormikValues>({
   form,
+  submitLabel,
+  ...layout
+}: FormProps<Values> & { submitLabel: string }) {
+  const { t } = useTranslation();
+  const submitButton = (
+    <Button
+      kind="main"
+      label={form.submitError instanceof ConnectionError ? t('ui.retry') : submitLabel}
+      isLoading={form.isSubmitting}
+      isDisabled={!form.canSubmit}
+      onPress={form.handleSubmit}
+    />
+  );
+  return <FormLayout form={form} buttons={submitButton} {...layout} />;
+}
+
+/** `FormScreen` for a form that has buttons of its own. */
+export function FormLayout<Values extends FormikValues>({
+  form,
   title,
   subtitle,
-  submitLabel,
+  buttons,
   actions,
   canDiscard = false,
   children,
-}: FormScreenProps<Values>) {
+}: FormProps<Values> & { buttons: ReactNode }) {
   const { t } = useTranslation();
   const { describeError } = useErrorText();
 
   const footer = (
     <>
       {form.submitError && <Banner tone="danger" message={describeError(form.submitError)} />}
-      <Button
-        kind="main"
-        label={form.submitError instanceof ConnectionError ? t('ui.retry') : submitLabel}
-        isLoading={form.isSubmitting}
-        isDisabled={!form.canSubmit}
-        onPress={form.handleSubmit}
-      />
+      {buttons}
     </>
   );
 

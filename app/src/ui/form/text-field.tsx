@@ -1,3 +1,4 @@
+import type { ErrorParams } from '../../i18n/use-error-text';
 import { TextInput, type TextInputProps } from '../text-input';
 import { LabeledControl } from './labeled-control';
 import { useFormField } from './use-form-field';
@@ -6,10 +7,11 @@ export interface TextFieldProps extends TextInputProps {
   name: string;
   label: string;
   hint?: string;
+  errorParams?: ErrorParams;
 }
 
-export function TextField({ name, label, hint, ...inputProps }: TextFieldProps) {
-  const { value, setValue, errorText } = useFormField<string>(name);
+export function TextField({ name, label, hint, errorParams, ...inputProps }: TextFieldProps) {
+  const { value, setValue, errorText } = useFormField<string>(name, errorParams);
   return (
     <LabeledControl label={label} hint={hint} errorText={errorText}>
       <TextInput

@@ -1,0 +1,25 @@
+import type { ProducerApi } from '@farm/core/api/route-table';
+import { queryOptions, useQuery } from '@tanstack/react-query';
+
+import { useApi } from '../../api/api-context';
+
+function buildListOptions(api: ProducerApi) {
+  return queryOptions({
+    queryKey: ['campaigns'],
+    queryFn: () => api.listCampaigns({ query: {} }),
+    // A notification can name a campaign that was published after the last fetch.
+    staleTime: 0,
+  });
+}
+
+export function useCampaigns() {
+  return useQuery(buildListOptions(useApi()));
+}
+
+/** Succeeds with no data when the campaign has ended or was unpublished. */
+export function useCampaign(campaignId: string) {
+  return useQuery({
+    ...buildListOptions(useApi()),
+    select: (campaigns) => campaigns.find(({ id }) => id === campaignId),
+  });
+}
