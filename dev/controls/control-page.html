@@ -51,6 +51,7 @@
     const getJson = async (path) => (await fetch(path)).json();
     const { now } = await getJson('clock');
     const tomorrow = new Date(Date.parse(now) + 86_400_000).toISOString().slice(0, 10);
+    const [newestApplication] = await getJson('applications');
 
     const controls = [
       ['Set the clock', 'PUT', 'clock', { now }],
@@ -60,8 +61,15 @@
         'weather',
         { daily: { time: [tomorrow], temperature_2m_max: [37] } },
       ],
+      [
+        'Set the status of the newest application',
+        'PUT',
+        `applications/${newestApplication?.id ?? '{id}'}/status`,
+        { status: 'approved' },
+      ],
       ['Look for new imagery', 'POST', 'run/imagery'],
       ['Run the climate check', 'POST', 'run/alerts'],
+      ['Announce campaigns', 'POST', 'run/campaigns'],
       ['Wait for all jobs', 'POST', 'settle'],
     ];
 

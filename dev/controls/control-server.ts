@@ -1,6 +1,10 @@
 import { readFile } from 'node:fs/promises';
 
+import { idParamsSchema } from '@farm/core/api/route';
+import { statusMoveSchema } from '@farm/core/loans/staff-schemas';
 import { dailySeriesSchema } from '@farm/core/weather/daily-weather';
+import { searchApplications } from '@farm/server/features/loans/application-queue';
+import { moveApplication } from '@farm/server/features/staff/application-handlers';
 import { deleteStoredWeather } from '@farm/server/features/weather/weather-store';
 import { allowEmptyBodies } from '@farm/server/http/empty-body';
 import { sendProblem } from '@farm/server/http/send-problem';
@@ -17,6 +21,9 @@ const DONE = { done: true };
 const clockSchema = z.object({ now: z.union([z.iso.datetime({ offset: true }), z.iso.date()]) });
 
 const weatherSchema = z.object({ daily: dailySeriesSchema });
+
+// Without the back office's rule that some moves need a reason.
+const moveSchema = z.object(statusMoveSchema.shape);
 
 /** The stand-ins' controls, on loopback. docs/development.md lists the routes. */
 export async function startControlServer(stack: Stack, port: number) {
@@ -48,6 +55,15 @@ export async function startControlServer(stack: Stack, port: number) {
     await deleteStoredWeather(services.db);
     return DONE;
   });
+  server.get('/applications', async () => {
+    const { items } = await searchApplications(services, { order: 'desc' }, { limit: 20 });
+    return items.map(({ id, referenceNumber, status }) => ({ id, referenceNumber, status }));
+  });
+  server.put(
+    '/applications/:id/status',
+    { schema: { params: idParamsSchema, body: moveSchema } },
+    ({ params, body }) => moveApplication(services, null, params.id, body),
+  );
   server.post('/run/imagery', async () => {
     await runScheduledJob(services.db, 'sweepImagery');
     await runScheduledJob(services.db, 'sweepZones');
@@ -58,6 +74,10 @@ export async function startControlServer(stack: Stack, port: number) {
     await services.db.deleteFrom('checkedDays').execute();
     await services.db.deleteFrom('checkedLocations').execute();
     await runScheduledJob(services.db, 'checkClimate');
+    return DONE;
+  });
+  server.post('/run/campaigns', async () => {
+    await runScheduledJob(services.db, 'announceCampaigns');
     return DONE;
   });
   server.post('/settle', () => waitForIdleQueue(services.db).then(() => DONE));

@@ -1,0 +1,48 @@
+import { idParamsSchema, pageQuerySchema, type RouteTable } from '../api/route';
+import { createApplicationInputSchema } from './application-input';
+import { applicationSchema, loanConfigSchema } from './schemas';
+
+export const loanRoutes = {
+  getLoanConfig: {
+    method: 'GET',
+    path: '/loan-config',
+    summary: 'The consent text and the tax rates for the application form',
+    access: 'producer',
+    response: { kind: 'json', schema: loanConfigSchema },
+  },
+  listApplications: {
+    method: 'GET',
+    path: '/applications',
+    summary: "Lists the caller's loan applications, newest first",
+    access: 'producer',
+    query: pageQuerySchema,
+    response: { kind: 'page', itemSchema: applicationSchema },
+  },
+  saveApplication: {
+    method: 'PUT',
+    path: '/applications/:id',
+    summary:
+      "Creates or replaces the draft with the client's id. Without nationalId, a draft keeps its own",
+    access: 'producer',
+    params: idParamsSchema,
+    // The handler applies the schema again, once it has read the campaign and the draft.
+    body: createApplicationInputSchema({ campaign: null, hasStoredNationalId: true }),
+    response: { kind: 'json', schema: applicationSchema },
+  },
+  submitApplication: {
+    method: 'POST',
+    path: '/applications/:id/submit',
+    summary: 'Checks a draft again, freezes it and sends it to the bank. Safe to repeat',
+    access: 'producer',
+    params: idParamsSchema,
+    response: { kind: 'json', schema: applicationSchema },
+  },
+  withdrawApplication: {
+    method: 'POST',
+    path: '/applications/:id/withdraw',
+    summary: 'Withdraws a draft. Safe to repeat',
+    access: 'producer',
+    params: idParamsSchema,
+    response: { kind: 'json', schema: applicationSchema },
+  },
+} as const satisfies RouteTable;

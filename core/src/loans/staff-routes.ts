@@ -1,0 +1,47 @@
+import { z } from 'zod';
+
+import { idParamsSchema, pageQuerySchema, type RouteTable } from '../api/route';
+import {
+  queueEntrySchema,
+  queueFilterSchema,
+  staffApplicationSchema,
+  statusMoveSchema,
+} from './staff-schemas';
+
+export const loanStaffRoutes = {
+  // A POST, because the search text can be a national ID, which must stay out of URLs.
+  searchApplications: {
+    method: 'POST',
+    path: '/staff/api/applications/search',
+    summary: 'Lists the applications that were submitted and match the filter',
+    access: 'creditOfficer',
+    query: pageQuerySchema,
+    body: queueFilterSchema,
+    response: { kind: 'page', itemSchema: queueEntrySchema },
+  },
+  getApplication: {
+    method: 'GET',
+    path: '/staff/api/applications/:id',
+    summary: 'An application with its applicant and how their points were earned',
+    access: 'creditOfficer',
+    params: idParamsSchema,
+    response: { kind: 'json', schema: staffApplicationSchema },
+  },
+  moveApplication: {
+    method: 'POST',
+    path: '/staff/api/applications/:id/status',
+    summary: 'Moves an application to a later status and notifies its owner',
+    access: 'creditOfficer',
+    params: idParamsSchema,
+    body: statusMoveSchema,
+    response: { kind: 'json', schema: staffApplicationSchema },
+  },
+  revealNationalId: {
+    method: 'POST',
+    path: '/staff/api/applications/:id/reveal',
+    summary: "An application's national ID in clear. Each call is audited",
+    access: 'creditOfficer',
+    params: idParamsSchema,
+    response: { kind: 'json', schema: z.object({ nationalId: z.string() }) },
+  },
+} as const satisfies RouteTable;

@@ -1,0 +1,112 @@
+import { mkdtemp, readdir, readFile, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+import type { LoanApplication } from '@farm/core/loans/schemas';
+import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
+
+import {
+  listTestApplications,
+  NATIONAL_ID,
+  saveTestDraft,
+  setApplicationStatus,
+} from '../../../../test/support/test-applications';
+import {
+  startTestServer,
+  type TestProducer,
+  type TestServer,
+} from '../../../../test/support/test-server';
+import { decryptNationalId } from './national-id-cipher';
+
+let archiveDirectory: string;
+let server: TestServer;
+let producer: TestProducer;
+let draft: LoanApplication;
+let exportDirectory: string;
+
+beforeAll(async () => {
+  archiveDirectory = await mkdtemp(join(tmpdir(), 'farm-archive-'));
+  server = await startTestServer({ environment: { ARCHIVE_DIRECTORY: archiveDirectory } });
+});
+beforeEach(async () => {
+  producer = await server.signUp();
+  draft = await saveTestDraft(producer);
+  exportDirectory = join(archiveDirectory, String(draft.referenceNumber));
+});
+afterAll(async () => {
+  await server.stop();
+  await rm(archiveDirectory, { recursive: true });
+});
+
+async function readExport(status: string) {
+  return JSON.parse(await readFile(join(exportDirectory, `${status}.json`), 'utf8'));
+}
+
+async function submitAndApprove() {
+  const submitted = await producer.api.submitApplication({ params: draft });
+  await setApplicationStatus(server, draft.id, 'underReview');
+  await setApplicationStatus(server, draft.id, 'approved');
+  await server.settle();
+  return submitted;
+}
+
+test('the consent text names the archive in both languages', () => {
+  expect(draft.consentText).toEqual({
+    en: expect.stringContaining('archive'),
+    tr: expect.stringContaining('arşiv'),
+  });
+});
+
+test('the submission and the decision each write an export', async () => {
+  await submitAndApprove();
+
+  expect((await readdir(exportDirectory)).sort()).toEqual(['approved.json', 'submitted.json']);
+});
+
+test('a withdrawn draft writes no export', async () => {
+  await producer.api.withdrawApplication({ params: draft });
+  await server.runJob('archiveApplications');
+
+  await expect(readdir(exportDirectory)).rejects.toMatchObject({ code: 'ENOENT' });
+});
+
+test('an export holds the national ID only in encrypted form', async () => {
+  await submitAndApprove();
+
+  const exported = await readExport('approved');
+  const encrypted = Buffer.from(exported.encryptedNationalId, 'base64');
+  expect(JSON.stringify(exported)).not.toContain(NATIONAL_ID);
+  expect(decryptNationalId(server.services.settings, exported.id, encrypted)).toBe(NATIONAL_ID);
+});
+
+describe('when the store fails during the submission and the decision', () => {
+  let submitted: LoanApplication;
+  const repairStore = () => rm(exportDirectory, { recursive: true });
+
+  beforeEach(async () => {
+    // A file in the directory's place makes every write of this application fail.
+    await writeFile(exportDirectory, '');
+    submitted = await submitAndApprove();
+    return repairStore;
+  });
+
+  test('a later run writes the application as it stood at each event', async () => {
+    await repairStore();
+    await server.runJob('archiveApplications');
+
+    expect(await readExport('submitted')).toMatchObject(submitted);
+    expect(await readExport('approved')).toMatchObject({ status: 'approved' });
+  });
+
+  test('deleting the account writes the pending exports first', async () => {
+    await repairStore();
+    await server.sendRequest('DELETE', '/me', producer);
+
+    expect((await readdir(exportDirectory)).sort()).toEqual(['approved.json', 'submitted.json']);
+  });
+
+  test('the account is not deleted while the store still fails', async () => {
+    expect((await server.sendRequest('DELETE', '/me', producer)).status).toBe(503);
+    expect(await listTestApplications(producer)).toHaveLength(1);
+  });
+});

@@ -1,0 +1,53 @@
+import { parseContact } from '@farm/core/auth/contact';
+import { isValidNationalId } from '@farm/core/loans/national-id';
+import type { Applicant } from '@farm/core/loans/schemas';
+import { foldText } from '@farm/core/text/fold-text';
+import { compact, uniq } from 'es-toolkit';
+
+import { computeKeyedHash } from '../../db/keyed-hash';
+import type { Settings } from '../../settings';
+
+interface SearchSource {
+  applicant: Applicant;
+  referenceNumber: number;
+  nationalId: string;
+}
+
+/**
+ * Every term that finds the application. Each prefix of a name's words is a term of its own, so a
+ * search is an exact match on a GIN index, whose selectivity the planner estimates well.
+ */
+export function buildSearchTerms(
+  settings: Settings,
+  { applicant, referenceNumber, nationalId }: SearchSource,
+): string[] {
+  return uniq([
+    ...splitWords(applicant.displayName).flatMap(listPrefixes),
+    ...compact([applicant.phone, applicant.email]),
+    String(referenceNumber),
+    hashNationalId(settings, nationalId),
+  ]);
+}
+
+/** The terms that an application must all have to match `search`. */
+export function parseSearch(settings: Settings, search: string): string[] {
+  if (isValidNationalId(search)) return [hashNationalId(settings, search)];
+  const contact = parseContact(search);
+  if (contact) return [contact.address];
+  const words = splitWords(search);
+  // No terms would match every application.
+  return words.length > 0 ? words : [search];
+}
+
+function splitWords(text: string): string[] {
+  return foldText(text).match(/[\p{L}\p{N}]+/gu) ?? [];
+}
+
+function listPrefixes(word: string): string[] {
+  const letters = Array.from(word);
+  return letters.map((_letter, index) => letters.slice(0, index + 1).join(''));
+}
+
+function hashNationalId(settings: Settings, nationalId: string): string {
+  return computeKeyedHash(settings, `nationalId:${nationalId}`);
+}

@@ -1,0 +1,48 @@
+import type { StatusMove } from '@farm/core/loans/staff-schemas';
+import { type ApplicationStatus, isOpenStatus } from '@farm/core/loans/status-rules';
+
+import type { DatabaseTransaction } from '../../db/database';
+import type { Services } from '../../services';
+import { notifyOwners } from '../notifications/add-notifications';
+import { reversePoints } from '../score/ledger';
+import { readSubmittedApplication } from './application-queue';
+import { assertMoveAllowed, changeStatus } from './change-status';
+import { composeStatusNotice } from './status-notice';
+
+/** Unlike an owner's move, a repeat is refused: of two officers who decide alike, one must lose. */
+export async function applyStaffMove(
+  services: Pick<Services, 'clock' | 'archive'>,
+  trx: DatabaseTransaction,
+  id: string,
+  { status, reason }: StatusMove,
+): Promise<{ previousStatus: ApplicationStatus }> {
+  const { clock } = services;
+  const { ownerId, referenceNumber } = await readSubmittedApplication(trx, id);
+  await trx
+    .selectFrom('profiles')
+    .select('id')
+    .where('id', '=', ownerId)
+    .forNoKeyUpdate()
+    .execute();
+  // Read again, because the lock's previous holder may have moved or deleted the application.
+  const { status: previousStatus } = await readSubmittedApplication(trx, id);
+  assertMoveAllowed('staff', previousStatus, status);
+
+  const change = { id, status, reason: reason || null, isArchived: !isOpenStatus(status) };
+  await changeStatus(services, { trx, ownerId, clock }, change);
+  if (status === 'withdrawn') {
+    await reversePoints(
+      trx,
+      { ownerId, reason: 'applicationSubmitted', sourceKey: id },
+      clock.now(),
+    );
+  }
+  const text = composeStatusNotice(referenceNumber, status);
+  const content = { kind: 'application' as const, applicationId: id, text };
+  await notifyOwners(
+    trx,
+    { ownerIds: [ownerId], eventKey: `${id}:${status}`, content },
+    clock.now(),
+  );
+  return { previousStatus };
+}

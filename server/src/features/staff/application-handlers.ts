@@ -1,0 +1,52 @@
+import type { loanStaffRoutes } from '@farm/core/loans/staff-routes';
+import type { StaffApplication, StatusMove } from '@farm/core/loans/staff-schemas';
+
+import type { Handlers } from '../../http/handlers';
+import type { Services } from '../../services';
+import {
+  readStaffApplication,
+  readSubmittedApplication,
+  searchApplications,
+} from '../loans/application-queue';
+import { decryptNationalId } from '../loans/national-id-cipher';
+import { applyStaffMove } from '../loans/staff-moves';
+import { recordAuditEntry } from './audit-log';
+
+export function createApplicationHandlers(
+  services: Pick<Services, 'db' | 'clock' | 'settings' | 'archive'>,
+): Handlers<typeof loanStaffRoutes> {
+  const { db, clock, settings } = services;
+  return {
+    searchApplications: ({ body, query }) => searchApplications(services, body, query),
+
+    getApplication: ({ params }) => readStaffApplication(db, params.id),
+
+    moveApplication: ({ caller, params, body }) =>
+      moveApplication(services, caller.staffId, params.id, body),
+
+    revealNationalId: ({ caller: { staffId }, params: { id } }) =>
+      db.transaction().execute(async (trx) => {
+        const { encryptedNationalId } = await readSubmittedApplication(trx, id);
+        const event = { staffId, action: 'nationalIdRevealed' as const, targetId: id };
+        await recordAuditEntry(trx, event, clock.now());
+        return { nationalId: decryptNationalId(settings, id, encryptedNationalId) };
+      }),
+  };
+}
+
+/** The move and its audit entry. `staffId` is null when no staff member is acting. */
+export function moveApplication(
+  services: Pick<Services, 'db' | 'clock' | 'archive'>,
+  staffId: string | null,
+  id: string,
+  move: StatusMove,
+): Promise<StaffApplication> {
+  return services.db.transaction().execute(async (trx) => {
+    const { previousStatus } = await applyStaffMove(services, trx, id, move);
+    // The reason is free text about a person, so the audit log does not get it.
+    const details = { previousStatus, status: move.status };
+    const event = { staffId, action: 'applicationStatusChanged' as const, targetId: id, details };
+    await recordAuditEntry(trx, event, services.clock.now());
+    return readStaffApplication(trx, id);
+  });
+}
