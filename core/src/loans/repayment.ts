@@ -22,7 +22,7 @@ interface Loan {
 }
 
 /** Amounts are in lira, and each is a whole number of kuruş. */
-export interface RepaymentEstimate {
+interface RepaymentEstimate {
   /** The amount of every payment, except that the last one takes up the rounding. */
   instalment: number;
   payments: Payment[];
