@@ -1,6 +1,8 @@
 import { parsePhoneNumberFromString } from 'libphonenumber-js/mobile';
 import { z } from 'zod';
 
+import type { Profile } from '../profile/schemas';
+
 /** A mobile number in E.164, or an e-mail address in lower case. */
 export type Contact =
   | { kind: 'phone'; address: string; country: string | undefined }
@@ -20,6 +22,16 @@ export function parseContact(text: string): Contact | undefined {
   return phone?.isValid()
     ? { kind: 'phone', address: phone.number, country: phone.country }
     : undefined;
+}
+
+/** A profile has a phone number or an e-mail address, and never both. */
+export function getProfileContact({
+  phone,
+  email,
+}: Pick<Profile, 'phone' | 'email'>): Pick<Contact, 'kind' | 'address'> {
+  return phone === null
+    ? { kind: 'email', address: email ?? '' }
+    : { kind: 'phone', address: phone };
 }
 
 export const contactSchema = z

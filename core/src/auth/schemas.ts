@@ -15,7 +15,7 @@ const codeSchema = z
 
 const passwordSchema = z.string('required').max(MAX_PASSWORD_LENGTH, 'tooLong');
 
-export const newPasswordSchema = passwordSchema.min(MIN_PASSWORD_LENGTH, 'passwordTooShort');
+const newPasswordSchema = passwordSchema.min(MIN_PASSWORD_LENGTH, 'passwordTooShort');
 
 export const codeRequestSchema = z.object({
   contact: contactSchema,
@@ -38,6 +38,18 @@ export const passwordLoginSchema = z.object({
   contact: contactSchema,
   password: passwordSchema.min(1, 'required'),
 });
+
+export const codeProofSchema = codeVerificationSchema.pick({ code: true });
+
+export const passwordProofSchema = passwordLoginSchema.pick({ password: true });
+
+export const reauthenticationSchema = z.union([codeProofSchema, passwordProofSchema], 'required');
+
+export type Reauthentication = z.infer<typeof reauthenticationSchema>;
+
+export const contactChangeSchema = codeVerificationSchema.pick({ contact: true, code: true });
+
+export const passwordChangeSchema = z.object({ password: newPasswordSchema });
 
 export const signInSchema = z.object({ token: z.string(), profile: profileSchema });
 

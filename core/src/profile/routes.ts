@@ -17,4 +17,18 @@ export const profileRoutes = {
     body: profileUpdateSchema,
     response: { kind: 'json', schema: profileSchema },
   },
+  exportAccount: {
+    method: 'GET',
+    path: '/me/export',
+    summary: "A ZIP archive of the caller's records and photos",
+    access: 'recentProducer',
+    response: { kind: 'file', contentType: 'application/zip' },
+  },
+  deleteAccount: {
+    method: 'DELETE',
+    path: '/me',
+    summary: "Deletes the caller's account with all its records, photos and sessions",
+    access: 'recentProducer',
+    response: { kind: 'empty', status: 204 },
+  },
 } as const satisfies RouteTable;

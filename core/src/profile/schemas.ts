@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { languageSchema } from '../text/language';
 import { createRequiredTextSchema } from '../text/text-schema';
+import { regionSchema } from './region';
 
 export const displayNameSchema = createRequiredTextSchema(80);
 
@@ -20,6 +21,13 @@ export const profileSchema = z.object({
 
 export type Profile = z.infer<typeof profileSchema>;
 
-export const profileUpdateSchema = z
-  .object({ displayName: displayNameSchema, language: languageSchema })
+export const profileDetailsSchema = z.object({
+  displayName: displayNameSchema,
+  region: regionSchema,
+  /** Declared by the person, and not verified. */
+  isBankCustomer: z.boolean('required'),
+});
+
+export const profileUpdateSchema = profileDetailsSchema
+  .extend({ language: languageSchema })
   .partial();

@@ -24,8 +24,13 @@ const VALUE_WORDS = new Set(
 
 /** CSV as a spreadsheet with Turkish regional settings reads it: semicolons and decimal commas. */
 export function formatSpreadsheetCsv(rows: Cell[][]): string {
+  return BYTE_ORDER_MARK + formatCsvRows(rows);
+}
+
+/** For rows that continue a file which `formatSpreadsheetCsv` began. */
+export function formatCsvRows(rows: Cell[][]): string {
   const textRows = rows.map((row) => row.map(formatCell));
-  return BYTE_ORDER_MARK + Papa.unparse(textRows, { delimiter: ';' });
+  return Papa.unparse(textRows, { delimiter: ';' });
 }
 
 function formatCell(cell: Cell): string {

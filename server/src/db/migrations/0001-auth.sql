@@ -10,7 +10,7 @@ create table profiles (
   is_bank_customer boolean not null default false,
   language language_code not null,
   created_at timestamptz not null,
-  check (phone is not null or email is not null)
+  check ((phone is null) <> (email is null))
 );
 
 create table sessions (
@@ -18,6 +18,8 @@ create table sessions (
   owner_id uuid not null references profiles on delete cascade,
   token_hash bytea not null unique,
   signed_in_at timestamptz not null,
+  -- The last code or password that was given within the session. It does not extend the lifetime.
+  reauthenticated_at timestamptz,
   last_used_at timestamptz not null
 );
 create index on sessions (owner_id);
@@ -36,3 +38,5 @@ create table rate_limits (
   points integer not null default 0,
   expire bigint
 );
+-- A key is `<limit name>:<subject hash>`. Account deletion finds a subject's counters by the hash.
+create index on rate_limits (split_part(key, ':', 2));

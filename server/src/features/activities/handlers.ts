@@ -5,7 +5,7 @@ import type { Services } from '../../services';
 import { createWriteRunner } from '../fields/write-runner';
 import { listActivities, readOwnedActivity, toActivity } from './activity-store';
 import { deleteActivity, saveActivity } from './activity-writes';
-import { attachPhoto, readPhoto, removePhoto, storePhotoFile } from './photos';
+import { attachPhoto, discardPhotoFile, readPhoto, removePhoto, storePhotoFile } from './photos';
 
 export function createActivityHandlers(
   services: Pick<Services, 'db' | 'clock' | 'settings' | 'fileStore'>,
@@ -29,9 +29,15 @@ export function createActivityHandlers(
       // Fails before the costly decoding, which runs outside the transaction.
       await readOwnedActivity(db, ownerId, params.id);
       const photoKey = await storePhotoFile(services, ownerId, body);
-      return toActivity(
-        await runWrite(ownerId, (context) => attachPhoto(context, params, photoKey)),
-      );
+      try {
+        return toActivity(
+          await runWrite(ownerId, (context) => attachPhoto(context, params, photoKey)),
+        );
+      } catch (error) {
+        // The activity or the whole account may have been deleted during the upload.
+        await discardPhotoFile(db, photoKey);
+        throw error;
+      }
     },
 
     getActivityPhoto: ({ caller: { ownerId }, params }) => readPhoto(services, ownerId, params),

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import type { Database } from '../../db/database';
 import { createNotFoundError } from '../../http/problem-error';
 import { enqueueJob } from '../../jobs/enqueue-job';
 import type { Services } from '../../services';
@@ -28,6 +29,12 @@ export async function storePhotoFile(
   await reserveFileKey(db, key);
   await fileStore.putFile(key, photo);
   return key;
+}
+
+/** Purges a stored file now instead of when its reservation expires, unless it was attached. */
+export async function discardPhotoFile(db: Database, photoKey: string): Promise<void> {
+  await discardFile(db, photoKey);
+  await enqueueJob(db, 'purgeOrphanFiles', {});
 }
 
 /** Replaces the activity's photo, unless `photoId` was attached or removed before. */

@@ -44,7 +44,7 @@ export async function sendCode(
 
   const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
   const row = {
-    ...hashCode(settings, contact, code),
+    ...hashCode(settings, contact.address, code),
     attemptCount: 0,
     expiresAt: new Date(clock.now().getTime() + CODE_LIFETIME_MINUTES * 60_000),
   };
@@ -65,10 +65,10 @@ export async function sendCode(
 /** Checks the code, then runs `action` in the transaction that consumes it. */
 export async function redeemCode<Result>(
   { db, clock, settings }: Pick<Services, 'db' | 'clock' | 'settings'>,
-  { contact, code }: { contact: Contact; code: string },
+  { contact, code }: { contact: Pick<Contact, 'address'>; code: string },
   action: (trx: DatabaseTransaction) => Promise<Result>,
 ): Promise<Result> {
-  const { contactHash, codeHash } = hashCode(settings, contact, code);
+  const { contactHash, codeHash } = hashCode(settings, contact.address, code);
 
   // Outside the transaction, so that a failed attempt still counts.
   const issuedCode = await db
@@ -100,9 +100,9 @@ export async function redeemCode<Result>(
   });
 }
 
-function hashCode(settings: Services['settings'], contact: Contact, code: string) {
+function hashCode(settings: Services['settings'], address: string, code: string) {
   return {
-    contactHash: computeKeyedHash(settings, contact.address),
-    codeHash: computeKeyedHash(settings, `${contact.address}:${code}`),
+    contactHash: computeKeyedHash(settings, address),
+    codeHash: computeKeyedHash(settings, `${address}:${code}`),
   };
 }

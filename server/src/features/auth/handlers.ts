@@ -2,7 +2,10 @@ import type { authRoutes } from '@farm/core/auth/routes';
 import { DEFAULT_LANGUAGE } from '@farm/core/text/language';
 
 import type { Handlers } from '../../http/handlers';
+import { changeContact, changePassword } from './change-credentials';
 import { type CodeServices, sendCode } from './codes';
+import { reauthenticate } from './reauthenticate';
+import { endOtherSessions } from './sessions';
 import { signInWithCode, signInWithPassword } from './sign-in';
 
 export function createAuthHandlers(services: CodeServices): Handlers<typeof authRoutes> {
@@ -22,5 +25,11 @@ export function createAuthHandlers(services: CodeServices): Handlers<typeof auth
     logOut: async ({ caller }) => {
       await db.deleteFrom('sessions').where('id', '=', caller.sessionId).execute();
     },
+    logOutOthers: ({ caller }) => db.transaction().execute((trx) => endOtherSessions(trx, caller)),
+    // The route's access rule is the whole check.
+    checkRecentSignIn: () => Promise.resolve(),
+    reauthenticate: ({ caller, body }) => reauthenticate(services, caller, body),
+    changeContact: ({ caller, body }) => changeContact(services, caller, body),
+    changePassword: ({ caller, body }) => changePassword(services, caller, body.password),
   };
 }

@@ -12,14 +12,16 @@ export function createProducerGuards({
   async function authenticate(token: string) {
     const session = await resumeSession(db, token, clock.now());
     if (!session) throw new ProblemError('unauthenticated', 'The token is unknown or has expired');
-    return { ownerId: session.ownerId, sessionId: session.id, signedInAt: session.signedInAt };
+    const authenticatedAt = session.reauthenticatedAt ?? session.signedInAt;
+    return { ownerId: session.ownerId, sessionId: session.id, authenticatedAt };
   }
 
   return {
     producer: authenticate,
     recentProducer: async (token) => {
       const caller = await authenticate(token);
-      if (clock.now().getTime() - caller.signedInAt.getTime() > RECENT_SIGN_IN_MINUTES * 60_000) {
+      const elapsedMs = clock.now().getTime() - caller.authenticatedAt.getTime();
+      if (elapsedMs > RECENT_SIGN_IN_MINUTES * 60_000) {
         throw new ProblemError(
           'recentSignInRequired',
           `This route requires a sign-in within the last ${RECENT_SIGN_IN_MINUTES} minutes`,

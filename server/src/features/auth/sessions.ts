@@ -1,7 +1,9 @@
 import type { ExpressionBuilder } from 'kysely';
 
-import type { Database } from '../../db/database';
+import type { Database, DatabaseTransaction } from '../../db/database';
 import type { DB } from '../../db/tables';
+import type { ProducerCaller } from '../../http/handlers';
+import { lockAccount } from './account-lock';
 import { generateToken, hashToken } from './tokens';
 
 const DAY_MS = 24 * 60 * 60_000;
@@ -25,7 +27,7 @@ export async function createSession(db: Database, ownerId: string, now: Date): P
 export async function resumeSession(db: Database, token: string, now: Date) {
   const session = await db
     .selectFrom('sessions')
-    .select(['id', 'ownerId', 'signedInAt', 'lastUsedAt'])
+    .select(['id', 'ownerId', 'signedInAt', 'reauthenticatedAt', 'lastUsedAt'])
     .where('tokenHash', '=', hashToken(token))
     .where((eb) => eb.not(isExpired(eb, now)))
     .executeTakeFirst();
@@ -37,6 +39,19 @@ export async function resumeSession(db: Database, token: string, now: Date) {
       .execute();
   }
   return session;
+}
+
+/** The account stays locked until `trx` ends, so no sign-in can add a session before then. */
+export async function endOtherSessions(
+  trx: DatabaseTransaction,
+  caller: ProducerCaller,
+): Promise<void> {
+  await lockAccount(trx, caller);
+  await trx
+    .deleteFrom('sessions')
+    .where('ownerId', '=', caller.ownerId)
+    .where('id', '!=', caller.sessionId)
+    .execute();
 }
 
 export async function deleteExpiredSessions(db: Database, now: Date): Promise<void> {

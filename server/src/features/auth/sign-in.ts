@@ -16,7 +16,7 @@ import { hashPassword, verifyPassword } from './passwords';
 import { toProfile } from './profile-row';
 import { createSession } from './sessions';
 
-const LOGINS_PER_CONTACT: RateLimit = {
+export const LOGINS_PER_CONTACT: RateLimit = {
   name: 'loginsPerContact',
   maxPerHour: 10,
   problemCode: 'rateLimited',
@@ -28,7 +28,7 @@ const LOGINS_PER_ADDRESS: RateLimit = {
   problemCode: 'rateLimited',
 };
 
-type SignInServices = Pick<Services, 'db' | 'pool' | 'clock' | 'settings'>;
+export type SignInServices = Pick<Services, 'db' | 'pool' | 'clock' | 'settings'>;
 
 export async function signInWithCode(
   services: SignInServices,

@@ -1,24 +1,24 @@
 import type { profileRoutes } from '@farm/core/profile/routes';
 
 import type { Handlers } from '../../http/handlers';
-import type { Services } from '../../services';
-import { toProfile } from '../auth/profile-row';
+import { readProfileRow, toProfile } from '../auth/profile-row';
+import { deleteAccount, type DeletionServices } from './delete-account';
+import { exportAccount, type ExportServices } from './export-account';
 
-export function createProfileHandlers({
-  db,
-}: Pick<Services, 'db'>): Handlers<typeof profileRoutes> {
-  async function getProfile(ownerId: string) {
-    const query = db.selectFrom('profiles').selectAll().where('id', '=', ownerId);
-    return toProfile(await query.executeTakeFirstOrThrow());
-  }
+export function createProfileHandlers(
+  services: DeletionServices & ExportServices,
+): Handlers<typeof profileRoutes> {
+  const { db } = services;
 
   return {
-    getProfile: ({ caller }) => getProfile(caller.ownerId),
+    getProfile: async ({ caller }) => toProfile(await readProfileRow(db, caller.ownerId)),
     updateProfile: async ({ caller, body }) => {
       if (Object.keys(body).length > 0) {
         await db.updateTable('profiles').set(body).where('id', '=', caller.ownerId).execute();
       }
-      return getProfile(caller.ownerId);
+      return toProfile(await readProfileRow(db, caller.ownerId));
     },
+    exportAccount: ({ caller }) => exportAccount(services, caller.ownerId),
+    deleteAccount: ({ caller }) => deleteAccount(services, caller),
   };
 }

@@ -1,0 +1,70 @@
+import { getProfileContact } from '@farm/core/auth/contact';
+import { sql } from 'kysely';
+
+import type { DatabaseTransaction } from '../../db/database';
+import { computeKeyedHash } from '../../db/keyed-hash';
+import type { ProducerCaller } from '../../http/handlers';
+import { enqueueJob } from '../../jobs/enqueue-job';
+import type { Services } from '../../services';
+import { lockAccount } from '../auth/account-lock';
+import { lockFields } from '../fields/field-revisions';
+import { archiveOwnerApplications } from '../loans/archive';
+
+export type DeletionServices = Pick<Services, 'db' | 'settings' | 'archive'>;
+
+/** Every owned row cascades from the profile. A trigger hands the photos to `purgeOrphanFiles`. */
+export function deleteAccount(services: DeletionServices, caller: ProducerCaller): Promise<void> {
+  const { db, settings } = services;
+  const { ownerId } = caller;
+
+  return db.transaction().execute(async (trx) => {
+    const profile = await lockAccount(trx, caller);
+    await archiveOwnerApplications(services, trx, ownerId);
+    const fieldIds = await listPresentAndDeletedFieldIds(trx, ownerId);
+    // The cascade would lock the fields in no fixed order, and deadlock with an imagery batch.
+    await lockFields(trx, fieldIds);
+    await trx.deleteFrom('profiles').where('id', '=', ownerId).execute();
+
+    const contactHash = computeKeyedHash(settings, getProfileContact(profile).address);
+    await trx.deleteFrom('signInCodes').where('contactHash', '=', contactHash).execute();
+    await trx
+      .deleteFrom('rateLimits')
+      .where(sql`split_part(key, ':', 2)`, 'in', [contactHash, computeKeyedHash(settings, ownerId)])
+      .execute();
+
+    await removeFieldsFromJobs(trx, fieldIds);
+    await enqueueJob(trx, 'purgeOrphanFiles', {});
+  });
+}
+
+async function listPresentAndDeletedFieldIds(trx: DatabaseTransaction, ownerId: string) {
+  const rows = await trx
+    .selectFrom('fields')
+    .select('id')
+    .where('ownerId', '=', ownerId)
+    .union(
+      trx
+        .selectFrom('deletedFields')
+        .select('id')
+        .where('ownerId', '=', ownerId)
+        // Clients choose the ids, so a deleted one may now be another owner's.
+        .where(sql<boolean>`not exists (select from fields where id = deleted_fields.id)`),
+    )
+    .execute();
+  return rows.map(({ id }) => id);
+}
+
+/** A job can hold several owners' fields, so it is deleted only if it has none left. */
+async function removeFieldsFromJobs(trx: DatabaseTransaction, fieldIds: string[]): Promise<void> {
+  // The queue's public view has no payload column.
+  const { rows } = await sql<{ id: number; isEmpty: boolean }>`
+    update graphile_worker._private_jobs
+    set payload = jsonb_set(
+      payload::jsonb, '{fieldIds}', (payload -> 'fieldIds')::jsonb - ${fieldIds}::text[]
+    )
+    where (payload -> 'fieldIds')::jsonb ?| ${fieldIds}::text[]
+    returning id, json_array_length(payload -> 'fieldIds') = 0 as is_empty
+  `.execute(trx);
+  const emptyJobIds = rows.filter(({ isEmpty }) => isEmpty).map(({ id }) => id);
+  await sql`select from graphile_worker.complete_jobs(${emptyJobIds})`.execute(trx);
+}
