@@ -1,5 +1,15 @@
+import type { StaffRole } from '@farm/core/staff/roles';
+
 import type { TestServer } from '../../support/test-server';
+import type { TestStaff } from '../../support/test-staff';
 import type { OwnedRecords } from './owned-records';
+
+/** Returns valid input, which may refer to the owner's records or to records that it creates. */
+type InputBuilder = (
+  records: OwnedRecords & { admin: TestStaff },
+  server: TestServer,
+  callerToken?: string,
+) => unknown;
 
 export interface AccessCase {
   /**
@@ -9,12 +19,18 @@ export interface AccessCase {
    * - `owned`: names a record, and answers 404 to everyone but its owner.
    */
   scope: 'public' | 'signedIn' | 'owned';
-  /** Valid input that refers to the owner's records. */
-  buildInput?: (records: OwnedRecords, server: TestServer) => unknown;
+  buildInput?: InputBuilder;
+}
+
+export interface StaffAccessCase {
+  /** Who the route must answer: anyone, every staff role, or the given role and an admin. */
+  scope: 'public' | 'staff' | StaffRole;
+  buildInput?: InputBuilder;
 }
 
 /** By route name. */
 export type AccessCases = Record<string, AccessCase>;
+export type StaffAccessCases = Record<string, StaffAccessCase>;
 
 export const fieldCase: AccessCase = {
   scope: 'owned',
