@@ -9,9 +9,9 @@ import { Text } from '../../ui/text';
 import { spacing } from '../../ui/theme';
 
 const DIRECTION_ICONS = {
-  up: 'arrow-up-bold-box',
-  down: 'arrow-down-bold-box-outline',
-  unchanged: 'equal-box',
+  up: 'trending-up',
+  down: 'trending-down',
+  unchanged: 'trending-neutral',
 } as const;
 
 export function PriceChange({ series }: { series: PriceSeries }) {
@@ -25,7 +25,7 @@ export function PriceChange({ series }: { series: PriceSeries }) {
 
   return (
     <View accessible style={styles.row}>
-      <Icon name={DIRECTION_ICONS[direction]} size={40} />
+      <Icon name={DIRECTION_ICONS[direction]} size={36} />
       <View style={styles.text}>
         <Text variant="label">
           {t(`prices.change.${direction}`, {

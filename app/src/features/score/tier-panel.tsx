@@ -1,5 +1,5 @@
 import type { Score } from '@farm/core/score/schemas';
-import { getNextTier } from '@farm/core/score/score-rules';
+import { getNextTier, MIN_POINTS_BY_TIER } from '@farm/core/score/score-rules';
 import { computeTierProgress } from '@farm/core/score/tier-progress';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -25,7 +25,11 @@ export function TierPanel({ score: { points, tier } }: { score: Score }) {
 
   return (
     <Panel accessible style={[styles.panel, { backgroundColor: colors.frame }]}>
-      <ScoreGauge fraction={computeTierProgress(points)}>
+      <ScoreGauge
+        fraction={computeTierProgress(points)}
+        startPoints={MIN_POINTS_BY_TIER[tier]}
+        endPoints={nextTier && MIN_POINTS_BY_TIER[nextTier.tier]}
+      >
         {/* The gauge has a fixed size, and the readout is already large. */}
         <Text variant="readout" color="onFrame" allowFontScaling={false}>
           {formatNumber(points)}
@@ -47,6 +51,6 @@ export function TierPanel({ score: { points, tier } }: { score: Score }) {
 
 const styles = StyleSheet.create({
   panel: { alignItems: 'center', gap: spacing.xs, paddingTop: spacing.xl },
-  tier: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, marginTop: spacing.md },
+  tier: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   nextTier: { textAlign: 'center' },
 });
