@@ -8,7 +8,8 @@ export const staffCampaignRoutes = {
     method: 'GET',
     path: '/staff/api/campaigns',
     summary: 'Campaigns in every phase, newest first',
-    access: 'editor',
+    // Credit officers filter the application queue by campaign.
+    access: 'staff',
     query: pageQuerySchema,
     response: { kind: 'page', itemSchema: staffCampaignSchema },
   },

@@ -11,6 +11,7 @@ export const contentCases: AccessCases = {
 
 export const contentStaffCases: StaffAccessCases = {
   ...buildEditorCases('Campaign', () => buildCampaignInput({ publishAt: null })),
+  listAllCampaigns: { scope: 'staff' },
   ...buildEditorCases('Benefit', () => ({ tier: 'gold', text: { en: 'No fee', tr: 'Ücretsiz' } })),
   ...buildEditorCases('Price', () => ({
     crop: 'wheat',

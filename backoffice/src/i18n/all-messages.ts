@@ -1,0 +1,44 @@
+import { cropNames } from '@farm/core/crops/crop-names';
+import type { StaffProblemCode } from '@farm/core/staff/problems';
+import type { Message, MessageTree } from '@farm/core/text/message-tree';
+
+import { authMessages } from './messages/auth';
+import { benefitMessages, benefitResourceMessages } from './messages/benefits';
+import {
+  campaignErrorMessages,
+  campaignMessages,
+  campaignResourceMessages,
+} from './messages/campaigns';
+import { editingErrorMessages, editingMessages } from './messages/editing';
+import { errorMessages } from './messages/errors';
+import { loanMessages } from './messages/loans';
+import { priceErrorMessages, priceMessages, priceResourceMessages } from './messages/prices';
+import { auditMessages, staffMessages } from './messages/staff';
+import { tierMessages, uiMessages } from './messages/ui';
+
+export const allMessages = {
+  // react-admin looks up an error's message as it is, so error codes are top-level keys.
+  ...errorMessages,
+  ...editingErrorMessages,
+  ...campaignErrorMessages,
+  ...priceErrorMessages,
+  resources: {
+    applications: { name: loanMessages.title },
+    campaigns: campaignResourceMessages,
+    prices: priceResourceMessages,
+    benefits: benefitResourceMessages,
+    members: { name: staffMessages.title },
+    audit: { name: auditMessages.title },
+  },
+  ui: uiMessages,
+  crops: cropNames,
+  tiers: tierMessages,
+  auth: authMessages,
+  loans: loanMessages,
+  editing: editingMessages,
+  campaigns: campaignMessages,
+  prices: priceMessages,
+  benefits: benefitMessages,
+  staff: staffMessages,
+  audit: auditMessages,
+} satisfies MessageTree & Record<StaffProblemCode, Message>;

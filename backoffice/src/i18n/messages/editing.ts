@@ -1,0 +1,18 @@
+export const editingMessages = {
+  languages: { tr: { en: 'Turkish', tr: 'Türkçe' }, en: { en: 'English', tr: 'İngilizce' } },
+  inLanguage: {
+    tr: { en: '%{label} in Turkish', tr: '%{label} (Türkçe)' },
+    en: { en: '%{label} in English', tr: '%{label} (İngilizce)' },
+  },
+  deleteTitle: { en: 'Delete this record?', tr: 'Bu kayıt silinsin mi?' },
+  deleteWarning: { en: 'This cannot be undone.', tr: 'Bu işlem geri alınamaz.' },
+  deleted: { en: 'Deleted', tr: 'Silindi' },
+};
+
+export const editingErrorMessages = {
+  editConflict: {
+    en: 'Not saved: another editor has changed this. Press Refresh at the top to load their changes; what you typed stays.',
+    tr: 'Kaydedilmedi: başka bir editör bu kaydı değiştirdi. Değişiklikleri almak için üstteki Yenile’ye basın; yazdıklarınız korunur.',
+  },
+  tooManyDecimals: { en: 'Use fewer decimals.', tr: 'Daha az ondalık basamak girin.' },
+};
