@@ -10,4 +10,14 @@ export const browserFiles: Files = {
     URL.revokeObjectURL(link.href);
     return Promise.resolve();
   },
+
+  async shareDownload({ name, mediaType, url, headers, signal }) {
+    const response = await fetch(url, { headers, signal });
+    if (!response.ok) throw new Error(`GET ${url} answered with status ${response.status}`);
+    const content = new Uint8Array(await response.arrayBuffer());
+    await browserFiles.shareFile({ name, mediaType, content });
+  },
+
+  // The page keeps no copy of a download.
+  deleteSharedFiles: () => undefined,
 };

@@ -1,5 +1,11 @@
+import { readFile } from 'node:fs/promises';
+
+import { unzipSync } from 'fflate';
+
 import { getButton, getHeading, getTab, getTextbox } from '../support/browser/controls';
 import { expect, test } from '../support/browser/fixtures';
+
+const ELEVEN_MINUTES_MS = 11 * 60_000;
 
 test.beforeEach(async ({ page, openSignedIn }) => {
   await openSignedIn();
@@ -19,16 +25,22 @@ test('the chosen language reaches the server and outlasts a restart', async ({
   await expect(getTab(page, 'Profil')).toBeVisible();
 });
 
-test('a saved name shows on the profile', async ({ page }) => {
-  await getButton(page, 'Change name').click();
+test('a saved name, region and customer flag show on the profile', async ({ page }) => {
+  await getButton(page, 'Edit my details').click();
   await getTextbox(page, 'Your name').fill('Producer B');
+  await getButton(page, 'Province or district').click();
+  await page.getByPlaceholder('Search').fill('cumra');
+  await getButton(page, 'Çumra, Konya').click();
+  await page.getByRole('radio', { name: 'Yes' }).click();
   await getButton(page, 'Save').click();
 
   await expect(page.getByText('Producer B')).toBeVisible();
+  await expect(page.getByText('Çumra, Konya')).toBeVisible();
+  await expect(page.getByText('Bank customer', { exact: true })).toBeVisible();
 });
 
 test('leaving a form asks before typed text is lost', async ({ page }) => {
-  await getButton(page, 'Change name').click();
+  await getButton(page, 'Edit my details').click();
   await getTextbox(page, 'Your name').fill('Producer B');
 
   await getButton(page, 'Back').click();
@@ -71,7 +83,7 @@ test("the next producer on the phone does not get the last one's cache", async (
 });
 
 test('a revoked token leads to the sign-in screen, which says why', async ({ page, producer }) => {
-  await getButton(page, 'Change name').click();
+  await getButton(page, 'Edit my details').click();
   await getTextbox(page, 'Your name').fill('Producer B');
   await producer.api.logOut();
 
@@ -79,4 +91,56 @@ test('a revoked token leads to the sign-in screen, which says why', async ({ pag
 
   await expect(getButton(page, 'Send code')).toBeVisible();
   await expect(page.getByRole('alert')).toContainText('You were signed out');
+});
+
+test('a producer whose sign-in is old secures, downloads and deletes the account', async ({
+  page,
+  server,
+  producer,
+}) => {
+  await test.step('sets a password after confirming by code', async () => {
+    server.advanceClock(ELEVEN_MINUTES_MS);
+    await page.getByRole('link', { name: 'Set a password' }).click();
+    await getTextbox(page, 'New password').fill('first password');
+    await getButton(page, 'Save').click();
+    await getButton(page, 'Send code').click();
+    await expect(getTextbox(page, 'Code')).toBeVisible();
+    await getTextbox(page, 'Code').fill(server.readCode(producer.contact));
+    await getButton(page, 'Confirm').click();
+    await expect(page.getByRole('link', { name: 'Change your password' })).toBeVisible();
+  });
+
+  await test.step('changes the contact after confirming by password', async () => {
+    server.advanceClock(ELEVEN_MINUTES_MS);
+    await page.getByRole('link', { name: 'Phone' }).click();
+    await getTextbox(page, 'New phone or e-mail').fill('new@example.org');
+    await getButton(page, 'Continue').click();
+    await getTextbox(page, 'Password').fill('wrong password');
+    await getButton(page, 'Confirm').click();
+    await expect(page.getByText('That password is wrong')).toBeVisible();
+    await getTextbox(page, 'Password').fill('first password');
+    await getButton(page, 'Confirm').click();
+    await expect(getTextbox(page, 'Code')).toBeVisible();
+    await getTextbox(page, 'Code').fill(server.readCode('new@example.org'));
+    await getButton(page, 'Save').click();
+    await expect(page.getByRole('link', { name: 'new@example.org' })).toBeVisible();
+  });
+
+  await test.step('downloads the data', async () => {
+    await page.getByRole('link', { name: 'Download my data' }).click();
+    const download = page.waitForEvent('download');
+    await getButton(page, 'Download').click();
+    const archive = unzipSync(await readFile(await (await download).path()));
+    expect(Buffer.from(archive['profile.csv']).toString()).toContain('new@example.org');
+    await getButton(page, 'Back').click();
+  });
+
+  await test.step('deletes the account', async () => {
+    await page.getByRole('link', { name: 'Delete my account' }).click();
+    await expect(page.getByText('A loan that you have signed stays with the bank')).toBeVisible();
+    await getButton(page, 'Delete my account').click();
+    await getButton(page, 'Yes, delete my account').click();
+    await expect(page.getByText('Your account has been deleted.')).toBeVisible();
+    await expect(producer.api.getProfile()).rejects.toMatchObject({ problem: { status: 401 } });
+  });
 });

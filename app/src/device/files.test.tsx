@@ -16,7 +16,7 @@ function readSharedFile() {
 test('the share sheet gets a cached file with the given name and media type', async () => {
   await deviceFiles.shareFile(file);
 
-  expect(shareAsync).toHaveBeenLastCalledWith('file:///mock/cache/history.csv', {
+  expect(shareAsync).toHaveBeenLastCalledWith('file:///mock/cache/shared/history.csv', {
     mimeType: 'text/csv',
   });
 });
@@ -27,4 +27,26 @@ test('a second file of the same name replaces the first', async () => {
   await deviceFiles.shareFile(file);
 
   expect(await readSharedFile()).toBe('Ürün;Buğday');
+});
+
+test('a download is written to disk and then shared', async () => {
+  await deviceFiles.shareDownload({
+    name: 'my-data.zip',
+    mediaType: 'application/zip',
+    url: 'https://api.example.org/me/export',
+    headers: {},
+    signal: new AbortController().signal,
+    onProgress: jest.fn(),
+  });
+
+  // The mock makes no request, and writes the URL as the file's content.
+  expect(await readSharedFile()).toBe('mock:https://api.example.org/me/export');
+});
+
+test('deleting the shared files removes the cached copy', async () => {
+  await deviceFiles.shareFile(file);
+
+  deviceFiles.deleteSharedFiles();
+
+  expect(new File('file:///mock/cache/shared/history.csv').exists).toBe(false);
 });

@@ -10,3 +10,11 @@ export interface OwnerStore {
 /** Provided only while someone is signed in. */
 export const [OwnerStoreContext, useOwnerStore] =
   createRequiredContext<OwnerStore>('OwnerStoreContext');
+
+/** Deletes the owner's outbox and drafts, which the end of a session keeps. */
+export function deleteUnsentWork({ database, ownerId }: OwnerStore): Promise<void> {
+  return database.executeBatch([
+    ['delete from outbox where owner_id = ?', [ownerId]],
+    ['delete from drafts where owner_id = ?', [ownerId]],
+  ]);
+}

@@ -6,7 +6,19 @@ interface SharedFile {
   content: string | Uint8Array<ArrayBuffer>;
 }
 
+interface Download extends Omit<SharedFile, 'content'> {
+  url: string;
+  headers: Record<string, string>;
+  signal: AbortSignal;
+  /** Receives the number of bytes downloaded so far. */
+  onProgress: (byteCount: number) => void;
+}
+
 export interface Files {
   /** Offers `file` in the share sheet, from which the user saves or sends it. */
   shareFile: (file: SharedFile) => Promise<void>;
+  /** Streams `url` to disk, and then offers that file in the share sheet. */
+  shareDownload: (download: Download) => Promise<void>;
+  /** Deletes the app's own copies of the files that it has shared. */
+  deleteSharedFiles: () => void;
 }

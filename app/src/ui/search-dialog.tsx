@@ -1,14 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Header } from './header';
+import { FullScreenDialog } from './full-screen-dialog';
 import type { Option } from './option';
 import { Text } from './text';
 import { TextInput } from './text-input';
-import { MAIN_CONTROL_HEIGHT, spacing, useColors } from './theme';
+import { MAIN_CONTROL_HEIGHT, spacing } from './theme';
 import { Touchable } from './touchable';
 
 interface SearchDialogProps<Value> {
@@ -27,7 +27,6 @@ export function SearchDialog<Value>({
   onClose,
 }: SearchDialogProps<Value>) {
   const { t } = useTranslation();
-  const colors = useColors();
   const insets = useSafeAreaInsets();
   const [searchText, setSearchText] = useState('');
 
@@ -37,47 +36,41 @@ export function SearchDialog<Value>({
   }
 
   return (
-    <Modal statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.dialog, { backgroundColor: colors.surface }]}
-      >
-        <Header title={title} onBack={onClose} />
-        <View style={styles.row}>
-          <TextInput
-            accessibilityLabel={t('ui.search')}
-            placeholder={t('ui.search')}
-            inputMode="search"
-            autoCorrect={false}
-            value={searchText}
-            onChangeText={setSearchText}
-          />
-        </View>
-        <FlatList
-          data={findOptions(searchText)}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={{ paddingBottom: insets.bottom }}
-          ItemSeparatorComponent={Separator}
-          ListEmptyComponent={
-            searchText === '' ? null : (
-              <Text color="mutedText" style={styles.row}>
-                {t('ui.noMatches')}
-              </Text>
-            )
-          }
-          renderItem={({ item }) => (
-            <Touchable onPress={() => selectOption(item)} style={styles.row}>
-              <Text variant="label">{item.label}</Text>
-              {item.description !== undefined && (
-                <Text variant="caption" color="mutedText">
-                  {item.description}
-                </Text>
-              )}
-            </Touchable>
-          )}
+    <FullScreenDialog title={title} onClose={onClose}>
+      <View style={styles.row}>
+        <TextInput
+          accessibilityLabel={t('ui.search')}
+          placeholder={t('ui.search')}
+          inputMode="search"
+          autoCorrect={false}
+          value={searchText}
+          onChangeText={setSearchText}
         />
-      </KeyboardAvoidingView>
-    </Modal>
+      </View>
+      <FlatList
+        data={findOptions(searchText)}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ paddingBottom: insets.bottom }}
+        ItemSeparatorComponent={Separator}
+        ListEmptyComponent={
+          searchText === '' ? null : (
+            <Text color="mutedText" style={styles.row}>
+              {t('ui.noMatches')}
+            </Text>
+          )
+        }
+        renderItem={({ item }) => (
+          <Touchable onPress={() => selectOption(item)} style={styles.row}>
+            <Text variant="label">{item.label}</Text>
+            {item.description !== undefined && (
+              <Text variant="caption" color="mutedText">
+                {item.description}
+              </Text>
+            )}
+          </Touchable>
+        )}
+      />
+    </FullScreenDialog>
   );
 }
 
@@ -86,7 +79,6 @@ function Separator() {
 }
 
 const styles = StyleSheet.create({
-  dialog: { flex: 1 },
   row: {
     justifyContent: 'center',
     minHeight: MAIN_CONTROL_HEIGHT,

@@ -2,12 +2,19 @@ import { useTranslation } from 'react-i18next';
 
 import { TextField } from '../../ui/form/text-field';
 
-export function ContactField({ onSubmit }: { onSubmit?: () => void }) {
+interface ContactFieldProps {
+  label?: string;
+  hint?: string;
+  onSubmit?: () => void;
+}
+
+export function ContactField({ label, hint, onSubmit }: ContactFieldProps) {
   const { t } = useTranslation();
   return (
     <TextField
       name="contact"
-      label={t('auth.contact')}
+      label={label ?? t('auth.contact')}
+      hint={hint}
       inputMode="email"
       autoComplete="username"
       autoCapitalize="none"

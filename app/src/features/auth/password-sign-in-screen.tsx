@@ -9,10 +9,10 @@ import type { ScreenProps } from '../../navigation/routes';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { FormScreen } from '../../ui/form/form-screen';
-import { PasswordField } from '../../ui/form/password-field';
 import { useForm } from '../../ui/form/use-form';
 import { ScrollContent } from '../../ui/scroll-content';
 import { ContactField } from './contact-field';
+import { CurrentPasswordField } from './password-fields';
 import { useSession } from './session-provider';
 import { useRequestCode } from './use-request-code';
 
@@ -43,12 +43,7 @@ export function PasswordSignInScreen({ navigation, route }: ScreenProps<'Passwor
     <FormScreen form={form} title={t('auth.usePassword')} submitLabel={t('auth.signIn')} canDiscard>
       <ScrollContent>
         <ContactField />
-        <PasswordField
-          name="password"
-          label={t('auth.password')}
-          autoComplete="current-password"
-          onSubmitEditing={() => form.handleSubmit()}
-        />
+        <CurrentPasswordField />
         <Button
           kind="text"
           label={t('auth.forgotPassword')}

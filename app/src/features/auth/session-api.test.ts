@@ -24,7 +24,7 @@ test('a 401 ends the session and deletes its token', async () => {
 
   await expect(api.getProfile()).rejects.toThrow('401');
 
-  expect(store.getState()).toEqual({ session: null, wasRevoked: true });
+  expect(store.getState()).toEqual({ session: null, endReason: 'revoked' });
   expect(await secrets.read('session')).toBeNull();
 });
 

@@ -11,17 +11,20 @@ interface Session extends z.infer<typeof storedSessionSchema> {
   initialProfile?: Profile;
 }
 
+/** `revoked` means that the server ended the session. */
+type EndReason = 'signedOut' | 'revoked' | 'accountDeleted';
+
 export interface SessionState {
   session: Session | null;
-  /** The last session was ended by the server, not by the user. */
-  wasRevoked: boolean;
+  /** Set from the end of a session until the next sign-in or restart. */
+  endReason?: EndReason;
 }
 
 export type SessionStore = Awaited<ReturnType<typeof loadSessionStore>>;
 
 export async function loadSessionStore(secrets: Secrets) {
   const listeners = new Set<() => void>();
-  let state: SessionState = { session: await readStoredSession(secrets), wasRevoked: false };
+  let state: SessionState = { session: await readStoredSession(secrets) };
 
   function setState(newState: SessionState) {
     state = newState;
@@ -37,16 +40,16 @@ export async function loadSessionStore(secrets: Secrets) {
     startSession: async ({ token, profile }: SignIn) => {
       const storedSession = { token, ownerId: profile.id };
       await secrets.write('session', JSON.stringify(storedSession));
-      setState({ session: { ...storedSession, initialProfile: profile }, wasRevoked: false });
+      setState({ session: { ...storedSession, initialProfile: profile } });
     },
-    endSession: async () => {
+    endSession: async (endReason: EndReason = 'signedOut') => {
       await secrets.delete('session');
-      setState({ session: null, wasRevoked: false });
+      setState({ session: null, endReason });
     },
     /** Ignores the token of an earlier session, whose response can arrive after a new sign-in. */
     revokeToken: async (token: string) => {
       if (token !== state.session?.token) return;
-      setState({ session: null, wasRevoked: true });
+      setState({ session: null, endReason: 'revoked' });
       await secrets.delete('session');
     },
   };

@@ -17,7 +17,7 @@ import { useRequestCode } from './use-request-code';
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const { t } = useTranslation();
-  const { wasRevoked } = useSession();
+  const { endReason } = useSession();
   const requestCode = useRequestCode();
   const form = useForm({
     schema: codeRequestSchema,
@@ -31,7 +31,8 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
 
   return (
     <FormScreen form={form} title={t('ui.appName')} submitLabel={t('auth.sendCode')} canDiscard>
-      {wasRevoked && <Banner icon="logout" message={t('errors.unauthenticated')} />}
+      {endReason === 'accountDeleted' && <Banner icon="check" message={t('auth.accountDeleted')} />}
+      {endReason === 'revoked' && <Banner icon="logout" message={t('errors.unauthenticated')} />}
       <ScrollContent>
         <View style={styles.picture}>
           <ParcelPicture />

@@ -1,39 +1,27 @@
 import type { Profile } from '@farm/core/profile/schemas';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Button } from '../../ui/button';
 import { Panel } from '../../ui/panel';
 import { Text } from '../../ui/text';
-import { formatContact } from '../auth/format-contact';
+import { IconLine } from './icon-line';
 
 export function AccountPanel({ profile }: { profile: Profile }) {
-  const { displayName, phone, email } = profile;
+  const { displayName, region, isBankCustomer } = profile;
   const { t } = useTranslation();
   const navigation = useNavigation();
 
   return (
     <Panel>
       <Text variant="figure">{displayName}</Text>
-      {phone !== null && <ContactRow label={t('profile.phone')} address={phone} />}
-      {email !== null && <ContactRow label={t('profile.email')} address={email} />}
+      <IconLine icon="map-marker-outline" text={region || t('profile.noRegion')} />
+      <IconLine icon="bank-outline" text={t(`profile.customer.${isBankCustomer ? 'yes' : 'no'}`)} />
       <Button
         icon="pencil-outline"
-        label={t('profile.editName')}
-        onPress={() => navigation.navigate('EditName', { displayName })}
+        label={t('profile.edit')}
+        onPress={() => navigation.navigate('EditProfile', { displayName, region, isBankCustomer })}
       />
     </Panel>
-  );
-}
-
-function ContactRow({ label, address }: { label: string; address: string }) {
-  return (
-    <View>
-      <Text variant="caption" color="mutedText">
-        {label}
-      </Text>
-      <Text>{formatContact(address)}</Text>
-    </View>
   );
 }

@@ -3,9 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { QueryView } from '../../ui/query-view';
 import { Screen } from '../../ui/screen';
 import { ScrollContent } from '../../ui/scroll-content';
+import { AccountLinks, DataLinks } from './account-links';
 import { AccountPanel } from './account-panel';
 import { LanguagePanel } from './language-panel';
 import { SignOutButton } from './sign-out-button';
+import { SignOutOthersButton } from './sign-out-others-button';
 import { useProfile } from './use-profile';
 
 export function ProfileScreen() {
@@ -16,10 +18,17 @@ export function ProfileScreen() {
     <Screen title={t('ui.tabs.profile')}>
       <ScrollContent>
         <QueryView query={profileQuery}>
-          {(profile) => <AccountPanel profile={profile} />}
+          {(profile) => (
+            <>
+              <AccountPanel profile={profile} />
+              <AccountLinks profile={profile} />
+            </>
+          )}
         </QueryView>
         <LanguagePanel />
         <SignOutButton />
+        <SignOutOthersButton />
+        <DataLinks />
       </ScrollContent>
     </Screen>
   );

@@ -3,21 +3,26 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useApi } from '../../api/api-context';
+import { useServices } from '../../services/services';
 import { Button } from '../../ui/button';
 import { ConfirmDialog } from '../../ui/confirm-dialog';
 import { useErrorToast } from '../../ui/toast';
 import { useSession } from '../auth/session-provider';
+import { useUnsentRecordCount } from './use-unsent-record-count';
 
 export function SignOutButton() {
   const { t } = useTranslation();
   const { endSession } = useSession();
+  const { files } = useServices();
   const api = useApi();
+  const unsentCount = useUnsentRecordCount();
   const [isConfirming, setIsConfirming] = useState(false);
   const signOut = useMutation({
     mutationFn: async () => {
       // Sign-out must work offline too. The phone holds the only copy of the token.
       await Promise.allSettled([api.logOut()]);
       await endSession();
+      files.deleteSharedFiles();
     },
     onError: useErrorToast(),
   });
@@ -28,7 +33,11 @@ export function SignOutButton() {
       <ConfirmDialog
         isVisible={isConfirming}
         title={t('profile.signOutQuestion')}
-        message={t('profile.signOutMessage')}
+        message={
+          unsentCount > 0
+            ? t('profile.signOutUnsent', { count: unsentCount })
+            : t('profile.signOutMessage')
+        }
         confirmLabel={t('profile.confirmSignOut')}
         isLoading={signOut.isPending}
         onConfirm={signOut.mutate}

@@ -1,8 +1,9 @@
-import type { profileUpdateSchema } from '@farm/core/profile/schemas';
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import type { Profile, profileUpdateSchema } from '@farm/core/profile/schemas';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import type { z } from 'zod';
 
 import { useApi } from '../../api/api-context';
+import { useOfflineCache } from '../../offline/offline-cache';
 import { useSession } from '../auth/session-provider';
 
 const queryKey = ['profile'];
@@ -17,13 +18,18 @@ export function useProfile() {
   });
 }
 
+/** Returns a function that stores the profile which a write has answered with. */
+export function useStoreProfile() {
+  const cache = useOfflineCache();
+  return (profile: Profile) => cache.updateData(queryKey, () => profile, profile);
+}
+
 export function useUpdateProfile() {
   const api = useApi();
-  const queryClient = useQueryClient();
   return useMutation({
     // Updates in one scope run in order, so the last response is the newest profile.
     scope: { id: 'profile' },
     mutationFn: (body: z.input<typeof profileUpdateSchema>) => api.updateProfile({ body }),
-    onSuccess: (profile) => queryClient.setQueryData(queryKey, profile),
+    onSuccess: useStoreProfile(),
   });
 }

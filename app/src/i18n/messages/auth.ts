@@ -30,6 +30,20 @@ export const authMessages = {
     en: `At least ${MIN_PASSWORD_LENGTH} characters. Your other phones will be signed out.`,
     tr: `En az ${MIN_PASSWORD_LENGTH} karakter. Diğer telefonlarınızdaki oturumlar kapanır.`,
   },
+  accountDeleted: { en: 'Your account has been deleted.', tr: 'Hesabınız silindi.' },
+  reauthentication: {
+    title: { en: 'Confirm it is you', tr: 'Kimliğinizi doğrulayın' },
+    byPassword: {
+      en: 'For your security, enter your current password to continue.',
+      tr: 'Güvenliğiniz için devam etmeden önce mevcut şifrenizi girin.',
+    },
+    byCode: {
+      en: 'For your security, we will first send a code to',
+      tr: 'Güvenliğiniz için önce size bir kod göndereceğiz:',
+    },
+    useCode: { en: 'Send me a code instead', tr: 'Şifre yerine kod gönder' },
+    confirm: { en: 'Confirm', tr: 'Doğrula' },
+  },
   errors: {
     invalidContact: {
       en: 'Enter a mobile number (05XX XXX XX XX) or an e-mail address',
@@ -62,6 +76,18 @@ export const authMessages = {
     invalidCredentials: {
       en: 'The phone, e-mail or password is wrong. Try again, or sign in with a code.',
       tr: 'Telefon, e-posta veya şifre hatalı. Tekrar deneyin ya da kodla giriş yapın.',
+    },
+    wrongPassword: {
+      en: 'That password is wrong. Try again, or ask for a code.',
+      tr: 'Şifre hatalı. Tekrar deneyin ya da kod isteyin.',
+    },
+    contactUnchanged: {
+      en: 'You already sign in with this one',
+      tr: 'Zaten bununla giriş yapıyorsunuz',
+    },
+    contactInUse: {
+      en: 'Another account uses this phone or e-mail. Go back and enter a different one.',
+      tr: 'Bu telefon veya e-posta başka bir hesapta kullanılıyor. Geri dönüp başka birini girin.',
     },
     smsCountryUnsupported: {
       en: 'We cannot send a text message to that country. Use your e-mail address.',
