@@ -1,4 +1,5 @@
 import type { ProblemCode } from '@farm/core/api/problem';
+import { cropNames } from '@farm/core/crops/crop-names';
 
 import type { Message, Translations } from './message-tree';
 import { activityMessages } from './messages/activities';
@@ -6,7 +7,6 @@ import { analysisMessages } from './messages/analysis';
 import { authMessages } from './messages/auth';
 import { campaignMessages } from './messages/campaigns';
 import { chartMessages } from './messages/chart';
-import { cropMessages } from './messages/crops';
 import { fieldMessages } from './messages/fields';
 import { imageryMessages } from './messages/imagery';
 import { loanMessages } from './messages/loans';
@@ -30,7 +30,7 @@ export const allMessages = {
   numbers: numberMessages,
   auth: authMessages,
   profile: profileMessages,
-  crops: cropMessages,
+  crops: cropNames,
   fields: fieldMessages,
   imagery: imageryMessages,
   zones: zoneMessages,

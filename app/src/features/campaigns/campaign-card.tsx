@@ -16,7 +16,7 @@ import { useMonthlyRatePct } from './use-monthly-rate-pct';
 
 const KIND_ICONS: Record<Campaign['kind'], IconName> = {
   loan: 'tractor-variant',
-  inputCard: 'credit-card-chip-outline',
+  inputCard: 'credit-card-outline',
 };
 
 export function CampaignCard({ campaign }: { campaign: Campaign }) {

@@ -112,9 +112,12 @@ export const loanMessages = {
   repayment: {
     title: { en: 'Estimated repayment', tr: 'Tahmini geri ödeme' },
     monthlyPayments: { en: 'a month, for {{count}} months', tr: 'her ay, {{count}} taksit' },
-    payments_one: { en: 'one payment, in month {{months}}', tr: 'tek ödeme, {{months}} ayda' },
-    payments_other: { en: 'each, in months {{months}}', tr: 'her taksit, {{months}} aylarda' },
-    monthNumber: { en: '{{month}}', tr: '{{month}}.' },
+    payments_one: { en: 'one payment, in month {{months}}', tr: 'tek ödeme: {{months}}' },
+    payments_other: {
+      en: 'for each of {{count}} payments, in months {{months}}',
+      tr: '{{count}} taksitin her biri: {{months}}',
+    },
+    monthNumber: { en: '{{month}}', tr: '{{month}}.\u00A0ay' },
     annualCost: { en: 'Annual cost rate', tr: 'Yıllık maliyet oranı' },
     interest: { en: 'Interest', tr: 'Faiz' },
     bsmv: { en: 'Tax (BSMV)', tr: 'Vergi (BSMV)' },
