@@ -10,7 +10,11 @@ export default defineConfig({
   testDir: 'test',
   testMatch: '**/*.spec.ts',
   outputDir: `test-results/${process.env.TEST_RUN_ID}`,
-  globalSetup: ['./test/support/template-database.ts', './test/support/browser/web-export.ts'],
+  globalSetup: [
+    './test/support/template-database.ts',
+    './test/support/browser/web-export.ts',
+    './test/support/browser/back-office-build.ts',
+  ],
   forbidOnly: true,
   fullyParallel: true,
   workers: 2,

@@ -25,7 +25,10 @@ export const test = base.extend<Fixtures>({
   locale: ({ language }, use) => use(language),
 
   server: async ({ serverOptions }, use) => {
-    const server = await startTestServer(serverOptions);
+    const server = await startTestServer({
+      ...serverOptions,
+      backOfficeDirectory: process.env.BACK_OFFICE_BUILD_DIRECTORY,
+    });
     await use(server);
     await server.stop();
   },

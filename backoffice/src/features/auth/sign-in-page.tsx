@@ -1,0 +1,41 @@
+import { staffLoginSchema } from '@farm/core/staff/schemas';
+import { Typography } from '@mui/material';
+import { useMutation } from '@tanstack/react-query';
+import { PasswordInput, TextInput, useLogin } from 'react-admin';
+
+import { useText } from '../../i18n/use-text';
+import { SchemaForm } from '../../ui/schema-form';
+import { CodeStep } from './code-step';
+import { EntryPage } from './entry-page';
+
+export function SignInPage() {
+  const t = useText();
+  const logIn = useLogin();
+  const signIn = useMutation({
+    mutationFn: (credentials: object) => logIn(credentials),
+    gcTime: 0,
+  });
+
+  return (
+    <EntryPage title={t('auth.signInTitle')}>
+      <SchemaForm schema={staffLoginSchema} onSubmit={signIn.mutate}>
+        <TextInput
+          source="email"
+          type="email"
+          label={t('auth.email')}
+          autoComplete="username"
+          autoFocus
+        />
+        <PasswordInput
+          source="password"
+          label={t('auth.password')}
+          autoComplete="current-password"
+        />
+        <CodeStep submitLabel={t('auth.signIn')} mutation={signIn} />
+      </SchemaForm>
+      <Typography variant="caption" color="textSecondary">
+        {t('auth.lostAccess')}
+      </Typography>
+    </EntryPage>
+  );
+}

@@ -1,0 +1,28 @@
+import type { AuditEntry } from '@farm/core/staff/audit-schemas';
+import { useTranslate } from 'react-admin';
+import { z } from 'zod';
+
+import { useFormats } from '../../i18n/use-formats';
+
+const instantSchema = z.iso.datetime();
+const dateSchema = z.iso.date();
+
+/** The server chooses the keys and values, so one that has no translation is shown as it is. */
+export function AuditDetails({ details }: Pick<AuditEntry, 'details'>) {
+  const translate = useTranslate();
+  const { formatDate, formatDateTime, formatNumber } = useFormats();
+
+  function formatValue(value: AuditEntry['details'][string]): string {
+    if (typeof value === 'number') return formatNumber(value);
+    const text = String(value ?? '–');
+    if (instantSchema.safeParse(text).success) return formatDateTime(text);
+    if (dateSchema.safeParse(text).success) return formatDate(text);
+    return translate(`audit.detailValues.${text}`, { _: text });
+  }
+
+  return Object.entries(details).map(([key, value]) => (
+    <div key={key}>
+      {translate(`audit.detailKeys.${key}`, { _: key })}: {formatValue(value)}
+    </div>
+  ));
+}

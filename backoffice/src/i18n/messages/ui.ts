@@ -1,0 +1,19 @@
+export const uiMessages = {
+  productName: { en: 'Farm Monitoring', tr: 'Tarla Takip' },
+  backOffice: { en: 'Back office', tr: 'Yönetim paneli' },
+  cancel: { en: 'Cancel', tr: 'Vazgeç' },
+  close: { en: 'Close', tr: 'Kapat' },
+  retry: { en: 'Try again', tr: 'Yeniden dene' },
+  yes: { en: 'Yes', tr: 'Evet' },
+  no: { en: 'No', tr: 'Hayır' },
+  page: { en: 'Page %{pageNumber}', tr: 'Sayfa %{pageNumber}' },
+  all: { en: 'All', tr: 'Tümü' },
+  fromDate: { en: 'From', tr: 'İlk gün' },
+  toDate: { en: 'To', tr: 'Son gün' },
+};
+
+export const tierMessages = {
+  bronze: { en: 'Bronze', tr: 'Bronz' },
+  silver: { en: 'Silver', tr: 'Gümüş' },
+  gold: { en: 'Gold', tr: 'Altın' },
+};

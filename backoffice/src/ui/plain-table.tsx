@@ -1,0 +1,42 @@
+import { Table, TableBody, TableCell, TableHead, TableRow } from '@mui/material';
+import type { ReactNode } from 'react';
+
+interface PlainTableProps<Row> {
+  rows: Row[];
+  columns: { label: string; align?: 'right'; render: (row: Row) => ReactNode }[];
+}
+
+/** A few fixed rows inside a panel. */
+export function PlainTable<Row>({ rows, columns }: PlainTableProps<Row>) {
+  return (
+    <Table
+      size="small"
+      sx={{
+        '& tr > :first-of-type': { pl: 0 },
+        '& tr > :last-of-type': { pr: 0 },
+        '& tr:last-of-type td': { border: 0 },
+      }}
+    >
+      <TableHead>
+        <TableRow>
+          {columns.map(({ label, align }) => (
+            <TableCell key={label} align={align}>
+              {label}
+            </TableCell>
+          ))}
+        </TableRow>
+      </TableHead>
+      <TableBody>
+        {rows.map((row, index) => (
+          <TableRow key={index}>
+            {columns.map(({ label, align, render }) => (
+              <TableCell key={label} align={align}>
+                {render(row)}
+              </TableCell>
+            ))}
+          </TableRow>
+        ))}
+      </TableBody>
+    </Table>
+  );
+}

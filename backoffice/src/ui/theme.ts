@@ -1,0 +1,126 @@
+import { darkPalette, lightPalette, type Palette } from '@farm/core/look/palette';
+import type { RaThemeOptions } from 'react-admin';
+
+const INPUT_PROPS = {
+  variant: 'outlined',
+  margin: 'dense',
+  size: 'small',
+  fullWidth: true,
+} as const;
+
+function createHeadingStyle(fontSize: string, fontWeight: number) {
+  return {
+    fontFamily: '"Barlow Semi Condensed", sans-serif',
+    fontSize,
+    fontWeight,
+    lineHeight: 1.2,
+  };
+}
+
+function createTheme(mode: 'light' | 'dark', colors: Palette): RaThemeOptions {
+  const signalStyle = { backgroundColor: colors.signal, color: colors.onSignal };
+  return {
+    palette: {
+      mode,
+      // Material UI draws text in `primary`, and yellow is unreadable on a light surface.
+      primary: { main: colors.text, contrastText: colors.surface },
+      secondary: { main: colors.frame, contrastText: colors.onFrame },
+      error: { main: colors.danger },
+      warning: { main: colors.signal, contrastText: colors.onSignal },
+      info: { main: colors.water },
+      success: { main: colors.text, contrastText: colors.surface },
+      background: { default: colors.background, paper: colors.surface },
+      text: { primary: colors.text, secondary: colors.mutedText },
+      divider: colors.divider,
+    },
+    typography: {
+      fontFamily: 'Barlow, sans-serif',
+      fontWeightRegular: 500,
+      fontWeightMedium: 600,
+      fontWeightBold: 600,
+      h4: createHeadingStyle('2.125rem', 700),
+      h5: createHeadingStyle('1.5rem', 700),
+      h6: createHeadingStyle('1.25rem', 600),
+      body2: { fontSize: '0.9375rem' },
+      caption: { fontSize: '0.875rem', lineHeight: 1.35 },
+      button: { fontSize: '1rem', textTransform: 'none' },
+    },
+    sidebar: { width: 220, closedWidth: 56 },
+    components: {
+      MuiTextField: { defaultProps: INPUT_PROPS },
+      MuiFormControl: { defaultProps: INPUT_PROPS },
+      MuiAutocomplete: { defaultProps: { fullWidth: true } },
+      MuiOutlinedInput: {
+        styleOverrides: {
+          root: { backgroundColor: colors.surface },
+          notchedOutline: { borderColor: colors.outline },
+        },
+      },
+      MuiPaper: { styleOverrides: { root: { boxShadow: 'none', backgroundImage: 'none' } } },
+      MuiCard: { defaultProps: { variant: 'outlined' } },
+      MuiPopover: { styleOverrides: { paper: { border: `1px solid ${colors.outline}` } } },
+      MuiDialogActions: { styleOverrides: { root: { padding: '0 24px 20px' } } },
+      MuiAppBar: { defaultProps: { enableColorOnDark: true } },
+      MuiButton: {
+        defaultProps: { disableElevation: true },
+        styleOverrides: { sizeSmall: { fontSize: '0.9375rem' } },
+        variants: [
+          {
+            props: { variant: 'contained', color: 'primary' },
+            style: { ...signalStyle, '&:hover': { filter: 'brightness(0.94)' } },
+          },
+        ],
+      },
+      MuiChip: {
+        styleOverrides: { root: { borderRadius: 4, fontSize: '0.875rem', fontWeight: 600 } },
+      },
+      MuiAlert: {
+        variants: [
+          { props: { severity: 'error' }, style: { backgroundColor: colors.dangerTint } },
+          {
+            props: { severity: 'warning' },
+            style: { backgroundColor: colors.noticeTint, color: colors.text },
+          },
+        ],
+      },
+      MuiTableCell: {
+        styleOverrides: {
+          root: { borderColor: colors.divider, fontVariantNumeric: 'tabular-nums' },
+          sizeSmall: { paddingBlock: 10 },
+          head: { color: colors.mutedText },
+        },
+      },
+      RaLayout: {
+        styleOverrides: { root: { '& .RaLayout-content': { padding: '8px 24px 24px' } } },
+      },
+      RaSidebar: {
+        styleOverrides: {
+          root: {
+            backgroundColor: colors.frame,
+            height: 'auto',
+            '& .MuiPaper-root': { backgroundColor: colors.frame },
+          },
+        },
+      },
+      RaMenuItemLink: {
+        styleOverrides: {
+          root: {
+            paddingBlock: 12,
+            color: colors.onFrame,
+            '& .RaMenuItemLink-icon': { color: 'inherit' },
+            '&:hover, &.Mui-focusVisible': { backgroundColor: darkPalette.divider },
+            '&.RaMenuItemLink-active': signalStyle,
+          },
+        },
+      },
+      RaToolbar: {
+        styleOverrides: {
+          root: { backgroundColor: colors.surface, borderTop: `1px solid ${colors.divider}` },
+        },
+      },
+    },
+  };
+}
+
+export const lightTheme = createTheme('light', lightPalette);
+export const darkTheme = createTheme('dark', darkPalette);
