@@ -16,6 +16,11 @@ const CLAIM_TIMEOUT_SECONDS = 5 * 60;
 /** A history's first step is `recent`, and every later one is `older`. */
 export type HistoryPhase = 'recent' | 'older';
 
+const PHASE_CONDITIONS: Record<HistoryPhase, RawBuilder<boolean>> = {
+  recent: sql`history_read_from is null`,
+  older: sql`history_read_from is not null`,
+};
+
 interface HistoryField extends ImageryField {
   historyStart: CalendarDate;
   historyReadFrom: CalendarDate | null;
@@ -45,7 +50,7 @@ export function claimHistoryStep(
       .selectFrom('fieldImagery')
       .innerJoin('fields', 'fields.id', 'fieldImagery.fieldId')
       .where('historyDueAt', '<=', sql<Date>`now()`)
-      .where('historyReadFrom', phase === 'recent' ? 'is' : 'is not', null);
+      .where(PHASE_CONDITIONS[phase]);
     const first = await dueFields
       .select(['historyReadFrom as until', 'bounds'])
       .orderBy('historyReadFrom', 'desc')
@@ -65,7 +70,7 @@ export function claimHistoryStep(
       .limit(MAX_GROUP_SIZE)
       .execute();
     const fieldIds = group.map((field) => field.id);
-    return { fields: await claimFields(trx, fieldIds, today), from, until };
+    return { fields: await claimFields(trx, fieldIds, phase, today), from, until };
   });
 }
 
@@ -119,11 +124,18 @@ export async function resumeFailedHistories(db: Database): Promise<void> {
   `.execute(db);
 }
 
-async function claimFields(trx: DatabaseTransaction, fieldIds: string[], today: CalendarDate) {
+async function claimFields(
+  trx: DatabaseTransaction,
+  fieldIds: string[],
+  phase: HistoryPhase,
+  today: CalendarDate,
+) {
   await lockFields(trx, fieldIds);
   const fields = await selectImageryFields(trx)
     .select([buildHistoryStart(today).as('historyStart'), 'historyReadFrom', 'historyFailureCount'])
     .where('fields.id', '=', sql<string>`any(${fieldIds})`)
+    // A redraw that committed during the wait for the lock has moved its field back to `recent`.
+    .where(PHASE_CONDITIONS[phase])
     .execute();
   const expiry = sql`history_due_at = now() + make_interval(secs => ${CLAIM_TIMEOUT_SECONDS})`;
   await updateClaimedFields(trx, fields, expiry);

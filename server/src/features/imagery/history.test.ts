@@ -2,6 +2,7 @@ import { EventEmitter, once } from 'node:events';
 
 import { afterAll, beforeAll, beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 
+import { waitForBlockedQuery } from '../../../../test/support/database-locks';
 import { createRectangle } from '../../../../test/support/test-fields';
 import {
   addPass,
@@ -10,6 +11,7 @@ import {
   resetImagery,
 } from '../../../../test/support/test-scenes';
 import { startTestServer, type TestServer } from '../../../../test/support/test-server';
+import { claimHistoryStep } from './history-queue';
 
 const NOW = '2026-06-15T09:00:00Z';
 
@@ -203,4 +205,23 @@ describe('a redrawn boundary', () => {
       { capturedAt: '2026-01-20', meanIndex: expect.closeTo(0.3, 3) },
     ]);
   });
+});
+
+it('an older step does not claim a field that was redrawn while it waited for the lock', async () => {
+  const { db, clock } = server.services;
+  const { id } = await createWatchedField(server);
+  await server.settle();
+  await db
+    .updateTable('fieldImagery')
+    .set({ historyDueAt: new Date(0) })
+    .where('fieldId', '=', id)
+    .execute();
+  const redraw = await db.startTransaction().execute();
+  await redraw.updateTable('fields').set({ boundaryVersion: 2 }).where('id', '=', id).execute();
+
+  const step = claimHistoryStep(db, 'older', clock.getToday());
+  await waitForBlockedQuery(server);
+  await redraw.commit().execute();
+
+  expect(await step).toMatchObject({ fields: [] });
 });
