@@ -1,14 +1,7 @@
-import {
-  DataTable,
-  type DataTableProps,
-  List,
-  type ListProps,
-  Pagination,
-  useListContext,
-} from 'react-admin';
+import { DataTable, type DataTableProps, List, type ListProps, useListContext } from 'react-admin';
 
-import { useText } from '../i18n/use-text';
 import { ErrorAlert } from './error-alert';
+import { PageButtons } from './page-buttons';
 
 const PAGE_SIZE = 25;
 
@@ -16,16 +9,10 @@ type PagedTableProps = ListProps & Pick<DataTableProps, 'rowClick'>;
 
 /** A resource's list page. Its children are `DataTable.Col`s with no `source`: the API sets the order. */
 export function PagedTable({ children, rowClick, ...listProps }: PagedTableProps) {
-  const t = useText();
   return (
     <List
       perPage={PAGE_SIZE}
-      pagination={
-        <Pagination
-          rowsPerPageOptions={[]}
-          labelDisplayedRows={({ page }) => t('ui.page', { pageNumber: page + 1 })}
-        />
-      }
+      pagination={<PageButtons />}
       exporter={false}
       empty={false}
       error={<ListError />}

@@ -7,6 +7,8 @@ export const uiMessages = {
   yes: { en: 'Yes', tr: 'Evet' },
   no: { en: 'No', tr: 'Hayır' },
   page: { en: 'Page %{pageNumber}', tr: 'Sayfa %{pageNumber}' },
+  previousPage: { en: 'Previous page', tr: 'Önceki sayfa' },
+  nextPage: { en: 'Next page', tr: 'Sonraki sayfa' },
   all: { en: 'All', tr: 'Tümü' },
   fromDate: { en: 'From', tr: 'İlk gün' },
   toDate: { en: 'To', tr: 'Son gün' },
