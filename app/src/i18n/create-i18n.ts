@@ -3,7 +3,7 @@ import { createInstance, type i18n as I18n } from 'i18next';
 
 import type { Services } from '../services/services';
 import { allMessages } from './all-messages';
-import { selectTranslations } from './message-tree';
+import { selectTranslations } from '@farm/core/text/message-tree';
 
 /** Starts in the language chosen on this phone, or else in the device's first supported one. */
 export async function createI18n({

@@ -4,7 +4,7 @@ import { createMemorySecrets } from '../../test/memory-secrets';
 import { allMessages } from './all-messages';
 import { createI18n } from './create-i18n';
 import { createFormats } from './formats';
-import { selectTranslations } from './message-tree';
+import { selectTranslations } from '@farm/core/text/message-tree';
 
 test.each([
   { deviceCodes: ['en', 'tr'], stored: {}, expected: 'en' },

@@ -1,6 +1,6 @@
 import { CODE_LENGTH, MIN_PASSWORD_LENGTH } from '@farm/core/auth/schemas';
 
-import type { MessageTree } from '../message-tree';
+import type { MessageTree } from '@farm/core/text/message-tree';
 
 export const authMessages = {
   headline: { en: 'See your fields from space', tr: 'Tarlanızı uydudan izleyin' },

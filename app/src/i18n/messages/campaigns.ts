@@ -1,6 +1,6 @@
 import { campaignLabels } from '@farm/core/campaigns/campaign-labels';
 
-import type { MessageTree } from '../message-tree';
+import type { MessageTree } from '@farm/core/text/message-tree';
 
 export const campaignMessages = {
   ...campaignLabels,

@@ -1,4 +1,4 @@
-import type { MessageTree } from '../message-tree';
+import type { MessageTree } from '@farm/core/text/message-tree';
 
 export const loanErrorMessages = {
   amountBelowMinimum: { en: 'The minimum amount is {{min}}', tr: 'Tutar en az {{min}} olmalı' },

@@ -1,4 +1,4 @@
-import type { MessageTree } from '../message-tree';
+import type { MessageTree } from '@farm/core/text/message-tree';
 
 export const priceMessages = {
   marketAndGrade: { en: 'Market and grade', tr: 'Borsa ve sınıf' },

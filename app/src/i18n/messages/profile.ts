@@ -1,4 +1,4 @@
-import type { MessageTree } from '../message-tree';
+import type { MessageTree } from '@farm/core/text/message-tree';
 
 export const profileMessages = {
   welcome: { en: 'Welcome', tr: 'Hoş geldiniz' },
