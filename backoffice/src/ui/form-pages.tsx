@@ -1,22 +1,63 @@
-import type { ReactElement } from 'react';
-import { Create, Edit, type RaRecord } from 'react-admin';
+import { type ReactElement, useState } from 'react';
+import {
+  Create,
+  Edit,
+  type RaRecord,
+  useCreatePath,
+  useNotify,
+  useResourceContext,
+} from 'react-admin';
+import { Navigate } from 'react-router';
+
+import { useText } from '../i18n/use-text';
 
 /** The create and edit pages of a resource whose records have a `version`. */
 export function createFormPages(form: ReactElement, maxWidthPx = 760) {
+  return {
+    create: <FormPage mode="create" form={form} maxWidthPx={maxWidthPx} />,
+    edit: <FormPage mode="edit" form={form} maxWidthPx={maxWidthPx} />,
+  };
+}
+
+interface FormPageProps {
+  mode: 'create' | 'edit';
+  form: ReactElement;
+  maxWidthPx: number;
+}
+
+function FormPage({ mode, form, maxWidthPx }: FormPageProps) {
+  const t = useText();
+  const notify = useNotify();
+  const createPath = useCreatePath();
+  const resource = useResourceContext();
+  const [isSaved, setIsSaved] = useState(false);
+
+  // The form keeps its dirty values after a save, so it would block react-admin's own redirect.
+  if (isSaved) return <Navigate to={createPath({ resource, type: 'list' })} />;
+
+  const mutationOptions = {
+    onSuccess: () => {
+      notify(t('editing.saved'));
+      setIsSaved(true);
+    },
+  };
   // The card's default, `hidden`, disables `position: sticky` inside it.
   const sx = { maxWidth: maxWidthPx, '& .RaCreate-card, & .RaEdit-card': { overflow: 'clip' } };
-  return {
-    create: (
-      <Create redirect="list" sx={sx}>
-        {form}
-      </Create>
-    ),
-    edit: (
-      <Edit mutationMode="pessimistic" transform={addVersion} sx={sx}>
-        {form}
-      </Edit>
-    ),
-  };
+
+  return mode === 'create' ? (
+    <Create mutationOptions={mutationOptions} sx={sx}>
+      {form}
+    </Create>
+  ) : (
+    <Edit
+      mutationMode="pessimistic"
+      mutationOptions={mutationOptions}
+      transform={addVersion}
+      sx={sx}
+    >
+      {form}
+    </Edit>
+  );
 }
 
 function addVersion(values: object, options?: { previousData: RaRecord & { version: number } }) {

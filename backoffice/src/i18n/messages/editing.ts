@@ -6,6 +6,7 @@ export const editingMessages = {
   },
   deleteTitle: { en: 'Delete this record?', tr: 'Bu kayıt silinsin mi?' },
   deleteWarning: { en: 'This cannot be undone.', tr: 'Bu işlem geri alınamaz.' },
+  saved: { en: 'Saved', tr: 'Kaydedildi' },
   deleted: { en: 'Deleted', tr: 'Silindi' },
 };
 
