@@ -21,7 +21,8 @@ export function createAuthProvider(session: Session, resources: StaffResource[])
 
   function requireMember() {
     const account = session.getAccount();
-    if (!account) throw new Error('unauthenticated');
+    // With `message: false`, react-admin shows no error after a deliberate sign-out.
+    if (!account) throw Object.defineProperty(new Error(), 'message', { value: false });
     return account.member;
   }
 
