@@ -1,16 +1,17 @@
 /** A feature may import only the features of earlier layers. */
 const FEATURE_LAYERS = [
   ['system', 'auth', 'score', 'notifications', 'weather', 'soil'],
-  ['fields'],
+  ['prices', 'campaigns', 'fields'],
   ['activities', 'imagery', 'alerts'],
   ['analysis'],
   ['zones'],
   ['record'],
-  ['overview', 'profile'],
+  ['loans'],
+  ['overview', 'profile', 'staff'],
 ];
 
 const TEST_FILE = '\\.test\\.tsx?$|(^|/)test/';
-const FEATURES = '^(app|server)/src/features';
+const FEATURES = '^(app|server|backoffice)/src/features';
 
 function forbid(name, from, to) {
   return { name, severity: 'error', from, to };
@@ -32,7 +33,7 @@ export default {
     forbid(
       'core-imports-no-workspace-or-framework',
       { path: '^core/', pathNot: TEST_FILE },
-      { path: '^(app|server|dev|test|bench)/|node_modules/(react|expo)' },
+      { path: '^(app|server|backoffice|dev|test|bench)/|node_modules/(react|expo)' },
     ),
     forbid(
       'core-imports-no-node',
@@ -41,13 +42,13 @@ export default {
     ),
     forbid(
       'program-imports-only-itself-and-core',
-      { path: '^(app|server)/', pathNot: TEST_FILE },
-      { path: '^(app|server|dev|test|bench)/', pathNot: '^$1/' },
+      { path: '^(app|server|backoffice)/', pathNot: TEST_FILE },
+      { path: '^(app|server|backoffice|dev|test|bench)/', pathNot: '^$1/' },
     ),
     forbid(
       'source-imports-no-test',
-      { path: '^(core|app|server|dev)/', pathNot: TEST_FILE },
-      { path: `^(core|app|server|dev)/.*(${TEST_FILE})|^test/` },
+      { path: '^(core|app|server|backoffice|dev)/', pathNot: TEST_FILE },
+      { path: `^(core|app|server|backoffice|dev)/.*(${TEST_FILE})|^test/` },
     ),
     forbid(
       'only-entry-points-import-device',
@@ -73,7 +74,7 @@ export default {
   ],
   options: {
     doNotFollow: { path: 'node_modules' },
-    exclude: { path: '^(app|server|dev/app)/dist/' },
+    exclude: { path: '^(app|server|backoffice|dev/app)/dist/' },
     tsPreCompilationDeps: true,
     enhancedResolveOptions: {
       exportsFields: ['exports'],

@@ -3,7 +3,7 @@ import { defineConfig, globalIgnores } from 'eslint/config';
 import expoConfig from 'eslint-config-expo/flat.js';
 import tseslint from 'typescript-eslint';
 
-const REACT_FILES = ['{app,dev/app}/**/*.{ts,tsx}'];
+const REACT_FILES = ['{app,dev/app,backoffice}/**/*.{ts,tsx}'];
 const TEST_FILES = ['**/*.{test,spec}.{ts,tsx}', '**/test/**'];
 const UNTYPED_FILES = [...TEST_FILES, '**/*.{js,cjs,mjs}', '*.config.ts'];
 
@@ -36,7 +36,7 @@ export default defineConfig(
     },
   },
   {
-    files: ['{core,server,app}/src/**'],
+    files: ['{core,server,app,backoffice}/src/**'],
     ignores: ['server/src/entry/**', ...TEST_FILES],
     rules: {
       'no-console': 'error',

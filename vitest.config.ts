@@ -2,7 +2,7 @@ import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
-    include: ['{core,server,app,dev,test,bench}/**/*.test.ts'],
+    include: ['{core,server,app,backoffice,dev,test,bench}/**/*.test.ts'],
     globalSetup: 'test/support/template-database.ts',
     // Loading the server's modules once a worker, not once a file, halves the run.
     isolate: false,
