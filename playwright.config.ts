@@ -6,14 +6,17 @@ import { CHROMIUM_ARGS, findChromium } from './test/support/browser/chromium';
 // Workers load this file again, and inherit the variable.
 process.env.TEST_RUN_ID ??= String(process.pid);
 
+const BACK_OFFICE_SPECS = 'back-office*.spec.ts';
+
 export default defineConfig({
   testDir: 'test',
   testMatch: '**/*.spec.ts',
   outputDir: `test-results/${process.env.TEST_RUN_ID}`,
-  globalSetup: [
-    './test/support/template-database.ts',
-    './test/support/browser/web-export.ts',
-    './test/support/browser/back-office-build.ts',
+  globalSetup: ['./test/support/template-database.ts', './test/support/browser/web-export.ts'],
+  projects: [
+    { name: 'back-office-build', testMatch: 'back-office-build.ts' },
+    { name: 'app', testIgnore: BACK_OFFICE_SPECS },
+    { name: 'back-office', testMatch: BACK_OFFICE_SPECS, dependencies: ['back-office-build'] },
   ],
   forbidOnly: true,
   fullyParallel: true,

@@ -1,22 +1,19 @@
 import { execFile } from 'node:child_process';
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import { promisify } from 'node:util';
 
-/** Global setup: builds the back office once, for every test of the run. */
-export default async function createBackOfficeBuild() {
-  const directory = await mkdtemp(join(tmpdir(), 'farm-back-office-'));
+import { test as setup } from '@playwright/test';
+
+setup('build the back office', async () => {
+  const directory = setup.info().outputPath('build');
   // In this process, Vite would set NODE_ENV for the tests too.
   await promisify(execFile)('npm', [
     'run',
     'build',
-    '--workspace',
+    '-w',
     'backoffice',
     '--',
     '--outDir',
     directory,
   ]);
   process.env.BACK_OFFICE_BUILD_DIRECTORY = directory;
-  return () => rm(directory, { recursive: true });
-}
+});
