@@ -32,7 +32,7 @@ export const auditEntrySchema = z.object({
   staffId: idSchema.nullable(),
   staffEmail: z.string().nullable(),
   action: auditActionSchema,
-  /** The id of the record that was changed or revealed. */
+  /** The id of the record that was changed or revealed. For an application, its reference number. */
   targetId: z.string(),
   details: z.record(z.string(), z.union([z.string(), z.number(), z.boolean(), z.null()])),
 });

@@ -1,5 +1,5 @@
 import { auditActionSchema, type AuditEntry } from '@farm/core/staff/audit-schemas';
-import { DataTable, DateInput, Link, SelectInput, TextInput } from 'react-admin';
+import { DataTable, DateInput, SelectInput, TextInput } from 'react-admin';
 
 import { useApiQuery } from '../../api/use-api-query';
 import { useFormats } from '../../i18n/use-formats';
@@ -40,13 +40,6 @@ export function AuditList() {
     <DateInput key="to" source="to" label={t('ui.toDate')} alwaysOn />,
   ];
 
-  function renderTarget({ action, targetId, details }: AuditEntry) {
-    if (action === 'applicationStatusChanged' || action === 'nationalIdRevealed') {
-      return <Link to={`/applications/${targetId}/show`}>{targetId}</Link>;
-    }
-    return details.email ?? targetId;
-  }
-
   return (
     <PagedTable filters={filters} actions={false} rowClick={false}>
       <Column
@@ -60,7 +53,10 @@ export function AuditList() {
         render={({ staffEmail }) => staffEmail ?? t('audit.serverCommand')}
       />
       <Column label={t('audit.action')} render={({ action }) => t(`audit.actions.${action}`)} />
-      <Column label={t('audit.target')} render={renderTarget} />
+      <Column
+        label={t('audit.target')}
+        render={({ details, targetId }) => details.email ?? targetId}
+      />
       <Column
         label={t('audit.details')}
         render={({ details: { email, ...details } }) => <AuditDetails details={details} />}

@@ -63,7 +63,9 @@ test('each reveal is audited', async () => {
   await admin.api.revealNationalId({ params });
   await admin.api.revealNationalId({ params });
 
-  const { items } = await admin.api.listAuditEntries({ query: { targetId: params.id } });
+  const { items } = await admin.api.listAuditEntries({
+    query: { targetId: String(params.referenceNumber) },
+  });
   const expectedEntry = { action: 'nationalIdRevealed', staffId: admin.member.id };
   expect(items).toMatchObject([expectedEntry, expectedEntry]);
 });

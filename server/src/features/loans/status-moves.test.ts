@@ -144,10 +144,13 @@ test("an approval through the stand-ins' controls notifies the owner", async () 
 });
 
 test('a move is audited without its reason', async () => {
-  const id = await createApplication('rejected');
+  await createApplication('rejected');
+  const [{ referenceNumber }] = await listTestApplications(producer);
   const admin = await signInStaff(server);
 
-  const { items } = await admin.api.listAuditEntries({ query: { targetId: id } });
+  const { items } = await admin.api.listAuditEntries({
+    query: { targetId: String(referenceNumber) },
+  });
 
   expect(items.map(({ staffId, details }) => ({ staffId, details }))).toEqual([
     { staffId: officer.member.id, details: { previousStatus: 'submitted', status: 'rejected' } },

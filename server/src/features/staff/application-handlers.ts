@@ -26,10 +26,11 @@ export function createApplicationHandlers(
 
     revealNationalId: ({ caller: { staffId }, params: { id } }) =>
       db.transaction().execute(async (trx) => {
-        const { encryptedNationalId } = await readSubmittedApplication(trx, id);
-        const event = { staffId, action: 'nationalIdRevealed' as const, targetId: id };
+        const application = await readSubmittedApplication(trx, id);
+        const targetId = getAuditTargetId(application);
+        const event = { staffId, action: 'nationalIdRevealed' as const, targetId };
         await recordAuditEntry(trx, event, clock.now());
-        return { nationalId: decryptNationalId(settings, id, encryptedNationalId) };
+        return { nationalId: decryptNationalId(settings, id, application.encryptedNationalId) };
       }),
   };
 }
@@ -43,10 +44,17 @@ export function moveApplication(
 ): Promise<StaffApplication> {
   return services.db.transaction().execute(async (trx) => {
     const { previousStatus } = await applyStaffMove(services, trx, id, move);
+    const application = await readStaffApplication(trx, id);
+    const targetId = getAuditTargetId(application);
     // The reason is free text about a person, so the audit log does not get it.
     const details = { previousStatus, status: move.status };
-    const event = { staffId, action: 'applicationStatusChanged' as const, targetId: id, details };
+    const event = { staffId, action: 'applicationStatusChanged' as const, targetId, details };
     await recordAuditEntry(trx, event, services.clock.now());
-    return readStaffApplication(trx, id);
+    return application;
   });
+}
+
+/** Not the id, which comes from the applicant's phone and can be used again after a deletion. */
+function getAuditTargetId({ referenceNumber }: { referenceNumber: number }): string {
+  return String(referenceNumber);
 }
