@@ -1,4 +1,5 @@
 import { cropNames } from '@farm/core/crops/crop-names';
+import { tierLabels } from '@farm/core/score/tier-labels';
 import type { StaffProblemCode } from '@farm/core/staff/problems';
 import type { Message, MessageTree } from '@farm/core/text/message-tree';
 
@@ -14,7 +15,7 @@ import { errorMessages } from './messages/errors';
 import { loanMessages } from './messages/loans';
 import { priceErrorMessages, priceMessages, priceResourceMessages } from './messages/prices';
 import { auditMessages, staffMessages } from './messages/staff';
-import { tierMessages, uiMessages } from './messages/ui';
+import { uiMessages } from './messages/ui';
 
 export const allMessages = {
   // react-admin looks up an error's message as it is, so error codes are top-level keys.
@@ -32,7 +33,7 @@ export const allMessages = {
   },
   ui: uiMessages,
   crops: cropNames,
-  tiers: tierMessages,
+  tiers: tierLabels,
   auth: authMessages,
   loans: loanMessages,
   editing: editingMessages,

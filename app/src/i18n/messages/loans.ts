@@ -1,29 +1,17 @@
+import { loanLabels } from '@farm/core/loans/loan-labels';
 import type { MessageTree } from '@farm/core/text/message-tree';
+
 import { loanErrorMessages } from './loan-errors';
 
 export const loanMessages = {
+  ...loanLabels,
   myApplications: { en: 'My Applications', tr: 'Başvurularım' },
   noApplications: { en: 'No applications yet', tr: 'Henüz başvurunuz yok' },
   generalLoan: { en: 'General farm loan', tr: 'Genel tarım kredisi' },
   referenceNumber: { en: 'No. {{referenceNumber}}', tr: 'No: {{referenceNumber}}' },
-  purpose: { en: 'Purpose', tr: 'Kullanım amacı' },
   linkedFields: { en: 'Linked fields', tr: 'Başvurudaki tarlalar' },
-  nationalId: { en: 'National ID', tr: 'T.C. kimlik no' },
   consent: { en: 'Consent', tr: 'Onay metni' },
   plan: { en: 'Payment plan', tr: 'Ödeme planı' },
-  plans: {
-    monthly: { en: 'Monthly', tr: 'Aylık' },
-    halfYearly: { en: 'Half-yearly', tr: '6 ayda bir' },
-    yearly: { en: 'Yearly, at harvest', tr: 'Yılda bir, hasatta' },
-  },
-  statuses: {
-    draft: { en: 'Draft', tr: 'Taslak' },
-    submitted: { en: 'Submitted', tr: 'Gönderildi' },
-    underReview: { en: 'Under review', tr: 'İnceleniyor' },
-    approved: { en: 'Approved', tr: 'Onaylandı' },
-    rejected: { en: 'Rejected', tr: 'Reddedildi' },
-    withdrawn: { en: 'Withdrawn', tr: 'Geri çekildi' },
-  },
   nextSteps: {
     draft: {
       en: 'The bank will review this once you submit it.',

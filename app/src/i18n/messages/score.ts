@@ -1,3 +1,4 @@
+import { tierLabels } from '@farm/core/score/tier-labels';
 import type { MessageTree } from '@farm/core/text/message-tree';
 
 export const scoreMessages = {
@@ -6,11 +7,7 @@ export const scoreMessages = {
     summary: { en: 'My points', tr: 'Puanım' },
     history: { en: 'History', tr: 'Geçmiş' },
   },
-  tiers: {
-    bronze: { en: 'Bronze', tr: 'Bronz' },
-    silver: { en: 'Silver', tr: 'Gümüş' },
-    gold: { en: 'Gold', tr: 'Altın' },
-  },
+  tiers: tierLabels,
   pointUnit_one: { en: 'point', tr: 'puan' },
   pointUnit_other: { en: 'points', tr: 'puan' },
   currentTier: { en: '{{tier}} tier', tr: '{{tier}} seviye' },

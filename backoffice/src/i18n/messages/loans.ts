@@ -1,4 +1,7 @@
+import { loanLabels } from '@farm/core/loans/loan-labels';
+
 export const loanMessages = {
+  ...loanLabels,
   title: { en: 'Applications', tr: 'Başvurular' },
   search: {
     en: 'Name, contact, reference or national ID',
@@ -17,25 +20,11 @@ export const loanMessages = {
   months: { en: '%{termMonths} months', tr: '%{termMonths} ay' },
   tier: { en: 'Tier', tr: 'Seviye' },
   status: { en: 'Status', tr: 'Durum' },
-  statuses: {
-    draft: { en: 'Draft', tr: 'Taslak' },
-    submitted: { en: 'Submitted', tr: 'Gönderildi' },
-    underReview: { en: 'Under review', tr: 'İnceleniyor' },
-    approved: { en: 'Approved', tr: 'Onaylandı' },
-    rejected: { en: 'Rejected', tr: 'Reddedildi' },
-    withdrawn: { en: 'Withdrawn', tr: 'Geri çekildi' },
-  },
 
   pageTitle: { en: 'Application %{referenceNumber}', tr: 'Başvuru %{referenceNumber}' },
   backToQueue: { en: 'Back to the queue', tr: 'Başvurulara dön' },
   request: { en: 'Request', tr: 'Talep' },
-  purpose: { en: 'Purpose', tr: 'Kullanım amacı' },
   preferredPlan: { en: 'Preferred repayment', tr: 'Ödeme tercihi' },
-  plans: {
-    monthly: { en: 'Monthly', tr: 'Aylık' },
-    halfYearly: { en: 'Half-yearly', tr: 'Altı ayda bir' },
-    yearly: { en: 'Yearly, at harvest', tr: 'Yılda bir, hasatta' },
-  },
 
   frozenTerms: { en: 'Terms at submission', tr: 'Başvuru anındaki koşullar' },
   monthlyRate: { en: 'Monthly rate (%{tier})', tr: 'Aylık faiz (%{tier})' },
@@ -55,7 +44,6 @@ export const loanMessages = {
   },
   region: { en: 'Region', tr: 'Bölge' },
   bankCustomer: { en: 'Customer of the bank', tr: 'Banka müşterisi' },
-  nationalId: { en: 'National ID', tr: 'T.C. kimlik no' },
   reveal: { en: 'Reveal', tr: 'Göster' },
   hide: { en: 'Hide', tr: 'Gizle' },
   revealHint: {

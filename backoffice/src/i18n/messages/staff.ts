@@ -1,7 +1,9 @@
+import { tierLabels } from '@farm/core/score/tier-labels';
+
 import { cropNames } from '@farm/core/crops/crop-names';
 
 import { loanMessages } from './loans';
-import { tierMessages, uiMessages } from './ui';
+import { uiMessages } from './ui';
 
 export const staffMessages = {
   title: { en: 'Staff', tr: 'Personel' },
@@ -69,7 +71,7 @@ export const auditMessages = {
   serverCommand: { en: 'Server command', tr: 'Sunucu komutu' },
   action: { en: 'Action', tr: 'İşlem' },
   target: { en: 'Record', tr: 'İlgili kayıt' },
-  targetId: { en: 'Record ID', tr: 'Kayıt kimliği' },
+  targetId: { en: 'Reference or record ID', tr: 'Başvuru no, kayıt kimliği' },
   details: { en: 'Details', tr: 'Ayrıntılar' },
   actions: {
     applicationStatusChanged: {
@@ -113,7 +115,7 @@ export const auditMessages = {
   detailValues: {
     ...staffMessages.roles,
     ...loanMessages.statuses,
-    ...tierMessages,
+    ...tierLabels,
     ...cropNames,
     true: uiMessages.yes,
     false: uiMessages.no,

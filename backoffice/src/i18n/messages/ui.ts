@@ -13,9 +13,3 @@ export const uiMessages = {
   fromDate: { en: 'From', tr: 'İlk gün' },
   toDate: { en: 'To', tr: 'Son gün' },
 };
-
-export const tierMessages = {
-  bronze: { en: 'Bronze', tr: 'Bronz' },
-  silver: { en: 'Silver', tr: 'Gümüş' },
-  gold: { en: 'Gold', tr: 'Altın' },
-};
