@@ -11,18 +11,34 @@ import type { ProducerCaller } from '../../http/handlers';
 import { ProblemError } from '../../http/problem-error';
 import { resetRateLimit } from '../../http/rate-limits';
 import { redeemCode } from './codes';
+import { type NoticeServices, notifyPreviousContact } from './contact-change-notice';
 import { hashPassword } from './passwords';
-import { toProfile } from './profile-row';
+import { readProfileRow, toProfile } from './profile-row';
 import { endOtherSessions } from './sessions';
 import { LOGINS_PER_CONTACT, type SignInServices } from './sign-in';
 
 const UNIQUE_VIOLATION = '23505';
 
-/** Only a caller who has the new contact's code learns that it belongs to another account. */
+type ContactChange = z.output<typeof contactChangeSchema>;
+
 export async function changeContact(
+  services: SignInServices & NoticeServices,
+  caller: ProducerCaller,
+  change: ContactChange,
+): Promise<Profile> {
+  const previousProfile = await readProfileRow(services.db, caller.ownerId);
+  const profile = await replaceContact(services, caller, change);
+  if (getProfileContact(previousProfile).address !== change.contact.address) {
+    await notifyPreviousContact(services, previousProfile);
+  }
+  return profile;
+}
+
+/** Only a caller who has the new contact's code learns that it belongs to another account. */
+async function replaceContact(
   services: SignInServices,
   caller: ProducerCaller,
-  change: z.output<typeof contactChangeSchema>,
+  change: ContactChange,
 ): Promise<Profile> {
   const columns = { phone: null, email: null, [change.contact.kind]: change.contact.address };
   try {

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 
 import { registerPhone } from '../../../../test/support/test-notifications';
 import {
@@ -124,6 +124,26 @@ describe('a contact change', () => {
     const profile = await changeContact(await server.signUp(), email);
 
     expect(profile).toMatchObject({ email, phone: null });
+  });
+
+  test('is reported to the old contact', async () => {
+    const producer = await server.signUp();
+    await producer.api.updateProfile({ body: { language: 'en' } });
+
+    await changeContact(producer);
+
+    expect(server.messages[0]).toMatchObject({
+      to: producer.contact,
+      text: expect.stringContaining('If this was not you'),
+    });
+  });
+
+  test('succeeds when the old contact is unreachable', async () => {
+    const producer = await server.signUp();
+    server.standIns.sms.setFault({ kind: 'status', status: 403 });
+    onTestFinished(() => server.standIns.sms.setFault(undefined));
+
+    await expect(changeContact(producer)).resolves.toMatchObject({ phone: null });
   });
 
   test("refuses the old contact's code", async () => {

@@ -4,11 +4,14 @@ import { DEFAULT_LANGUAGE } from '@farm/core/text/language';
 import type { Handlers } from '../../http/handlers';
 import { changeContact, changePassword } from './change-credentials';
 import { type CodeServices, sendCode } from './codes';
+import type { NoticeServices } from './contact-change-notice';
 import { reauthenticate } from './reauthenticate';
 import { endOtherSessions } from './sessions';
 import { signInWithCode, signInWithPassword } from './sign-in';
 
-export function createAuthHandlers(services: CodeServices): Handlers<typeof authRoutes> {
+export function createAuthHandlers(
+  services: CodeServices & NoticeServices,
+): Handlers<typeof authRoutes> {
   const { db } = services;
   return {
     requestCode: async ({ body: { contact, language: requestedLanguage }, clientAddress }) => {
