@@ -1,12 +1,14 @@
 import { useSession } from './features/auth/session-provider';
+import { useSignOutSync } from './features/auth/use-sign-out-sync';
 import { useInboxSync } from './features/notifications/inbox-queries';
 import { usePushRegistrationSync } from './features/notifications/use-push-registration';
 import { useFieldPrefetch } from './features/overview/use-field-prefetch';
 import { useScorePrefetch } from './features/score/score-queries';
 import { useDailyOpen } from './features/score/use-daily-open';
 
-/** Work that goes on behind every screen while someone is signed in. */
+/** Work that goes on behind every screen. */
 export function BackgroundTasks() {
+  useSignOutSync();
   return useSession().session && <SignedInTasks />;
 }
 

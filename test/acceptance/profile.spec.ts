@@ -54,7 +54,10 @@ test('leaving a form asks before typed text is lost', async ({ page }) => {
 
 test('signing out ends the session on the server', async ({ page, producer }) => {
   await getButton(page, 'Sign out').click();
-  await getButton(page, 'Yes, sign out').click();
+  await Promise.all([
+    page.waitForResponse('**/auth/logout'),
+    getButton(page, 'Yes, sign out').click(),
+  ]);
 
   await expect(getButton(page, 'Send code')).toBeVisible();
   await expect(producer.api.getProfile()).rejects.toMatchObject({ problem: { status: 401 } });

@@ -1,4 +1,4 @@
-type SecretKey = 'session' | 'language';
+type SecretKey = 'session' | 'signedOutTokens' | 'language';
 
 /** Small values that only this app can read, kept across restarts. */
 export interface Secrets {

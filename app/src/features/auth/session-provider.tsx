@@ -11,7 +11,11 @@ import type { OwnerData } from './owner-data';
 import { createSessionApi } from './session-api';
 import type { SessionState, SessionStore } from './session-store';
 
-type SessionValue = SessionState & Pick<SessionStore, 'startSession' | 'endSession'>;
+type SessionValue = SessionState &
+  Pick<
+    SessionStore,
+    'startSession' | 'endSession' | 'listSignedOutTokens' | 'removeSignedOutToken'
+  >;
 
 const [SessionContext, useSession] = createRequiredContext<SessionValue>('SessionContext');
 

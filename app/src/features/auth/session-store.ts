@@ -25,10 +25,16 @@ export type SessionStore = Awaited<ReturnType<typeof loadSessionStore>>;
 export async function loadSessionStore(secrets: Secrets) {
   const listeners = new Set<() => void>();
   let state: SessionState = { session: await readStoredSession(secrets) };
+  let signedOutTokens = await readSignedOutTokens(secrets);
 
   function setState(newState: SessionState) {
     state = newState;
     for (const listener of listeners) listener();
+  }
+
+  function storeSignedOutTokens(tokens: string[]) {
+    signedOutTokens = tokens;
+    return secrets.write('signedOutTokens', JSON.stringify(tokens));
   }
 
   return {
@@ -43,6 +49,9 @@ export async function loadSessionStore(secrets: Secrets) {
       setState({ session: { ...storedSession, initialProfile: profile } });
     },
     endSession: async (endReason: EndReason = 'signedOut') => {
+      if (state.session && endReason === 'signedOut') {
+        await storeSignedOutTokens([...signedOutTokens, state.session.token]);
+      }
       await secrets.delete('session');
       setState({ session: null, endReason });
     },
@@ -52,7 +61,16 @@ export async function loadSessionStore(secrets: Secrets) {
       setState({ session: null, endReason: 'revoked' });
       await secrets.delete('session');
     },
+    /** The tokens whose sign-out the server has not confirmed. */
+    listSignedOutTokens: () => signedOutTokens,
+    removeSignedOutToken: (token: string) =>
+      storeSignedOutTokens(signedOutTokens.filter((storedToken) => storedToken !== token)),
   };
+}
+
+async function readSignedOutTokens(secrets: Secrets): Promise<string[]> {
+  const json = await secrets.read('signedOutTokens');
+  return json === null ? [] : z.array(z.string()).parse(JSON.parse(json));
 }
 
 async function readStoredSession(secrets: Secrets): Promise<Session | null> {

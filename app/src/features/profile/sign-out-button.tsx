@@ -2,7 +2,6 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useApi } from '../../api/api-context';
 import { useServices } from '../../services/services';
 import { Button } from '../../ui/button';
 import { ConfirmDialog } from '../../ui/confirm-dialog';
@@ -14,13 +13,10 @@ export function SignOutButton() {
   const { t } = useTranslation();
   const { endSession } = useSession();
   const { files } = useServices();
-  const api = useApi();
   const unsentCount = useUnsentRecordCount();
   const [isConfirming, setIsConfirming] = useState(false);
   const signOut = useMutation({
     mutationFn: async () => {
-      // Sign-out must work offline too. The phone holds the only copy of the token.
-      await Promise.allSettled([api.logOut()]);
       await endSession();
       files.deleteSharedFiles();
     },
