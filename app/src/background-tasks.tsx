@@ -1,5 +1,7 @@
 import { useSession } from './features/auth/session-provider';
 import { useSignOutSync } from './features/auth/use-sign-out-sync';
+import { useCampaignPrefetch } from './features/campaigns/campaign-queries';
+import { useApplicationPrefetch } from './features/loans/application-queries';
 import { useInboxSync } from './features/notifications/inbox-queries';
 import { usePushRegistrationSync } from './features/notifications/use-push-registration';
 import { useFieldPrefetch } from './features/overview/use-field-prefetch';
@@ -15,6 +17,8 @@ export function BackgroundTasks() {
 function SignedInTasks() {
   useFieldPrefetch();
   useScorePrefetch();
+  useCampaignPrefetch();
+  useApplicationPrefetch();
   useDailyOpen();
   useInboxSync();
   usePushRegistrationSync();

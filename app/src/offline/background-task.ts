@@ -11,3 +11,6 @@ export const BACKGROUND_TASK_OPTIONS = {
     state.status === 'error' && RETRY_INTERVAL_MS,
   retry: false,
 };
+
+/** For the prefetch of data that changes about once a day, so not every foreground downloads it. */
+export const HOURLY_PREFETCH_OPTIONS = { ...BACKGROUND_TASK_OPTIONS, staleTime: 60 * 60_000 };

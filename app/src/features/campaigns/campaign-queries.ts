@@ -2,6 +2,7 @@ import type { ProducerApi } from '@farm/core/api/route-table';
 import { queryOptions, useQuery } from '@tanstack/react-query';
 
 import { useApi } from '../../api/api-context';
+import { HOURLY_PREFETCH_OPTIONS } from '../../offline/background-task';
 
 function buildListOptions(api: ProducerApi) {
   return queryOptions({
@@ -14,6 +15,11 @@ function buildListOptions(api: ProducerApi) {
 
 export function useCampaigns() {
   return useQuery(buildListOptions(useApi()));
+}
+
+/** Stores the campaigns before their screen is first opened. */
+export function useCampaignPrefetch(): void {
+  useQuery({ ...buildListOptions(useApi()), ...HOURLY_PREFETCH_OPTIONS });
 }
 
 /** Succeeds with no data when the campaign has ended or was unpublished. */

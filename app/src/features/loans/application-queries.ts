@@ -5,6 +5,7 @@ import { queryOptions, useQuery } from '@tanstack/react-query';
 
 import { useApi } from '../../api/api-context';
 import { fetchAllPages } from '../../api/fetch-all-pages';
+import { HOURLY_PREFETCH_OPTIONS } from '../../offline/background-task';
 
 export const APPLICATIONS_KEY = ['applications'];
 
@@ -19,6 +20,11 @@ function buildListOptions(api: ProducerApi) {
 
 export function useApplications() {
   return useQuery(buildListOptions(useApi()));
+}
+
+/** Stores the applications before their screen is first opened. */
+export function useApplicationPrefetch(): void {
+  useQuery({ ...buildListOptions(useApi()), ...HOURLY_PREFETCH_OPTIONS });
 }
 
 export function useApplication(applicationId: string) {

@@ -107,3 +107,20 @@ test.each([
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   },
 );
+
+test.each([
+  ['CampaignDetail', campaignParams, 'For farming only.'],
+  ['ApplicationDetail', applicationParams, 'No. 1001'],
+])(
+  '%s can be read when it is first opened without a connection',
+  async (name, params, expectedText) => {
+    const responses = { '/campaigns': [campaign], '/applications': [buildSubmittedApplication()] };
+    const navigation = await renderApp({ responses });
+    await act(() => jest.advanceTimersByTimeAsync(100));
+    Object.assign(responses, { '/campaigns': undefined, '/applications': undefined });
+
+    await act(async () => navigation.navigate(name, params));
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  },
+);

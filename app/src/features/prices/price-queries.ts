@@ -4,12 +4,9 @@ import { groupPriceSeries } from '@farm/core/prices/price-series';
 import { queryOptions, useQueries, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { useApi } from '../../api/api-context';
-import { BACKGROUND_TASK_OPTIONS } from '../../offline/background-task';
+import { HOURLY_PREFETCH_OPTIONS } from '../../offline/background-task';
 
 export const PRICES_KEY = ['prices'];
-
-/** Prices change about once a day, so not every foreground downloads them. */
-const PREFETCH_STALE_TIME_MS = 60 * 60_000;
 
 function buildPriceOptions(api: ProducerApi, crop: Crop) {
   return queryOptions({
@@ -28,8 +25,7 @@ export function usePricePrefetch(crops: Crop[]): void {
   useQueries({
     queries: [...new Set(crops)].filter(isSpecificCrop).map((crop) => ({
       ...buildPriceOptions(api, crop),
-      ...BACKGROUND_TASK_OPTIONS,
-      staleTime: PREFETCH_STALE_TIME_MS,
+      ...HOURLY_PREFETCH_OPTIONS,
     })),
   });
 }
