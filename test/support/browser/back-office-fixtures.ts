@@ -24,6 +24,9 @@ export const test = base.extend<Fixtures>({
     const page = await context.newPage();
     const problems: string[] = [];
     page.on('pageerror', (error) => problems.push(error.message));
+    page.on('console', (message) => {
+      if (message.text().includes('Content Security Policy')) problems.push(message.text());
+    });
     page.on('request', (request) => {
       if (!request.url().startsWith(server.apiUrl)) problems.push(`Requested ${request.url()}`);
     });
