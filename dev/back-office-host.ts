@@ -18,7 +18,7 @@ export async function startBackOfficeHost({ apiUrl }: { apiUrl: string }) {
     server: {
       // On its own server, Vite would exit the process at SIGTERM, before the stack has stopped.
       middlewareMode: true,
-      hmr: { server },
+      ws: { server },
       proxy: { [`${BACK_OFFICE_PATH}/api/`]: apiUrl },
     },
   });

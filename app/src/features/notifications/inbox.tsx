@@ -5,7 +5,6 @@ import { Button } from '../../ui/button';
 import { NextPageButton } from '../../ui/next-page-button';
 import { QueryView } from '../../ui/query-view';
 import { StateMessage } from '../../ui/state-message';
-import { spacing } from '../../ui/theme';
 import { useErrorToast } from '../../ui/toast';
 import { useInbox, useMarkRead, useUnreadCount } from './inbox-queries';
 import { InboxRow } from './inbox-row';

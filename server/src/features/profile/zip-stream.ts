@@ -1,4 +1,4 @@
-import { Readable } from 'node:stream';
+import { PassThrough, Readable } from 'node:stream';
 import { finished } from 'node:stream/promises';
 
 import { ZipFile } from 'yazl';
@@ -12,7 +12,7 @@ export interface ZipEntry {
 /** Takes the next entry only when the reader is ready for it, so memory use stays constant. */
 export function createZipStream(entries: AsyncIterable<ZipEntry>): Readable {
   const zip = new ZipFile();
-  const output = zip.outputStream as Readable;
+  const output = zip.outputStream.pipe(new PassThrough());
   const abortOutput = (cause: unknown) =>
     output.destroy(new Error('Writing a ZIP entry failed', { cause }));
 
