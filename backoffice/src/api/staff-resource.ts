@@ -3,7 +3,7 @@ import type { StaffApi } from '@farm/core/api/staff-route-table';
 import type { StaffRole } from '@farm/core/staff/roles';
 import type { RaRecord, ResourceProps } from 'react-admin';
 
-export interface PageQuery {
+interface PageQuery {
   limit: number;
   cursor?: string;
 }
