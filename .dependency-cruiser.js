@@ -1,7 +1,7 @@
 /** A feature may import only the features of earlier layers. */
 const FEATURE_LAYERS = [
   ['system', 'auth', 'score', 'notifications', 'weather', 'soil'],
-  ['prices', 'campaigns', 'fields'],
+  ['prices', 'campaigns', 'benefits', 'fields'],
   ['activities', 'imagery', 'alerts'],
   ['analysis'],
   ['zones'],
