@@ -26,6 +26,30 @@ export const ZONE_FINDINGS = [
   'nothing',
 ] as const;
 
+/** A patch's mean index in one scene. */
+const patchReadingSchema = z.object({ capturedAt: calendarDateSchema, meanIndex: z.number() });
+
+const zoneRecoverySchema = z.discriminatedUnion('status', [
+  /** `capturedAt` is the day of the scene that shows it. */
+  z.object({ status: z.enum(['recovered', 'notRecovered']), capturedAt: calendarDateSchema }),
+  /** No scene after `lastSeen` shows the whole zone free of cloud. */
+  z.object({ status: z.literal('noClearImage') }),
+]);
+
+export type ZoneRecovery = z.infer<typeof zoneRecoverySchema>;
+
+/** The figures of a zone's largest drop, and what became of the whole zone. */
+const zoneEvidenceSchema = z.object({
+  before: patchReadingSchema,
+  after: patchReadingSchema,
+  /** The median fall of the field's other pixels: negative for a rise, null when there are none. */
+  restIndexFall: z.number().nullable(),
+  /** Null once the pixels that would show it are purged. */
+  recovery: zoneRecoverySchema.nullable(),
+});
+
+export type ZoneEvidence = z.infer<typeof zoneEvidenceSchema>;
+
 export const zoneSchema = z.object({
   id: z.uuid(),
   fieldId: z.guid(),
@@ -49,6 +73,8 @@ export const zoneSchema = z.object({
   /** The likely cause, inferred from `causeBasis`. */
   cause: z.enum(['irrigation', 'wildlife']),
   causeBasis: causeBasisSchema,
+  /** Null when the zone has outlived its drops, as after a redraw. */
+  evidence: zoneEvidenceSchema.nullable(),
 });
 
 export type Zone = z.infer<typeof zoneSchema>;
@@ -74,11 +100,24 @@ const redPatchSchema = zoneSchema.pick({
 
 const explainedDropSchema = z.object({
   reason: z.enum(['harvest', 'atmosphere', 'edge']),
+  /** The rule that gave `reason`. */
+  detail: z.enum([
+    'outsideSeason',
+    'ripening',
+    'cutting',
+    'tillage',
+    'haze',
+    'shadow',
+    'cloudEdge',
+    'boundary',
+  ]),
   polygon: polygonSchema,
   areaHa: z.number(),
 });
 
-export type DropExplanation = z.infer<typeof explainedDropSchema>['reason'];
+export type ExplainedDrop = z.infer<typeof explainedDropSchema>;
+export type DropExplanation = ExplainedDrop['reason'];
+export type DropDetail = ExplainedDrop['detail'];
 
 export const sceneWithDropsSchema = sceneSchema.extend({
   zones: z.array(redPatchSchema),

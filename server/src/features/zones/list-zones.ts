@@ -1,7 +1,7 @@
 import { idSchema, type Page, type pageQuerySchema } from '@farm/core/api/route';
 import { calendarDateSchema } from '@farm/core/calendar/calendar-date';
 import type { Coordinates, Polygon } from '@farm/core/geometry/polygon';
-import type { Zone } from '@farm/core/zones/schemas';
+import type { Zone, ZoneEvidence } from '@farm/core/zones/schemas';
 import { sql, type InferResult } from 'kysely';
 import { z } from 'zod';
 
@@ -11,6 +11,7 @@ import { createNotFoundError } from '../../http/problem-error';
 import type { SoilMoisture } from '../analysis/soil-moisture';
 import { readOwnedField } from '../fields/field-store';
 import { inferLikelyCause } from './likely-cause';
+import { readEvidence } from './zone-evidence';
 
 type ZoneRow = InferResult<ReturnType<typeof selectOwnedZones>>[number];
 
@@ -33,7 +34,9 @@ export async function listZones(
   if (after)
     query = query.where((eb) => eb(eb.refTuple('firstSeen', 'zones.id'), '<', eb.tuple(...after)));
 
-  const zones = (await query.execute()).map(toZone);
+  const rows = await query.execute();
+  const evidenceByZoneId = await readEvidence(db, ownerId, fieldId, rows);
+  const zones = rows.map((row) => toZone(row, evidenceByZoneId));
   return createPage(zones, limit, ({ firstSeen, id }) => [firstSeen, id]);
 }
 
@@ -41,7 +44,7 @@ export async function readOwnedZone(db: Database, ownerId: string, id: string): 
   const row = await selectOwnedZones(db, ownerId)
     .where('zones.id', '=', id)
     .executeTakeFirstOrThrow(() => createNotFoundError('zone', id));
-  return toZone(row);
+  return toZone(row, await readEvidence(db, ownerId, row.fieldId, [row]));
 }
 
 function selectOwnedZones(db: Database, ownerId: string) {
@@ -59,6 +62,7 @@ function selectOwnedZones(db: Database, ownerId: string) {
       'zones.areaHa',
       'firstSeen',
       'lastSeen',
+      'expiresOn',
       'state',
       'closedBy',
       'closedOn',
@@ -71,6 +75,10 @@ function selectOwnedZones(db: Database, ownerId: string) {
     .where('zones.ownerId', '=', ownerId);
 }
 
-function toZone({ irrigated, soilMoisture, ...zone }: ZoneRow): Zone {
-  return { ...zone, ...inferLikelyCause(irrigated, soilMoisture) };
+function toZone(
+  { irrigated, soilMoisture, ...zone }: ZoneRow,
+  evidenceByZoneId: Map<string, ZoneEvidence>,
+): Zone {
+  const evidence = evidenceByZoneId.get(zone.id) ?? null;
+  return { ...zone, ...inferLikelyCause(irrigated, soilMoisture), evidence };
 }

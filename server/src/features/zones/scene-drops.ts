@@ -27,9 +27,9 @@ export async function attachDrops(
     .select(sql<SoilMoisture | null>`soil_moisture`.as('soilMoisture'))
     .execute();
   const explainedDrops = await drops
-    .select('explanation as reason')
+    .select(['explanation as reason', 'explanationDetail as detail'])
     .where('explanation', 'is not', null)
-    .$narrowType<{ reason: NotNull }>()
+    .$narrowType<{ reason: NotNull; detail: NotNull }>()
     .execute();
 
   const redPatches = redDrops.map(({ irrigated, soilMoisture, ...patch }) => ({
