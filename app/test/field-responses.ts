@@ -16,6 +16,7 @@ export function buildScene(capturedAt: string, meanIndex: number) {
     rasterUrl: `/scenes/${capturedAt}/rasters/1`,
     rasterCorners: corners,
     zones: [],
+    explained: [],
   };
 }
 

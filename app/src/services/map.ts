@@ -20,6 +20,8 @@ export interface MapShape {
   casingColor: string;
   /** Defaults to 0. */
   fillOpacity?: number;
+  /** Of a line or an outline. Defaults to false. */
+  isDashed?: boolean;
   /** Of a point, in dp. */
   radius?: number;
 }

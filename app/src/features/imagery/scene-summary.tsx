@@ -1,6 +1,7 @@
 import type { CalendarDate } from '@farm/core/calendar/calendar-date';
 import type { Scene } from '@farm/core/imagery/schemas';
 import type { FieldOverview } from '@farm/core/overview/schemas';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -22,11 +23,19 @@ interface SceneSummaryProps {
   field: FieldOverview;
   scene: Scene;
   scenes: Scene[];
+  /** The legend of the shapes drawn on the image. */
+  shapeLegend: ReactNode;
   onSelectDate: (date: CalendarDate) => void;
 }
 
 /** Explains the map: the scene's figures and legend, or why it has no image. */
-export function SceneSummary({ field, scene, scenes, onSelectDate }: SceneSummaryProps) {
+export function SceneSummary({
+  field,
+  scene,
+  scenes,
+  shapeLegend,
+  onSelectDate,
+}: SceneSummaryProps) {
   const { t } = useTranslation();
   const { formatDate, formatNumber } = useFormats();
   const { capturedAt, meanIndex } = scene;
@@ -64,6 +73,7 @@ export function SceneSummary({ field, scene, scenes, onSelectDate }: SceneSummar
       ) : (
         <>
           <HealthLegend />
+          {shapeLegend}
           {scene.cloudPct > 0 && (
             <Note icon="texture-box" text={t('imagery.cloudy.hatching', { percent })} />
           )}

@@ -9,7 +9,7 @@ import { getFieldKey } from '../fields/field-queries';
 
 const QUERY_NAME = 'raster';
 
-type RasterScene = Pick<Scene, 'id' | 'version' | 'rasterUrl' | 'rasterCorners'>;
+export type RasterScene = Pick<Scene, 'id' | 'version' | 'rasterUrl' | 'rasterCorners'>;
 
 export function isRasterKey(queryKey: QueryKey): boolean {
   return queryKey.includes(QUERY_NAME);

@@ -1,6 +1,6 @@
 import { createApiClient } from '@farm/core/api/client';
 import { producerRoutes } from '@farm/core/api/route-table';
-import { beforeEach, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 
 import { buildScene, field } from '../../../test/field-responses';
 import { openTestDatabase } from '../../../test/test-database';
@@ -124,6 +124,46 @@ test('a raster stays while the stored scenes name it as their latest', async () 
   );
 
   expect(storedKeys).toContain('field a raster /scenes/a1/rasters/1');
+});
+
+describe('the images before and after a zone', () => {
+  const scenes = [8, 7, 6, 5, 4, 3, 2, 1].map((day) => buildScene(`day${day}`, 0.7));
+
+  function buildZone(beforeDay: number, afterDay: number, state = 'open') {
+    const [before, after] = [beforeDay, afterDay].map((day) => ({ capturedAt: `day${day}` }));
+    return { state, evidence: { before, after } };
+  }
+
+  async function prefetchZones(zones, revision = 1) {
+    const { paths, storedKeys } = await runPrefetch(
+      [{ ...buildField('a', revision), redZoneCount: 1 }],
+      (path) =>
+        (path.endsWith('/scenes') && Response.json(scenes)) ||
+        (path.endsWith('/zones') && Response.json(zones)),
+    );
+    const storedDays = storedKeys.flatMap((key) => /day(\d)/.exec(key)?.[1] ?? []).map(Number);
+    return { paths, storedDays };
+  }
+
+  test('are stored for the newest zones, up to six for a field', async () => {
+    const zones = [buildZone(7, 8), buildZone(5, 6), buildZone(3, 4), buildZone(1, 2)];
+
+    expect((await prefetchZones(zones)).storedDays).toEqual([3, 4, 5, 6, 7, 8]);
+  });
+
+  test('stay stored without a further request', async () => {
+    await prefetchZones([buildZone(1, 2)]);
+
+    expect(await prefetchZones([buildZone(1, 2)])).toEqual({ paths: [], storedDays: [1, 2] });
+  });
+
+  test('are evicted once the zone is resolved', async () => {
+    await prefetchZones([buildZone(3, 4), buildZone(1, 2)]);
+
+    const { storedDays } = await prefetchZones([buildZone(3, 4), buildZone(1, 2, 'resolved')], 2);
+
+    expect(storedDays).toEqual([3, 4]);
+  });
 });
 
 test('only the 50 most recently stored photos are kept', async () => {

@@ -7,12 +7,16 @@ import type { CacheEntry, OfflineCache } from '../../offline/offline-cache';
 import { activitiesQuery } from '../activities/sync/activities-query';
 import { buildFieldDataOptions, type FieldQuery } from '../fields/field-data';
 import { parseFieldId } from '../fields/field-queries';
-import { buildRasterOptions, isRasterKey } from '../imagery/use-raster';
+import { buildRasterOptions, isRasterKey, type RasterScene } from '../imagery/use-raster';
+import { listEvidenceScenes } from '../zones/evidence/evidence-scenes';
 import { scenesAndZonesQuery } from '../zones/use-scenes-and-zones';
 import { runPrefetchPool } from './prefetch-pool';
 
 /** Stored for every field, along with its latest raster. Its seasons come with the field list. */
 const FIELD_QUERIES: FieldQuery<object>[] = [scenesAndZonesQuery, activitiesQuery];
+
+/** For each field: the images before and after at least its three newest unresolved zones. */
+const MAX_EVIDENCE_RASTER_COUNT = 6;
 
 /** Activity photos are stored when they are viewed. */
 const MAX_PHOTO_COUNT = 50;
@@ -50,16 +54,24 @@ function listObsoleteEntries(entries: CacheEntry[], fields: FieldOverview[]) {
 }
 
 async function prefetchField(
-  { api, cache }: PrefetchContext,
+  context: PrefetchContext,
   field: FieldOverview,
   entries: CacheEntry[],
 ) {
+  const { api, cache } = context;
   const findEntry = (queryKey: QueryKey) =>
     entries.find((entry) => hashKey(entry.queryKey) === hashKey(queryKey));
 
-  const rasterOptions = buildRasterOptions(api, field.id, field.latestScene);
-  const latestRaster = findEntry(rasterOptions.queryKey);
-  if (field.latestScene?.rasterUrl && !latestRaster) await cache.prefetchQuery(rasterOptions);
+  const retainedKeyHashes = new Set<string>();
+  async function retainRaster(scene: RasterScene | null) {
+    const options = buildRasterOptions(api, field.id, scene);
+    const keyHash = hashKey(options.queryKey);
+    if (!scene?.rasterUrl || retainedKeyHashes.has(keyHash)) return;
+    retainedKeyHashes.add(keyHash);
+    if (!findEntry(options.queryKey)) await cache.prefetchQuery(options);
+  }
+
+  await retainRaster(field.latestScene);
 
   for (const fieldQuery of FIELD_QUERIES) {
     const options = buildFieldDataOptions(api, fieldQuery, field);
@@ -67,8 +79,19 @@ async function prefetchField(
     if (storedRevision < field.revision) await cache.prefetchQuery(options);
   }
 
+  for (const scene of await readEvidenceScenes(context, field)) await retainRaster(scene);
+
   // Last, because the scenes stored until now name an older raster as their latest.
   await cache.evictEntries(
-    entries.filter((entry) => isRasterKey(entry.queryKey) && entry !== latestRaster),
+    entries.filter(
+      ({ queryKey }) => isRasterKey(queryKey) && !retainedKeyHashes.has(hashKey(queryKey)),
+    ),
   );
+}
+
+async function readEvidenceScenes({ api, cache }: PrefetchContext, field: FieldOverview) {
+  if (field.redZoneCount === 0) return [];
+  const options = buildFieldDataOptions(api, scenesAndZonesQuery, field);
+  const { scenes, zones } = await cache.queryClient.query({ ...options, gcTime: 0 });
+  return listEvidenceScenes(scenes, zones).slice(0, MAX_EVIDENCE_RASTER_COUNT);
 }

@@ -1,6 +1,6 @@
 import type { Field } from '@farm/core/fields/schemas';
 import { computeBounds } from '@farm/core/geometry/bounds';
-import type { Scene } from '@farm/core/imagery/schemas';
+import type { ExplainedDrop, SceneWithDrops } from '@farm/core/zones/schemas';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -13,8 +13,13 @@ import { MapView } from '../../ui/map/map-view';
 import { RecenterButton } from '../../ui/map/recenter-button';
 import { MIN_TARGET_SIZE, spacing } from '../../ui/theme';
 import { useRaster } from '../imagery/use-raster';
+import { ExplainedDropDialog } from '../zones/explained/explained-drop-dialog';
 import type { VisibleZone } from '../zones/visible-zones';
-import { createBoundaryShape, createPressableZoneShapes } from '../zones/zone-shapes';
+import {
+  createBoundaryShape,
+  createExplainedDropShape,
+  createPressableZoneShapes,
+} from '../zones/zone-shapes';
 
 /** Of the window's height. The rest shows the dates, the legend and the number of zones. */
 const MAP_HEIGHT_FRACTION = 0.48;
@@ -22,7 +27,7 @@ const CLOUD_FILL_OPACITY = 0.75;
 
 interface SatelliteMapProps {
   field: Field;
-  scene?: Scene;
+  scene?: SceneWithDrops;
   zones?: VisibleZone[];
   onOpenZone?: (zoneId: string) => void;
 }
@@ -31,6 +36,7 @@ export function SatelliteMap({ field, scene, zones = [], onOpenZone }: Satellite
   const { t } = useTranslation();
   const { height } = useWindowDimensions();
   const [cameraRevision, setCameraRevision] = useState(0);
+  const [pressedDrop, setPressedDrop] = useState<ExplainedDrop>();
   const raster = useRaster(field.id, scene);
   const isCloudy = scene?.status === 'cloudy';
   const isPurged = scene?.status === 'ready' && scene.rasterUrl === null;
@@ -38,6 +44,18 @@ export function SatelliteMap({ field, scene, zones = [], onOpenZone }: Satellite
     ...createBoundaryShape(field.polygon),
     fillOpacity: isCloudy ? CLOUD_FILL_OPACITY : 0,
   };
+  const dropsByShapeId = new Map(
+    scene?.explained.map((drop, index) => [`explained-${index}`, drop]),
+  );
+  const dropShapes = [...dropsByShapeId].map(([id, drop]) =>
+    createExplainedDropShape(id, drop.polygon),
+  );
+
+  function handleShapePress(shapeId: string) {
+    const drop = dropsByShapeId.get(shapeId);
+    if (drop) setPressedDrop(drop);
+    else onOpenZone?.(shapeId);
+  }
 
   return (
     <View>
@@ -46,8 +64,8 @@ export function SatelliteMap({ field, scene, zones = [], onOpenZone }: Satellite
         camera={{ bounds: computeBounds(field.polygon) }}
         cameraRevision={cameraRevision}
         image={raster.data}
-        shapes={[boundary, ...createPressableZoneShapes(zones)]}
-        onShapePress={onOpenZone}
+        shapes={[boundary, ...dropShapes, ...createPressableZoneShapes(zones)]}
+        onShapePress={handleShapePress}
       />
       <View style={styles.badges}>
         {raster.isLoading && (
@@ -73,6 +91,9 @@ export function SatelliteMap({ field, scene, zones = [], onOpenZone }: Satellite
             />
           }
         />
+      )}
+      {pressedDrop && (
+        <ExplainedDropDialog drop={pressedDrop} onClose={() => setPressedDrop(undefined)} />
       )}
     </View>
   );

@@ -12,6 +12,8 @@ import { IndexCurve } from '../imagery/index-curve';
 import { NoImageMessage } from '../imagery/no-image-message';
 import { SceneDatePicker } from '../imagery/scene-date-picker';
 import { SceneSummary } from '../imagery/scene-summary';
+import { DropLegend } from '../zones/drop-legend';
+import { ExplainedDropList } from '../zones/explained/explained-drop-list';
 import { useLocalZones } from '../zones/sync/use-local-zones';
 import { useScenesAndZones } from '../zones/use-scenes-and-zones';
 import { listVisibleZones } from '../zones/visible-zones';
@@ -68,11 +70,18 @@ function SatelliteContent({ field, scenes, zones }: SatelliteContentProps) {
       )}
       {!latestClearScene && <NoImageMessage field={field} />}
       {scene && (
-        <SceneSummary field={field} scene={scene} scenes={scenes} onSelectDate={showDateOnMap} />
+        <SceneSummary
+          field={field}
+          scene={scene}
+          scenes={scenes}
+          shapeLegend={scene.explained.length > 0 && <DropLegend />}
+          onSelectDate={showDateOnMap}
+        />
       )}
       {scene && latestClearScene && (
         <View style={styles.panels}>
           <ZoneList zones={visibleZones} onOpenZone={openZone} />
+          {scene.explained.length > 0 && <ExplainedDropList drops={scene.explained} />}
           <IndexCurve
             field={field}
             scenes={scenes}

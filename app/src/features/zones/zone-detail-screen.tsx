@@ -12,6 +12,7 @@ import { Screen } from '../../ui/screen';
 import { spacing } from '../../ui/theme';
 import { useErrorToast } from '../../ui/toast';
 import { CoordinatesPanel } from './coordinates-panel';
+import { EvidencePanel } from './evidence/evidence-panel';
 import { LogActivityButton, ZoneActions } from './zone-actions';
 import { ZoneFacts } from './zone-facts';
 import { type LoadedZone, ZoneLoader } from './zone-loader';
@@ -66,8 +67,9 @@ function ZoneDetail({ field, zone, query }: LoadedZone) {
               <CoordinatesPanel coordinates={zone.centroid} reason={access} />
             )}
             <ZoneMap field={field} zone={zone} />
-            <View style={styles.facts}>
+            <View style={styles.panels}>
               <ZoneFacts zone={zone} />
+              <EvidencePanel field={field} zone={zone} />
             </View>
           </ScrollView>
         )}
@@ -78,5 +80,5 @@ function ZoneDetail({ field, zone, query }: LoadedZone) {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1 },
-  facts: { padding: spacing.lg },
+  panels: { gap: spacing.lg, padding: spacing.lg },
 });

@@ -10,12 +10,28 @@ const { outline, signal, surface, text, water } = lightTheme.colors;
 
 const POSITION_RADIUS = 11;
 
+export type ShapeStyle = Omit<MapShape, 'geometry'>;
+
+export const ZONE_STYLE: ShapeStyle = { color: '#E5001F', casingColor: surface, fillOpacity: 0.5 };
+
+/** Dashed, so that it differs from a zone by more than its colour. */
+export const EXPLAINED_DROP_STYLE: ShapeStyle = {
+  color: outline,
+  casingColor: surface,
+  fillOpacity: 0.88,
+  isDashed: true,
+};
+
 export function createBoundaryShape(geometry: Polygon): MapShape {
   return { geometry, color: surface, casingColor: text };
 }
 
-export function createZoneShape(geometry: Polygon): MapShape {
-  return { geometry, color: '#E5001F', casingColor: surface, fillOpacity: 0.5 };
+export function createZoneShape(geometry: Polygon) {
+  return { geometry, ...ZONE_STYLE };
+}
+
+export function createExplainedDropShape(id: string, geometry: Polygon): MapShape {
+  return { id, geometry, ...EXPLAINED_DROP_STYLE };
 }
 
 export function createPressableZoneShapes(zones: VisibleZone[]): MapShape[] {

@@ -21,6 +21,118 @@ export const zoneMessages = {
     drySoil: { en: 'The soil was probably dry', tr: 'Toprak tahminen kuruydu' },
     moistSoil: { en: 'The soil was probably moist', tr: 'Toprak tahminen nemliydi' },
   },
+  explained: {
+    legend: { en: 'Grey: explained fall', tr: 'Gri: olağan düşüş' },
+    listTitle: { en: 'Grey areas', tr: 'Gri alanlar' },
+    dialogTitle: { en: 'Why is this grey?', tr: 'Burası neden gri?' },
+    meaning: {
+      en: 'The index fell here too, most likely for an ordinary reason. These are not red zones.',
+      tr: 'Endeks buralarda da düştü ama nedeni büyük olasılıkla olağan. Kırmızı bölge sayılmazlar.',
+    },
+    close: { en: 'OK', tr: 'Tamam' },
+    details: {
+      outsideSeason: {
+        title: { en: 'Outside the season', tr: 'Sezon dışı' },
+        message: {
+          en: 'No crop was in season. Harvest, ploughing or leaf fall takes the green away.',
+          tr: 'Ürün sezonu değildi. Hasat, sürüm ya da yaprak dökümü yeşili azaltır.',
+        },
+      },
+      ripening: {
+        title: { en: 'Ripening or harvest', tr: 'Olgunlaşma veya hasat' },
+        message: {
+          en: 'Late in its season, a crop turns yellow, sheds its leaves or is harvested.',
+          tr: 'Sezon sonuna doğru ürün sararır, yaprak döker ya da hasat edilir.',
+        },
+      },
+      cutting: {
+        title: { en: 'Cutting', tr: 'Biçim' },
+        message: {
+          en: 'This looks like a cut. The crop turns green again within a few weeks.',
+          tr: 'Burası biçilmiş görünüyor. Ürün birkaç haftada yeniden yeşerir.',
+        },
+      },
+      tillage: {
+        title: { en: 'Tillage', tr: 'Toprak işleme' },
+        message: {
+          en: 'Around sowing, the soil is worked and the weeds on it disappear.',
+          tr: 'Ekim zamanı toprak işlenir, üzerindeki otlar kaybolur.',
+        },
+      },
+      haze: {
+        title: { en: 'Haze or thin cloud', tr: 'Pus veya ince bulut' },
+        message: {
+          en: 'Through haze, the satellite sees the crop paler than it is.',
+          tr: 'Puslu havada uydu, ürünü olduğundan soluk görür.',
+        },
+      },
+      shadow: {
+        title: { en: 'Shadow', tr: 'Gölge' },
+        message: {
+          en: 'This place seems to have been in shadow, where the satellite measures poorly.',
+          tr: 'Burası gölgede kalmış görünüyor. Uydu gölgede iyi ölçemez.',
+        },
+      },
+      cloudEdge: {
+        title: { en: 'Edge of a cloud', tr: 'Bulut kenarı' },
+        message: {
+          en: 'A cloud was close by. Its thin edge makes the crop look paler.',
+          tr: 'Hemen yakında bulut vardı. Bulutun ince kenarı ürünü soluk gösterir.',
+        },
+      },
+      boundary: {
+        title: { en: 'Edge of the field', tr: 'Tarla kenarı' },
+        message: {
+          en: 'At the boundary, a road or the next field can slip into the image.',
+          tr: 'Sınırda yol ya da komşu tarla görüntüye karışabilir.',
+        },
+      },
+    },
+  },
+  evidence: {
+    title: { en: 'What the satellite saw', tr: 'Uydu ne gördü?' },
+    before: { en: 'Before: {{date}}', tr: 'Önce: {{date}}' },
+    after: { en: 'After: {{date}}', tr: 'Sonra: {{date}}' },
+    picture: {
+      en: '{{title}}. The field with the zone outlined',
+      tr: '{{title}}. Bölgenin işaretlendiği tarla görüntüsü',
+    },
+    zoneIndex: { en: 'The zone’s index', tr: 'Bölgenin endeksi' },
+    zone: { en: 'This zone', tr: 'Bu bölge' },
+    rest: { en: 'Rest of the field', tr: 'Tarlanın kalanı' },
+    fell: { en: 'Fell by {{amount}}', tr: '{{amount}} düştü' },
+    rose: { en: 'Rose by {{amount}}', tr: '{{amount}} arttı' },
+    unchanged: { en: 'No change', tr: 'Değişmedi' },
+    wholeField: {
+      en: 'The index fell in all of the field that could be seen.',
+      tr: 'Endeks, tarlanın görülebilen her yerinde düştü.',
+    },
+    largestDrop: {
+      en: 'The index fell here more than once. This is the widest fall.',
+      tr: 'Endeks burada birden çok kez düştü. En geniş düşüş gösteriliyor.',
+    },
+    missing: {
+      en: 'The field or its images have changed since, so this fall can no longer be shown.',
+      tr: 'Tarla ya da görüntüleri sonradan değiştiği için bu düşüş artık gösterilemiyor.',
+    },
+  },
+  recovery: {
+    recovered: {
+      title: { en: 'Recovered', tr: 'Toparlandı' },
+      caption: { en: 'Seen in the image of {{date}}', tr: '{{date}} tarihli görüntüde görüldü' },
+    },
+    notRecovered: {
+      title: { en: 'Not recovered', tr: 'Toparlanmadı' },
+      caption: { en: 'Latest clear image: {{date}}', tr: 'Son açık görüntü: {{date}}' },
+    },
+    noClearImage: {
+      title: { en: 'Recovery is not known yet', tr: 'Toparlanma henüz belli değil' },
+      caption: {
+        en: 'No clear image of the zone has come since.',
+        tr: 'Sonrasında bölgenin açık görüntüsü gelmedi.',
+      },
+    },
+  },
   title: { en: 'Red zone', tr: 'Kırmızı bölge' },
   missing: {
     title: { en: 'This zone is no longer here', tr: 'Bu bölge artık yok' },

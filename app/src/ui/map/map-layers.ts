@@ -28,11 +28,19 @@ export const shapeLayers = [
     layout: { 'line-join': 'round', 'line-cap': 'round' },
     paint: { 'line-color': ['get', 'casingColor'], 'line-width': 6 },
   },
+  // A layer of its own, because MapLibre Native cannot read `line-dasharray` from a feature.
+  {
+    id: 'overlay-dashed-line',
+    source: SHAPE_SOURCE_ID,
+    type: 'line',
+    filter: ['==', ['get', 'isDashed'], true],
+    paint: { 'line-color': ['get', 'color'], 'line-width': 3, 'line-dasharray': [2, 1.5] },
+  },
   {
     id: 'overlay-line',
     source: SHAPE_SOURCE_ID,
     type: 'line',
-    filter: ['!=', ['get', 'kind'], 'point'],
+    filter: ['all', ['!=', ['get', 'kind'], 'point'], ['==', ['get', 'isDashed'], false]],
     layout: { 'line-join': 'round', 'line-cap': 'round' },
     paint: { 'line-color': ['get', 'color'], 'line-width': 3 },
   },
@@ -64,10 +72,22 @@ export function toFeatureCollection(shapes: MapShape[]): FeatureCollection {
   return {
     type: 'FeatureCollection',
     features: shapes.map(
-      ({ geometry, fillOpacity = 0, radius = DEFAULT_POINT_RADIUS, ...properties }) => ({
+      ({
+        geometry,
+        fillOpacity = 0,
+        isDashed = false,
+        radius = DEFAULT_POINT_RADIUS,
+        ...properties
+      }) => ({
         type: 'Feature',
         geometry,
-        properties: { ...properties, fillOpacity, radius, kind: SHAPE_KINDS[geometry.type] },
+        properties: {
+          ...properties,
+          fillOpacity,
+          isDashed,
+          radius,
+          kind: SHAPE_KINDS[geometry.type],
+        },
       }),
     ),
   };
