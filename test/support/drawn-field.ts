@@ -2,6 +2,7 @@ import type { SeasonRecord } from '@farm/core/fields/season';
 import type { ReadyScene } from '@farm/server/features/zones/drops';
 import { recomputeRecords, type ZoneRecords } from '@farm/server/features/zones/zone-records';
 import { createSceneGrid } from '@farm/server/raster/scene-grid';
+import { partition } from 'es-toolkit';
 
 const ORIGIN = { epsg: 32636, column: 48_000, row: -416_000 };
 const MAIZE_SEASON: SeasonRecord = {
@@ -41,12 +42,19 @@ export function createDrawnField(drawingsByDate: Record<string, string> = {}) {
 
   function replayFrom(startDate: string) {
     const baselineIndex = scenes.findLastIndex(({ capturedAt }) => capturedAt < startDate);
-    records = recomputeRecords(records, {
+    // Like the database, this leaves the explained drops of earlier scenes out of a replay.
+    const [untouchedDrops, drops] = partition(
+      records.drops,
+      ({ zoneId, capturedAt }) => zoneId === null && capturedAt < startDate,
+    );
+    const stored = { ...records, drops };
+    const recomputed = recomputeRecords(stored, {
       startDate,
       scenes: scenes.slice(Math.max(baselineIndex, 0)),
       seasons: [MAIZE_SEASON],
       epsg: ORIGIN.epsg,
     });
+    records = { ...recomputed, drops: [...untouchedDrops, ...recomputed.drops] };
   }
 
   function addScene(date: string, drawing: string) {

@@ -8,20 +8,25 @@ const MIN_DROP_HUNDREDTHS = 15;
 const MIN_PATCH_PIXELS = 5;
 const PIXELS_PER_HA = 10_000 / PIXEL_SIZE_M ** 2;
 
-interface DropPatch {
+export interface Patch {
   /** 4-connected, in index order. */
   pixels: FootprintPixel[];
   areaHa: number;
 }
 
 /** Every patch of 0.05 ha or more, usable in both grids, whose NDVI fell by 0.15 or more. */
-export function findDropPatches(previous: SceneGrid, current: SceneGrid): DropPatch[] {
+export function findDropPatches(previous: SceneGrid, current: SceneGrid): Patch[] {
   if (!isSameFootprint(previous.footprint, current.footprint)) {
     throw new Error('The previous and current scene grids have different footprints');
   }
   const pixels = selectPixels(current.footprint, (index) => hasDropped(previous, current, index));
+  return findPatches(pixels, current.footprint);
+}
+
+/** The 4-connected groups of `pixels` that cover 0.05 ha or more. */
+export function findPatches(pixels: FootprintPixel[], footprint: Footprint): Patch[] {
   if (pixels.length < MIN_PATCH_PIXELS) return [];
-  return groupConnectedPixels(pixels, current.footprint)
+  return groupConnectedPixels(pixels, footprint)
     .filter((group) => group.length >= MIN_PATCH_PIXELS)
     .map((group) => ({
       pixels: group.sort((a, b) => a.index - b.index),

@@ -1,8 +1,13 @@
-import { NO_DATA, type SceneGrid, toClassCell } from './scene-grid';
+import { range } from 'es-toolkit';
+
+import type { GridPoint } from './pixel-window';
+import { CLASS_CELL_SIZE_M, NO_DATA, type SceneGrid, toClassCell } from './scene-grid';
 
 const NO_DATA_CLASS = 0;
-/** No data, defective, cloud shadow, cloud (8, 9), cirrus, and snow, as cloud is often classed so. */
-const UNUSABLE_CLASSES = [NO_DATA_CLASS, 1, 3, 8, 9, 10, 11];
+const DEFECTIVE_CLASS = 1;
+/** Cloud shadow, cloud (8, 9), cirrus, and snow, as cloud is often classed so. */
+const CLOUD_CLASSES = [3, 8, 9, 10, 11];
+const UNUSABLE_CLASSES = [NO_DATA_CLASS, DEFECTIVE_CLASS, ...CLOUD_CLASSES];
 const USABLE_BY_CLASS = Uint8Array.from({ length: 256 }, (_, sceneClass) =>
   UNUSABLE_CLASSES.includes(sceneClass) ? 0 : 1,
 );
@@ -36,4 +41,22 @@ export function updateMask(grid: SceneGrid): MaskCounts {
     }
   }
   return { usablePixelCount, coveredPixelCount };
+}
+
+/** Whether cloud or its shadow is classed within `distanceM`, at most 200, of the pixels' bounds. */
+export function hasCloudWithin(grid: SceneGrid, pixels: GridPoint[], distanceM: number): boolean {
+  const { classWindow, sceneClasses } = grid;
+  const marginCells = Math.floor(distanceM / CLASS_CELL_SIZE_M);
+  const listCells = (axis: keyof GridPoint) => {
+    const cells = pixels.map((pixel) => toClassCell(pixel[axis]) - classWindow[axis]);
+    const firstCell = cells.reduce((a, b) => Math.min(a, b));
+    const lastCell = cells.reduce((a, b) => Math.max(a, b));
+    return range(firstCell - marginCells, lastCell + marginCells + 1);
+  };
+  const columns = listCells('column');
+  return listCells('row').some((row) =>
+    columns.some((column) =>
+      CLOUD_CLASSES.includes(sceneClasses[row * classWindow.width + column] ?? NO_DATA_CLASS),
+    ),
+  );
 }

@@ -3,6 +3,9 @@ create type zone_closer as enum ('owner', 'server');
 create type zone_closure_reason as enum ('recovered', 'expired');
 create type zone_finding as enum ('animals', 'irrigation', 'pestOrDisease', 'weather', 'nothing');
 create type drop_explanation as enum ('harvest', 'atmosphere', 'edge');
+create type drop_explanation_detail as enum (
+  'outsideSeason', 'ripening', 'cutting', 'tillage', 'haze', 'shadow', 'cloudEdge', 'boundary'
+);
 
 -- Writers of the tables below first lock the rows of `fields`, in id order.
 create table zones (
@@ -55,13 +58,19 @@ create table drops (
   baseline_date date not null,
   -- The patch's mean NDVI in that scene.
   baseline_ndvi double precision not null,
+  -- The patch's mean NDVI in its own scene.
+  ndvi double precision not null,
+  -- The median fall of the field's other usable pixels. Null when there are none.
+  rest_ndvi_fall double precision,
   polygon jsonb not null,
   area_ha double precision not null,
   -- A drop is either explained, or red and part of a zone.
   explanation drop_explanation,
+  explanation_detail drop_explanation_detail,
   zone_id uuid references zones on delete cascade,
   primary key (scene_id, patch_index),
-  check ((explanation is null) = (zone_id is not null))
+  check ((explanation is null) = (zone_id is not null)),
+  check ((explanation is null) = (explanation_detail is null))
 );
 create index on drops (zone_id);
 
@@ -82,9 +91,14 @@ create trigger request_zone_rebuild after update of boundary_version, irrigated 
   for each row when (new.boundary_version <> old.boundary_version or new.irrigated <> old.irrigated)
   execute function request_zone_rebuild_for_field();
 
+-- Seasons decide which drops are explained, so a field with no zone can gain one from an edit.
+create function has_zone_or_drop(target_field_id uuid) returns boolean language sql stable
+  return exists (select from zones where field_id = target_field_id)
+    or exists (select from scenes join drops on scene_id = id where field_id = target_field_id);
+
 create function request_zone_rebuild_for_season() returns trigger language plpgsql as $$
 begin
-  insert into zone_rebuilds select field_id from zones where field_id = new.field_id limit 1
+  insert into zone_rebuilds select new.field_id where has_zone_or_drop(new.field_id)
     on conflict do nothing;
   return null;
 end $$;

@@ -82,8 +82,7 @@ create trigger mark_photo_as_orphan after delete or update of photo_key on activ
 create function request_zone_rebuild_for_harvest() returns trigger language plpgsql as $$
 begin
   insert into zone_rebuilds
-    select field_id from zones join fields on fields.id = field_id
-    where field_id = coalesce(new.field_id, old.field_id) limit 1
+    select id from fields where id = coalesce(new.field_id, old.field_id) and has_zone_or_drop(id)
     on conflict do nothing;
   return null;
 end $$;

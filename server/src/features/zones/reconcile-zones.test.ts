@@ -191,7 +191,10 @@ describe('a history that is read again, newest first', () => {
 });
 
 it('puts the centroid of a ring-shaped zone on the ring', () => {
-  const field = createDrawnField({ '2026-06-01': '888 888 888', '2026-06-11': '666 686 666' });
+  const field = createDrawnField({
+    '2026-06-01': '88888 88888 88888 88888 88888',
+    '2026-06-11': '88888 86668 86868 86668 88888',
+  });
 
   const [{ centroid, polygon }] = field.getZones();
 

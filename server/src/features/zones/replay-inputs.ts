@@ -88,8 +88,8 @@ async function readDrops(
       from ${replays} join scenes using (field_id) join drops on scene_id = scenes.id
       where captured_at >= start_date and zone_id is null
     )
-    select field_id, scene_id, captured_at, patch_index, baseline_date, baseline_ndvi, polygon,
-      area_ha, explanation, zone_id
+    select field_id, scene_id, captured_at, patch_index, baseline_date, baseline_ndvi, ndvi,
+      rest_ndvi_fall, polygon, area_ha, explanation, explanation_detail, zone_id
     from reached
     order by captured_at, patch_index
   `.execute(trx);

@@ -76,12 +76,13 @@ async function insertDrops(trx: DatabaseTransaction, replacements: Replacement[]
   );
   await sql`
     insert into drops (
-      scene_id, patch_index, owner_id, baseline_date, baseline_ndvi, polygon, area_ha, explanation,
-      zone_id
+      scene_id, patch_index, owner_id, baseline_date, baseline_ndvi, ndvi, rest_ndvi_fall, polygon,
+      area_ha, explanation, explanation_detail, zone_id
     )
     select * from jsonb_to_recordset(${JSON.stringify(rows)}) as (
       "sceneId" uuid, "patchIndex" int, "ownerId" uuid, "baselineDate" date, "baselineNdvi" float8,
-      polygon jsonb, "areaHa" float8, explanation drop_explanation, "zoneId" uuid
+      ndvi float8, "restNdviFall" float8, polygon jsonb, "areaHa" float8,
+      explanation drop_explanation, "explanationDetail" drop_explanation_detail, "zoneId" uuid
     )
   `.execute(trx);
 }

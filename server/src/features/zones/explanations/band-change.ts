@@ -1,0 +1,72 @@
+import { meanBy } from 'es-toolkit';
+
+import type { FootprintPixel } from '../../../raster/footprint';
+import type { BandName, SceneGrid } from '../../../raster/scene-grid';
+import { computeBandNdvi } from '../../../raster/vegetation-index';
+
+/** Reflectance × 10,000. */
+type Bands = Record<BandName, number>;
+
+/** A patch or a field, in the baseline and in the judged scene. */
+export interface BandChange {
+  before: Bands;
+  after: Bands;
+}
+
+export interface GridPair {
+  before: SceneGrid;
+  after: SceneGrid;
+}
+
+export function measureMeanChange(grids: GridPair, pixels: FootprintPixel[]): BandChange {
+  const computeMeans = (grid: SceneGrid) =>
+    mapBands((name) => meanBy(pixels, ({ index }) => grid[name][index] ?? 0));
+  return { before: computeMeans(grids.before), after: computeMeans(grids.after) };
+}
+
+/** The pixels that are usable on both dates. */
+export function listComparableIndexes({ before, after }: GridPair): number[] {
+  return [...after.usable.keys()].filter(
+    (index) => before.usable[index] === 1 && after.usable[index] === 1,
+  );
+}
+
+/** Each band's median over `indexes`, which a loss on less than half of them hardly moves. */
+export function measureMedianChange({ before, after }: GridPair, indexes: number[]): BandChange {
+  const values = new Int16Array(indexes.length);
+  const computeMedian = (band: Int16Array) => {
+    for (let rank = 0; rank < values.length; rank++) values[rank] = band[indexes[rank] ?? 0] ?? 0;
+    return values.sort()[Math.floor(values.length / 2)] ?? 0;
+  };
+  return {
+    before: mapBands((name) => computeMedian(before[name])),
+    after: mapBands((name) => computeMedian(after[name])),
+  };
+}
+
+/**
+ * What is left of a patch's change without that of its field. Haze adds light to the dark visible
+ * bands, so they are shifted; illumination scales the bright near-infrared, so it is divided.
+ */
+export function removeFieldChange({ before, after }: BandChange, field: BandChange): BandChange {
+  return {
+    before,
+    after: {
+      blue: after.blue - getRise(field, 'blue'),
+      red: after.red - getRise(field, 'red'),
+      nir: (after.nir * field.before.nir) / Math.max(field.after.nir, 1),
+    },
+  };
+}
+
+export function getRise({ before, after }: BandChange, name: BandName): number {
+  return after[name] - before[name];
+}
+
+export function computeNdviFall({ before, after }: BandChange): number {
+  return computeBandNdvi(before) - computeBandNdvi(after);
+}
+
+function mapBands(getValue: (name: BandName) => number): Bands {
+  return { blue: getValue('blue'), red: getValue('red'), nir: getValue('nir') };
+}
