@@ -1,5 +1,6 @@
 import type { Patch } from '../../../raster/drop-patches';
 import { computeBandNdvi } from '../../../raster/vegetation-index';
+import { computeNdviFall } from './band-change';
 import type { Comparison } from './comparison';
 
 /** Below this a field shows more soil or straw than green leaves. */
