@@ -1,3 +1,4 @@
+import { explainDrops } from '@farm/server/features/zones/explanations/explain-drops';
 import { createStacImageryProvider } from '@farm/server/providers/imagery/stac-imagery-provider';
 import { findDropPatches } from '@farm/server/raster/drop-patches';
 import { computeFootprint } from '@farm/server/raster/footprint';
@@ -41,19 +42,22 @@ async function readFields(rings: Point[][], from: string, to: string) {
 }
 
 describe('the simulated landscape', () => {
-  it.each(['01', '07'])('gives most fields a drop in month %s', async (month) => {
+  it.each(['01', '07'])('gives most fields a red drop in month %s', async (month) => {
     const rings = Array.from({ length: 100 }, (_, index) =>
       createFieldRing(32.8 + (index % 10) * 0.0016, 37.6 + Math.floor(index / 10) * 0.0013),
     );
 
     const fields = await readFields(rings, `2027-${month}-01`, `2027-${month}-31`);
 
-    const fieldsWithDrop = fields.filter((readings) =>
-      readings
-        .slice(1)
-        .some((current, index) => findDropPatches(readings[index].grid, current.grid).length > 0),
+    // Outside a season, the most drops are explained.
+    const fieldsWithRedDrop = fields.filter((readings) =>
+      readings.slice(1).some(({ grid: after }, index) => {
+        const before = readings[index].grid;
+        const patches = findDropPatches(before, after);
+        return explainDrops(patches, { before, after }, 'outsideSeason').includes(null);
+      }),
     );
-    expect(fieldsWithDrop.length).toBeGreaterThan(50);
+    expect(fieldsWithRedDrop.length).toBeGreaterThan(50);
   });
 
   it('shows the same land from both sides of a UTM zone seam', async () => {

@@ -1,7 +1,7 @@
 import { getFraction, getNoise, getRandom, hashIntegers, interpolate, SEEDS } from './noise';
 
 // Far more damage than real land has, so that most fields of 2 ha show a recent zone.
-const CELL_SIZE_M = 100;
+const CELL_SIZE_M = 110;
 const CYCLE_DAYS = 34;
 const RECOVERY_START_DAYS = 23;
 const MIN_RADIUS_M = 18;

@@ -86,6 +86,6 @@ export const fieldTables: ExportTables<[fields: ReturnType<typeof selectOwnedFie
       .innerJoin('scenes', 'scenes.fieldId', 'fields.id')
       .innerJoin('drops', 'drops.sceneId', 'scenes.id')
       .select(['capturedAt', 'baselineDate', 'baselineNdvi', 'drops.areaHa', 'explanation'])
-      .select(['zoneId', 'drops.polygon'])
+      .select(['explanationDetail', 'ndvi', 'restNdviFall', 'zoneId', 'drops.polygon'])
       .orderBy('capturedAt'),
 };
