@@ -9,6 +9,7 @@ import type { StandInData } from './stand-ins/stand-ins';
 
 const LIVE_SETTINGS = [
   'MAP_STYLE_URL',
+  'MAP_TILE_ORIGINS',
   'STAC_URL',
   'STAC_COLLECTION',
   'WEATHER_FORECAST_URL',

@@ -31,7 +31,7 @@ import type { Services } from './services';
 
 /** The REST API with every feature's handlers, not yet listening. */
 export async function createApi(services: Services): Promise<FastifyInstance> {
-  const server = await createHttpServer(services.log, services.settings.TRUSTED_PROXIES);
+  const server = await createHttpServer(services.log, services.settings);
   const producerHandlers = {
     ...createSystemHandlers(services, () => server.swagger()),
     ...createAuthHandlers(services),

@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 const httpUrlSchema = z.url({ protocol: /^https?$/ });
 const baseUrlSchema = httpUrlSchema.transform((url) => url.replace(/\/+$/, ''));
+const originSchema = httpUrlSchema.transform((url) => new URL(url).origin);
 const positiveIntegerSchema = z.coerce.number().int().positive();
 const listSchema = z.string().transform((text) => text.split(',').map((item) => item.trim()));
 
@@ -11,7 +12,7 @@ const environmentSchema = z.object({
   DATABASE_POOL_SIZE: positiveIntegerSchema.default(20),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
-  BACK_OFFICE_ORIGIN: httpUrlSchema.transform((url) => new URL(url).origin).optional(),
+  BACK_OFFICE_ORIGIN: originSchema.optional(),
   TRUSTED_PROXIES: listSchema.default([]),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
   TIME_ZONE: z
@@ -35,6 +36,7 @@ const environmentSchema = z.object({
   EXPO_ACCESS_TOKEN: z.string().optional(),
 
   MAP_STYLE_URL: httpUrlSchema.optional(),
+  MAP_TILE_ORIGINS: listSchema.pipe(z.array(originSchema)).default([]),
   STAC_URL: baseUrlSchema,
   STAC_COLLECTION: z.string().default('sentinel-2-c1-l2a'),
   IMAGERY_HISTORY_GB_PER_DAY: z.coerce.number().positive().default(500),

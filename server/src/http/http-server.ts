@@ -10,6 +10,8 @@ import {
   validatorCompiler,
 } from 'fastify-type-provider-zod';
 
+import type { Settings } from '../settings';
+import { type BaseMapSettings, createContentSecurityPolicy } from './content-security-policy';
 import { allowEmptyBodies } from './empty-body';
 import { ProblemError } from './problem-error';
 import { sendProblem } from './send-problem';
@@ -17,30 +19,14 @@ import { sendProblem } from './send-problem';
 const MAX_JSON_BYTES = 1024 * 1024;
 const REQUEST_TIMEOUT_MS = 5 * 60_000;
 
-const CONTENT_SECURITY_POLICY = {
-  useDefaults: false,
-  directives: {
-    defaultSrc: ["'self'"],
-    // The back office's components insert their styles at run time.
-    styleSrc: ["'self'", "'unsafe-inline'"],
-    // Vite inlines small assets.
-    imgSrc: ["'self'", 'data:'],
-    fontSrc: ["'self'", 'data:'],
-    formAction: ["'self'"],
-    baseUri: ["'none'"],
-    objectSrc: ["'none'"],
-    frameAncestors: ["'none'"],
-  },
-};
-
 /** A Fastify server with validation, limits, headers and errors set up, and no routes yet. */
 export async function createHttpServer(
   log: FastifyBaseLogger,
-  trustedProxies: string[],
+  settings: Pick<Settings, 'TRUSTED_PROXIES'> & BaseMapSettings,
 ): Promise<FastifyInstance> {
   const server = Fastify({
     loggerInstance: log,
-    trustProxy: trustedProxies.length > 0 && trustedProxies,
+    trustProxy: settings.TRUSTED_PROXIES.length > 0 && settings.TRUSTED_PROXIES,
     bodyLimit: MAX_JSON_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
     genReqId: () => randomUUID(),
@@ -59,7 +45,7 @@ export async function createHttpServer(
     done();
   });
 
-  await server.register(helmet, { contentSecurityPolicy: CONTENT_SECURITY_POLICY });
+  await server.register(helmet, { contentSecurityPolicy: createContentSecurityPolicy(settings) });
   await server.register(compress, { encodings: ['gzip'], globalDecompression: false });
   await server.register(swagger, {
     openapi: {

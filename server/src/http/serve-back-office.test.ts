@@ -19,7 +19,11 @@ beforeAll(async () => {
   await mkdir(join(directory, 'dist'));
   await writeFile(join(directory, 'dist/index.html'), INDEX_HTML);
   await writeFile(join(directory, 'package.json'), '{}');
-  server = await createHttpServer(pino({ level: 'silent' }), []);
+  server = await createHttpServer(pino({ level: 'silent' }), {
+    TRUSTED_PROXIES: [],
+    MAP_STYLE_URL: 'https://maps.bank.example/style.json?key=abc',
+    MAP_TILE_ORIGINS: ['https://tiles.bank.example'],
+  });
   await serveBackOffice(server, join(directory, 'dist'));
 });
 afterAll(async () => {
@@ -35,9 +39,16 @@ test("/staff/ answers with the build's page", async () => {
   expect((await server.inject('/staff/')).body).toBe(INDEX_HTML);
 });
 
-test('the page may load only from its own origin, and not in a frame', async () => {
+test('the page may run scripts only from its own origin, and not in a frame', async () => {
   const { headers } = await server.inject('/staff/');
   expect(headers['content-security-policy']).toMatch(/default-src 'self';.*frame-ancestors 'none'/);
+});
+
+test("the page may connect only to its own origin and the base map's", async () => {
+  const { headers } = await server.inject('/staff/');
+  expect(headers['content-security-policy']).toContain(
+    "connect-src 'self' https://maps.bank.example https://tiles.bank.example;",
+  );
 });
 
 test.each(['/staff/api/unknown', '/staff/package.json'])('%s is not found', async (path) => {
