@@ -33,3 +33,6 @@ export const darkPalette: Palette = {
   noticeTint: '#3B3208',
   water: '#82BDF7',
 };
+
+/** A red zone on a map, in both themes. */
+export const ZONE_COLOR = '#E5001F';

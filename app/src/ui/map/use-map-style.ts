@@ -1,6 +1,6 @@
+import { baseMapStyleSchema, buildMapStyle } from '@farm/core/look/base-map-style';
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { z } from 'zod';
 
 import { useAppConfig } from '../../api/use-app-config';
 import type { MapStyle } from '../../services/map';
@@ -8,19 +8,7 @@ import { useServices } from '../../services/services';
 import { useColors } from '../theme';
 
 const STYLE_STALE_TIME_MS = 24 * 60 * 60 * 1000;
-const EMPTY_STYLE: MapStyle = { version: 8, sources: {}, layers: [] };
 
-// Enough to tell a style from an error document. The engine validates the rest.
-const styleSchema = z.looseObject({
-  version: z.literal(8),
-  sources: z.record(z.string(), z.unknown()),
-  layers: z.array(z.unknown()),
-});
-
-/**
- * The bank's base map on a plain ground, or the ground alone until the base map has loaded.
- * MapLibre draws no overlay while it waits for a style URL, so it is only given loaded styles.
- */
 export function useMapStyle() {
   const { fetch } = useServices();
   const groundColor = useColors().divider;
@@ -28,7 +16,7 @@ export function useMapStyle() {
 
   async function fetchStyle(url: string, signal: AbortSignal) {
     const response = await fetch(url, { signal });
-    return styleSchema.parse(await response.json()) as MapStyle;
+    return baseMapStyleSchema.parse(await response.json());
   }
 
   const { data: baseStyle } = useQuery({
@@ -38,14 +26,10 @@ export function useMapStyle() {
     gcTime: Infinity,
   });
 
-  const mapStyle = useMemo((): MapStyle => {
-    const style = baseStyle ?? EMPTY_STYLE;
-    const paint = { 'background-color': groundColor };
-    return {
-      ...style,
-      layers: [{ id: 'plain-ground', type: 'background', paint }, ...style.layers],
-    };
-  }, [baseStyle, groundColor]);
+  const mapStyle = useMemo(
+    () => buildMapStyle(groundColor, baseStyle) as MapStyle,
+    [baseStyle, groundColor],
+  );
 
   return { mapStyle, styleKey: [baseStyle && styleUrl, groundColor].join() };
 }
