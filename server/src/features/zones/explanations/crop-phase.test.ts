@@ -13,7 +13,7 @@ it.each([
   ['maize', '2026-05-01', 'tillage'],
   ['maize', '2026-06-01', 'greening'],
   ['maize', '2026-07-15', 'fullCanopy'],
-  ['maize', '2026-08-20', 'earlyRipening'],
+  ['maize', '2026-08-20', 'gradualRipening'],
   ['maize', '2026-09-01', 'ripening'],
   ['maize', '2026-10-15', 'ripening'],
   ['maize', '2026-12-01', 'outsideSeason'],
@@ -26,6 +26,18 @@ it.each([
 ] as const)('gives %s from 15 April 2026 on %s the phase %s', (crop, date, expected) => {
   expect(getCropPhase([createRecord(crop)], addDays(date, -5), date)).toBe(expected);
 });
+
+it.each([
+  { baselineDate: '2026-05-30', expected: 'gradualRipening' },
+  { baselineDate: '2026-05-15', expected: 'ripening' },
+])(
+  'expects $expected in wheat from $baselineDate to 4 June, three weeks into its late stage',
+  ({ baselineDate, expected }) => {
+    const record = { ...createRecord('wheat'), sowingDate: '2025-10-15', startDate: '2025-10-15' };
+
+    expect(getCropPhase([record], baselineDate, '2026-06-04')).toBe(expected);
+  },
+);
 
 it('expects tillage when the baseline is older than the sowing', () => {
   expect(getCropPhase([createRecord('maize')], '2026-04-10', '2026-06-01')).toBe('tillage');

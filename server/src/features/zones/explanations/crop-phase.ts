@@ -10,6 +10,18 @@ const EVERGREEN_CROPS: Crop[] = ['olive', 'citrus', 'tea'];
 /** Variety and weather move the start of ripening by about this much. */
 const CALENDAR_UNCERTAINTY_DAYS = 15;
 
+/** They dry in the field before harvest, unlike roots, vegetables and silage maize. */
+const DRY_HARVESTED_CROPS: Crop[] = [
+  'wheat',
+  'barley',
+  'sunflower',
+  'chickpea',
+  'lentil',
+  'rapeseed',
+];
+/** A green canopy takes about a month to dry, so this interval shows only a part of its fall. */
+const MAX_SHORT_INTERVAL_DAYS = 7;
+
 const PHASE_BY_STAGE = {
   initial: 'tillage',
   development: 'greening',
@@ -22,7 +34,7 @@ const PHASE_BY_STAGE = {
 export type CropPhase =
   | 'greening'
   | 'fullCanopy'
-  | 'earlyRipening'
+  | 'gradualRipening'
   | 'ripening'
   | 'cutting'
   | 'tillage'
@@ -47,7 +59,10 @@ export function getCropPhase(
 
   const stage = getCropStage(season, date);
   const recentStage = getCropStage(season, addDays(date, -CALENDAR_UNCERTAINTY_DAYS));
-  if (stage === 'late' && recentStage === 'mid') return 'earlyRipening';
+  const isShortInterval = baselineDate >= addDays(date, -MAX_SHORT_INTERVAL_DAYS);
+  const isGradual =
+    recentStage === 'mid' || (DRY_HARVESTED_CROPS.includes(crop) && isShortInterval);
+  if (stage === 'late' && isGradual) return 'gradualRipening';
   // The crop `other` has no stages, and so no evidence of ripening.
   return PHASE_BY_STAGE[stage ?? 'mid'];
 }

@@ -14,7 +14,7 @@ const EXPECTED_BY_PHASE = [
   { phase: 'tillage', expected: 'tillage' },
   { phase: 'greening', expected: 'red' },
   { phase: 'fullCanopy', expected: 'red' },
-  { phase: 'earlyRipening', expected: 'red' },
+  { phase: 'gradualRipening', expected: 'red' },
   { phase: 'cutting', expected: 'cutting' },
   { phase: 'ripening', expected: 'ripening' },
   { phase: 'outsideSeason', expected: 'outsideSeason' },
@@ -43,7 +43,7 @@ describe('a sudden fall of the whole field', () => {
 });
 
 it('explains a gentle fall of the whole field as ripening starts', () => {
-  expect(explainScene([createCrop(0.6)], { phase: 'earlyRipening' })).toEqual(['ripening']);
+  expect(explainScene([createCrop(0.6)], { phase: 'gradualRipening' })).toEqual(['ripening']);
 });
 
 describe('a cleared third of the field', () => {

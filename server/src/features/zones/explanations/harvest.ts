@@ -6,8 +6,8 @@ import type { Comparison } from './comparison';
 /** Below this a field shows more soil or straw than green leaves. */
 const MIN_CANOPY_NDVI = 0.5;
 const MIN_FULLY_GREEN_NDVI = 0.75;
-/** Ripening starts slowly, so its first two weeks take less than this from a fully green crop. */
-const MAX_EARLY_RIPENING_FALL_NDVI = 0.25;
+/** Ripening starts slowly, so at first it takes less than this from a fully green crop. */
+const MAX_GRADUAL_RIPENING_FALL_NDVI = 0.25;
 const MIN_BLOCK_DROPPED_SHARE = 0.25;
 const MIN_BLOCK_AREA_HA = 0.25;
 
@@ -38,9 +38,11 @@ export function explainWorkedBlock(patch: Patch, comparison: Comparison) {
 /** Why the calendar expects the field to lose its green, or null if it does not. */
 function getExpectedCause({ phase, field }: Comparison) {
   if (phase === 'greening' || phase === 'fullCanopy') return null;
-  if (phase !== 'earlyRipening') return phase;
+  if (phase !== 'gradualRipening') return phase;
   const wasFullyGreen = computeBandNdvi(field.before) > MIN_FULLY_GREEN_NDVI;
-  return wasFullyGreen && computeNdviFall(field) > MAX_EARLY_RIPENING_FALL_NDVI ? null : 'ripening';
+  return wasFullyGreen && computeNdviFall(field) > MAX_GRADUAL_RIPENING_FALL_NDVI
+    ? null
+    : 'ripening';
 }
 
 function isBlock({ areaHa }: Patch, { droppedShare }: Comparison) {
