@@ -31,16 +31,21 @@ export function listComparableIndexes({ before, after }: GridPair): number[] {
   );
 }
 
-/** Each band's median over `indexes`, which a loss on less than half of them hardly moves. */
+/**
+ * Each band's median over `indexes`, which a loss on up to half of them hardly moves. Of two middle
+ * values it takes the greener one, so that the bands never mix lost and healthy pixels.
+ */
 export function measureMedianChange({ before, after }: GridPair, indexes: number[]): BandChange {
   const values = new Int16Array(indexes.length);
-  const computeMedian = (band: Int16Array) => {
+  const computeMedian = (grid: SceneGrid, name: BandName) => {
+    const band = grid[name];
     for (let rank = 0; rank < values.length; rank++) values[rank] = band[indexes[rank] ?? 0] ?? 0;
-    return values.sort()[Math.floor(values.length / 2)] ?? 0;
+    const middleRank = (values.length - 1) / 2;
+    return values.sort()[name === 'nir' ? Math.ceil(middleRank) : Math.floor(middleRank)] ?? 0;
   };
   return {
-    before: mapBands((name) => computeMedian(before[name])),
-    after: mapBands((name) => computeMedian(after[name])),
+    before: mapBands((name) => computeMedian(before, name)),
+    after: mapBands((name) => computeMedian(after, name)),
   };
 }
 

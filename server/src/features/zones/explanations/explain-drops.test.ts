@@ -53,3 +53,12 @@ describe.each([0.2, 0.35, 0.5, 0.7, 0.9])(
     });
   },
 );
+
+it('leaves a loss of 0.1 ha red when it is exactly half of the field', () => {
+  const actual = explainScene([createCrop(0.8), [[0, 1, 5, 2], createCrop(0.6)]], {
+    widthPx: 5,
+    heightPx: 4,
+  });
+
+  expect(actual).toEqual(['red']);
+});
