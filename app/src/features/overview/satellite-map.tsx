@@ -48,7 +48,7 @@ export function SatelliteMap({ field, scene, zones = [], onOpenZone }: Satellite
     scene?.explained.map((drop, index) => [`explained-${index}`, drop]),
   );
   const dropShapes = [...dropsByShapeId].map(([id, drop]) =>
-    createExplainedDropShape(id, drop.polygon),
+    createExplainedDropShape(id, drop, field.areaHa),
   );
 
   function handleShapePress(shapeId: string) {

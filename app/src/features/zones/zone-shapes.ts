@@ -1,4 +1,6 @@
 import type { Polygon } from '@farm/core/geometry/polygon';
+import { ZONE_COLOR } from '@farm/core/look/palette';
+import type { ExplainedDrop } from '@farm/core/zones/schemas';
 
 import type { MapShape } from '../../services/map';
 import { lightTheme } from '../../ui/theme';
@@ -12,7 +14,7 @@ const POSITION_RADIUS = 11;
 
 export type ShapeStyle = Omit<MapShape, 'geometry'>;
 
-export const ZONE_STYLE: ShapeStyle = { color: '#E5001F', casingColor: surface, fillOpacity: 0.5 };
+export const ZONE_STYLE: ShapeStyle = { color: ZONE_COLOR, casingColor: surface, fillOpacity: 0.5 };
 
 /** Dashed, so that it differs from a zone by more than its colour. */
 export const EXPLAINED_DROP_STYLE: ShapeStyle = {
@@ -22,6 +24,10 @@ export const EXPLAINED_DROP_STYLE: ShapeStyle = {
   isDashed: true,
 };
 
+/** A drop over this share of its field is only tinted, or it would hide the scene's health colours. */
+const MAX_OPAQUE_FIELD_SHARE = 0.25;
+const TINT_FILL_OPACITY = 0.35;
+
 export function createBoundaryShape(geometry: Polygon): MapShape {
   return { geometry, color: surface, casingColor: text };
 }
@@ -30,8 +36,14 @@ export function createZoneShape(geometry: Polygon) {
   return { geometry, ...ZONE_STYLE };
 }
 
-export function createExplainedDropShape(id: string, geometry: Polygon): MapShape {
-  return { id, geometry, ...EXPLAINED_DROP_STYLE };
+export function createExplainedDropShape(
+  id: string,
+  { polygon, areaHa }: ExplainedDrop,
+  fieldAreaHa: number,
+): MapShape {
+  const shape = { id, geometry: polygon, ...EXPLAINED_DROP_STYLE };
+  const isLarge = areaHa > MAX_OPAQUE_FIELD_SHARE * fieldAreaHa;
+  return isLarge ? { ...shape, fillOpacity: TINT_FILL_OPACITY } : shape;
 }
 
 export function createPressableZoneShapes(zones: VisibleZone[]): MapShape[] {
