@@ -1,5 +1,6 @@
 import type { CalendarDate } from '@farm/core/calendar/calendar-date';
 import { isBareGroundExpected } from '@farm/core/fields/crop-stage';
+import { isTooSmallToJudge } from '@farm/core/imagery/field-size';
 import { buildRasterUrl } from '@farm/core/imagery/raster-url';
 import { rasterCornersSchema } from '@farm/core/imagery/schemas';
 import type { FieldOverview } from '@farm/core/overview/schemas';
@@ -8,8 +9,6 @@ import { jsonBuildObject } from 'kysely/helpers/postgres';
 
 import type { Database } from '../../db/database';
 import { selectFields, toField } from '../fields/field-store';
-
-const MIN_PIXELS_TO_JUDGE = 10;
 
 type OverviewRow = InferResult<ReturnType<typeof selectFieldOverviews>>[number];
 
@@ -61,7 +60,7 @@ export function toFieldOverview(row: OverviewRow, today: CalendarDate): FieldOve
     latestScene: toLatestScene(row),
     redZoneCount: row.redZoneCount,
     openZones: row.openZones ?? [],
-    isTooSmallToJudge: row.pixelCount !== null && row.pixelCount < MIN_PIXELS_TO_JUDGE,
+    isTooSmallToJudge: isTooSmallToJudge(row.pixelCount),
     isReadingImagery: row.historyDueAt !== null,
   };
 }
