@@ -15,6 +15,7 @@ import {
 } from './history-queue';
 import { JOB_PRIORITIES, queueItems } from './item-queue';
 import { type ImageryServices, readScenes } from './read-scenes';
+import { enqueueZoneUpdate } from './scene-store';
 import { registerAreas } from './search-areas';
 
 const JOB_NAMES = { recent: 'readFieldHistories', older: 'readOlderHistories' } as const;
@@ -37,7 +38,8 @@ export async function readNextHistoryStep(
   if (!step) return;
   // Queued before the reading, so that a free worker takes the next group meanwhile.
   await enqueueHistoryJob(db, phase);
-  if (step.fields.length === 0) return;
+  const fieldIds = step.fields.map((field) => field.id);
+  if (fieldIds.length === 0) return;
 
   try {
     const { bytesRead, failures } = await readStepScenes(services, step);
@@ -52,6 +54,7 @@ export async function readNextHistoryStep(
         failures.map(({ item }) => item),
         'history',
       );
+      if (phase === 'older') await enqueueZoneUpdate(trx, fieldIds);
       await enqueueHistoryJob(trx, 'older');
     });
   } catch (error) {
@@ -80,6 +83,8 @@ async function readStepScenes(services: ImageryServices, { fields, from, until }
       items.map((item) => item.window),
     ),
     origin: 'history',
+    // Each older scene would otherwise replay all the later ones.
+    isZoneUpdateDeferred: until !== null,
     needsDay: ({ historyStart, historyReadFrom }, day) =>
       day >= from && day >= historyStart && (historyReadFrom === null || day < historyReadFrom),
   });

@@ -16,6 +16,7 @@ interface SceneRequest<Field> {
   items: ImageryItem[];
   fields: Field[];
   origin: SceneOrigin;
+  isZoneUpdateDeferred?: boolean;
   needsDay?: (field: Field, day: CalendarDate) => boolean;
 }
 
@@ -25,7 +26,13 @@ interface SceneRequest<Field> {
  */
 export async function readScenes<Field extends ImageryField & ReadTarget>(
   { db, imagery, settings }: ImageryServices,
-  { items, fields, origin, needsDay = () => true }: SceneRequest<Field>,
+  {
+    items,
+    fields,
+    origin,
+    isZoneUpdateDeferred = false,
+    needsDay = () => true,
+  }: SceneRequest<Field>,
 ) {
   // Every store locks the same fields, so concurrent ones would only hold connections and wait.
   const limitStores = pLimit(1);
@@ -43,7 +50,9 @@ export async function readScenes<Field extends ImageryField & ReadTarget>(
         bytesRead += batch.bytesRead;
         // A swath or tile that misses the field is no scene, not a cloudy one.
         const readings = batch.readings.filter(({ reading }) => reading.coveredPixelCount > 0);
-        await limitStores(() => storeScenes(db, { item, day, origin }, readings));
+        await limitStores(() =>
+          storeScenes(db, { item, day, origin, isZoneUpdateDeferred }, readings),
+        );
       }
     } catch (error) {
       failures.push({ item, error });

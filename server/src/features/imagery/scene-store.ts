@@ -19,6 +19,8 @@ interface SceneSource {
   item: ImageryItem;
   day: CalendarDate;
   origin: SceneOrigin;
+  /** If true, the caller queues `updateZones`. Should it fail to, `sweepZones` does. */
+  isZoneUpdateDeferred: boolean;
 }
 
 type FieldReadings = ReadingBatch<ImageryField>['readings'];
@@ -39,7 +41,9 @@ export async function storeScenes(
       );
       const { rows } = await upsert.execute(trx);
       const changedFieldIds = rows.map((row) => row.fieldId);
-      if (changedFieldIds.length > 0) await markScenesChanged(trx, changedFieldIds, source.day);
+      if (changedFieldIds.length === 0) return;
+      await markScenesChanged(trx, changedFieldIds, source.day);
+      if (!source.isZoneUpdateDeferred) await enqueueZoneUpdate(trx, changedFieldIds);
     });
   }
 }
@@ -114,7 +118,13 @@ async function markScenesChanged(trx: DatabaseTransaction, fieldIds: string[], d
     .where('fieldId', '=', sql<string>`any(${fieldIds})`)
     .execute();
   await bumpFieldRevisions(trx, fieldIds);
-  // A history stores dozens of scenes for the same fields, and the key merges their waiting jobs.
+}
+
+/** The key merges the waiting jobs of scenes that are stored for the same fields. */
+export async function enqueueZoneUpdate(
+  trx: DatabaseTransaction,
+  fieldIds: string[],
+): Promise<void> {
   const digest = createHash('sha256').update(fieldIds.join()).digest('base64url');
   await enqueueJob(trx, 'updateZones', { fieldIds }, { key: `updateZones:${digest}` });
 }

@@ -4,8 +4,14 @@ import { afterAll, beforeAll, beforeEach, describe, expect, it, vi } from 'vites
 import { createRectangle } from '../../../../test/support/test-fields';
 import { addPass, resetImagery } from '../../../../test/support/test-scenes';
 import { startTestServer, type TestServer } from '../../../../test/support/test-server';
-import { createFieldWithZone, LOSS_PATCH } from '../../../../test/support/test-zones';
+import {
+  createFieldWithZone,
+  createSettledField,
+  LOSS_PATCH,
+} from '../../../../test/support/test-zones';
 import { updateZones } from './update-zones';
+
+vi.mock('./update-zones', { spy: true });
 
 let server: TestServer;
 let db: TestServer['services']['db'];
@@ -98,6 +104,18 @@ it('finishes the work of a lost job in the next sweep', async () => {
   await server.runJob('sweepZones');
 
   expect(await field.listZones()).toHaveLength(1);
+});
+
+it('replays the zones once for all the scenes of an older history step', async () => {
+  for (const day of ['2025-12-01', '2026-01-01', '2026-02-01', '2026-03-01']) addPass(server, day);
+  addPass(server, '2026-04-01', { patches: [LOSS_PATCH] });
+  vi.mocked(updateZones).mockClear();
+
+  const field = await createSettledField(server);
+
+  // A history of 12 months has two older steps, whose jobs may merge.
+  expect(vi.mocked(updateZones).mock.calls.length).toBeLessThanOrEqual(2);
+  expect(await field.listZones()).toMatchObject([{ firstSeen: '2026-04-01' }]);
 });
 
 describe('a redraw', () => {
