@@ -23,8 +23,7 @@ function LegendEntry({ shapeStyle, label }: { shapeStyle: ShapeStyle; label: str
       <Svg width={24} height={18} aria-hidden>
         <Rect width={24} height={18} rx={2} fill={casingColor} />
         <Rect
-          x={3}
-          y={3}
+          transform="translate(3, 3)"
           width={18}
           height={12}
           fill={color}
