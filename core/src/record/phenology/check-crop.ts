@@ -1,7 +1,7 @@
 import { isGreenThroughSowing } from './check-sowing';
 import type { CropCalendar } from './crop-calendar';
 import { getMaxIndex, getMinIndex, isRangeObserved, sliceCurve } from './curve';
-import { hasOverlap, toDate, toDay } from './day-range';
+import { hasOverlap, isInRange, toDate, toDay } from './day-range';
 import type { GrowthCycle } from './growth-cycles';
 import type { Reason } from './reasons';
 import { hasTiming, type SeasonEvidence } from './season-evidence';
