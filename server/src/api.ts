@@ -14,6 +14,7 @@ import { createNotificationHandlers } from './features/notifications/handlers';
 import { createOverviewHandlers } from './features/overview/handlers';
 import { createPriceHandlers } from './features/prices/handlers';
 import { createProfileHandlers } from './features/profile/handlers';
+import { createRecordHandlers } from './features/record/handlers';
 import { createScoreHandlers } from './features/score/handlers';
 import { createStaffAdminHandlers } from './features/staff/admin-handlers';
 import { createApplicationHandlers } from './features/staff/application-handlers';
@@ -46,6 +47,7 @@ export async function createApi(services: Services): Promise<FastifyInstance> {
     ...createWeatherHandlers(services),
     ...createCampaignHandlers(services),
     ...createPriceHandlers(services),
+    ...createRecordHandlers(services),
     ...createLoanHandlers(services),
     ...createOverviewHandlers(services),
   };

@@ -13,9 +13,11 @@ const totalsSchema = z.object({
   heatDays: z.number().nullable(),
 });
 
-export type AccumulatedMetric = keyof z.infer<typeof totalsSchema>;
+export const accumulatedMetricSchema = totalsSchema.keyof();
 
-const accumulationSchema = z.object({
+export type AccumulatedMetric = z.infer<typeof accumulatedMetricSchema>;
+
+export const accumulationSchema = z.object({
   total: z.number().nullable(),
   /** The number of days whose value is known. */
   coveredDayCount: z.number(),
@@ -34,7 +36,7 @@ export const analysisSnapshotSchema = z.object({
   /** Evenly spaced days from `seasonStart` through yesterday. */
   curveDates: z.array(z.string()),
   accumulations: z.record(
-    totalsSchema.keyof(),
+    accumulatedMetricSchema,
     z.object({ thisYear: accumulationSchema, lastYear: accumulationSchema }),
   ),
   /** Null when no known day favors disease but some days are unknown. */

@@ -9,6 +9,7 @@ import { notificationRoutes } from '../notifications/routes';
 import { overviewRoutes } from '../overview/routes';
 import { priceRoutes } from '../prices/routes';
 import { profileRoutes } from '../profile/routes';
+import { recordRoutes } from '../record/routes';
 import { scoreRoutes } from '../score/routes';
 import { soilRoutes } from '../soil/routes';
 import { systemRoutes } from '../system/routes';
@@ -32,6 +33,7 @@ export const producerRoutes = {
   ...analysisRoutes,
   ...campaignRoutes,
   ...priceRoutes,
+  ...recordRoutes,
   ...loanRoutes,
   ...overviewRoutes,
 };

@@ -1,18 +1,21 @@
 import { Decimal } from 'decimal.js';
+import { z } from 'zod';
 
 import type { Activity } from '../activities/schemas';
 import { convertToKg } from '../activities/units';
 import { toKurus } from '../money/money';
 import { toDekar } from '../numbers/dekar';
 
-export interface ActivityTotals {
+export const activityTotalsSchema = z.object({
   /** Null when no harvest has a weight, which differs from a harvest of 0 kg. */
-  harvest: { kg: number; kgPerDekar: number } | null;
+  harvest: z.object({ kg: z.number(), kgPerDekar: z.number() }).nullable(),
   /** Harvests that `harvest` leaves out: they have no quantity, or a unit that is not a weight. */
-  unweighedHarvestCount: number;
+  unweighedHarvestCount: z.number(),
   /** Null when no activity has a cost. `kurusPerDekar` is rounded to a whole kuruş. */
-  cost: { kurus: number; kurusPerDekar: number } | null;
-}
+  cost: z.object({ kurus: z.number(), kurusPerDekar: z.number() }).nullable(),
+});
+
+export type ActivityTotals = z.infer<typeof activityTotalsSchema>;
 
 export function computeActivityTotals(activities: Activity[], areaHa: number): ActivityTotals {
   const areaDekar = toDekar(areaHa);

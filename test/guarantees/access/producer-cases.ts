@@ -95,6 +95,15 @@ export const producerCases: AccessCases = {
   },
   getSceneRaster: { scope: 'owned', buildInput: ({ scene }) => ({ params: scene }) },
 
+  getFieldRecord: fieldCase,
+  getSeasonPdf: {
+    scope: 'owned',
+    buildInput: ({ field }) => ({
+      params: field,
+      query: { seasonStart: field.season.start, language: 'en' },
+    }),
+  },
+
   listNotifications: { scope: 'signedIn' },
   getUnreadCount: { scope: 'signedIn' },
   markNotificationsRead: {

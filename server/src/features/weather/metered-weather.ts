@@ -26,14 +26,18 @@ const CALL_LIMITS = {
 // The provider counts 14 days of 10 variables at one position as a call, and 4 are requested.
 const DAYS_PER_CALL = 35;
 // Below the app's 10 s timeout, so that stored values reach it when the provider hangs.
-const PROVIDER_TIMEOUT_MS = 7000;
+const DEFAULT_TIMEOUT_MS = 7000;
 
 /**
  * The weather store for one API request. Beyond the person's call limit or the request's timeout,
  * it answers as it does when the provider fails.
  */
-export function createMeteredWeather(services: MeteredWeatherServices, ownerId: string) {
-  const deadlineMs = performance.now() + PROVIDER_TIMEOUT_MS;
+export function createMeteredWeather(
+  services: MeteredWeatherServices,
+  ownerId: string,
+  timeoutMs = DEFAULT_TIMEOUT_MS,
+) {
+  const deadlineMs = performance.now() + timeoutMs;
   let limitError: ProblemError | undefined;
 
   async function callProvider<Result>(
@@ -42,7 +46,7 @@ export function createMeteredWeather(services: MeteredWeatherServices, ownerId: 
     sendRequest: () => Promise<Result>,
   ) {
     const remainingMs = deadlineMs - performance.now();
-    if (remainingMs <= 0) throw new Error(`Weather requests exceeded ${PROVIDER_TIMEOUT_MS} ms`);
+    if (remainingMs <= 0) throw new Error(`Weather requests exceeded ${timeoutMs} ms`);
     try {
       await consumeRateLimit(services, limit, ownerId, callCount);
     } catch (error) {

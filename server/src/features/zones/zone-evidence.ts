@@ -9,6 +9,8 @@ import { assessRecovery, type LazyScene, type RecoveringZone } from './zone-reco
 
 const INDEX_DIGITS = 3;
 
+type ZoneDrops = Awaited<ReturnType<typeof readDropsByZoneId>>[string];
+
 /** By zone id, for `zones` of one field. A zone whose drops a redraw deleted has no entry. */
 export async function readEvidence(
   db: Database,
@@ -19,26 +21,34 @@ export async function readEvidence(
   const evidenceByZoneId = new Map<string, ZoneEvidence>();
   if (zones.length === 0) return evidenceByZoneId;
 
-  const zoneIds = zones.map(({ id }) => id);
-  const dropsByZoneId = groupBy(await listDrops(db, ownerId, zoneIds), ({ zoneId }) => zoneId);
+  const dropsByZoneId = await readDropsByZoneId(db, ownerId, zones);
   const scenes = await listLazyScenes(db, ownerId, fieldId);
   for (const zone of zones) {
     const drops = dropsByZoneId[zone.id] ?? [];
-    const largestDrop = maxBy(drops, ({ areaHa }) => areaHa);
-    if (!largestDrop) continue;
-    const { baselineDate, baselineNdvi, capturedAt, ndvi, restNdviFall } = largestDrop;
+    const figures = describeLargestDrop(drops);
+    if (!figures) continue;
     evidenceByZoneId.set(zone.id, {
-      before: { capturedAt: baselineDate, meanIndex: round(baselineNdvi, INDEX_DIGITS) },
-      after: { capturedAt, meanIndex: round(ndvi, INDEX_DIGITS) },
-      restIndexFall: restNdviFall === null ? null : round(restNdviFall, INDEX_DIGITS),
+      ...figures,
       recovery: await assessRecovery(zone, drops, scenes),
     });
   }
   return evidenceByZoneId;
 }
 
-function listDrops(db: Database, ownerId: string, zoneIds: string[]) {
-  return db
+export function describeLargestDrop(drops: ZoneDrops): Omit<ZoneEvidence, 'recovery'> | null {
+  const largestDrop = maxBy(drops, ({ areaHa }) => areaHa);
+  if (!largestDrop) return null;
+  const { baselineDate, baselineNdvi, capturedAt, ndvi, restNdviFall } = largestDrop;
+  return {
+    before: { capturedAt: baselineDate, meanIndex: round(baselineNdvi, INDEX_DIGITS) },
+    after: { capturedAt, meanIndex: round(ndvi, INDEX_DIGITS) },
+    restIndexFall: restNdviFall === null ? null : round(restNdviFall, INDEX_DIGITS),
+  };
+}
+
+export async function readDropsByZoneId(db: Database, ownerId: string, zones: { id: string }[]) {
+  const zoneIds = zones.map(({ id }) => id);
+  const drops = await db
     .selectFrom('drops')
     .innerJoin('scenes', 'scenes.id', 'sceneId')
     .select(['zoneId', 'areaHa', 'baselineDate', 'baselineNdvi', 'capturedAt', 'ndvi'])
@@ -49,6 +59,7 @@ function listDrops(db: Database, ownerId: string, zoneIds: string[]) {
     .orderBy('patchIndex')
     .$narrowType<{ zoneId: string }>()
     .execute();
+  return groupBy(drops, ({ zoneId }) => zoneId);
 }
 
 /** Most zones need only the newest grid, so each grid is read on first use. */
