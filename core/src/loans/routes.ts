@@ -1,6 +1,8 @@
 import { idParamsSchema, pageQuerySchema, type RouteTable } from '../api/route';
 import { createApplicationInputSchema } from './application-input';
-import { applicationSchema, loanConfigSchema } from './schemas';
+import { applicationSchema, fullSubmissionSchema, loanConfigSchema } from './schemas';
+
+const inputSchema = createApplicationInputSchema({ campaign: null, hasStoredNationalId: true });
 
 export const loanRoutes = {
   getLoanConfig: {
@@ -26,8 +28,25 @@ export const loanRoutes = {
     access: 'producer',
     params: idParamsSchema,
     // The handler applies the schema again, once it has read the campaign and the draft.
-    body: createApplicationInputSchema({ campaign: null, hasStoredNationalId: true }),
+    body: inputSchema,
     response: { kind: 'json', schema: applicationSchema },
+  },
+  // A POST, because the ids of 500 fields do not fit in a URL.
+  previewSubmission: {
+    method: 'POST',
+    path: '/applications/preview',
+    summary: 'What a submission with these fields would freeze now. Saves nothing',
+    access: 'producer',
+    body: inputSchema.pick({ campaignId: true, fieldIds: true }),
+    response: { kind: 'json', schema: fullSubmissionSchema },
+  },
+  getSubmission: {
+    method: 'GET',
+    path: '/applications/:id/submission',
+    summary: "What an application's submission froze, with the record of each linked field",
+    access: 'producer',
+    params: idParamsSchema,
+    response: { kind: 'json', schema: fullSubmissionSchema },
   },
   submitApplication: {
     method: 'POST',

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
 import { campaignSchema } from '../campaigns/schemas';
-import { fieldSchema } from '../fields/schemas';
 import { profileSchema } from '../profile/schemas';
+import { fieldRecordSchema, recordedFieldSchema } from '../record/schemas';
 import { tierSchema } from '../score/score-rules';
 import { localizedTextSchema } from '../text/language';
 import { repaymentPlanSchema } from './repayment';
@@ -28,17 +28,7 @@ const submissionSchema = z.object({
   applicant: applicantSchema,
   points: z.number(),
   tier: tierSchema,
-  fields: z.array(
-    fieldSchema.pick({
-      id: true,
-      name: true,
-      crop: true,
-      sowingDate: true,
-      irrigated: true,
-      polygon: true,
-      areaHa: true,
-    }),
-  ),
+  fields: z.array(recordedFieldSchema.omit({ seasonRecords: true })),
   /** Null without a campaign. `monthlyRatePct` is after the discount of `tier`. */
   terms: campaignSchema
     .pick({ kind: true, texts: true, monthlyRatePct: true })
@@ -47,6 +37,15 @@ const submissionSchema = z.object({
 });
 
 export type Submission = z.infer<typeof submissionSchema>;
+
+/** Everything that submission freezes. The records are kept apart, so that lists stay small. */
+export const fullSubmissionSchema = z.object({
+  submission: submissionSchema,
+  /** One for each of `submission.fields`, in the same order. */
+  records: z.array(fieldRecordSchema),
+});
+
+export type FullSubmission = z.infer<typeof fullSubmissionSchema>;
 
 export const applicationSchema = z.object({
   id: z.string(),

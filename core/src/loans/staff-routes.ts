@@ -1,6 +1,8 @@
 import { z } from 'zod';
 
 import { idParamsSchema, pageQuerySchema, type RouteTable } from '../api/route';
+import { languageSchema } from '../text/language';
+import { applicationReviewSchema } from './review-schemas';
 import {
   queueEntrySchema,
   queueFilterSchema,
@@ -26,6 +28,23 @@ export const loanStaffRoutes = {
     access: 'creditOfficer',
     params: idParamsSchema,
     response: { kind: 'json', schema: staffApplicationSchema },
+  },
+  getApplicationReview: {
+    method: 'GET',
+    path: '/staff/api/applications/:id/review',
+    summary: "An application's frozen records, what has changed since, and its flags",
+    access: 'creditOfficer',
+    params: idParamsSchema,
+    response: { kind: 'json', schema: applicationReviewSchema },
+  },
+  exportApplication: {
+    method: 'POST',
+    path: '/staff/api/applications/:id/export',
+    summary: 'A ZIP file of the application and the PDF of its records. Each call is audited',
+    access: 'creditOfficer',
+    params: idParamsSchema,
+    body: z.object({ language: languageSchema }),
+    response: { kind: 'file', contentType: 'application/zip' },
   },
   moveApplication: {
     method: 'POST',

@@ -6,6 +6,7 @@ import { createTextSchema } from '../text/text-schema';
 
 export const auditActionSchema = z.enum([
   'applicationStatusChanged',
+  'applicationExported',
   'nationalIdRevealed',
   'campaignCreated',
   'campaignUpdated',

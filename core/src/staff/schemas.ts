@@ -28,6 +28,8 @@ export type StaffMember = z.infer<typeof staffMemberSchema>;
 export const currentStaffMemberSchema = staffMemberSchema.extend({
   /** The bank's IANA time zone. */
   timeZone: z.string(),
+  /** MapLibre style of the base map, or null when the bank has none. */
+  mapStyleUrl: z.string().nullable(),
 });
 
 export const staffLoginSchema = z.object({

@@ -19,6 +19,8 @@ export interface AccessCase {
    * - `owned`: names a record, and answers 404 to everyone but its owner.
    */
   scope: 'public' | 'signedIn' | 'owned';
+  /** The code of an `owned` route's 404, where it is not `notFound`. */
+  notFoundCode?: string;
   buildInput?: InputBuilder;
 }
 

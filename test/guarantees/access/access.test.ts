@@ -25,6 +25,7 @@ const IRREVERSIBLE_ROUTES = [
   'logOut',
   'startSeason',
   'saveActivityPhoto',
+  'getSubmission',
   'submitApplication',
   'withdrawApplication',
 ];
@@ -82,8 +83,10 @@ test('the staff routes, and no others, lie under /staff/api', () => {
   );
 });
 
-describe.each(Object.entries(allProducerCases))('%s', (routeName, { scope, buildInput }) => {
-  const expected = PRODUCER_ROUTE_OUTCOMES[scope];
+describe.each(Object.entries(allProducerCases))('%s', (routeName, accessCase) => {
+  const { scope, buildInput, notFoundCode } = accessCase;
+  const outcomes = PRODUCER_ROUTE_OUTCOMES[scope];
+  const expected = { ...outcomes, other: notFoundCode ?? outcomes.other };
 
   afterAll(async () => {
     if (producerRoutes[routeName].method === 'DELETE' || IRREVERSIBLE_ROUTES.includes(routeName)) {

@@ -42,6 +42,17 @@ export const loanCases: AccessCases = {
       body: await buildApplicationInput(records.owner, { fieldIds: [records.field.id] }),
     }),
   },
+  previewSubmission: {
+    scope: 'owned',
+    notFoundCode: 'linkedFieldNotFound',
+    buildInput: ({ field }) => ({ body: { fieldIds: [field.id] } }),
+  },
+  getSubmission: {
+    scope: 'owned',
+    buildInput: async (records) => ({
+      params: await records.owner.api.submitApplication({ params: await prepareDraft(records) }),
+    }),
+  },
   submitApplication: draftCase,
   withdrawApplication: draftCase,
 };
@@ -49,6 +60,14 @@ export const loanCases: AccessCases = {
 export const loanStaffCases: StaffAccessCases = {
   searchApplications: { scope: 'creditOfficer', buildInput: () => ({ query: {}, body: {} }) },
   getApplication: { scope: 'creditOfficer', buildInput: buildSubmittedInput },
+  getApplicationReview: { scope: 'creditOfficer', buildInput: buildSubmittedInput },
+  exportApplication: {
+    scope: 'creditOfficer',
+    buildInput: async (records, server) => ({
+      ...(await buildSubmittedInput(records, server)),
+      body: { language: 'en' },
+    }),
+  },
   moveApplication: {
     scope: 'creditOfficer',
     buildInput: async (records, server) => ({

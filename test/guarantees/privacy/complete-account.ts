@@ -62,6 +62,7 @@ async function addDecidedApplication(
   const application = await submitTestApplication(producer, { fieldIds: [fieldId], purpose });
   const { api } = await signInStaff(server, 'creditOfficer');
   await api.revealNationalId({ params: application });
+  await api.exportApplication({ params: application, body: { language: 'en' } });
   await api.moveApplication({ params: application, body: { status: 'rejected', reason } });
   return application;
 }

@@ -78,6 +78,14 @@ test("an activity's row names the file of its photo", async () => {
   );
 });
 
+test('the archive holds the records that an application froze', async () => {
+  const { application: params, api } = account;
+
+  const text = archive.readText(`submitted-records/${params.referenceNumber}.json`);
+
+  expect(JSON.parse(text)).toEqual((await api.getSubmission({ params })).records);
+});
+
 test('the README describes every table', () => {
   const describedPaths = archive.readText('README.txt').match(/\S+\.csv/g);
 

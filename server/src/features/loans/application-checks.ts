@@ -9,7 +9,6 @@ import { sql } from 'kysely';
 
 import { createInvalidInputError, ProblemError } from '../../http/problem-error';
 import { findPublishedCampaign } from '../campaigns/campaign-store';
-import { selectFields, type StoredField } from '../fields/field-store';
 import type { WriteContext } from '../fields/write-runner';
 import { readApplicantScore } from './applicant';
 
@@ -46,17 +45,17 @@ export function assertValidInput(input: ApplicationInput, campaign: Campaign | n
 }
 
 /** Throws unless the owner holds every one of `fieldIds`. */
-export async function readLinkedFields(
+export async function assertFieldsHeld(
   { trx, ownerId }: WriteContext,
   fieldIds: string[],
-): Promise<StoredField[]> {
-  const fields = await selectFields(trx)
-    .where('fields.ownerId', '=', ownerId)
-    .where('fields.id', '=', sql<string>`any(${fieldIds})`)
-    .orderBy('fields.sequenceNumber')
+): Promise<void> {
+  const fields = await trx
+    .selectFrom('fields')
+    .select('id')
+    .where('ownerId', '=', ownerId)
+    .where('id', '=', sql<string>`any(${fieldIds})`)
     .execute();
   const foundIds = fields.map(({ id }) => id);
   const [missingId] = difference(fieldIds, foundIds);
   if (missingId) throw new ProblemError('linkedFieldNotFound', `No field with id ${missingId}`);
-  return fields;
 }

@@ -1,9 +1,37 @@
+import { buffer } from 'node:stream/consumers';
+
 import type { ApplicationStatus } from '@farm/core/loans/status-rules';
+import type { Language } from '@farm/core/text/language';
 
-import { type StoredApplication, toApplication } from './application-store';
+import type { Database } from '../../db/database';
+import { createZipStream } from '../../http/zip-stream';
+import type { Services } from '../../services';
+import { readFullSubmission, type StoredApplication, toApplication } from './application-store';
 
-/** The application as it stood on reaching `status`, however much later this is called. */
-export function buildApplicationExport(stored: StoredApplication, status: ApplicationStatus) {
+/** A ZIP file of the application as it stood on reaching `status`, however much later this is called. */
+export async function buildApplicationExport(
+  { pdfRenderer }: Pick<Services, 'pdfRenderer'>,
+  db: Database,
+  stored: StoredApplication,
+  { status, language }: { status: ApplicationStatus; language: Language },
+): Promise<Buffer> {
+  const { submission, records } = await readFullSubmission(db, stored.ownerId, stored.id);
+  const json = JSON.stringify({ ...describeApplicationAt(stored, status), records });
+  const pdf = await pdfRenderer.render({
+    records,
+    language,
+    producerName: submission.applicant.displayName,
+    referenceNumber: stored.referenceNumber,
+  });
+  return buffer(
+    createZipStream([
+      { path: 'application.json', chunks: [json], compress: true },
+      { path: 'record.pdf', chunks: [pdf], compress: false },
+    ]),
+  );
+}
+
+function describeApplicationAt(stored: StoredApplication, status: ApplicationStatus) {
   const application = toApplication(stored);
   const eventIndex = application.history.findIndex((event) => event.status === status);
   const history = application.history.slice(0, eventIndex + 1);

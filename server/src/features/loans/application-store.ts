@@ -1,6 +1,6 @@
 import type { Page } from '@farm/core/api/route';
 import type { Campaign } from '@farm/core/campaigns/schemas';
-import type { LoanApplication } from '@farm/core/loans/schemas';
+import type { FullSubmission, LoanApplication } from '@farm/core/loans/schemas';
 import { toLira } from '@farm/core/money/money';
 import { mapValues, pick } from 'es-toolkit';
 import { type InferResult, sql } from 'kysely';
@@ -60,6 +60,22 @@ export async function readOwnedApplication(
   const application = await findOwnedApplication(db, ownerId, id);
   if (!application) throw createNotFoundError('application', id);
   return application;
+}
+
+/** Throws `notFound` unless the application belongs to `ownerId` and was submitted. */
+export function readFullSubmission(
+  db: Database,
+  ownerId: string,
+  id: string,
+): Promise<FullSubmission> {
+  return db
+    .selectFrom('applications')
+    .select(['submission', 'records'])
+    .where('ownerId', '=', ownerId)
+    .where('id', '=', id)
+    .where('submittedAt', 'is not', null)
+    .$castTo<FullSubmission>()
+    .executeTakeFirstOrThrow(() => createNotFoundError('submitted application', id));
 }
 
 export async function listApplications(

@@ -3,6 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 import type { LoanApplication } from '@farm/core/loans/schemas';
+import { unzipSync } from 'fflate';
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
 
 import {
@@ -38,8 +39,13 @@ afterAll(async () => {
   await rm(archiveDirectory, { recursive: true });
 });
 
+async function readExportFiles(status: string) {
+  return unzipSync(await readFile(join(exportDirectory, `${status}.zip`)));
+}
+
 async function readExport(status: string) {
-  return JSON.parse(await readFile(join(exportDirectory, `${status}.json`), 'utf8'));
+  const files = await readExportFiles(status);
+  return JSON.parse(new TextDecoder().decode(files['application.json']));
 }
 
 async function submitAndApprove() {
@@ -60,7 +66,16 @@ test('the consent text names the archive in both languages', () => {
 test('the submission and the decision each write an export', async () => {
   await submitAndApprove();
 
-  expect((await readdir(exportDirectory)).sort()).toEqual(['approved.json', 'submitted.json']);
+  expect((await readdir(exportDirectory)).sort()).toEqual(['approved.zip', 'submitted.zip']);
+});
+
+test('an export holds the application and the PDF of its records', async () => {
+  await submitAndApprove();
+
+  expect(Object.keys(await readExportFiles('submitted'))).toEqual([
+    'application.json',
+    'record.pdf',
+  ]);
 });
 
 test('a withdrawn draft writes no export', async () => {
@@ -102,7 +117,7 @@ describe('when the store fails during the submission and the decision', () => {
     await repairStore();
     await server.sendRequest('DELETE', '/me', producer);
 
-    expect((await readdir(exportDirectory)).sort()).toEqual(['approved.json', 'submitted.json']);
+    expect((await readdir(exportDirectory)).sort()).toEqual(['approved.zip', 'submitted.zip']);
   });
 
   test('the account is not deleted while the store still fails', async () => {

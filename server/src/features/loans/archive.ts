@@ -1,3 +1,4 @@
+import { DEFAULT_LANGUAGE } from '@farm/core/text/language';
 import type { InferResult } from 'kysely';
 
 import type { DatabaseTransaction } from '../../db/database';
@@ -6,12 +7,12 @@ import type { Services } from '../../services';
 import { buildApplicationExport } from './application-export';
 import { readOwnedApplication } from './application-store';
 
+export type ArchiveServices = Pick<Services, 'db' | 'archive' | 'pdfRenderer'>;
+
 type PendingExport = InferResult<ReturnType<typeof selectPendingExports>>[number];
 
 /** Writes every pending export, each in a transaction of its own. Throws if the store fails. */
-export async function archivePendingApplications(
-  services: Pick<Services, 'db' | 'archive'>,
-): Promise<void> {
+export async function archivePendingApplications(services: ArchiveServices): Promise<void> {
   let hasWrittenExport;
   do {
     hasWrittenExport = await services.db.transaction().execute(async (trx) => {
@@ -27,7 +28,7 @@ export async function archivePendingApplications(
  * `serviceUnavailable` if an export cannot be written, so that the deletion rolls back.
  */
 export async function archiveOwnerApplications(
-  services: Pick<Services, 'archive'>,
+  services: ArchiveServices,
   trx: DatabaseTransaction,
   ownerId: string,
 ): Promise<void> {
@@ -44,10 +45,11 @@ function selectPendingExports(trx: DatabaseTransaction) {
 }
 
 async function writeExport(
-  { archive }: Pick<Services, 'archive'>,
+  services: ArchiveServices,
   trx: DatabaseTransaction,
   pending: PendingExport,
 ): Promise<void> {
+  const { archive } = services;
   if (!archive) {
     throw new ProblemError(
       'serviceUnavailable',
@@ -56,11 +58,12 @@ async function writeExport(
   }
   const { ownerId, applicationId, status } = pending;
   const application = await readOwnedApplication(trx, ownerId, applicationId);
-  const json = JSON.stringify(buildApplicationExport(application, status));
+  const options = { status, language: DEFAULT_LANGUAGE };
+  const zip = await buildApplicationExport(services, trx, application, options);
   // Not the id, which a client could use again after a deletion to overwrite the bank's copy.
-  const key = `${application.referenceNumber}/${status}.json`;
+  const key = `${application.referenceNumber}/${status}.zip`;
   try {
-    await archive.putFile(key, Buffer.from(json));
+    await archive.putFile(key, zip);
   } catch (cause) {
     throw new ProblemError('serviceUnavailable', 'The archive store refused a write', { cause });
   }

@@ -33,7 +33,12 @@ export async function changeStatus(
   { archive }: Pick<Services, 'archive'>,
   { trx, ownerId, clock }: WriteContext,
   { id, status, reason, isArchived }: StatusChange,
-  submissionColumns?: { submittedAt: Date; submission: string; searchTerms: string[] },
+  submissionColumns?: {
+    submittedAt: Date;
+    submission: string;
+    records: string;
+    searchTerms: string[];
+  },
 ): Promise<void> {
   const at = submissionColumns?.submittedAt ?? clock.now();
   await trx

@@ -1,10 +1,7 @@
 import type { Jobs } from '../../jobs/job';
-import type { Services } from '../../services';
-import { archivePendingApplications } from './archive';
+import { archivePendingApplications, type ArchiveServices } from './archive';
 
-export function createLoanJobs(
-  services: Pick<Services, 'db' | 'archive'>,
-): Jobs<'archiveApplications'> {
+export function createLoanJobs(services: ArchiveServices): Jobs<'archiveApplications'> {
   return {
     archiveApplications: {
       pool: 'general',

@@ -1,31 +1,38 @@
-import { getMonthlyRatePct } from '@farm/core/campaigns/campaign-rules';
-import type { LoanConfig, Submission } from '@farm/core/loans/schemas';
-import { isEqual, pick } from 'es-toolkit';
+import { isEqual } from 'es-toolkit';
 
 import { ProblemError } from '../../http/problem-error';
 import type { Services } from '../../services';
-import { toField } from '../fields/field-store';
 import type { WriteContext } from '../fields/write-runner';
+import type { RecordContext } from '../record/field-record';
 import { awardPoints } from '../score/ledger';
-import { readApplicant, readApplicantScore } from './applicant';
-import { assertValidInput, readEligibleCampaign, readLinkedFields } from './application-checks';
-import { readOwnedApplication, type StoredApplication, toApplication } from './application-store';
+import { assertValidInput, readEligibleCampaign } from './application-checks';
+import { readOwnedApplication, toApplication } from './application-store';
+import { buildSubmission } from './build-submission';
 import { assertMoveAllowed, changeStatus } from './change-status';
 import { getLoanConfig } from './loan-config';
 import { decryptNationalId } from './national-id-cipher';
 import { buildSearchTerms } from './search-terms';
 
+/** Checks again whatever can have changed since the draft was saved, and freezes it. */
 export async function submitApplication(
   services: Pick<Services, 'settings' | 'archive'>,
   context: WriteContext,
   id: string,
+  recordContext: RecordContext,
 ): Promise<void> {
   const { trx, ownerId, clock } = context;
   const draft = await readOwnedApplication(trx, ownerId, id);
   if (draft.status === 'submitted') return;
   assertMoveAllowed('owner', draft.status, 'submitted');
 
-  const submission = await buildSubmission(context, draft, getLoanConfig(services));
+  const campaign = await readEligibleCampaign(context, draft.campaignId);
+  assertValidInput({ ...toApplication(draft), nationalId: undefined, consent: true }, campaign);
+  if (!isEqual(draft.consentText, getLoanConfig(services).consentText)) {
+    throw new ProblemError('consentOutdated', 'The consent text changed after the draft was saved');
+  }
+
+  const selection = { campaign, fieldIds: draft.fieldIds };
+  const { submission, records } = await buildSubmission(context, selection, recordContext);
   const searchTerms = buildSearchTerms(services.settings, {
     applicant: submission.applicant,
     referenceNumber: draft.referenceNumber,
@@ -37,7 +44,12 @@ export async function submitApplication(
     services,
     context,
     { id, status: 'submitted', isArchived: true },
-    { submittedAt, submission: JSON.stringify(submission), searchTerms },
+    {
+      submittedAt,
+      submission: JSON.stringify(submission),
+      records: JSON.stringify(records),
+      searchTerms,
+    },
   );
 }
 
@@ -50,37 +62,4 @@ export async function withdrawDraft(
   if (status === 'withdrawn') return;
   assertMoveAllowed('owner', status, 'withdrawn');
   await changeStatus(services, context, { id, status: 'withdrawn', isArchived: false });
-}
-
-/** Checks again whatever can have changed since the draft was saved, and copies it. */
-async function buildSubmission(
-  context: WriteContext,
-  draft: StoredApplication,
-  { consentText, ...taxRates }: LoanConfig,
-): Promise<Submission> {
-  const { trx, ownerId, clock } = context;
-  const campaign = await readEligibleCampaign(context, draft.campaignId);
-  assertValidInput({ ...toApplication(draft), nationalId: undefined, consent: true }, campaign);
-  if (!isEqual(draft.consentText, consentText)) {
-    throw new ProblemError('consentOutdated', 'The consent text changed after the draft was saved');
-  }
-  const fields = await readLinkedFields(context, draft.fieldIds);
-  const { points, tier } = await readApplicantScore(trx, ownerId);
-
-  return {
-    applicant: await readApplicant(trx, ownerId),
-    points,
-    tier,
-    fields: fields
-      .map((field) => toField(field, clock.getToday()))
-      .map((field) =>
-        pick(field, ['id', 'name', 'crop', 'sowingDate', 'irrigated', 'polygon', 'areaHa']),
-      ),
-    terms: campaign && {
-      kind: campaign.kind,
-      texts: campaign.texts,
-      monthlyRatePct: getMonthlyRatePct(campaign, tier),
-      ...taxRates,
-    },
-  };
 }

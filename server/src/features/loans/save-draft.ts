@@ -14,7 +14,7 @@ import {
 import type { Services } from '../../services';
 import type { Settings } from '../../settings';
 import type { WriteContext } from '../fields/write-runner';
-import { assertValidInput, readEligibleCampaign, readLinkedFields } from './application-checks';
+import { assertFieldsHeld, assertValidInput, readEligibleCampaign } from './application-checks';
 import { findOwnedApplication, type StoredApplication } from './application-store';
 import { getLoanConfig } from './loan-config';
 import { decryptNationalId, encryptNationalId } from './national-id-cipher';
@@ -51,7 +51,7 @@ export async function saveDraft(
     consentAt: now,
     updatedAt: now,
   });
-  await readLinkedFields(context, input.fieldIds);
+  await assertFieldsHeld(context, input.fieldIds);
   await trx
     .insertInto('applicationEvents')
     .values({ applicationId: id, ownerId, status: 'draft', at: now })

@@ -8,9 +8,9 @@ import { enqueueJob } from '../../jobs/enqueue-job';
 import type { Services } from '../../services';
 import { lockAccount } from '../auth/account-lock';
 import { lockFields } from '../fields/field-revisions';
-import { archiveOwnerApplications } from '../loans/archive';
+import { archiveOwnerApplications, type ArchiveServices } from '../loans/archive';
 
-export type DeletionServices = Pick<Services, 'db' | 'settings' | 'archive'>;
+export type DeletionServices = ArchiveServices & Pick<Services, 'settings'>;
 
 /** Every owned row cascades from the profile. A trigger hands the photos to `purgeOrphanFiles`. */
 export function deleteAccount(services: DeletionServices, caller: ProducerCaller): Promise<void> {

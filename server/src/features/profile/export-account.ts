@@ -5,9 +5,10 @@ import { chunk } from 'es-toolkit';
 import type { NotNull } from 'kysely';
 
 import { consumeRateLimit, type RateLimit } from '../../http/rate-limits';
+import { createZipStream, type ZipEntry } from '../../http/zip-stream';
 import type { Services } from '../../services';
 import { readProfileRow } from '../auth/profile-row';
-import { listAllApplications } from '../loans/application-store';
+import { listAllApplications, readFullSubmission } from '../loans/application-store';
 import { listNotifications } from '../notifications/inbox';
 import { type RowBatches, streamCsv } from './export-csv';
 import { exportReadmes } from './export-readme';
@@ -18,7 +19,6 @@ import {
   type RowQuery,
   selectOwnedFields,
 } from './export-tables';
-import { createZipStream, type ZipEntry } from './zip-stream';
 
 const FIELDS_PER_QUERY = 10;
 
@@ -46,7 +46,7 @@ async function* generateEntries(services: ExportServices, ownerId: string) {
   for (const [name, selectRows] of Object.entries(ownerTables)) {
     yield createCsvEntry(name, [await selectRows(db, ownerId).execute()]);
   }
-  yield createCsvEntry('applications', [await listAllApplications(db, ownerId)]);
+  yield* generateApplicationEntries(services, ownerId);
   yield createCsvEntry(
     'notifications',
     readPages((query) => listNotifications(db, ownerId, query)),
@@ -61,6 +61,18 @@ async function* generateEntries(services: ExportServices, ownerId: string) {
     yield createCsvEntry(name, executeQueries(fieldBatches.map(selectRows)));
   }
   for (const fields of fieldBatches) yield* generatePhotoEntries(services, fields);
+}
+
+async function* generateApplicationEntries({ db }: ExportServices, ownerId: string) {
+  const applications = await listAllApplications(db, ownerId);
+  yield createCsvEntry('applications', [applications]);
+  for (const { id, referenceNumber } of applications.filter(
+    ({ submission }) => submission !== null,
+  )) {
+    const { records } = await readFullSubmission(db, ownerId, id);
+    const path = `submitted-records/${referenceNumber}.json`;
+    yield { path, chunks: [JSON.stringify(records)], compress: true };
+  }
 }
 
 async function* generatePhotoEntries({ fileStore }: ExportServices, fields: FieldQuery) {

@@ -17,6 +17,7 @@ scenes.csv             Uydu görüntülerinin ölçümleri
 drops.csv              Bitki sağlığında görülen düşüşler
 zones.csv              Kırmızı bölgeler
 applications.csv       Kredi başvurularınız ve geçmişleri
+submitted-records/     Her başvuruyla bankaya giden sezon kayıtları (JSON)
 score-events.csv       Puan geçmişiniz
 notifications.csv      Bildirimleriniz
 push-toggles.csv       Bildirim ayarlarınız
@@ -38,6 +39,7 @@ scenes.csv             The figures of each satellite image
 drops.csv              Falls in crop health
 zones.csv              Red zones
 applications.csv       Your loan applications and their histories
+submitted-records/     The season records that each application sent to the bank (JSON)
 score-events.csv       Your points history
 notifications.csv      Your notifications
 push-toggles.csv       Your notification settings

@@ -3,23 +3,37 @@ import type { StaffApplication, StatusMove } from '@farm/core/loans/staff-schema
 
 import type { Handlers } from '../../http/handlers';
 import type { Services } from '../../services';
+import { buildApplicationExport } from '../loans/application-export';
 import {
   readStaffApplication,
   readSubmittedApplication,
   searchApplications,
 } from '../loans/application-queue';
+import { buildApplicationReview } from '../loans/application-review';
 import { decryptNationalId } from '../loans/national-id-cipher';
 import { applyStaffMove } from '../loans/staff-moves';
 import { recordAuditEntry } from './audit-log';
 
 export function createApplicationHandlers(
-  services: Pick<Services, 'db' | 'clock' | 'settings' | 'archive'>,
+  services: Pick<Services, 'db' | 'clock' | 'settings' | 'pdfRenderer' | 'archive'>,
 ): Handlers<typeof loanStaffRoutes> {
   const { db, clock, settings } = services;
   return {
     searchApplications: ({ body, query }) => searchApplications(services, body, query),
 
     getApplication: ({ params }) => readStaffApplication(db, params.id),
+
+    getApplicationReview: ({ params }) => buildApplicationReview(services, params.id),
+
+    exportApplication: async ({ caller: { staffId }, params, body: { language } }) => {
+      const application = await readSubmittedApplication(db, params.id);
+      const options = { status: application.status, language };
+      const zip = await buildApplicationExport(services, db, application, options);
+      const targetId = getAuditTargetId(application);
+      const event = { staffId, action: 'applicationExported' as const, targetId };
+      await db.transaction().execute((trx) => recordAuditEntry(trx, event, clock.now()));
+      return zip;
+    },
 
     moveApplication: ({ caller, params, body }) =>
       moveApplication(services, caller.staffId, params.id, body),

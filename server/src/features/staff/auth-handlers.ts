@@ -19,7 +19,11 @@ export function createStaffAuthHandlers(
     },
     getCurrentStaffMember: async ({ caller }) => {
       const member = await selectMember(db, caller.staffId).executeTakeFirstOrThrow();
-      return { ...member, timeZone: settings.TIME_ZONE };
+      return {
+        ...member,
+        timeZone: settings.TIME_ZONE,
+        mapStyleUrl: settings.MAP_STYLE_URL ?? null,
+      };
     },
   };
 }

@@ -10,7 +10,7 @@ export interface ZipEntry {
 }
 
 /** Takes the next entry only when the reader is ready for it, so memory use stays constant. */
-export function createZipStream(entries: AsyncIterable<ZipEntry>): Readable {
+export function createZipStream(entries: AsyncIterable<ZipEntry> | ZipEntry[]): Readable {
   const zip = new ZipFile();
   const output = zip.outputStream.pipe(new PassThrough());
   const abortOutput = (cause: unknown) =>
