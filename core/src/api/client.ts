@@ -46,7 +46,8 @@ export function createApiClient<Table extends RouteTable>(
 }
 
 async function sendRequest(route: Route, input: RequestInput, options: ApiClientOptions) {
-  const defaultTimeoutMs = route.upload ? UPLOAD_TIMEOUT_MS : DEFAULT_TIMEOUT_MS;
+  const defaultTimeoutMs =
+    route.timeoutMs ?? (route.upload ? UPLOAD_TIMEOUT_MS : DEFAULT_TIMEOUT_MS);
   const { baseUrl, fetch, token, timeoutMs = defaultTimeoutMs } = options;
   const body = encodeBody(route, input);
   const controller = new AbortController();

@@ -27,6 +27,8 @@ export interface Route {
   body?: z.ZodType;
   /** Set when the body is a file's bytes instead of JSON. `body` is then `binaryBodySchema`. */
   upload?: { maxBytes: number; tooLargeCode: ProblemCode };
+  /** Replaces the client's default timeout, for a response that is slow to build or download. */
+  timeoutMs?: number;
   response: RouteResponse;
 }
 

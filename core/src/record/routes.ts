@@ -21,6 +21,7 @@ export const recordRoutes = {
     access: 'producer',
     params: idParamsSchema,
     query: z.object({ seasonStart: calendarDateSchema, language: languageSchema }),
+    timeoutMs: 60_000,
     response: { kind: 'file', contentType: 'application/pdf' },
   },
 } as const satisfies RouteTable;
