@@ -14,6 +14,8 @@ import { editingErrorMessages, editingMessages } from './messages/editing';
 import { errorMessages } from './messages/errors';
 import { loanMessages } from './messages/loans';
 import { priceErrorMessages, priceMessages, priceResourceMessages } from './messages/prices';
+import { recordMessages } from './messages/record';
+import { reviewMessages } from './messages/review';
 import { auditMessages, staffMessages } from './messages/staff';
 import { uiMessages } from './messages/ui';
 
@@ -36,6 +38,8 @@ export const allMessages = {
   tiers: tierLabels,
   auth: authMessages,
   loans: loanMessages,
+  record: recordMessages,
+  review: reviewMessages,
   editing: editingMessages,
   campaigns: campaignMessages,
   prices: priceMessages,

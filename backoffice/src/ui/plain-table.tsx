@@ -3,7 +3,12 @@ import type { ReactNode } from 'react';
 
 interface PlainTableProps<Row> {
   rows: Row[];
-  columns: { label: string; align?: 'right'; render: (row: Row) => ReactNode }[];
+  columns: {
+    label: string;
+    align?: 'right';
+    isSingleLine?: boolean;
+    render: (row: Row) => ReactNode;
+  }[];
 }
 
 /** A few fixed rows inside a panel. */
@@ -29,8 +34,12 @@ export function PlainTable<Row>({ rows, columns }: PlainTableProps<Row>) {
       <TableBody>
         {rows.map((row, index) => (
           <TableRow key={index}>
-            {columns.map(({ label, align, render }) => (
-              <TableCell key={label} align={align}>
+            {columns.map(({ label, align, isSingleLine, render }) => (
+              <TableCell
+                key={label}
+                align={align}
+                sx={{ whiteSpace: isSingleLine ? 'nowrap' : 'normal' }}
+              >
                 {render(row)}
               </TableCell>
             ))}

@@ -1,12 +1,20 @@
 import type { Submission } from '@farm/core/loans/schemas';
+import type { FieldRecord } from '@farm/core/record/schemas';
 import { Typography } from '@mui/material';
 
 import { useFormats } from '../../i18n/use-formats';
 import { useText } from '../../i18n/use-text';
 import { Panel } from '../../ui/panel';
 import { PlainTable } from '../../ui/plain-table';
+import { CropCheckChip } from '../record/crop-check-chip';
+import { RecordLink } from './record-link';
 
-export function FieldsPanel({ fields }: Pick<Submission, 'fields'>) {
+interface FieldsPanelProps extends Pick<Submission, 'fields'> {
+  /** Empty until the records have loaded. */
+  records: FieldRecord[];
+}
+
+export function FieldsPanel({ fields, records }: FieldsPanelProps) {
   const t = useText();
   const { formatArea, formatDate } = useFormats();
   const totalAreaHa = fields.reduce((sum, { areaHa }) => sum + areaHa, 0);
@@ -19,17 +27,25 @@ export function FieldsPanel({ fields }: Pick<Submission, 'fields'>) {
       <PlainTable
         rows={fields}
         columns={[
-          { label: t('loans.field'), render: ({ name }) => name },
+          { label: t('loans.field'), render: (field) => <RecordLink field={field} /> },
           { label: t('loans.crop'), render: ({ crop }) => t(`crops.${crop}`) },
           {
             label: t('loans.sowingDate'),
+            isSingleLine: true,
             render: ({ sowingDate }) => (sowingDate ? formatDate(sowingDate) : '–'),
           },
           {
-            label: t('loans.irrigated'),
-            render: ({ irrigated }) => t(irrigated ? 'ui.yes' : 'ui.no'),
+            label: t('record.cropCheck'),
+            render: ({ id }) => (
+              <CropCheckChip record={records.find(({ field }) => field.id === id)} />
+            ),
           },
-          { label: t('loans.area'), align: 'right', render: ({ areaHa }) => formatArea(areaHa) },
+          {
+            label: t('loans.area'),
+            align: 'right',
+            isSingleLine: true,
+            render: ({ areaHa }) => formatArea(areaHa),
+          },
         ]}
       />
     </Panel>

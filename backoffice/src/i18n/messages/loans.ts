@@ -60,6 +60,7 @@ export const loanMessages = {
   crop: { en: 'Crop', tr: 'Ürün' },
   sowingDate: { en: 'Sown', tr: 'Ekim tarihi' },
   irrigated: { en: 'Irrigated', tr: 'Sulanıyor' },
+  rainFed: { en: 'Rain-fed', tr: 'Sulanmıyor' },
   area: { en: 'Area', tr: 'Alan' },
 
   farmerScore: { en: 'Farmer score', tr: 'Çiftçi puanı' },

@@ -78,6 +78,7 @@ export const auditMessages = {
       en: 'Application status changed',
       tr: 'Başvuru durumu değiştirildi',
     },
+    applicationExported: { en: 'Application exported', tr: 'Başvuru dosyası indirildi' },
     nationalIdRevealed: { en: 'National ID revealed', tr: 'Kimlik numarası görüntülendi' },
     campaignCreated: { en: 'Campaign created', tr: 'Kampanya oluşturuldu' },
     campaignUpdated: { en: 'Campaign changed', tr: 'Kampanya değiştirildi' },

@@ -1,5 +1,7 @@
+import { productName } from '@farm/core/text/product-name';
+
 export const uiMessages = {
-  productName: { en: 'Farm Monitoring', tr: 'Tarla Takip' },
+  productName,
   backOffice: { en: 'Back office', tr: 'Yönetim paneli' },
   cancel: { en: 'Cancel', tr: 'Vazgeç' },
   close: { en: 'Close', tr: 'Kapat' },
