@@ -1,10 +1,10 @@
+import { formatsByLanguage } from '@farm/core/text/formats';
+import { selectTranslations } from '@farm/core/text/message-tree';
 import { expect, test } from 'vitest';
 
 import { createMemorySecrets } from '../../test/memory-secrets';
 import { allMessages } from './all-messages';
 import { createI18n } from './create-i18n';
-import { createFormats } from './formats';
-import { selectTranslations } from '@farm/core/text/message-tree';
 
 test.each([
   { deviceCodes: ['en', 'tr'], stored: {}, expected: 'en' },
@@ -37,14 +37,14 @@ test.each([
   ['tr', '123,46 ha (1.234,6 dekar)'],
   ['en', '123.46 ha (1,234.6 dekar)'],
 ] as const)('an area in %s reads %s', (language, expected) => {
-  expect(createFormats(language).formatArea(123.456)).toBe(expected);
+  expect(formatsByLanguage[language].formatArea(123.456)).toBe(expected);
 });
 
 test.each([
   ['tr', '1 Şub 2026'],
   ['en', '1 Feb 2026'],
 ] as const)('a date in %s reads %s', (language, expected) => {
-  expect(createFormats(language).formatDate('2026-02-01')).toBe(expected);
+  expect(formatsByLanguage[language].formatDate('2026-02-01')).toBe(expected);
 });
 
 test.each([
@@ -52,5 +52,5 @@ test.each([
   ['en', 1250.5, '1,250.50 TL'],
   ['tr', 1.255, '1,255 TL'],
 ] as const)('in %s, %d lira reads %s', (language, lira, expected) => {
-  expect(createFormats(language).formatLira(lira)).toBe(expected);
+  expect(formatsByLanguage[language].formatLira(lira)).toBe(expected);
 });

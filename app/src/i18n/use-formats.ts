@@ -1,8 +1,6 @@
-import { createFormats } from './formats';
-import { useLanguage } from './use-language';
+import { formatsByLanguage } from '@farm/core/text/formats';
 
-// Intl formatters are slow to construct, so every component shares these.
-const formatsByLanguage = { tr: createFormats('tr'), en: createFormats('en') };
+import { useLanguage } from './use-language';
 
 export function useFormats() {
   return formatsByLanguage[useLanguage()];

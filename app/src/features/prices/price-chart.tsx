@@ -1,11 +1,11 @@
 import type { CalendarDate } from '@farm/core/calendar/calendar-date';
+import { insertGaps } from '@farm/core/chart/chart-series';
 import type { PriceHistory } from '@farm/core/prices/price-series';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormats } from '../../i18n/use-formats';
 import { Chart } from '../../ui/chart/chart';
-import { insertGaps } from '../../ui/chart/chart-series';
 
 /** Bridges a holiday and a weekly bulletin's missed week, but not a season without trading. */
 const MAX_GAP_DAYS = 14;

@@ -1,4 +1,5 @@
 import type { Coordinates } from '@farm/core/geometry/polygon';
+import { formatCoordinates } from '@farm/core/text/formats';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,9 +9,6 @@ import { Button } from '../../ui/button';
 import { Text } from '../../ui/text';
 import { spacing, useColors } from '../../ui/theme';
 import { useToast } from '../../ui/toast';
-
-/** About one metre. */
-const COORDINATE_DIGITS = 5;
 
 interface CoordinatesPanelProps {
   coordinates: Coordinates;
@@ -23,10 +21,6 @@ export function CoordinatesPanel({ coordinates, reason }: CoordinatesPanelProps)
   const { location } = useServices();
   const colors = useColors();
   const showToast = useToast();
-  // A decimal point in every language, because maps apps do not parse a decimal comma.
-  const coordinatesText = [coordinates.latitude, coordinates.longitude]
-    .map((degrees) => degrees.toFixed(COORDINATE_DIGITS))
-    .join(', ');
 
   function openMapsApp() {
     location
@@ -39,7 +33,7 @@ export function CoordinatesPanel({ coordinates, reason }: CoordinatesPanelProps)
       <Banner icon="crosshairs-off" message={t(`zones.location.${reason}`)} />
       <View style={styles.content}>
         <Text variant="figure" selectable style={styles.coordinates}>
-          {coordinatesText}
+          {formatCoordinates(coordinates)}
         </Text>
         <Button icon="map-outline" label={t('zones.location.openMaps')} onPress={openMapsApp} />
       </View>

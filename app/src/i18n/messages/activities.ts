@@ -1,3 +1,4 @@
+import { activityLabels } from '@farm/core/activities/activity-labels';
 import type { MessageTree } from '@farm/core/text/message-tree';
 
 export const activityMessages = {
@@ -5,26 +6,7 @@ export const activityMessages = {
   newTitle: { en: 'New activity', tr: 'Yeni işlem' },
   editTitle: { en: 'Edit activity', tr: 'İşlemi düzenle' },
   saved: { en: 'Activity saved', tr: 'İşlem kaydedildi' },
-  type: {
-    sowing: { en: 'Sowing', tr: 'Ekim' },
-    irrigation: { en: 'Irrigation', tr: 'Sulama' },
-    fertilising: { en: 'Fertilising', tr: 'Gübreleme' },
-    spraying: { en: 'Spraying', tr: 'İlaçlama' },
-    harvest: { en: 'Harvest', tr: 'Hasat' },
-    other: { en: 'Other', tr: 'Diğer' },
-  },
-  finalHarvest: { en: 'Final harvest', tr: 'Son hasat' },
-  unit: {
-    kg: { en: 'kg', tr: 'kg' },
-    t: { en: 't', tr: 'ton' },
-    g: { en: 'g', tr: 'g' },
-    l: { en: 'L', tr: 'litre' },
-    ml: { en: 'mL', tr: 'ml' },
-    m3: { en: 'm³', tr: 'm³' },
-    mm: { en: 'mm', tr: 'mm' },
-    h: { en: 'h', tr: 'saat' },
-    pcs: { en: 'pcs', tr: 'adet' },
-  },
+  ...activityLabels,
   empty: {
     title: { en: 'No activities yet', tr: 'Henüz işlem yok' },
     message: {

@@ -1,4 +1,6 @@
+import { metricLabels } from '@farm/core/analysis/metric-labels';
 import type { MessageTree } from '@farm/core/text/message-tree';
+
 import { irrigationMessages } from './irrigation';
 import { soilMessages } from './soil';
 
@@ -38,7 +40,7 @@ export const analysisMessages = {
   metrics: {
     precipMm: {
       ...millimeterMessages,
-      title: { en: 'Accumulated precipitation', tr: 'Birikimli yağış' },
+      title: metricLabels.precipMm,
       explanation: {
         en: 'The rain and snow that fell. 1 mm is a tonne of water on each dekar.',
         tr: 'Düşen yağmur ve kar. 1 mm, dekara 1 ton su demektir.',
@@ -46,7 +48,7 @@ export const analysisMessages = {
     },
     et0Mm: {
       ...millimeterMessages,
-      title: { en: 'Accumulated evapotranspiration', tr: 'Birikimli buharlaşma ve terleme' },
+      title: metricLabels.et0Mm,
       explanation: {
         en: 'The water that sun and wind can draw from soil and plants. When it exceeds the rain, the soil dries.',
         tr: 'Güneş ve rüzgârın topraktan ve bitkiden çekebileceği su. Yağışı aşarsa toprak kurur.',
@@ -54,7 +56,7 @@ export const analysisMessages = {
     },
     gdd: {
       value: { en: '{{total}} degree days', tr: '{{total}} gün-derece' },
-      title: { en: 'Accumulated temperature', tr: 'Birikimli sıcaklık' },
+      title: metricLabels.gdd,
       explanation: {
         en: 'The warmth above 10 °C that the crop has had. The more there is, the sooner it ripens.',
         tr: 'Ürünün aldığı, 10 °C üzerindeki sıcaklık. Ne kadar çoksa ürün o kadar erken olgunlaşır.',
@@ -62,7 +64,7 @@ export const analysisMessages = {
     },
     frostDays: {
       ...dayCountMessages,
-      title: { en: 'Frost days', tr: 'Donlu günler' },
+      title: metricLabels.frostDays,
       explanation: {
         en: 'Days that fell below {{frostC}} °C. Frost harms blossom and young shoots most.',
         tr: 'Sıcaklığın {{frostC}} °C altına düştüğü günler. Don en çok çiçeğe ve genç sürgüne zarar verir.',
@@ -70,7 +72,7 @@ export const analysisMessages = {
     },
     heatDays: {
       ...dayCountMessages,
-      title: { en: 'Scorching days', tr: 'Kavurucu günler' },
+      title: metricLabels.heatDays,
       explanation: {
         en: 'Days that reached {{heatC}} °C. Such heat cuts the yield most at flowering.',
         tr: 'Sıcaklığın {{heatC}} °C ve üzerine çıktığı günler. Verimi en çok çiçeklenmede düşürür.',

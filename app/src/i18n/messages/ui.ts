@@ -1,7 +1,8 @@
 import type { MessageTree } from '@farm/core/text/message-tree';
+import { productName } from '@farm/core/text/product-name';
 
 export const uiMessages = {
-  appName: { en: 'Farm Monitoring', tr: 'Tarla Takip' },
+  appName: productName,
   back: { en: 'Back', tr: 'Geri' },
   cancel: { en: 'Cancel', tr: 'Vazgeç' },
   save: { en: 'Save', tr: 'Kaydet' },

@@ -1,10 +1,8 @@
 import type { MessageTree } from '@farm/core/text/message-tree';
+import { weatherCredit } from '@farm/core/weather/weather-credit';
 
 export const weatherMessages = {
-  credit: {
-    en: 'Weather data by Open-Meteo (CC BY 4.0)',
-    tr: 'Hava verileri: Open-Meteo (CC BY 4.0)',
-  },
+  credit: weatherCredit,
   providerFailed: {
     en: 'The weather service is not answering. Last updated {{time}}',
     tr: 'Hava servisi yanıt vermiyor. Son güncelleme: {{time}}',

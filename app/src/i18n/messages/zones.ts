@@ -1,6 +1,8 @@
 import type { MessageTree } from '@farm/core/text/message-tree';
+import { zoneLabels } from '@farm/core/zones/zone-labels';
 
 export const zoneMessages = {
+  ...zoneLabels,
   explanation: {
     en: 'Red marks where plant health fell suddenly.',
     tr: 'Bitki sağlığı aniden düşen yerler kırmızıdır.',
@@ -10,10 +12,6 @@ export const zoneMessages = {
   none: { en: 'No red zones on this date', tr: 'Bu tarihte kırmızı bölge yok' },
   firstSeen: { en: 'First seen {{date}}', tr: 'İlk görülme: {{date}}' },
   showMore: { en: 'Show more ({{number}})', tr: 'Daha fazla göster ({{number}})' },
-  cause: {
-    irrigation: { en: 'Likely an irrigation problem', tr: 'Sulama sorunu olabilir' },
-    wildlife: { en: 'Likely wild animals', tr: 'Yaban hayvanı olabilir' },
-  },
   basis: {
     notIrrigated: { en: 'The field is not irrigated', tr: 'Tarla sulanmıyor' },
     pending: { en: 'Soil moisture is not known yet', tr: 'Toprak nemi henüz bilinmiyor' },
@@ -133,7 +131,6 @@ export const zoneMessages = {
       },
     },
   },
-  title: { en: 'Red zone', tr: 'Kırmızı bölge' },
   missing: {
     title: { en: 'This zone is no longer here', tr: 'Bu bölge artık yok' },
     message: {
@@ -149,21 +146,7 @@ export const zoneMessages = {
     closedOn: { en: 'Closed', tr: 'Kapanış' },
     finding: { en: 'What you found', tr: 'Gördüğünüz' },
   },
-  state: {
-    open: { en: 'Not visited yet', tr: 'Henüz gidilmedi' },
-    visited: { en: 'Visited', tr: 'Gidildi' },
-    resolved: { en: 'Resolved', tr: 'Çözüldü' },
-    recovered: { en: 'The plants recovered', tr: 'Bitkiler toparlandı' },
-    expired: { en: 'Closed outside the season', tr: 'Sezon dışında kaldı' },
-  },
   unsent: { en: 'Not sent yet', tr: 'Henüz gönderilmedi' },
-  finding: {
-    animals: { en: 'Animal damage', tr: 'Hayvan zararı' },
-    irrigation: { en: 'Irrigation problem', tr: 'Sulama sorunu' },
-    pestOrDisease: { en: 'Pest or disease', tr: 'Zararlı, hastalık' },
-    weather: { en: 'Weather damage', tr: 'Hava koşulları' },
-    nothing: { en: 'Nothing wrong', tr: 'Sorun yok' },
-  },
   resolve: {
     open: { en: 'Mark resolved', tr: 'Sorun çözüldü' },
     question: { en: 'What did you find?', tr: 'Ne gördünüz?' },

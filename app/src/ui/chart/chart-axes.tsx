@@ -1,20 +1,14 @@
+import type { ChartLayout } from '@farm/core/chart/chart-layout';
 import { G, Line, Text as SvgText } from 'react-native-svg';
 
 import { useFormats } from '../../i18n/use-formats';
 import { typography, useColors } from '../theme';
-import type { ChartLayout } from './chart-layout';
-
-const TICK_LENGTH = 4;
-const DATE_LABEL_HALF_WIDTH_EM = 1.7;
 
 export function ChartAxes({ layout }: { layout: ChartLayout }) {
   const { formatDate } = useFormats();
   const colors = useColors();
-  const { width, plot, fontSize, labelWidth, valueTicks, dateTicks, getX } = layout;
+  const { plot, fontSize, labelWidth, valueTicks, dateTicks, dateStyle, tickBottom, getX } = layout;
   const font = { fontFamily: typography.caption.fontFamily, fontSize, fill: colors.mutedText };
-  const dateStyle = dateTicks.every((date) => date.endsWith('-01')) ? 'month' : 'dayMonth';
-  const maxLabelX = width - DATE_LABEL_HALF_WIDTH_EM * fontSize;
-  const tickBottom = plot.bottom + TICK_LENGTH;
 
   return (
     <>
@@ -41,7 +35,7 @@ export function ChartAxes({ layout }: { layout: ChartLayout }) {
           />
           <SvgText
             {...font}
-            transform={`translate(${Math.min(getX(date), maxLabelX)} ${tickBottom + fontSize})`}
+            transform={`translate(${layout.getLabelX(date)} ${tickBottom + fontSize})`}
             textAnchor="middle"
           >
             {formatDate(date, dateStyle)}

@@ -1,8 +1,8 @@
+import type { ChartLayout } from '@farm/core/chart/chart-layout';
+import { type ChartSeries, listDefinedPoints } from '@farm/core/chart/chart-series';
 import { Path } from 'react-native-svg';
 
 import { useColors } from '../theme';
-import type { ChartLayout } from './chart-layout';
-import { type ChartSeries, listDefinedPoints } from './chart-series';
 
 const BAR_SHARE_OF_DAY = 0.7;
 const MIN_BAR_WIDTH = 1.5;

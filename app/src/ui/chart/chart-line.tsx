@@ -1,8 +1,8 @@
+import type { ChartLayout } from '@farm/core/chart/chart-layout';
+import { type ChartSeries, splitAtGaps } from '@farm/core/chart/chart-series';
 import { Circle, G, Polyline } from 'react-native-svg';
 
 import { useColors } from '../theme';
-import type { ChartLayout } from './chart-layout';
-import { type ChartSeries, splitAtGaps } from './chart-series';
 
 const DOT_RADIUS = 2.75;
 /** On average. Closer dots would merge into a thick line. */

@@ -1,19 +1,29 @@
 import type { CalendarDate } from '@farm/core/calendar/calendar-date';
+import type { ChartAnnotation, ChartAnnotations } from '@farm/core/chart/chart-annotation';
+import {
+  type ChartData,
+  type ChartLayout,
+  computeChartLayout,
+} from '@farm/core/chart/chart-layout';
+import { listDefinedDates } from '@farm/core/chart/chart-series';
 import { least } from 'd3-array';
 import { useRef, useState } from 'react';
 import { type GestureResponderEvent, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg from 'react-native-svg';
 
 import { typography } from '../theme';
+import { AnnotationPath } from './annotation-path';
 import { ChartAxes } from './chart-axes';
 import { ChartBars } from './chart-bars';
-import { type ChartData, computeChartLayout } from './chart-layout';
 import { ChartLine } from './chart-line';
 import { ChartCursor } from './chart-selection';
-import { listDefinedDates } from './chart-series';
+
+export interface AnnotatedChartData extends ChartData {
+  computeAnnotations?: (layout: ChartLayout) => ChartAnnotations;
+}
 
 interface ChartPlotProps {
-  data: ChartData;
+  data: AnnotatedChartData;
   selectedDate: CalendarDate;
   onSelectDate: (date: CalendarDate) => void;
 }
@@ -23,6 +33,7 @@ export function ChartPlot({ data, selectedDate, onSelectDate }: ChartPlotProps) 
   const [width, setWidth] = useState(0);
   const pageLeftRef = useRef(0);
   const layout = computeChartLayout(data, width, typography.caption.fontSize * fontScale);
+  const annotations = data.computeAnnotations?.(layout);
 
   function selectTouchedDate({ nativeEvent }: GestureResponderEvent) {
     const x = nativeEvent.pageX - pageLeftRef.current;
@@ -48,16 +59,22 @@ export function ChartPlot({ data, selectedDate, onSelectDate }: ChartPlotProps) 
     >
       {width > 0 && (
         <Svg width={width} height={layout.height}>
+          {annotations?.background.map(renderAnnotation)}
           <ChartAxes layout={layout} />
           {data.series.map((series) => {
             const Shape = series.shape === 'bars' ? ChartBars : ChartLine;
             return <Shape key={series.label} series={series} layout={layout} />;
           })}
+          {annotations?.foreground.map(renderAnnotation)}
           <ChartCursor series={data.series} date={selectedDate} layout={layout} />
         </Svg>
       )}
     </View>
   );
+}
+
+function renderAnnotation(annotation: ChartAnnotation, index: number) {
+  return <AnnotationPath key={index} {...annotation} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,12 +1,12 @@
 import type { CalendarDate } from '@farm/core/calendar/calendar-date';
+import type { ChartLayout } from '@farm/core/chart/chart-layout';
+import { type ChartSeries, findValueOn } from '@farm/core/chart/chart-series';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Line } from 'react-native-svg';
 
 import { Text } from '../text';
 import { spacing, useColors } from '../theme';
-import type { ChartLayout } from './chart-layout';
 import { useLineStroke } from './chart-line';
-import { type ChartSeries, findValueOn } from './chart-series';
 
 const MARKER_RADIUS = 6;
 const SAMPLE_SIZE = 16;

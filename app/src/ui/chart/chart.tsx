@@ -1,4 +1,10 @@
 import type { CalendarDate } from '@farm/core/calendar/calendar-date';
+import {
+  type ChartSeries,
+  findValueOn,
+  listDefinedDates,
+  listDefinedPoints,
+} from '@farm/core/chart/chart-series';
 import { greatest, least } from 'd3-array';
 import { useTranslation } from 'react-i18next';
 import { type AccessibilityActionEvent, StyleSheet, View } from 'react-native';
@@ -6,12 +12,10 @@ import { type AccessibilityActionEvent, StyleSheet, View } from 'react-native';
 import { useFormats } from '../../i18n/use-formats';
 import { Text } from '../text';
 import { spacing } from '../theme';
-import type { ChartData } from './chart-layout';
-import { ChartPlot } from './chart-plot';
+import { type AnnotatedChartData, ChartPlot } from './chart-plot';
 import { ChartReading } from './chart-selection';
-import { type ChartSeries, findValueOn, listDefinedDates, listDefinedPoints } from './chart-series';
 
-interface ChartProps extends ChartData {
+interface ChartProps extends AnnotatedChartData {
   /** The date whose values are shown. Unless a series has a point on it, the latest date is. */
   selectedDate: CalendarDate | undefined;
   onSelectDate: (date: CalendarDate) => void;

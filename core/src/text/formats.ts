@@ -1,13 +1,33 @@
-import type { CalendarDate } from '@farm/core/calendar/calendar-date';
-import { toDekar } from '@farm/core/numbers/dekar';
-import type { Language } from '@farm/core/text/language';
+import type { CalendarDate } from '../calendar/calendar-date';
+import type { Coordinates } from '../geometry/polygon';
+import { toDekar } from '../numbers/dekar';
+import type { Language } from './language';
 
 /** Enough that a typed number is never shown rounded. */
 const MAX_FRACTION_DIGITS = 15;
+const MAX_RATE_FRACTION_DIGITS = 6;
+/** About one metre. */
+const COORDINATE_DIGITS = 5;
 
 const localeTags: Record<Language, string> = { tr: 'tr-TR', en: 'en-GB' };
 
-export function createFormats(language: Language) {
+// Intl formatters are slow to construct, so every caller shares these.
+export const formatsByLanguage = { tr: createFormats('tr'), en: createFormats('en') };
+
+export function formatInstant(instant: Date, language: Language, timeZone: string): string {
+  return instant.toLocaleString(localeTags[language], {
+    dateStyle: 'medium',
+    timeStyle: 'short',
+    timeZone,
+  });
+}
+
+/** With a decimal point in every language, because maps apps do not parse a decimal comma. */
+export function formatCoordinates({ latitude, longitude }: Coordinates): string {
+  return [latitude, longitude].map((degrees) => degrees.toFixed(COORDINATE_DIGITS)).join(', ');
+}
+
+function createFormats(language: Language) {
   const locale = localeTags[language];
   const createDateFormat = (options: Intl.DateTimeFormatOptions) =>
     new Intl.DateTimeFormat(locale, { ...options, timeZone: 'UTC' });
@@ -44,6 +64,10 @@ export function createFormats(language: Language) {
     minimumFractionDigits: 2,
     maximumFractionDigits: 2,
   });
+  const exactPercentFormat = new Intl.NumberFormat(locale, {
+    style: 'percent',
+    maximumFractionDigits: MAX_RATE_FRACTION_DIGITS,
+  });
   const numberFormats = {
     0: createNumberFormat(0),
     1: createNumberFormat(1),
@@ -53,6 +77,8 @@ export function createFormats(language: Language) {
   // Parsed and formatted in UTC, so that the phone's time zone cannot move the day.
   const formatDate = (date: CalendarDate, style: keyof typeof dateFormats = 'dayMonthYear') =>
     dateFormats[style].format(Date.parse(`${date}T00:00:00Z`));
+  const formatPeriod = ({ start, end }: { start: CalendarDate; end: CalendarDate }) =>
+    `${formatDate(start)} – ${formatDate(end)}`;
   /** An instant, in the phone's time zone. */
   const formatDateTime = (epochMs: number) => dateTimeFormat.format(epochMs);
   const formatFullDateTime = (epochMs: number) => fullDateTimeFormat.format(epochMs);
@@ -68,12 +94,14 @@ export function createFormats(language: Language) {
   const formatShortLira = (lira: number) =>
     Number.isInteger(lira) ? `${formatNumber(lira)} TL` : formatLira(lira);
   const formatPercent = (valuePct: number) => percentFormat.format(valuePct / 100);
+  const formatExactPercent = (valuePct: number) => exactPercentFormat.format(valuePct / 100);
   const formatHectares = (areaHa: number) => `${formatNumber(areaHa, 2)} ha`;
   const formatDekar = (areaHa: number) => `${formatNumber(toDekar(areaHa), 1)} dekar`;
   const formatArea = (areaHa: number) => `${formatHectares(areaHa)} (${formatDekar(areaHa)})`;
 
   return {
     formatDate,
+    formatPeriod,
     formatDateTime,
     formatFullDateTime,
     formatNumber,
@@ -84,6 +112,7 @@ export function createFormats(language: Language) {
     formatLira,
     formatShortLira,
     formatPercent,
+    formatExactPercent,
     formatHectares,
     formatDekar,
     formatArea,

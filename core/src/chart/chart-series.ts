@@ -1,6 +1,5 @@
-import { addDays, type CalendarDate, countDaysBetween } from '@farm/core/calendar/calendar-date';
-
-import type { ColorName } from '../theme';
+import { addDays, type CalendarDate, countDaysBetween } from '../calendar/calendar-date';
+import type { Palette } from '../look/palette';
 
 export interface ChartPoint {
   date: CalendarDate;
@@ -10,7 +9,7 @@ export interface ChartPoint {
 
 export interface ChartSeries {
   label: string;
-  color: ColorName;
+  color: keyof Palette;
   /** Defaults to `line`. A dashed line tells a second series from the first without colour. */
   shape?: 'line' | 'dashedLine' | 'bars';
   /** Oldest first. */

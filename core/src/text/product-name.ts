@@ -1,0 +1,1 @@
+export const productName = { en: 'Farm Monitoring', tr: 'Tarla Takip' } as const;
