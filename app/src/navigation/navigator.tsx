@@ -18,6 +18,8 @@ import { ApplicationDetailScreen } from '../features/loans/application-detail-sc
 import { CampaignDetailScreen } from '../features/loans/campaign-detail-screen';
 import { LoanApplicationScreen } from '../features/loans/loan-application-screen';
 import { MyApplicationsScreen } from '../features/loans/my-applications-screen';
+import { SubmissionScreen } from '../features/loans/submission/submission-screen';
+import { SubmissionSeasonScreen } from '../features/loans/submission/submission-season-screen';
 import { AlertGroupScreen } from '../features/notifications/alert-group-screen';
 import { FieldDetailScreen } from '../features/overview/field-detail-screen';
 import { TodayGroupScreen } from '../features/overview/today/today-group-screen';
@@ -32,6 +34,7 @@ import { useProfile } from '../features/profile/use-profile';
 import { WelcomeScreen } from '../features/profile/welcome-screen';
 import { NewSeasonScreen } from '../features/record/new-season-screen';
 import { ProductionHistoryScreen } from '../features/record/production-history-screen';
+import { SeasonRecordScreen } from '../features/record/season/season-record-screen';
 import { ZoneDetailScreen } from '../features/zones/zone-detail-screen';
 import { ZoneRouteScreen } from '../features/zones/zone-route-screen';
 import type { StackParams } from './routes';
@@ -85,6 +88,7 @@ function SignedInStack() {
           <Stack.Screen name="ZoneRoute" component={ZoneRouteScreen} />
           <Stack.Screen name="ActivityForm" component={ActivityFormScreen} />
           <Stack.Screen name="ProductionHistory" component={ProductionHistoryScreen} />
+          <Stack.Screen name="SeasonRecord" component={SeasonRecordScreen} />
           <Stack.Screen name="NewSeason" component={NewSeasonScreen} />
           <Stack.Screen name="UnsentWork" component={UnsentWorkScreen} />
           <Stack.Screen name="AlertGroup" component={AlertGroupScreen} />
@@ -93,6 +97,8 @@ function SignedInStack() {
           <Stack.Screen name="LoanApplication" component={LoanApplicationScreen} />
           <Stack.Screen name="MyApplications" component={MyApplicationsScreen} />
           <Stack.Screen name="ApplicationDetail" component={ApplicationDetailScreen} />
+          <Stack.Screen name="Submission" component={SubmissionScreen} />
+          <Stack.Screen name="SubmissionSeason" component={SubmissionSeasonScreen} />
         </>
       )}
     </Stack.Navigator>

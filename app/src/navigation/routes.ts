@@ -1,3 +1,4 @@
+import type { CalendarDate } from '@farm/core/calendar/calendar-date';
 import type { AttentionKind } from '@farm/core/overview/attention';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
@@ -14,6 +15,10 @@ export type TabParams = {
 export const FIELD_TABS = ['satellite', 'analysis', 'weather', 'activities', 'price'] as const;
 
 export type FieldTab = (typeof FIELD_TABS)[number];
+
+export type SubmissionSource =
+  | { kind: 'preview'; input: { campaignId: string | null; fieldIds: string[] } }
+  | { kind: 'frozen'; applicationId: string };
 
 export type StackParams = {
   SignIn: undefined;
@@ -42,6 +47,7 @@ export type StackParams = {
     irrigation?: { amountMm: number | null };
   };
   ProductionHistory: { fieldId: string };
+  SeasonRecord: { fieldId: string; seasonStart: CalendarDate };
   NewSeason: { fieldId: string };
   UnsentWork: undefined;
   AlertGroup: { entryKey: string };
@@ -51,6 +57,8 @@ export type StackParams = {
   LoanApplication: { campaignId: string | null; draftId?: string };
   MyApplications: undefined;
   ApplicationDetail: { applicationId: string };
+  Submission: { source: SubmissionSource };
+  SubmissionSeason: { source: SubmissionSource; fieldId: string; seasonStart: CalendarDate };
 };
 
 export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;

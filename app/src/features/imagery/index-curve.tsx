@@ -1,4 +1,6 @@
 import { addMonths, type CalendarDate } from '@farm/core/calendar/calendar-date';
+import { insertGaps } from '@farm/core/chart/chart-series';
+import { MAX_CURVE_GAP_DAYS } from '@farm/core/imagery/curve-gap';
 import type { Scene } from '@farm/core/imagery/schemas';
 import type { FieldOverview } from '@farm/core/overview/schemas';
 import { useState } from 'react';
@@ -8,14 +10,11 @@ import { useToday } from '../../api/use-today';
 import { useFormats } from '../../i18n/use-formats';
 import { Button } from '../../ui/button';
 import { Chart } from '../../ui/chart/chart';
-import { insertGaps } from '../../ui/chart/chart-series';
 import { ChoiceGroup } from '../../ui/choice-group';
 import { Note } from '../../ui/note';
 import { Panel } from '../../ui/panel';
 import { isClearScene } from './clear-scenes';
 
-/** A line across a longer cloudy period would suggest growth that nobody measured. */
-const MAX_GAP_DAYS = 30;
 const MIN_CURVE_POINT_COUNT = 2;
 
 interface IndexCurveProps {
@@ -59,7 +58,11 @@ export function IndexCurve({ field, scenes, mapDate, onShowOnMap }: IndexCurvePr
       )}
       <Chart
         series={[
-          { label: t('imagery.index'), color: 'text', points: insertGaps(points, MAX_GAP_DAYS) },
+          {
+            label: t('imagery.index'),
+            color: 'text',
+            points: insertGaps(points, MAX_CURVE_GAP_DAYS),
+          },
         ]}
         period={period}
         includedValues={[0, 1]}

@@ -1,9 +1,11 @@
 import type { LoanApplication } from '@farm/core/loans/schemas';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useFormats } from '../../i18n/use-formats';
 import { useLanguage } from '../../i18n/use-language';
+import { Button } from '../../ui/button';
 import { Fact } from '../../ui/fact';
 import { Note } from '../../ui/note';
 import { Panel } from '../../ui/panel';
@@ -59,6 +61,7 @@ function LinkedFieldsPanel({ application }: { application: LoanApplication }) {
   const { fieldIds, submission } = application;
   const { t } = useTranslation();
   const { formatArea } = useFormats();
+  const navigation = useNavigation();
   const { data: currentFields = [] } = useFields();
   const fields = submission?.fields ?? currentFields.filter(({ id }) => fieldIds.includes(id));
   if (fields.length === 0) return null;
@@ -68,7 +71,19 @@ function LinkedFieldsPanel({ application }: { application: LoanApplication }) {
       {fields.map(({ id, name, areaHa }) => (
         <Fact key={id} label={name} value={formatArea(areaHa)} />
       ))}
-      {submission && <Note icon="lock-outline" text={t('loans.detail.frozenFields')} />}
+      {submission && (
+        <>
+          <Note icon="lock-outline" text={t('loans.detail.frozenFields')} />
+          <Button
+            label={t('loans.submission.frozen.action')}
+            onPress={() =>
+              navigation.navigate('Submission', {
+                source: { kind: 'frozen', applicationId: application.id },
+              })
+            }
+          />
+        </>
+      )}
     </Panel>
   );
 }

@@ -16,6 +16,7 @@ import type { ApplicationFormContext } from './form-values';
 import { LinkedFieldsField } from './linked-fields-field';
 import { LoanInputs } from './loan-inputs';
 import { RepaymentPanel } from './repayment-panel';
+import { PreviewAction } from './submission/preview-action';
 import { useApplicationForm } from './use-application-form';
 
 export function ApplicationForm({
@@ -26,7 +27,8 @@ export function ApplicationForm({
   const { t } = useTranslation();
   const language = useLanguage();
   const monthlyRatePct = useMonthlyRatePct(campaign);
-  const { form, getButtonProps, validAmount, validTermMonths } = useApplicationForm(context);
+  const { form, getButtonProps, validAmount, validFieldIds, validTermMonths } =
+    useApplicationForm(context);
 
   function renderEstimate() {
     if (monthlyRatePct === null)
@@ -79,6 +81,7 @@ export function ApplicationForm({
           multiline
         />
         <LinkedFieldsField fields={fields} />
+        <PreviewAction campaignId={campaign?.id ?? null} fieldIds={validFieldIds} />
         <NationalIdField maskedStoredId={draft?.nationalId} />
         <ConsentField text={config.consentText[language]} />
         <Note icon="lock-outline" text={t('loans.form.isFinal')} />

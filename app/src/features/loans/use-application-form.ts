@@ -58,6 +58,7 @@ export function useApplicationForm({ campaign, draft, fields }: ApplicationFormC
     form,
     getButtonProps,
     validAmount: schema.shape.amount.safeParse(form.values.amount).data,
+    validFieldIds: schema.shape.fieldIds.safeParse(form.values.fieldIds).data ?? [],
     validTermMonths: schema.shape.termMonths.safeParse(form.values.termMonths).data,
   };
 }

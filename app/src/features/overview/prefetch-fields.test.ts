@@ -13,7 +13,9 @@ function buildField(id: string, revision = 1) {
 }
 
 function listExpectedPaths(id: string, revision = 1) {
-  const dataPaths = ['scenes', 'zones', 'activities'].map((name) => `/fields/${id}/${name}`);
+  const dataPaths = ['scenes', 'zones', 'activities', 'record'].map(
+    (name) => `/fields/${id}/${name}`,
+  );
   return [`/scenes/${id}${revision}/rasters/1`, ...dataPaths];
 }
 
@@ -41,7 +43,7 @@ async function runPrefetch(fields, intercept?: (path: string) => unknown) {
   return { status, paths, storedKeys, cache };
 }
 
-test('a new field gets its latest raster, scenes, zones and activities', async () => {
+test('a new field gets its latest raster, scenes, zones, activities and record', async () => {
   const { paths } = await runPrefetch([buildField('a')]);
 
   expect(paths).toEqual(listExpectedPaths('a'));
@@ -60,7 +62,7 @@ test('a run after a failure fetches only what is missing', async () => {
 
   const { paths } = await runPrefetch([buildField('a')]);
 
-  expect(paths).toEqual(['/fields/a/activities']);
+  expect(paths).toEqual(['/fields/a/activities', '/fields/a/record']);
 });
 
 test('without a connection, a run fails after its first two requests', async () => {
@@ -95,6 +97,7 @@ test("a deleted field's data is evicted", async () => {
   expect(storedKeys).toEqual([
     'field b activities',
     'field b raster /scenes/b1/rasters/1',
+    'field b record',
     'field b scenesAndZones',
   ]);
 });

@@ -8,12 +8,17 @@ import { activitiesQuery } from '../activities/sync/activities-query';
 import { buildFieldDataOptions, type FieldQuery } from '../fields/field-data';
 import { parseFieldId } from '../fields/field-queries';
 import { buildRasterOptions, isRasterKey, type RasterScene } from '../imagery/use-raster';
+import { fieldRecordQuery } from '../record/field-record-query';
 import { listEvidenceScenes } from '../zones/evidence/evidence-scenes';
 import { scenesAndZonesQuery } from '../zones/use-scenes-and-zones';
 import { runPrefetchPool } from './prefetch-pool';
 
 /** Stored for every field, along with its latest raster. Its seasons come with the field list. */
-const FIELD_QUERIES: FieldQuery<object>[] = [scenesAndZonesQuery, activitiesQuery];
+const FIELD_QUERIES: FieldQuery<object>[] = [
+  scenesAndZonesQuery,
+  activitiesQuery,
+  fieldRecordQuery,
+];
 
 /** For each field: the images before and after at least its three newest unresolved zones. */
 const MAX_EVIDENCE_RASTER_COUNT = 6;

@@ -1,6 +1,7 @@
 import type { Season } from '@farm/core/fields/season';
 import { toLira } from '@farm/core/money/money';
 import type { Period } from '@farm/core/record/production-history';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -11,7 +12,7 @@ import { Text } from '../../ui/text';
 import { CORNER_RADIUS, spacing, useColors } from '../../ui/theme';
 
 /** The heading of a season, or of the time between two, with its yield and cost a dekar. */
-export function PeriodSummary({ period }: { period: Period }) {
+export function PeriodSummary({ period, recordLink }: { period: Period; recordLink: ReactNode }) {
   const { season, activities } = period;
   const { harvest, cost, unweighedHarvestCount } = period.totals;
   const { t } = useTranslation();
@@ -57,7 +58,10 @@ export function PeriodSummary({ period }: { period: Period }) {
       {unweighedHarvestCount > 0 && (
         <Note icon="scale" text={t('record.unweighed', { count: unweighedHarvestCount })} />
       )}
-      {activities.length === 0 && <Note icon="notebook-outline" text={t('record.noActivities')} />}
+      {recordLink}
+      {activities.length === 0 && (
+        <Note icon="notebook-outline" text={t('record.labels.noActivities')} />
+      )}
     </View>
   );
 }
@@ -82,7 +86,7 @@ function Figure({ label, amounts }: FigureProps) {
         {amounts?.perDekar ?? '–'}
       </Text>
       <Text variant="caption" color="onFrame">
-        {amounts ? t('record.total', { amount: amounts.total }) : t('record.notRecorded')}
+        {amounts ? t('record.total', { amount: amounts.total }) : t('record.labels.notRecorded')}
       </Text>
     </View>
   );

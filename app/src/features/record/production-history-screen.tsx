@@ -1,18 +1,20 @@
 import type { Field } from '@farm/core/fields/schemas';
-import { buildProductionHistory } from '@farm/core/record/production-history';
-import { useMemo } from 'react';
+import type { Season } from '@farm/core/fields/season';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { useToday } from '../../api/use-today';
 import type { ScreenProps } from '../../navigation/routes';
 import { Button } from '../../ui/button';
+import { LinkPanel } from '../../ui/link-panel';
 import { QueryView } from '../../ui/query-view';
 import { Screen } from '../../ui/screen';
 import { ActivityList } from '../activities/activity-list';
-import { useActivities } from '../activities/sync/use-activities';
 import { useField } from '../fields/field-queries';
+import { useFieldRecord } from './field-record-query';
 import { PeriodSummary } from './period-summary';
+import { SeasonLink } from './season/season-link';
 import { useHistoryExport } from './use-history-export';
+import { useProductionHistory } from './use-production-history';
 
 export function ProductionHistoryScreen({ route, navigation }: ScreenProps<'ProductionHistory'>) {
   const { fieldId } = route.params;
@@ -40,24 +42,36 @@ export function ProductionHistoryScreen({ route, navigation }: ScreenProps<'Prod
 
 function PeriodList({ field }: { field: Field }) {
   const { t } = useTranslation();
-  const today = useToday();
-  const { query, activities } = useActivities(field);
-  const sections = useMemo(
-    () =>
-      buildProductionHistory(field, activities, today).map((period) => ({
-        ...period,
-        data: period.activities,
-      })),
-    [field, activities, today],
+  const navigation = useNavigation();
+  const { query, periods } = useProductionHistory(field);
+  const record = useFieldRecord(field).data;
+  const historyExport = useHistoryExport(field, periods);
+  const sections = periods.map((period) => ({ ...period, data: period.activities }));
+
+  const renderRecordLink = ({ start }: Season) => (
+    <LinkPanel>
+      <SeasonLink
+        title={t('record.labels.title')}
+        detail={t('record.season.summary')}
+        season={record?.seasons.find((season) => season.start === start)}
+        onPress={() =>
+          navigation.navigate('SeasonRecord', { fieldId: field.id, seasonStart: start })
+        }
+      />
+    </LinkPanel>
   );
-  const historyExport = useHistoryExport(field, sections);
 
   return (
     <QueryView query={query}>
       {() => (
         <ActivityList
           sections={sections}
-          renderSectionHeader={({ section }) => <PeriodSummary period={section} />}
+          renderSectionHeader={({ section }) => (
+            <PeriodSummary
+              period={section}
+              recordLink={section.season && renderRecordLink(section.season)}
+            />
+          )}
           ListHeaderComponent={
             <Button
               icon="export-variant"

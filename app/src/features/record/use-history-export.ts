@@ -4,13 +4,13 @@ import { toLira } from '@farm/core/money/money';
 import { toDekar } from '@farm/core/numbers/dekar';
 import type { Period } from '@farm/core/record/production-history';
 import { type Cell, formatSpreadsheetCsv } from '@farm/core/record/spreadsheet-csv';
-import { foldText } from '@farm/core/text/fold-text';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '../../services/services';
 import { useErrorToast } from '../../ui/toast';
 import { useActivityText } from '../activities/use-activity-text';
+import { buildFileName } from './file-name';
 
 /** A season with no activities has one row, with no `activity`. */
 type Row = Period & { activity?: Activity };
@@ -46,7 +46,7 @@ export function useHistoryExport(field: Field, periods: Period[]) {
     const headings = columns.map(([heading]) => heading);
     const rows = periods.flatMap(listRows).map((row) => columns.map(([, getCell]) => getCell(row)));
     return files.shareFile({
-      name: `${toFileName(`${t('record.title')} ${field.name}`)}.csv`,
+      name: buildFileName([t('record.title'), field.name], 'csv'),
       mediaType: 'text/csv',
       content: formatSpreadsheetCsv([headings, ...rows]),
     });
@@ -62,8 +62,4 @@ function listRows(period: Period): Row[] {
 
 function roundToHundredths(value: number): number {
   return Number(value.toFixed(2));
-}
-
-function toFileName(text: string): string {
-  return foldText(text).replace(/[^a-z0-9]+/g, '-');
 }

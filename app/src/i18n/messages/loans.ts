@@ -88,6 +88,38 @@ export const loanMessages = {
     saveDraft: { en: 'Save as draft', tr: 'Taslak kaydet' },
     submit: { en: 'Submit', tr: 'Gönder' },
   },
+  submission: {
+    preview: {
+      action: { en: 'See what the bank will receive', tr: 'Bankaya gidecekleri gör' },
+      title: { en: 'What the bank will receive', tr: 'Bankaya gidecekler' },
+      notice: {
+        en: 'This is a preview. Go back to the form to submit it.',
+        tr: 'Bu bir önizlemedir. Göndermek için forma geri dönün.',
+      },
+    },
+    frozen: {
+      action: { en: 'See what the bank received', tr: 'Bankaya gidenleri gör' },
+      title: { en: 'What the bank received', tr: 'Bankaya gidenler' },
+      notice: {
+        en: 'As it was when you applied. Later edits do not change this copy.',
+        tr: 'Başvurduğunuz günkü haliyle. Sonraki düzenlemeler bu kopyayı değiştirmez.',
+      },
+    },
+    unsentWork: {
+      en: 'Some work on these fields is still on this phone. It is not in the application until it is sent.',
+      tr: 'Bu tarlaların telefonda bekleyen kayıtları var. Gönderilmedikçe başvuruda yer almazlar.',
+    },
+    formAnswers: {
+      en: 'With your answers in the form, national ID included.',
+      tr: 'T.C. kimlik numaranız dahil, formdaki bilgilerle birlikte.',
+    },
+    laterChanges: {
+      en: 'The bank can also see what changes in these fields after you apply.',
+      tr: 'Banka, başvurudan sonra bu tarlalarda nelerin değiştiğini de görebilir.',
+    },
+    irrigated: { en: 'Irrigated', tr: 'Sulu tarım' },
+    rainFed: { en: 'Rain-fed', tr: 'Kuru tarım' },
+  },
   outcomes: {
     draftSaved: { en: 'Your draft was saved', tr: 'Taslağınız kaydedildi' },
     submitted: { en: 'Your application was sent to the bank', tr: 'Başvurunuz bankaya gönderildi' },

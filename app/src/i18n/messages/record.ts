@@ -1,6 +1,8 @@
+import { recordLabels } from '@farm/core/record/display/record-labels';
 import type { MessageTree } from '@farm/core/text/message-tree';
 
 export const recordMessages = {
+  labels: recordLabels,
   title: { en: 'Production history', tr: 'Üretim geçmişi' },
   betweenSeasons: { en: 'Between seasons', tr: 'Sezon arası' },
   plannedFor: { en: 'Planned for {{start}}', tr: 'Planlanan ekim: {{start}}' },
@@ -8,8 +10,6 @@ export const recordMessages = {
   yield: { en: 'Yield (kg/dekar)', tr: 'Verim (kg/dekar)' },
   cost: { en: 'Cost (TL/dekar)', tr: 'Masraf (TL/dekar)' },
   total: { en: 'Total {{amount}}', tr: 'Toplam {{amount}}' },
-  notRecorded: { en: 'Not recorded', tr: 'Kayıt yok' },
-  noActivities: { en: 'No activities in this season.', tr: 'Bu sezonda işlem yok.' },
   unweighed_one: {
     en: '{{count}} harvest has no weight, so the yield leaves it out.',
     tr: '{{count}} hasadın ağırlığı girilmediği için verime katılmadı.',
@@ -17,6 +17,29 @@ export const recordMessages = {
   unweighed_other: {
     en: '{{count}} harvests have no weight, so the yield leaves them out.',
     tr: '{{count}} hasadın ağırlığı girilmediği için verime katılmadı.',
+  },
+  season: {
+    summary: { en: 'Satellite, weather and PDF', tr: 'Uydu, hava ve PDF' },
+    origins: {
+      observed: {
+        en: 'From satellite images and weather data',
+        tr: 'Uydu görüntüleri ve hava verileri',
+      },
+      declared: { en: 'What you entered in the app', tr: 'Uygulamaya sizin girdiğiniz bilgiler' },
+    },
+    asOf: { en: 'As of {{date}}.', tr: '{{date}} itibarıyla.' },
+    unsentWork: {
+      en: 'Some changes are still on this phone. They are checked and added to the PDF once they are sent.',
+      tr: 'Telefonda bekleyen kayıtlarınız var. Gönderildikten sonra kontrol edilir ve PDF’e eklenirler.',
+    },
+    missing: {
+      title: { en: 'No record of this season', tr: 'Bu sezonun kaydı yok' },
+      message: {
+        en: 'A record needs a satellite image or a sent activity. You can add past activities in the Activities tab.',
+        tr: 'Kayıt için bir uydu görüntüsü ya da gönderilmiş bir işlem gerekir. Geçmiş işlemleri İşlemler sekmesinden ekleyebilirsiniz.',
+      },
+    },
+    sharePdf: { en: 'Share PDF', tr: 'PDF paylaş' },
   },
   newSeason: {
     action: { en: 'Start new season', tr: 'Yeni sezon başlat' },
