@@ -1,7 +1,7 @@
 import type { CalendarDate } from '../../calendar/calendar-date';
 import { isSpecificCrop } from '../../crops/crop';
 import { isPerennial } from '../../crops/crop-figures';
-import { CLOSED_CANOPY_INDEX, isRangeObserved, sliceCurve } from './curve';
+import { CLOSED_CANOPY_INDEX, isRangeObserved, MAX_UNCROPPED_INDEX, sliceCurve } from './curve';
 import { isInRange, toDay, type DayRange } from './day-range';
 import { isCrossingObserved } from './growth-cycles';
 import type { Reason } from './reasons';
@@ -50,7 +50,7 @@ function isGreenThroughout({ curve, cycles }: SeasonEvidence, { from, to }: DayR
   // Weedy stubble can stay above half of the amplitude, so the crossing alone is no evidence.
   const minIndex = Math.min(CLOSED_CANOPY_INDEX, cycle.peak.index * STANDING_SHARE_OF_PEAK);
   const stillGreen = sliceCurve(curve, { from: to, to: cycle.greenDown.day }).find(
-    ({ index }) => index >= minIndex,
+    ({ index }) => index >= minIndex && index > MAX_UNCROPPED_INDEX,
   );
   return stillGreen !== undefined && isRangeObserved(curve, { from, to: stillGreen.day });
 }

@@ -1,13 +1,18 @@
 import type { CalendarDate } from '../../calendar/calendar-date';
 import { isPerennial } from '../../crops/crop-figures';
 import { getCropCalendar, SOWING_TOLERANCE_DAYS } from './crop-calendar';
-import { CLOSED_CANOPY_INDEX, getMinIndex, isRangeObserved, sliceCurve, type Curve } from './curve';
+import {
+  CLOSED_CANOPY_INDEX,
+  getMinIndex,
+  isRangeObserved,
+  MAX_UNCROPPED_INDEX,
+  sliceCurve,
+  type Curve,
+} from './curve';
 import { isInRange, toDay } from './day-range';
 import type { Reason } from './reasons';
 import type { SeasonEvidence } from './season-evidence';
 
-/** A seedbed reaches this with wet soil, residue and weeds. */
-const MAX_SEEDBED_INDEX = 0.4;
 const GREEN_AFTER_SOWING_DAYS = 30;
 /** A field's history may start on its sowing date, so its first scene may be this much later. */
 const REVISIT_DAYS = 5;
@@ -25,7 +30,7 @@ export function checkSowing(
     from: day - SOWING_TOLERANCE_DAYS,
     to: day + SOWING_TOLERANCE_DAYS,
   });
-  const wasBare = getMinIndex(aroundSowing) <= MAX_SEEDBED_INDEX;
+  const wasBare = getMinIndex(aroundSowing) <= MAX_UNCROPPED_INDEX;
   const hasEmerged =
     mainCycle &&
     Number.isFinite(mainCycle.greenUp.from) &&

@@ -84,7 +84,7 @@ function getSummerCalendar(crop: Crop, sowingDate: CalendarDate): CropCalendar {
   return {
     greenUp,
     greenDown: {
-      from: sowingDay + 60,
+      from: sowingDay + 75,
       to: sowingDay + getUsualLengthDays(crop, sowingDate) + maxDelayDays,
     },
     minGreenDays: 30,

@@ -3,6 +3,8 @@ import { isInRange, toDay, type DayRange } from './day-range';
 
 /** Anything lower is snow, water or cloud, and a rise from there is not growth. */
 const BARE_SOIL_INDEX = 0.15;
+/** A seedbed or stubble reaches this with wet soil, residue and weeds. */
+export const MAX_UNCROPPED_INDEX = 0.4;
 export const CLOSED_CANOPY_INDEX = 0.6;
 const MIN_HAZE_DIP = 0.1;
 /** No field is cleared and regrows within this time. */
