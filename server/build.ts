@@ -6,7 +6,7 @@ import packageJson from './package.json';
 
 await rm('dist', { recursive: true, force: true });
 await build({
-  entryPoints: ['src/entry/main.ts'],
+  entryPoints: ['src/entry/main.ts', 'src/entry/pdf-thread.ts'],
   outdir: 'dist',
   bundle: true,
   platform: 'node',

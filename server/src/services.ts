@@ -8,6 +8,7 @@ import type { FileStore } from './features/activities/file-store';
 import type { MailSender, SmsSender } from './features/auth/message-senders';
 import type { ImageryProvider } from './features/imagery/imagery-provider';
 import type { PushSender } from './features/notifications/push-sender';
+import type { PdfRenderer } from './features/record/pdf/pdf-renderer';
 import type { SoilProvider } from './features/soil/soil-provider';
 import type { WeatherProvider } from './features/weather/weather-provider';
 import type { Settings } from './settings';
@@ -34,4 +35,5 @@ export interface Services {
   imagery: ImageryProvider;
   weather: WeatherProvider;
   soil: SoilProvider;
+  pdfRenderer: PdfRenderer;
 }

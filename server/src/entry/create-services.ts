@@ -3,6 +3,7 @@ import type { Clock } from '@farm/core/calendar/clock';
 import type { Logger } from 'pino';
 
 import { createDatabase, createPool } from '../db/database';
+import { createPdfRenderer } from '../features/record/pdf/pdf-renderer';
 import { createDirectoryFileStore } from '../providers/file-store/directory-file-store';
 import { createStacImageryProvider } from '../providers/imagery/stac-imagery-provider';
 import { createSmtpMailSender } from '../providers/mail/smtp-mail-sender';
@@ -14,7 +15,12 @@ import type { Services } from '../services';
 import type { Settings } from '../settings';
 
 /** Connects nothing yet. End `pool` to release the database connections. */
-export function createServices(settings: Settings, clock: Clock, log: Logger): Services {
+export function createServices(
+  settings: Settings,
+  clock: Clock,
+  log: Logger,
+  pdfThreadUrl: URL,
+): Services {
   const pool = createPool(settings.DATABASE_URL, settings.DATABASE_POOL_SIZE, log);
   return {
     settings,
@@ -32,5 +38,6 @@ export function createServices(settings: Settings, clock: Clock, log: Logger): S
     imagery: createStacImageryProvider(settings, log),
     weather: createOpenMeteoProvider(settings),
     soil: createSoilGridsProvider(settings),
+    pdfRenderer: createPdfRenderer(pdfThreadUrl),
   };
 }

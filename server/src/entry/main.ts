@@ -16,6 +16,7 @@ import { createServices } from './create-services';
 
 // Relative to the bundle, server/dist/main.js.
 const BACK_OFFICE_DIRECTORY = fileURLToPath(new URL('../../backoffice/dist', import.meta.url));
+const PDF_THREAD_URL = new URL('pdf-thread.js', import.meta.url);
 
 const COMMANDS = new Map<string, (services: Services, argument?: string) => Promise<void>>([
   ['all', runAll],
@@ -74,7 +75,8 @@ if (!runCommand) {
 try {
   const settings = parseSettings(process.env);
   const systemClock = { now: () => new Date() };
-  const services = createServices(settings, systemClock, createLogger(settings.LOG_LEVEL));
+  const log = createLogger(settings.LOG_LEVEL);
+  const services = createServices(settings, systemClock, log, PDF_THREAD_URL);
   await runCommand(services, commandArgument);
   await services.pool.end();
 } catch (error) {

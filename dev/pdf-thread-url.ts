@@ -1,0 +1,1 @@
+export const PDF_THREAD_URL = new URL('./pdf-thread.js', import.meta.url);
