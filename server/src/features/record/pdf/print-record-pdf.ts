@@ -6,14 +6,13 @@ import { buildDocument } from './build-document';
 import { BODY_FONT, TITLE_FONT } from './pdf-theme';
 import type { RecordPdfInput } from './record-pdf-input';
 
-const { resolve } = createRequire(import.meta.url);
+const require = createRequire(import.meta.url);
 
 const fontPaths = {
-  medium: resolve('@expo-google-fonts/barlow/500Medium/Barlow_500Medium.ttf'),
-  semiBold: resolve('@expo-google-fonts/barlow/600SemiBold/Barlow_600SemiBold.ttf'),
-  condensed: resolve(
-    '@expo-google-fonts/barlow-semi-condensed/700Bold/BarlowSemiCondensed_700Bold.ttf',
-  ),
+  medium: require.resolve('@expo-google-fonts/barlow/500Medium/Barlow_500Medium.ttf'),
+  semiBold: require.resolve('@expo-google-fonts/barlow/600SemiBold/Barlow_600SemiBold.ttf'),
+  condensed:
+    require.resolve('@expo-google-fonts/barlow-semi-condensed/700Bold/BarlowSemiCondensed_700Bold.ttf'),
 };
 
 pdfmake.setFonts({
