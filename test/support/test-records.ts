@@ -46,7 +46,6 @@ export function buildRecordedZone(overrides: Partial<RecordedZone> = {}): Record
       before: { capturedAt: '2026-07-15', meanIndex: 0.85 },
       after: { capturedAt: '2026-07-20', meanIndex: 0.52 },
       restIndexFall: 0.01,
-      recovery: null,
     },
     ...overrides,
   };
