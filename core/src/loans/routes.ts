@@ -2,6 +2,9 @@ import { idParamsSchema, pageQuerySchema, type RouteTable } from '../api/route';
 import { createApplicationInputSchema } from './application-input';
 import { applicationSchema, fullSubmissionSchema, loanConfigSchema } from './schemas';
 
+/** For a route that builds or returns the records of up to 500 fields, which are about 4 MB. */
+export const RECORDS_TIMEOUT_MS = 30_000;
+
 const inputSchema = createApplicationInputSchema({ campaign: null, hasStoredNationalId: true });
 
 export const loanRoutes = {
@@ -38,6 +41,7 @@ export const loanRoutes = {
     summary: 'What a submission with these fields would freeze now. Saves nothing',
     access: 'producer',
     body: inputSchema.pick({ campaignId: true, fieldIds: true }),
+    timeoutMs: RECORDS_TIMEOUT_MS,
     response: { kind: 'json', schema: fullSubmissionSchema },
   },
   getSubmission: {
@@ -46,6 +50,7 @@ export const loanRoutes = {
     summary: "What an application's submission froze, with the record of each linked field",
     access: 'producer',
     params: idParamsSchema,
+    timeoutMs: RECORDS_TIMEOUT_MS,
     response: { kind: 'json', schema: fullSubmissionSchema },
   },
   submitApplication: {
@@ -54,6 +59,7 @@ export const loanRoutes = {
     summary: 'Checks a draft again, freezes it and sends it to the bank. Safe to repeat',
     access: 'producer',
     params: idParamsSchema,
+    timeoutMs: RECORDS_TIMEOUT_MS,
     response: { kind: 'json', schema: applicationSchema },
   },
   withdrawApplication: {

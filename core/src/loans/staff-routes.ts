@@ -3,12 +3,16 @@ import { z } from 'zod';
 import { idParamsSchema, pageQuerySchema, type RouteTable } from '../api/route';
 import { languageSchema } from '../text/language';
 import { applicationReviewSchema } from './review-schemas';
+import { RECORDS_TIMEOUT_MS } from './routes';
 import {
   queueEntrySchema,
   queueFilterSchema,
   staffApplicationSchema,
   statusMoveSchema,
 } from './staff-schemas';
+
+/** The PDF has pages for each season of each linked field. */
+const EXPORT_TIMEOUT_MS = 300_000;
 
 export const loanStaffRoutes = {
   // A POST, because the search text can be a national ID, which must stay out of URLs.
@@ -35,6 +39,7 @@ export const loanStaffRoutes = {
     summary: "An application's frozen records, what has changed since, and its flags",
     access: 'creditOfficer',
     params: idParamsSchema,
+    timeoutMs: RECORDS_TIMEOUT_MS,
     response: { kind: 'json', schema: applicationReviewSchema },
   },
   exportApplication: {
@@ -44,6 +49,7 @@ export const loanStaffRoutes = {
     access: 'creditOfficer',
     params: idParamsSchema,
     body: z.object({ language: languageSchema }),
+    timeoutMs: EXPORT_TIMEOUT_MS,
     response: { kind: 'file', contentType: 'application/zip' },
   },
   moveApplication: {

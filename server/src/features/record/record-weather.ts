@@ -9,6 +9,7 @@ import type { Field } from '@farm/core/fields/schemas';
 import type { Season } from '@farm/core/fields/season';
 import type { RecordedWeather } from '@farm/core/record/schemas';
 import type { DailyWeather } from '@farm/core/weather/daily-weather';
+import { memoize } from 'es-toolkit';
 
 import { createMeteredWeather, type MeteredWeatherServices } from '../weather/metered-weather';
 import type { RecordSource } from './record-sources';
@@ -19,8 +20,8 @@ const PROVIDER_TIMEOUT_MS = 4000;
 /** A location's seasons are fetched as one range, which a mistyped year must not stretch. */
 const MAX_WEATHER_AGE_MONTHS = 120;
 
-/** Each season's days, by its serialized request. A season with no entry has unknown weather. */
-export type RecordWeather = Map<string, DailyWeather[]>;
+/** Each season's totals, by its serialized request. A season with no entry has unknown weather. */
+export type RecordWeather = Map<string, RecordedWeather['totals']>;
 
 /** A provider failure does not throw. Call it outside any transaction. */
 export async function loadRecordWeather(
@@ -39,8 +40,13 @@ export async function loadRecordWeather(
     .filter(({ start, end }) => start >= earliestStart && start <= end);
   const { loadRanges } = createMeteredWeather(services, ownerId, PROVIDER_TIMEOUT_MS);
   const results = await loadRanges(requests);
+  // Neighboring fields with the same season share one array of days.
+  const getTotals = memoize(accumulateTotals);
   return new Map(
-    requests.map((request, index) => [JSON.stringify(request), results[index]?.days ?? []]),
+    requests.map((request, index) => [
+      JSON.stringify(request),
+      getTotals(results[index]?.days ?? []),
+    ]),
   );
 }
 
@@ -51,16 +57,19 @@ export function summarizeWeather(
   today: CalendarDate,
 ): RecordedWeather {
   const request = buildRequest(field, season, today);
-  const days = weather.get(JSON.stringify(request)) ?? [];
   return {
     dayCount: Math.max(countDaysBetween(request.start, request.end) + 1, 0),
-    totals: {
-      precipMm: accumulateMetric('precipMm', days),
-      et0Mm: accumulateMetric('et0Mm', days),
-      gdd: accumulateMetric('gdd', days),
-      frostDays: accumulateMetric('frostDays', days),
-      heatDays: accumulateMetric('heatDays', days),
-    },
+    totals: weather.get(JSON.stringify(request)) ?? accumulateTotals([]),
+  };
+}
+
+function accumulateTotals(days: DailyWeather[]): RecordedWeather['totals'] {
+  return {
+    precipMm: accumulateMetric('precipMm', days),
+    et0Mm: accumulateMetric('et0Mm', days),
+    gdd: accumulateMetric('gdd', days),
+    frostDays: accumulateMetric('frostDays', days),
+    heatDays: accumulateMetric('heatDays', days),
   };
 }
 
