@@ -2,13 +2,9 @@ import { buildInvitationUrl } from '@farm/core/staff/back-office-url';
 import type { Page } from '@playwright/test';
 
 import { expect, submitSignIn, test } from '../support/browser/back-office-fixtures';
-import { getButton, getHeading, getTab, getTextbox } from '../support/browser/controls';
+import { getButton, getHeading, getPanel, getTab, getTextbox } from '../support/browser/controls';
 import { NATIONAL_ID, submitTestApplication } from '../support/test-applications';
 import { generateTotpCode, inviteStaff, signInStaff, STAFF_PASSWORD } from '../support/test-staff';
-
-function getPanel(page: Page, name: string) {
-  return page.getByRole('region', { name, exact: true });
-}
 
 /** Returns the TOTP secret that the page showed. */
 async function acceptInvitation(page: Page, invitationUrl: string) {

@@ -2,11 +2,16 @@ import type { Page } from '@playwright/test';
 
 import { getButton, getTextbox } from '../support/browser/controls';
 import { expect, test } from '../support/browser/fixtures';
-import { countMapPixels, dragFinger, tapMap, waitForBaseMap } from '../support/browser/map-actions';
+import {
+  countMapPixels,
+  dragFinger,
+  SIGNAL_YELLOW,
+  tapMap,
+  waitForBaseMap,
+} from '../support/browser/map-actions';
 import { createRectangle, createTestField } from '../support/test-fields';
 
 const CUMRA = { latitude: 37.5732, longitude: 32.77446 };
-const OUTLINE_COLOR = [255, 196, 0] as const;
 
 /** 200 by 110 pixels, around the map's center. */
 const CORNERS = [
@@ -136,7 +141,7 @@ test('the boundary is drawn while the base map does not answer', async ({
 
   await drawPoints(page, CORNERS);
 
-  await expect.poll(() => countMapPixels(page, OUTLINE_COLOR)).toBeGreaterThan(400);
+  await expect.poll(() => countMapPixels(page, SIGNAL_YELLOW)).toBeGreaterThan(400);
 });
 
 test('dragging a point changes the area, and one undo reverts the whole drag', async ({

@@ -16,8 +16,6 @@ interface SessionOptions extends Pick<ApiClientOptions, 'baseUrl' | 'fetch'> {
   storage: Pick<Storage, 'getItem' | 'setItem' | 'removeItem'>;
 }
 
-export type CallOptions = Pick<ApiClientOptions, 'timeoutMs'>;
-
 export type Session = ReturnType<typeof createSession>;
 
 export function createSession({ storage, ...clientOptions }: SessionOptions) {
@@ -26,15 +24,8 @@ export function createSession({ storage, ...clientOptions }: SessionOptions) {
   }
 
   /** Rejects only with a `RequestError`. */
-  async function callApi<Result>(
-    sendRequest: (api: StaffApi) => Promise<Result>,
-    callOptions?: CallOptions,
-  ) {
-    const api = createApiClient(staffRoutes, {
-      ...clientOptions,
-      ...callOptions,
-      token: getAccount()?.token,
-    });
+  async function callApi<Result>(sendRequest: (api: StaffApi) => Promise<Result>) {
+    const api = createApiClient(staffRoutes, { ...clientOptions, token: getAccount()?.token });
     try {
       return await sendRequest(api);
     } catch (error) {

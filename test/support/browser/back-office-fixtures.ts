@@ -27,8 +27,10 @@ export const test = base.extend<Fixtures>({
     page.on('console', (message) => {
       if (message.text().includes('Content Security Policy')) problems.push(message.text());
     });
+    const allowedOrigins = [server.apiUrl, server.standIns.imagery.url];
     page.on('request', (request) => {
-      if (!request.url().startsWith(server.apiUrl)) problems.push(`Requested ${request.url()}`);
+      if (!allowedOrigins.includes(new URL(request.url()).origin))
+        problems.push(`Requested ${request.url()}`);
     });
     await use(page);
     await context.close();

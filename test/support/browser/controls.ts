@@ -17,3 +17,7 @@ export function getHeading(page: Page, name: string) {
 export function getTab(page: Page, name: string) {
   return page.getByRole('tab', { name, exact: true });
 }
+
+export function getPanel(page: Page, name: string) {
+  return page.getByRole('region', { name, exact: true });
+}

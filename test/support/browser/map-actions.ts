@@ -6,6 +6,7 @@ type Offset = readonly [x: number, y: number];
 
 type Color = readonly [red: number, green: number, blue: number];
 
+export const SIGNAL_YELLOW = [255, 196, 0] as const;
 export const ZONE_RED = [229, 0, 31] as const;
 /** The overlay's colour for an index of 0.75. */
 export const HEALTHY_GREEN = [19, 115, 88] as const;

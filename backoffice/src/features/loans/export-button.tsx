@@ -8,25 +8,19 @@ import { useLanguage } from '../../i18n/use-language';
 import { useText } from '../../i18n/use-text';
 import { ErrorAlert } from '../../ui/error-alert';
 
-/** The server draws the PDF of every linked field first. */
-const EXPORT_TIMEOUT_MS = 120_000;
-
 export function ExportButton({ application }: { application: StaffApplication }) {
   const t = useText();
   const language = useLanguage();
   const { id, referenceNumber } = application;
-  const download = useApiMutation(
-    async (api) => {
-      const bytes = await api.exportApplication({ params: { id }, body: { language } });
-      const type = loanStaffRoutes.exportApplication.response.contentType;
-      saveFile(
-        new File([new Uint8Array(bytes)], `${t('loans.pageTitle', { referenceNumber })}.zip`, {
-          type,
-        }),
-      );
-    },
-    { timeoutMs: EXPORT_TIMEOUT_MS },
-  );
+  const download = useApiMutation(async (api) => {
+    const bytes = await api.exportApplication({ params: { id }, body: { language } });
+    const type = loanStaffRoutes.exportApplication.response.contentType;
+    saveFile(
+      new File([new Uint8Array(bytes)], `${t('loans.pageTitle', { referenceNumber })}.zip`, {
+        type,
+      }),
+    );
+  });
 
   return (
     <>
