@@ -16,7 +16,7 @@ export function PeriodSummary({ period, recordLink }: { period: Period; recordLi
   const { season, activities } = period;
   const { harvest, cost, unweighedHarvestCount } = period.totals;
   const { t } = useTranslation();
-  const { formatDate, formatDecimal, formatLira, formatNumber } = useFormats();
+  const { formatDate, formatDecimal, formatLira, formatNumber, formatTenths } = useFormats();
   const today = useToday();
 
   function describeDates({ start, end }: Season) {
@@ -39,7 +39,7 @@ export function PeriodSummary({ period, recordLink }: { period: Period; recordLi
             label={t('record.yield')}
             amounts={
               harvest && {
-                perDekar: formatNumber(harvest.kgPerDekar),
+                perDekar: formatTenths(harvest.kgPerDekar),
                 total: `${formatDecimal(harvest.kg)} kg`,
               }
             }

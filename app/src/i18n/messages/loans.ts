@@ -93,8 +93,8 @@ export const loanMessages = {
       action: { en: 'See what the bank will receive', tr: 'Bankaya gidecekleri gör' },
       title: { en: 'What the bank will receive', tr: 'Bankaya gidecekler' },
       notice: {
-        en: 'This is a preview. Go back to the form to submit it.',
-        tr: 'Bu bir önizlemedir. Göndermek için forma geri dönün.',
+        en: 'A preview. It has not been sent yet.',
+        tr: 'Önizleme. Henüz gönderilmedi.',
       },
     },
     frozen: {

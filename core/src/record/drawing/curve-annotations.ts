@@ -20,7 +20,7 @@ const activityMarks: Record<ActivityType, CurveMark> = {
   other: curveMarks.otherActivity,
 };
 
-/** The harvest window, green-up, peak and activities of a season's curve. */
+/** The harvest window, clear images, green-up, peak and activities of a season's curve. */
 export function computeCurveAnnotations(
   { observed, declared }: RecordedSeason,
   layout: ChartLayout,
@@ -28,6 +28,7 @@ export function computeCurveAnnotations(
   return {
     background: annotateHarvestWindow(observed, layout),
     foreground: [
+      ...annotateClearImages(observed.curve, layout),
       ...annotateGreenUp(observed, layout),
       ...annotatePeak(observed, layout),
       ...annotateActivities(declared.activities, layout),
@@ -56,6 +57,15 @@ function annotateHarvestWindow(
   const { fill, stroke } = curveMarks.harvestWindow;
   const d = `M${getX(harvestWindow.start)} ${plot.bottom}V${plot.top}H${getX(harvestWindow.end)}V${plot.bottom}Z`;
   return [{ d, fill, stroke }];
+}
+
+function annotateClearImages(
+  curve: RecordedSeason['observed']['curve'],
+  { fontSize, getX, getY }: ChartLayout,
+): ChartAnnotation[] {
+  return curve.map(({ date, index }) =>
+    positionMark(curveMarks.clearImage, [getX(date), getY(index)], fontSize),
+  );
 }
 
 function annotateGreenUp(

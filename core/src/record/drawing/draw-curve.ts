@@ -4,8 +4,7 @@ import { formatsByLanguage } from '../../text/formats';
 import { describeCurve } from '../display/describe-curve';
 import { recordLabels } from '../display/record-labels';
 import type { RecordedSeason } from '../schemas';
-import { computeCurveAnnotations, positionMark } from './curve-annotations';
-import { curveMarks } from './curve-marks';
+import { computeCurveAnnotations } from './curve-annotations';
 import { drawAnnotation } from './draw-annotation';
 import { drawLegend, type LegendOptions } from './draw-legend';
 import { createElement, createSvg, createText } from './svg-element';
@@ -68,28 +67,20 @@ function drawAxes(layout: ChartLayout, { language, fontSize, palette }: CurveOpt
 function drawSeries(
   series: ChartSeries,
   { plot, getX, getY }: ChartLayout,
-  { language, fontSize, palette }: CurveOptions,
+  { language, palette }: CurveOptions,
 ): string[] {
   const points = listDefinedPoints(series);
   if (points.length === 0) {
     const center = { x: (plot.left + plot.right) / 2, y: (plot.top + plot.bottom) / 2 };
     return [createText(recordLabels.noCurve[language], { ...center, 'text-anchor': 'middle' })];
   }
-  return [
-    ...splitAtGaps(series.points).map((segment) =>
-      createElement('polyline', {
-        points: segment.map(({ date, value }) => `${getX(date)},${getY(value)}`).join(' '),
-        fill: 'none',
-        stroke: palette[series.color],
-        'stroke-width': 1.5,
-        'stroke-linejoin': 'round',
-      }),
-    ),
-    ...points.map(({ date, value }) =>
-      drawAnnotation(
-        positionMark(curveMarks.clearImage, [getX(date), getY(value)], fontSize),
-        palette,
-      ),
-    ),
-  ];
+  return splitAtGaps(series.points).map((segment) =>
+    createElement('polyline', {
+      points: segment.map(({ date, value }) => `${getX(date)},${getY(value)}`).join(' '),
+      fill: 'none',
+      stroke: palette[series.color],
+      'stroke-width': 1.5,
+      'stroke-linejoin': 'round',
+    }),
+  );
 }

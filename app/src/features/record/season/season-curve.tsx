@@ -23,13 +23,16 @@ export function SeasonCurve({ season }: { season: RecordedSeason }) {
   if (season.observed.curve.length === 0) {
     return <Text color="mutedText">{t('record.labels.noCurve')}</Text>;
   }
+  const lastSeasonDate = season.observed.curve
+    .filter(({ date }) => date <= season.end)
+    .at(-1)?.date;
 
   return (
     <>
       <Chart
         {...describeCurve(season, language)}
         computeAnnotations={(layout) => computeCurveAnnotations(season, layout)}
-        selectedDate={touchedDate}
+        selectedDate={touchedDate ?? lastSeasonDate}
         onSelectDate={setTouchedDate}
       />
       <View aria-hidden style={styles.legend}>

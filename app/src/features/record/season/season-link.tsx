@@ -1,5 +1,6 @@
 import { describeCheck } from '@farm/core/record/display/describe-check';
 import type { RecordedSeason } from '@farm/core/record/schemas';
+import { useTranslation } from 'react-i18next';
 
 import { useLanguage } from '../../../i18n/use-language';
 import { LinkRow } from '../../../ui/link-row';
@@ -15,6 +16,7 @@ interface SeasonLinkProps {
 
 /** A row with the season's crop check, which opens its record. */
 export function SeasonLink({ season, ...props }: SeasonLinkProps) {
+  const { t } = useTranslation();
   const language = useLanguage();
   const check =
     season &&
@@ -23,7 +25,14 @@ export function SeasonLink({ season, ...props }: SeasonLinkProps) {
     <LinkRow
       {...props}
       icon={{ name: 'satellite-variant', color: 'text' }}
-      footer={check && <VerdictBadge check={check} />}
+      footer={
+        check && (
+          <VerdictBadge
+            verdict={check.verdict}
+            label={`${t('record.labels.crop')}: ${check.label}`}
+          />
+        )
+      }
     />
   );
 }

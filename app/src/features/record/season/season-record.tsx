@@ -48,7 +48,6 @@ export function SeasonRecord({
         <Text color="mutedText">{period}</Text>
       </View>
       {notice}
-      <OriginHeading origin="observed" />
       <OriginPanel origin="observed" title={t('record.labels.cropCheck')}>
         <VerdictText check={cropCheck} />
         <SeasonCurve season={season} />
@@ -56,10 +55,16 @@ export function SeasonRecord({
           <Note icon="progress-download" text={t('record.labels.readingImagery')} />
         )}
       </OriginPanel>
-      <SectionPanels sections={sections} origin="observed" />
-      <RecordedZones zones={zones} />
       <OriginHeading origin="declared" />
       <SectionPanels sections={sections} origin="declared" />
+    </View>
+  );
+  const footer = (
+    <View style={styles.column}>
+      <OriginHeading origin="observed" />
+      <SectionPanels sections={sections} origin="observed" />
+      <RecordedZones zones={zones} />
+      <RecordCredits record={record} />
     </View>
   );
 
@@ -71,7 +76,7 @@ export function SeasonRecord({
       )}
       ListHeaderComponent={header}
       ListEmptyComponent={<Note icon="notebook-outline" text={activities.emptyText} />}
-      ListFooterComponent={<RecordFooter record={record} />}
+      ListFooterComponent={footer}
       refreshControl={refreshControl}
       contentContainerStyle={[styles.column, styles.list]}
     />
@@ -88,12 +93,12 @@ function SectionPanels({ sections, origin }: { sections: DisplaySection[]; origi
     ));
 }
 
-function RecordFooter({ record }: { record: FieldRecord }) {
+function RecordCredits({ record }: { record: FieldRecord }) {
   const { t } = useTranslation();
   const { formatDate } = useFormats();
   const language = useLanguage();
   return (
-    <View style={styles.footer}>
+    <View style={styles.credits}>
       <Text variant="caption" color="mutedText">
         {t('record.season.asOf', { date: formatDate(record.asOf) })} {t('record.labels.disclaimer')}
       </Text>
@@ -108,5 +113,5 @@ function RecordFooter({ record }: { record: FieldRecord }) {
 const styles = StyleSheet.create({
   column: { gap: spacing.md },
   list: { padding: spacing.lg },
-  footer: { gap: spacing.xs },
+  credits: { gap: spacing.xs },
 });

@@ -12,10 +12,10 @@ const VERDICT_BADGES = {
   cannotTell: { icon: 'help-circle-outline', tone: 'neutral' },
 } as const;
 
-export function VerdictBadge({ check }: { check: DisplayVerdict }) {
+export function VerdictBadge({ verdict, label }: Pick<DisplayVerdict, 'verdict' | 'label'>) {
   return (
     <View style={styles.badge}>
-      <Badge {...VERDICT_BADGES[check.verdict]} label={check.label} />
+      <Badge {...VERDICT_BADGES[verdict]} label={label} />
     </View>
   );
 }
@@ -23,7 +23,7 @@ export function VerdictBadge({ check }: { check: DisplayVerdict }) {
 export function VerdictText({ check }: { check: DisplayVerdict }) {
   return (
     <View accessible style={styles.verdict}>
-      <VerdictBadge check={check} />
+      <VerdictBadge verdict={check.verdict} label={check.label} />
       <Text>{check.reason}</Text>
     </View>
   );
