@@ -79,7 +79,11 @@ function createTheme(mode: 'light' | 'dark', colors: Palette): RaThemeOptions {
           { props: { severity: 'error' }, style: { backgroundColor: colors.dangerTint } },
           {
             props: { severity: 'warning' },
-            style: { backgroundColor: colors.noticeTint, color: colors.text },
+            style: {
+              backgroundColor: colors.noticeTint,
+              color: colors.text,
+              '& .MuiAlert-icon': { color: colors.text },
+            },
           },
         ],
       },
@@ -113,6 +117,7 @@ function createTheme(mode: 'light' | 'dark', colors: Palette): RaThemeOptions {
           },
         },
       },
+      RaSkipNavigationButton: { styleOverrides: { root: { color: colors.text } } },
       RaToolbar: {
         styleOverrides: {
           root: { backgroundColor: colors.surface, borderTop: `1px solid ${colors.divider}` },

@@ -23,7 +23,8 @@ export function NoticesPanel({ fields, sameNationalIdApplications }: Application
       role="region"
       aria-label={t('review.notices')}
       severity="warning"
-      icon={<InfoOutlinedIcon color="primary" />}
+      icon={<InfoOutlinedIcon />}
+      slotProps={{ message: { sx: { flexGrow: 1 } } }}
     >
       <Stack
         direction="row"

@@ -6,8 +6,11 @@ import { useMemo } from 'react';
 
 import { useApiQuery } from '../../api/use-api-query';
 
-async function fetchStyle(url: string, signal: AbortSignal) {
-  const response = await fetch(url, { signal });
+/** react-admin shows a spinner instead of its refresh button while any query is pending. */
+const STYLE_TIMEOUT_MS = 20_000;
+
+async function fetchStyle(url: string) {
+  const response = await fetch(url, { signal: AbortSignal.timeout(STYLE_TIMEOUT_MS) });
   return baseMapStyleSchema.parse(await response.json());
 }
 
@@ -17,7 +20,7 @@ export function useMapStyle() {
     ?.mapStyleUrl;
   const { data: baseStyle } = useQuery({
     queryKey: ['mapStyle', styleUrl],
-    queryFn: styleUrl ? ({ signal }) => fetchStyle(styleUrl, signal) : skipToken,
+    queryFn: styleUrl ? () => fetchStyle(styleUrl) : skipToken,
     staleTime: Infinity,
   });
   return useMemo(
