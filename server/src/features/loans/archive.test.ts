@@ -4,13 +4,23 @@ import { join } from 'node:path';
 
 import type { LoanApplication } from '@farm/core/loans/schemas';
 import { unzipSync } from 'fflate';
-import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
+import {
+  afterAll,
+  beforeAll,
+  beforeEach,
+  describe,
+  expect,
+  onTestFinished,
+  test,
+  vi,
+} from 'vitest';
 
 import {
   listTestApplications,
   NATIONAL_ID,
   saveTestDraft,
   setApplicationStatus,
+  submitTestApplication,
 } from '../../../../test/support/test-applications';
 import {
   startTestServer,
@@ -94,6 +104,20 @@ test('an export holds the national ID only in encrypted form', async () => {
   expect(decryptNationalId(server.services.settings, exported.id, encrypted)).toBe(NATIONAL_ID);
 });
 
+test('an account is not deleted while the export of a decision made meanwhile is pending', async () => {
+  const putFile = vi.spyOn(server.services.archive, 'putFile');
+  onTestFinished(() => putFile.mockRestore());
+  putFile.mockRejectedValue(new Error('The store is unavailable'));
+  await producer.api.submitApplication({ params: draft });
+  await server.settle();
+  putFile.mockImplementationOnce(async () => {
+    await setApplicationStatus(server, draft.id, 'approved');
+  });
+
+  expect((await server.sendRequest('DELETE', '/me', producer)).status).toBe(503);
+  expect(await listTestApplications(producer)).toMatchObject([{ status: 'approved' }]);
+});
+
 describe('when the store fails during the submission and the decision', () => {
   let submitted: LoanApplication;
   const repairStore = () => rm(exportDirectory, { recursive: true });
@@ -111,6 +135,15 @@ describe('when the store fails during the submission and the decision', () => {
 
     expect(await readExport('submitted')).toMatchObject(submitted);
     expect(await readExport('approved')).toMatchObject({ status: 'approved' });
+  });
+
+  test("another application's export is still written", async () => {
+    const { referenceNumber } = await submitTestApplication(await server.signUp());
+    await server.settle();
+
+    expect(await readdir(join(archiveDirectory, String(referenceNumber)))).toEqual([
+      'submitted.zip',
+    ]);
   });
 
   test('deleting the account writes the pending exports first', async () => {

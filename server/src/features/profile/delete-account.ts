@@ -8,18 +8,26 @@ import { enqueueJob } from '../../jobs/enqueue-job';
 import type { Services } from '../../services';
 import { lockAccount } from '../auth/account-lock';
 import { lockFields } from '../fields/field-revisions';
-import { archiveOwnerApplications, type ArchiveServices } from '../loans/archive';
+import {
+  archiveOwnerApplications,
+  type ArchiveServices,
+  assertNoPendingExport,
+} from '../loans/archive';
 
 export type DeletionServices = ArchiveServices & Pick<Services, 'settings'>;
 
 /** Every owned row cascades from the profile. A trigger hands the photos to `purgeOrphanFiles`. */
-export function deleteAccount(services: DeletionServices, caller: ProducerCaller): Promise<void> {
+export async function deleteAccount(
+  services: DeletionServices,
+  caller: ProducerCaller,
+): Promise<void> {
   const { db, settings } = services;
   const { ownerId } = caller;
 
-  return db.transaction().execute(async (trx) => {
+  await archiveOwnerApplications(services, ownerId);
+  await db.transaction().execute(async (trx) => {
     const profile = await lockAccount(trx, caller);
-    await archiveOwnerApplications(services, trx, ownerId);
+    await assertNoPendingExport(trx, ownerId);
     const fieldIds = await listPresentAndDeletedFieldIds(trx, ownerId);
     // The cascade would lock the fields in no fixed order, and deadlock with an imagery batch.
     await lockFields(trx, fieldIds);
