@@ -8,4 +8,5 @@ export const loanProblems = {
   applicationNotDraft: 409,
   statusMoveNotAllowed: 409,
   consentOutdated: 409,
+  recordsTooLarge: 409,
 } as const;

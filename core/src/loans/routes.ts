@@ -2,7 +2,7 @@ import { idParamsSchema, pageQuerySchema, type RouteTable } from '../api/route';
 import { createApplicationInputSchema } from './application-input';
 import { applicationSchema, fullSubmissionSchema, loanConfigSchema } from './schemas';
 
-/** For a route that builds or returns the records of up to 500 fields, which are about 4 MB. */
+/** For a route that builds or returns an application's records, which can be several megabytes. */
 export const RECORDS_TIMEOUT_MS = 30_000;
 
 const inputSchema = createApplicationInputSchema({ campaign: null, hasStoredNationalId: true });

@@ -60,4 +60,8 @@ export const loanErrorMessages = {
     en: 'The consent text has changed. Read it and submit again.',
     tr: 'Onay metni değişti. Okuyup yeniden gönderin.',
   },
+  recordsTooLarge: {
+    en: 'The records of these fields are too long for one application. Choose fewer fields.',
+    tr: 'Bu tarlaların kayıtları tek bir başvuru için çok uzun. Daha az tarla seçin.',
+  },
 } as const satisfies MessageTree;

@@ -10,6 +10,7 @@ import { loadRecordWeather } from '../record/record-weather';
 import type { MeteredWeatherServices } from '../weather/metered-weather';
 import { readApplicant, readApplicantScore } from './applicant';
 import { assertFieldsHeld } from './application-checks';
+import { assertRecordsWithinLimits } from './record-limits';
 
 /** Runs before the transaction of `buildSubmission`, so that no lock waits for the provider. */
 export async function loadRecordContext(
@@ -34,6 +35,7 @@ export async function buildSubmission(
   await assertFieldsHeld(context, fieldIds);
   const sources = await readRecordSources(trx, ownerId, fieldIds, today);
   const records = sources.map((source) => buildFieldRecord(source, recordContext));
+  assertRecordsWithinLimits(records);
   const { points, tier } = await readApplicantScore(trx, ownerId);
 
   const submission = {

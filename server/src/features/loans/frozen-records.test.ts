@@ -1,4 +1,5 @@
 import { unzipSync } from 'fflate';
+import { sql } from 'kysely';
 import { afterAll, beforeEach, describe, expect, test } from 'vitest';
 
 import { createTestActivity } from '../../../../test/support/test-activities';
@@ -66,6 +67,17 @@ test('a submission during a weather outage freezes the weather as unknown', asyn
   const { records } = await producer.api.getSubmission({ params: await submitApplication() });
 
   expect(records[0].seasons[0].observed.weather.totals.precipMm.total).toBeNull();
+});
+
+test('records with more than 10,000 activities cannot be submitted', async () => {
+  await sql`
+    insert into activities (id, owner_id, field_id, type, date, is_final_harvest, entered_at)
+    select gen_random_uuid(), owner_id, field_id, type, date, is_final_harvest, entered_at
+    from activities, generate_series(1, 10000)
+    where field_id = ${fieldIds[0]}
+  `.execute(server.services.db);
+
+  await expect(submitApplication()).rejects.toThrow('recordsTooLarge');
 });
 
 test('a draft has no submission', async () => {
