@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 
 import type { Page } from '@playwright/test';
+import { encode } from 'fast-png';
 import { unzipSync } from 'fflate';
 import { extractText } from 'unpdf';
 
@@ -19,6 +20,7 @@ import { createRectangle, createTestField } from '../support/test-fields';
 import { addPassesWithDrop } from '../support/test-scenes';
 
 const OVERLAP_BLUE = [11, 92, 173] as const;
+const TILE_MAGENTA = [200, 0, 200] as const;
 const MIN_SHAPE_PIXEL_COUNT = 100;
 
 test.use({ hasTouch: true });
@@ -149,4 +151,29 @@ test('an overlap and a shared national ID are shown without a base map, and bloc
   await expect(
     getHeading(staffPage, `Application ${otherApplication.referenceNumber}`),
   ).toBeVisible();
+});
+
+test("the content security policy lets the officer's map draw the base map's tiles", async ({
+  server,
+  producer,
+  openBackOffice,
+}) => {
+  await submitTestApplication(producer);
+  const staffPage = await openBackOffice('creditOfficer');
+  const { url, mapStyleUrl } = server.standIns.imagery;
+  const style = {
+    version: 8,
+    sources: { aerial: { type: 'raster', tiles: [`${url}/tiles/{z}/{x}/{y}.png`] } },
+    layers: [{ id: 'aerial', type: 'raster', source: 'aerial' }],
+  };
+  const tile = encode({ width: 1, height: 1, channels: 3, data: Uint8Array.from(TILE_MAGENTA) });
+  await staffPage.route(mapStyleUrl, (route) => route.fulfill({ json: style }));
+  await staffPage.route(`${url}/tiles/**`, (route) =>
+    route.fulfill({ contentType: 'image/png', body: Buffer.from(tile) }),
+  );
+
+  await staffPage.getByRole('cell', { name: producer.profile.displayName }).click();
+  await getTab(staffPage, 'Field records (1)').click();
+
+  await expectShapeOnMap(staffPage, TILE_MAGENTA);
 });
