@@ -38,6 +38,7 @@ export async function renderApp({ isSignedIn = true, responses, services }: AppO
       return typeof body === 'function' ? body(init) : new Response(JSON.stringify(body));
     },
     files: {
+      pickFiles: async () => ({ status: 'canceled' }),
       shareFile: async () => undefined,
       shareDownload: async () => undefined,
       deleteSharedFiles: () => undefined,

@@ -2,6 +2,20 @@ import type { Files } from '@farm/app/src/services/files';
 
 /** A desktop browser has no share sheet for files, so the file is downloaded. */
 export const browserFiles: Files = {
+  async pickFiles(maxByteCount) {
+    const chosenFiles = await openFileInput();
+    if (chosenFiles.length === 0) return { status: 'canceled' };
+    const byteCount = chosenFiles.reduce((total, { size }) => total + size, 0);
+    if (byteCount > maxByteCount) return { status: 'tooLarge' };
+    const files = await Promise.all(
+      chosenFiles.map(async (file) => ({
+        name: file.name,
+        bytes: new Uint8Array(await file.arrayBuffer()),
+      })),
+    );
+    return { status: 'picked', files };
+  },
+
   shareFile({ name, mediaType, content }) {
     const link = document.createElement('a');
     link.href = URL.createObjectURL(new Blob([content], { type: mediaType }));
@@ -21,3 +35,14 @@ export const browserFiles: Files = {
   // The page keeps no copy of a download.
   deleteSharedFiles: () => undefined,
 };
+
+function openFileInput(): Promise<File[]> {
+  const input = document.createElement('input');
+  input.type = 'file';
+  input.multiple = true;
+  return new Promise((resolve) => {
+    input.addEventListener('change', () => resolve(Array.from(input.files ?? [])));
+    input.addEventListener('cancel', () => resolve([]));
+    input.click();
+  });
+}

@@ -12,6 +12,7 @@ import {
 import { createRectangle, createTestField } from '../support/test-fields';
 
 const CUMRA = { latitude: 37.5732, longitude: 32.77446 };
+const MARKER_BLUE = [11, 92, 173] as const;
 
 /** 200 by 110 pixels, around the map's center. */
 const CORNERS = [
@@ -31,7 +32,7 @@ test.use({ hasTouch: true });
 /** Leaves the editor of a new field centered on Çumra at zoom 16. */
 async function openNewField(page: Page, { hasBaseMap = true } = {}) {
   await getButton(page, 'Add field').tap();
-  await getButton(page, 'Find district').tap();
+  await getButton(page, 'Find place').tap();
   await page.getByPlaceholder('Search').fill('cumra');
   await getButton(page, 'Çumra Konya').tap();
   await getButton(page, 'Zoom in').tap();
@@ -199,4 +200,29 @@ test('a field is deleted only after a confirmation', async ({ page, producer, op
 
   await expect(getText(page, 'Add your first field')).toBeVisible();
   expect(await producer.api.listFields()).toEqual([]);
+});
+
+test('a field drawn around pasted coordinates is centered on them', async ({
+  page,
+  producer,
+  openSignedIn,
+}) => {
+  await openSignedIn();
+  await getButton(page, 'Add field').tap();
+  await getButton(page, 'Find place').tap();
+  await page.getByPlaceholder('Search').fill('https://maps.app.goo.gl/AbCdEf123');
+  await expect(getText(page, 'This link has no coordinates in it')).toBeVisible();
+
+  await page.getByPlaceholder('Search').fill(`37°34'24,6"K 32°46'28,2"D`);
+  await getButton(page, 'Go to this point 37.57350, 32.77450').tap();
+  await waitForBaseMap(page);
+  await expect.poll(() => countMapPixels(page, MARKER_BLUE)).toBeGreaterThan(0);
+  await drawPoints(page, CORNERS);
+  await fillRequiredDetails(page);
+  await getButton(page, 'Save').tap();
+
+  await expect(getFieldCard(page)).toBeVisible();
+  expect(await producer.api.listFields()).toMatchObject([
+    { center: { latitude: expect.closeTo(37.5735, 4), longitude: expect.closeTo(32.7745, 4) } },
+  ]);
 });

@@ -1,10 +1,12 @@
-import { File } from 'expo-file-system';
+import { getDocumentAsync } from 'expo-document-picker';
+import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
 import { deviceFiles } from './files';
 
 // expo-file-system runs on its own in-memory mock of the native module.
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 
 const file = { name: 'history.csv', mediaType: 'text/csv', content: 'Ürün;Buğday' };
 
@@ -49,4 +51,39 @@ test('deleting the shared files removes the cached copy', async () => {
   deviceFiles.deleteSharedFiles();
 
   expect(new File('file:///mock/cache/shared/history.csv').exists).toBe(false);
+});
+
+describe('picking files', () => {
+  /** Makes the picker return a cached copy of three bytes, with no reported size. */
+  function mockPickedCopy() {
+    const copy = new File(Paths.cache, 'picked-copy.kml');
+    copy.write(new Uint8Array([1, 2, 3]));
+    const assets = [{ name: 'parsel.kml', uri: copy.uri, lastModified: 0 }];
+    jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: false, assets });
+    return copy;
+  }
+
+  test('a file at the limit is returned with its original name', async () => {
+    mockPickedCopy();
+
+    const { files } = await deviceFiles.pickFiles(3);
+
+    expect(files.map(({ name, bytes }) => [name, [...bytes]])).toEqual([['parsel.kml', [1, 2, 3]]]);
+  });
+
+  test('a file over the limit is refused without being read', async () => {
+    mockPickedCopy();
+    const readBytes = jest.spyOn(File.prototype, 'bytes');
+
+    expect(await deviceFiles.pickFiles(2)).toEqual({ status: 'tooLarge' });
+    expect(readBytes).not.toHaveBeenCalled();
+  });
+
+  test.each([2, 3])('the cached copy is deleted with a limit of %i bytes', async (limit) => {
+    const copy = mockPickedCopy();
+
+    await deviceFiles.pickFiles(limit);
+
+    expect(copy.exists).toBe(false);
+  });
 });

@@ -1,3 +1,5 @@
+import { sum } from 'd3-array';
+import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
@@ -7,6 +9,25 @@ import type { Files } from '../services/files';
 const getSharedDirectory = () => new Directory(Paths.cache, 'shared');
 
 export const deviceFiles: Files = {
+  async pickFiles(maxByteCount) {
+    // No type filter: Android often reports GeoJSON, KML and GPX as application/octet-stream,
+    // and iOS has no built-in type for them, so a filter would disable those files.
+    const { assets } = await getDocumentAsync({ multiple: true, copyToCacheDirectory: true });
+    if (!assets) return { status: 'canceled' };
+
+    // An Android provider may omit an asset's size, so the cached copy is measured.
+    const copies = assets.map(({ name, uri }) => ({ name, file: new File(uri) }));
+    try {
+      if (sum(copies, ({ file }) => file.size) > maxByteCount) return { status: 'tooLarge' };
+      const files = await Promise.all(
+        copies.map(async ({ name, file }) => ({ name, bytes: await file.bytes() })),
+      );
+      return { status: 'picked', files };
+    } finally {
+      for (const { file } of copies) file.delete();
+    }
+  },
+
   async shareFile({ name, mediaType, content }) {
     const file = createSharedFile(name);
     file.write(content);

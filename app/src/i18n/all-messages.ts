@@ -5,6 +5,7 @@ import type { Message, Translations } from '@farm/core/text/message-tree';
 import { activityMessages } from './messages/activities';
 import { analysisMessages } from './messages/analysis';
 import { authMessages } from './messages/auth';
+import { boundaryMessages } from './messages/boundaries';
 import { campaignMessages } from './messages/campaigns';
 import { chartMessages } from './messages/chart';
 import { fieldMessages } from './messages/fields';
@@ -32,6 +33,7 @@ export const allMessages = {
   profile: profileMessages,
   crops: cropNames,
   fields: fieldMessages,
+  boundaries: boundaryMessages,
   imagery: imageryMessages,
   zones: zoneMessages,
   activities: activityMessages,
@@ -52,6 +54,7 @@ export const allMessages = {
     ...authMessages.errors,
     ...profileMessages.errors,
     ...fieldMessages.errors,
+    ...boundaryMessages.errors,
     ...activityMessages.errors,
     ...weatherMessages.errors,
     ...analysisMessages.errors,

@@ -13,6 +13,7 @@ import { PasswordSignInScreen } from '../features/auth/password-sign-in-screen';
 import { useSession } from '../features/auth/session-provider';
 import { SignInScreen } from '../features/auth/sign-in-screen';
 import { VerifyCodeScreen } from '../features/auth/verify-code-screen';
+import { BoundaryImportScreen } from '../features/boundaries/boundary-import-screen';
 import { FieldEditorScreen } from '../features/fields/field-editor-screen';
 import { ApplicationDetailScreen } from '../features/loans/application-detail-screen';
 import { CampaignDetailScreen } from '../features/loans/campaign-detail-screen';
@@ -84,6 +85,7 @@ function SignedInStack() {
           <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
           <Stack.Screen name="FieldDetail" component={FieldDetailScreen} />
           <Stack.Screen name="FieldEditor" component={FieldEditorScreen} />
+          <Stack.Screen name="BoundaryImport" component={BoundaryImportScreen} />
           <Stack.Screen name="ZoneDetail" component={ZoneDetailScreen} />
           <Stack.Screen name="ZoneRoute" component={ZoneRouteScreen} />
           <Stack.Screen name="ActivityForm" component={ActivityFormScreen} />

@@ -34,6 +34,7 @@ export type StackParams = {
   DeleteAccount: undefined;
   /** Without `fieldId` the editor adds a field. */
   FieldEditor: { fieldId: string } | undefined;
+  BoundaryImport: undefined;
   /** Without `tab` it opens on Satellite. */
   FieldDetail: { fieldId: string; tab?: FieldTab };
   ZoneDetail: { fieldId: string; zoneId: string };

@@ -1,3 +1,5 @@
+import type { NamedFile } from '@farm/core/api/multipart';
+
 interface SharedFile {
   /** With its extension, and with no directory. */
   name: string;
@@ -14,7 +16,12 @@ interface Download extends Omit<SharedFile, 'content'> {
   onProgress: (byteCount: number) => void;
 }
 
+type PickResult =
+  { status: 'picked'; files: NamedFile[] } | { status: 'canceled' } | { status: 'tooLarge' };
+
 export interface Files {
+  /** Opens the system's file picker. Files that total over `maxByteCount` are not loaded. */
+  pickFiles: (maxByteCount: number) => Promise<PickResult>;
   /** Offers `file` in the share sheet, from which the user saves or sends it. */
   shareFile: (file: SharedFile) => Promise<void>;
   /** Streams `url` to disk, and then offers that file in the share sheet. */

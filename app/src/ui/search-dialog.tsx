@@ -14,6 +14,8 @@ import { Touchable } from './touchable';
 interface SearchDialogProps<Value> {
   title: string;
   findOptions: (searchText: string) => readonly Option<Value>[];
+  /** Replaces the default text of an empty list. */
+  getEmptyText?: (searchText: string) => string;
   /** Followed by `onClose`. */
   onSelect: (value: Value) => void;
   onClose: () => void;
@@ -23,12 +25,15 @@ interface SearchDialogProps<Value> {
 export function SearchDialog<Value>({
   title,
   findOptions,
+  getEmptyText,
   onSelect,
   onClose,
 }: SearchDialogProps<Value>) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const [searchText, setSearchText] = useState('');
+  const defaultEmptyText = searchText === '' ? null : t('ui.noMatches');
+  const emptyText = getEmptyText?.(searchText) ?? defaultEmptyText;
 
   function selectOption(option: Option<Value>) {
     onSelect(option.value);
@@ -53,9 +58,9 @@ export function SearchDialog<Value>({
         contentContainerStyle={{ paddingBottom: insets.bottom }}
         ItemSeparatorComponent={Separator}
         ListEmptyComponent={
-          searchText === '' ? null : (
+          emptyText === null ? null : (
             <Text color="mutedText" style={styles.row}>
-              {t('ui.noMatches')}
+              {emptyText}
             </Text>
           )
         }

@@ -5,16 +5,21 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { MapCamera } from '../../ui/map/map-projection';
 import { MapView } from '../../ui/map/map-view';
-import { createOtherFieldShape, createOutlineShapes, createPointShapes } from './boundary-shapes';
+import { useMovableCamera } from '../../ui/map/use-movable-camera';
+import {
+  createMarkerShapes,
+  createOtherFieldShape,
+  createOutlineShapes,
+  createPointShapes,
+} from './boundary-shapes';
 import { BoundaryStatus } from './boundary-status';
 import { BoundaryToolbar } from './boundary-toolbar';
 import {
   getCloserCamera,
   getInitialCamera,
-  getPlaceCamera,
   MIN_DRAWING_ZOOM,
+  type SearchTarget,
 } from './editor-camera';
 import { useFields } from './field-queries';
 import { useBoundaryEditor } from './use-boundary-editor';
@@ -31,12 +36,12 @@ export function BoundaryMap({ field, problem, isCovered }: BoundaryMapProps) {
   const { t } = useTranslation();
   const editor = useBoundaryEditor();
   const otherFields = useFields().data?.filter(({ id }) => id !== field?.id) ?? [];
-  const [camera, setCamera] = useState(() => getInitialCamera(field, otherFields));
-  const [cameraRevision, setCameraRevision] = useState(0);
+  const { mapProps, moveCamera } = useMovableCamera(() => getInitialCamera(field, otherFields));
+  const [marker, setMarker] = useState<Position>();
 
-  function moveCamera(newCamera: MapCamera) {
-    setCamera(newCamera);
-    setCameraRevision(cameraRevision + 1);
+  function showTarget(target: SearchTarget) {
+    moveCamera(target.camera);
+    setMarker(target.marker);
   }
 
   function handlePress(position: Position, zoom: number) {
@@ -48,11 +53,11 @@ export function BoundaryMap({ field, problem, isCovered }: BoundaryMapProps) {
     <View aria-hidden={isCovered} style={styles.fill}>
       <MapView
         style={styles.fill}
-        camera={camera}
-        cameraRevision={cameraRevision}
+        {...mapProps}
         shapes={[
           ...otherFields.map(({ polygon }) => createOtherFieldShape(polygon)),
           ...createOutlineShapes(editor.boundary, problem === null),
+          ...(marker ? createMarkerShapes(marker) : []),
           ...createPointShapes(editor.boundary, editor.selectedIndex),
         ]}
         draggablePoints={{
@@ -65,10 +70,7 @@ export function BoundaryMap({ field, problem, isCovered }: BoundaryMapProps) {
         onPress={handlePress}
       />
       <BoundaryStatus editor={editor} problem={problem} />
-      <BoundaryToolbar
-        editor={editor}
-        onSelectPlace={(place) => moveCamera(getPlaceCamera(place))}
-      />
+      <BoundaryToolbar editor={editor} onSelectTarget={showTarget} />
     </View>
   );
 }

@@ -1,21 +1,30 @@
-import type { Polygon } from '@farm/core/geometry/polygon';
+import type { Polygon, Position } from '@farm/core/geometry/polygon';
 
 import type { MapShape } from '../../services/map';
 import { lightTheme } from '../../ui/theme';
 import { getOuterVertices } from './boundary-edits';
 
 // The base map is the same in dark mode, so the shapes are too.
-const { signal, onSignal, surface, danger, mutedText } = lightTheme.colors;
+const { signal, onSignal, surface, danger, mutedText, water } = lightTheme.colors;
 
-const VALID_APPEARANCE = { color: signal, casingColor: onSignal, fillOpacity: 0.25 };
+export const VALID_APPEARANCE = { color: signal, casingColor: onSignal, fillOpacity: 0.25 };
 // No fill, because the engine cannot triangulate a ring that crosses itself.
-const INVALID_APPEARANCE = { color: danger, casingColor: surface };
-const OTHER_FIELD_APPEARANCE = { color: surface, casingColor: mutedText, fillOpacity: 0.3 };
+export const INVALID_APPEARANCE = { color: danger, casingColor: surface };
+export const OTHER_FIELD_APPEARANCE = { color: surface, casingColor: mutedText, fillOpacity: 0.3 };
 const POINT_APPEARANCE = { color: surface, casingColor: onSignal };
 const SELECTED_POINT_APPEARANCE = { color: signal, casingColor: onSignal, radius: 13 };
 
 export function createOtherFieldShape(geometry: Polygon): MapShape {
   return { geometry, ...OTHER_FIELD_APPEARANCE };
+}
+
+/** A ring around a dot, so that it is not mistaken for a vertex. */
+export function createMarkerShapes(coordinates: Position): MapShape[] {
+  const geometry = { type: 'Point', coordinates } as const;
+  return [
+    { geometry, color: water, casingColor: surface, radius: 12 },
+    { geometry, color: surface, casingColor: surface, radius: 2 },
+  ];
 }
 
 /** No shape for under two points, a line for two, and an area from three. */

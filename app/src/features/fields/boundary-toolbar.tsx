@@ -1,48 +1,34 @@
-import { type Place, searchPlaces } from '@farm/core/places/search-places';
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, type IconName } from '../../ui/icon';
-import type { Option } from '../../ui/option';
-import { SearchDialog } from '../../ui/search-dialog';
 import { Text } from '../../ui/text';
 import { spacing, useColors } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
+import type { SearchTarget } from './editor-camera';
+import { PlaceSearchDialog } from './place-search-dialog';
 import type { BoundaryEditor } from './use-boundary-editor';
 
 interface BoundaryToolbarProps {
   editor: BoundaryEditor;
-  onSelectPlace: (place: Place) => void;
+  onSelectTarget: (target: SearchTarget) => void;
 }
 
-export function BoundaryToolbar({ editor, onSelectPlace }: BoundaryToolbarProps) {
+export function BoundaryToolbar({ editor, onSelectTarget }: BoundaryToolbarProps) {
   const { t } = useTranslation();
   const colors = useColors();
   const [isSearching, setIsSearching] = useState(false);
-  const { selectedIndex } = editor;
 
   return (
     <View style={[styles.toolbar, { backgroundColor: colors.frame }]}>
       <Tool
         icon="map-search-outline"
-        label={t('fields.boundary.findDistrict')}
+        label={t('fields.search.title')}
         onPress={() => setIsSearching(true)}
       />
-      {selectedIndex === undefined ? (
-        <Tool
-          icon="eraser"
-          label={t('fields.boundary.clear')}
-          isDisabled={editor.vertices.length === 0}
-          onPress={editor.clearBoundary}
-        />
-      ) : (
-        <Tool
-          icon="map-marker-remove-outline"
-          label={t('fields.boundary.removePoint')}
-          onPress={() => editor.removePoint(selectedIndex)}
-        />
-      )}
+      <ContextTool editor={editor} />
       <Tool
         icon="undo"
         label={t('fields.boundary.undo')}
@@ -50,22 +36,44 @@ export function BoundaryToolbar({ editor, onSelectPlace }: BoundaryToolbarProps)
         onPress={editor.undoEdit}
       />
       {isSearching && (
-        <SearchDialog
-          title={t('fields.boundary.findDistrict')}
-          findOptions={findPlaceOptions}
-          onSelect={onSelectPlace}
-          onClose={() => setIsSearching(false)}
-        />
+        <PlaceSearchDialog onSelect={onSelectTarget} onClose={() => setIsSearching(false)} />
       )}
     </View>
   );
 }
 
-function findPlaceOptions(searchText: string): Option<Place>[] {
-  return searchPlaces(searchText).map((place) =>
-    place.district === null
-      ? { value: place, label: place.province }
-      : { value: place, label: place.district, description: place.province },
+/** Import until drawing starts. After that, removal of the selected point or of all points. */
+function ContextTool({ editor }: { editor: BoundaryEditor }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { selectedIndex } = editor;
+  const isEmpty = editor.vertices.length === 0;
+
+  if (isEmpty && !editor.canUndo) {
+    return (
+      <Tool
+        icon="file-import-outline"
+        label={t('boundaries.title')}
+        onPress={() => navigation.navigate('BoundaryImport')}
+      />
+    );
+  }
+  if (selectedIndex !== undefined) {
+    return (
+      <Tool
+        icon="map-marker-remove-outline"
+        label={t('fields.boundary.removePoint')}
+        onPress={() => editor.removePoint(selectedIndex)}
+      />
+    );
+  }
+  return (
+    <Tool
+      icon="eraser"
+      label={t('fields.boundary.clear')}
+      isDisabled={isEmpty}
+      onPress={editor.clearBoundary}
+    />
   );
 }
 

@@ -1,10 +1,10 @@
 import type { Crop } from '@farm/core/crops/crop';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
 import { DateField } from '../../ui/form/date-field';
-import { TextField } from '../../ui/form/text-field';
 import { useFormField } from '../../ui/form/use-form-field';
 import { YesNoField } from '../../ui/form/yes-no-field';
 import { Icon } from '../../ui/icon';
@@ -14,18 +14,25 @@ import { spacing, useColors } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { CropField } from './crop-field';
 
-interface FieldDetailsSheetProps {
+interface SheetHeaderProps {
+  /** Shown before the crop while the sheet is closed. */
+  name?: string;
   isOpen: boolean;
   onToggle: () => void;
 }
 
+interface FieldDetailsSheetProps extends SheetHeaderProps {
+  /** Shown above the crop, irrigation and sowing date inputs. */
+  children: ReactNode;
+}
+
 /** A row under the map that opens over it, so that the map and the inputs each get the screen. */
-export function FieldDetailsSheet({ isOpen, onToggle }: FieldDetailsSheetProps) {
+export function FieldDetailsSheet({ name, isOpen, onToggle, children }: FieldDetailsSheetProps) {
   const { backdrop, surface } = useTheme().colors;
   return (
     <>
       <View aria-hidden={isOpen}>
-        <SheetHeader isOpen={false} onToggle={onToggle} />
+        <SheetHeader name={name} isOpen={false} onToggle={onToggle} />
       </View>
       {isOpen && (
         <View style={StyleSheet.absoluteFill}>
@@ -36,7 +43,7 @@ export function FieldDetailsSheet({ isOpen, onToggle }: FieldDetailsSheetProps) 
           />
           <View style={[styles.sheet, { backgroundColor: surface }]}>
             <SheetHeader isOpen onToggle={onToggle} />
-            <DetailInputs />
+            <DetailInputs>{children}</DetailInputs>
           </View>
         </View>
       )}
@@ -44,10 +51,9 @@ export function FieldDetailsSheet({ isOpen, onToggle }: FieldDetailsSheetProps) 
   );
 }
 
-function SheetHeader({ isOpen, onToggle }: FieldDetailsSheetProps) {
+function SheetHeader({ name, isOpen, onToggle }: SheetHeaderProps) {
   const { t } = useTranslation();
   const colors = useColors();
-  const name = useFormField<string>('name').value;
   const crop = useFormField<Crop | null>('crop').value;
   const summary = [name, crop && t(`crops.${crop}`)].filter(Boolean).join(' · ');
 
@@ -67,11 +73,11 @@ function SheetHeader({ isOpen, onToggle }: FieldDetailsSheetProps) {
   );
 }
 
-function DetailInputs() {
+function DetailInputs({ children }: { children: ReactNode }) {
   const { t } = useTranslation();
   return (
     <ScrollContent contentContainerStyle={styles.inputs}>
-      <TextField name="name" label={t('fields.details.name')} returnKeyType="done" />
+      {children}
       <CropField />
       <YesNoField name="irrigated" label={t('fields.details.irrigated')} />
       <DateField name="sowingDate" label={t('fields.details.sowingDate')} isOptional />

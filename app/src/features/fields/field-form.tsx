@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { useToday } from '../../api/use-today';
 import { DeleteButton } from '../../ui/form/delete-button';
 import { FormScreen } from '../../ui/form/form-screen';
+import { TextField } from '../../ui/form/text-field';
 import { useForm } from '../../ui/form/use-form';
 import { useToast } from '../../ui/toast';
 import { EMPTY_BOUNDARY } from './boundary-edits';
@@ -79,7 +80,13 @@ export function FieldForm({ field }: { field?: Field }) {
       canDiscard={deletion.isPending || deletion.isSuccess}
     >
       <BoundaryMap field={field} problem={isUnfinished ? null : problem} isCovered={isSheetOpen} />
-      <FieldDetailsSheet isOpen={isSheetOpen} onToggle={() => setIsSheetOpen(!isSheetOpen)} />
+      <FieldDetailsSheet
+        name={form.values.name}
+        isOpen={isSheetOpen}
+        onToggle={() => setIsSheetOpen(!isSheetOpen)}
+      >
+        <TextField name="name" label={t('fields.details.name')} returnKeyType="done" />
+      </FieldDetailsSheet>
     </FormScreen>
   );
 }

@@ -1,4 +1,5 @@
 import { ApiError } from '@farm/core/api/client-errors';
+import { type IdentifiedField, splitFieldBatch } from '@farm/core/fields/field-batch';
 import type { Field, NewField, NewSeason } from '@farm/core/fields/schemas';
 import type { FieldOverview } from '@farm/core/overview/schemas';
 import { type QueryClient, useMutation, useQueryClient } from '@tanstack/react-query';
@@ -23,6 +24,21 @@ export function useSaveField(fieldId: string | undefined) {
         : await api.updateField({ params: { id: fieldId }, body });
     cacheSavedField(queryClient, saved);
     if (fieldId === undefined) void refreshScore(queryClient);
+  };
+}
+
+export function useAddFields() {
+  const api = useApi();
+  const queryClient = useQueryClient();
+
+  return async function addFields(newFields: IdentifiedField[]) {
+    try {
+      for (const fields of splitFieldBatch(newFields)) await api.createFields({ body: { fields } });
+    } finally {
+      // After a failure too: an earlier batch, or one whose response was lost, may be stored.
+      void queryClient.invalidateQueries({ queryKey: FIELD_LIST_KEY });
+      void refreshScore(queryClient);
+    }
   };
 }
 

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,6 +10,7 @@ import { ParcelPicture } from '../auth/parcel-picture';
 
 export function EmptyFieldList({ onAddField }: { onAddField: () => void }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   return (
     <Panel style={styles.panel}>
       <ParcelPicture />
@@ -18,6 +20,11 @@ export function EmptyFieldList({ onAddField }: { onAddField: () => void }) {
         </Text>
         <Text color="mutedText">{t('overview.empty.message')}</Text>
         <Button kind="main" icon="plus" label={t('overview.addField')} onPress={onAddField} />
+        <Button
+          icon="file-import-outline"
+          label={t('boundaries.title')}
+          onPress={() => navigation.navigate('BoundaryImport')}
+        />
       </View>
     </Panel>
   );

@@ -7,7 +7,6 @@ export const fieldMessages = {
   saved: { en: 'Field saved', tr: 'Tarla kaydedildi' },
   boundary: {
     point: { en: 'Point {{number}}', tr: '{{number}}. nokta' },
-    findDistrict: { en: 'Find district', tr: 'İlçe bul' },
     undo: { en: 'Undo', tr: 'Geri al' },
     removePoint: { en: 'Remove point', tr: 'Noktayı sil' },
     clear: { en: 'Start over', tr: 'Baştan çiz' },
@@ -22,6 +21,22 @@ export const fieldMessages = {
     editHint: {
       en: 'Drag a point, or tap an edge to add one.',
       tr: 'Noktayı sürükleyin; eklemek için kenara dokunun.',
+    },
+  },
+  search: {
+    title: { en: 'Find place', tr: 'Yer bul' },
+    hint: {
+      en: 'Type your district, or paste coordinates or a link copied from a maps app.',
+      tr: 'İlçenizi yazın ya da harita uygulamasından kopyaladığınız koordinatı veya bağlantıyı yapıştırın.',
+    },
+    goToPoint: { en: 'Go to this point', tr: 'Bu noktaya git' },
+    noMatches: {
+      en: 'Nothing found. Type a district’s name, or coordinates such as 37.5735, 32.7745.',
+      tr: 'Bulunamadı. Bir ilçe adı ya da 37.5735, 32.7745 gibi bir koordinat yazın.',
+    },
+    unreadableLink: {
+      en: 'This link has no coordinates in it; short links never do. Open it in your maps app, press and hold on your field, and copy the two numbers shown, such as 37.5735, 32.7745.',
+      tr: 'Bu bağlantıda koordinat yok; kısa bağlantılarda olmaz. Bağlantıyı harita uygulamanızda açın, tarlanızın üstüne basılı tutun ve çıkan iki sayıyı kopyalayın. Örnek: 37.5735, 32.7745',
     },
   },
   details: {

@@ -1,0 +1,62 @@
+import { ApiError } from '@farm/core/api/client-errors';
+import { useTranslation } from 'react-i18next';
+
+import { useErrorText } from '../../i18n/use-error-text';
+import { Banner } from '../../ui/banner';
+import { Button } from '../../ui/button';
+import { Note } from '../../ui/note';
+import { Screen } from '../../ui/screen';
+import { ScrollContent } from '../../ui/scroll-content';
+import { StateMessage } from '../../ui/state-message';
+import type { ParcelLoader } from './use-parcel-loader';
+
+export function FileChoice({ picking, upload, currentFileName }: ParcelLoader) {
+  const { t } = useTranslation();
+  const { describeError } = useErrorText();
+
+  function getErrorText() {
+    if (picking.isError) return t('boundaries.file.openFailed');
+    if (picking.data?.status === 'tooLarge') return t('boundaries.file.tooLarge');
+    return upload.error && `${currentFileName}: ${describeError(upload.error)}`;
+  }
+
+  const errorText = getErrorText();
+  const footer = (
+    <>
+      {errorText !== null && <Banner tone="danger" message={errorText} />}
+      {upload.isError && isRetryable(upload.error) && (
+        <Button
+          icon="refresh"
+          label={t('ui.retry')}
+          onPress={() => upload.mutate(upload.variables)}
+        />
+      )}
+      <Button
+        kind="main"
+        label={t(upload.isPending ? 'boundaries.file.reading' : 'boundaries.file.choose')}
+        isLoading={picking.isPending || upload.isPending}
+        onPress={picking.mutate}
+      />
+    </>
+  );
+
+  return (
+    <Screen title={t('boundaries.title')} footer={footer} offlineMessage={t('ui.offline.blocked')}>
+      <ScrollContent>
+        <StateMessage
+          icon="file-marker-outline"
+          title={t('boundaries.file.heading')}
+          message={t('boundaries.file.source')}
+        />
+        <Note icon="information-outline" text={t('boundaries.file.formats')} />
+      </ScrollContent>
+    </Screen>
+  );
+}
+
+/** False when the server has rejected the file itself. */
+function isRetryable(error: Error): boolean {
+  return (
+    !(error instanceof ApiError) || error.problem.status === 429 || error.problem.status >= 500
+  );
+}
