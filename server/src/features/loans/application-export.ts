@@ -10,14 +10,14 @@ import { readFullSubmission, type StoredApplication, toApplication } from './app
 
 /** A ZIP file of the application as it stood on reaching `status`, however much later this is called. */
 export async function buildApplicationExport(
-  { pdfRenderer }: Pick<Services, 'pdfRenderer'>,
+  { threads }: Pick<Services, 'threads'>,
   db: Database,
   stored: StoredApplication,
   { status, language }: { status: ApplicationStatus; language: Language },
 ): Promise<Buffer> {
   const { submission, records } = await readFullSubmission(db, stored.ownerId, stored.id);
   const json = JSON.stringify({ ...describeApplicationAt(stored, status), records });
-  const pdf = await pdfRenderer.render({
+  const pdf = await threads.printRecordPdf({
     records,
     language,
     producerName: submission.applicant.displayName,
