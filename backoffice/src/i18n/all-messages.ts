@@ -13,6 +13,8 @@ import {
 import { editingErrorMessages, editingMessages } from './messages/editing';
 import { errorMessages } from './messages/errors';
 import { loanMessages } from './messages/loans';
+import { priceImportMessages } from './messages/price-import';
+import { priceMappingMessages } from './messages/price-mapping';
 import { priceErrorMessages, priceMessages, priceResourceMessages } from './messages/prices';
 import { recordMessages } from './messages/record';
 import { reviewMessages } from './messages/review';
@@ -43,6 +45,8 @@ export const allMessages = {
   editing: editingMessages,
   campaigns: campaignMessages,
   prices: priceMessages,
+  priceImport: priceImportMessages,
+  priceMapping: priceMappingMessages,
   benefits: benefitMessages,
   staff: staffMessages,
   audit: auditMessages,

@@ -1,14 +1,17 @@
 import { Table, TableBody, TableCell, TableHead, TableRow } from '@mui/material';
 import type { ReactNode } from 'react';
 
+export interface PlainColumn<Row> {
+  label: string;
+  align?: 'right';
+  widthPx?: number;
+  isSingleLine?: boolean;
+  render: (row: Row) => ReactNode;
+}
+
 interface PlainTableProps<Row> {
   rows: Row[];
-  columns: {
-    label: string;
-    align?: 'right';
-    isSingleLine?: boolean;
-    render: (row: Row) => ReactNode;
-  }[];
+  columns: PlainColumn<Row>[];
 }
 
 /** A few fixed rows inside a panel. */
@@ -24,8 +27,8 @@ export function PlainTable<Row>({ rows, columns }: PlainTableProps<Row>) {
     >
       <TableHead>
         <TableRow>
-          {columns.map(({ label, align }) => (
-            <TableCell key={label} align={align}>
+          {columns.map(({ label, align, widthPx }) => (
+            <TableCell key={label} align={align} sx={{ width: widthPx }}>
               {label}
             </TableCell>
           ))}

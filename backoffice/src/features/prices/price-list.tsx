@@ -1,6 +1,17 @@
 import type { StaffPrice } from '@farm/core/prices/schemas';
 import AddIcon from '@mui/icons-material/Add';
-import { CloneButton, DataTable, DateInput, SelectInput, TextInput } from 'react-admin';
+import UploadFileIcon from '@mui/icons-material/UploadFile';
+import {
+  Button,
+  CloneButton,
+  CreateButton,
+  DataTable,
+  DateInput,
+  SelectInput,
+  TextInput,
+  TopToolbar,
+} from 'react-admin';
+import { Link } from 'react-router';
 
 import { useFormats } from '../../i18n/use-formats';
 import { useText } from '../../i18n/use-text';
@@ -25,9 +36,17 @@ export function PriceList() {
     />,
     <DateInput key="date" source="date" label={t('prices.date')} alwaysOn />,
   ];
+  const actions = (
+    <TopToolbar>
+      <Button component={Link} to="/prices/import" label={t('priceImport.title')}>
+        <UploadFileIcon />
+      </Button>
+      <CreateButton />
+    </TopToolbar>
+  );
 
   return (
-    <PagedTable rowClick="edit" filters={filters}>
+    <PagedTable rowClick="edit" filters={filters} actions={actions}>
       <Column label={t('prices.date')} render={({ date }) => formatDate(date)} />
       <Column label={t('prices.crop')} render={({ crop }) => t(`crops.${crop}`)} />
       <Column label={t('prices.market')} render={({ market }) => market} />

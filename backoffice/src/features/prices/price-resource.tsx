@@ -1,8 +1,10 @@
 import type { PriceInput, StaffPrice } from '@farm/core/prices/schemas';
 import ShowChartIcon from '@mui/icons-material/ShowChart';
+import { Route } from 'react-router';
 
 import type { StaffResource } from '../../api/staff-resource';
 import { createFormPages } from '../../ui/form-pages';
+import { PriceImportPage } from './import/price-import-page';
 import { PriceForm } from './price-form';
 import { PriceList } from './price-list';
 
@@ -16,5 +18,10 @@ export const priceResource: StaffResource = {
     update: (api, id, body: StaffPrice) => api.updatePrice({ params: { id }, body }),
     delete: (api, id) => api.deletePrice({ params: { id } }),
   },
-  pages: { icon: ShowChartIcon, list: PriceList, ...createFormPages(<PriceForm />) },
+  pages: {
+    icon: ShowChartIcon,
+    list: PriceList,
+    ...createFormPages(<PriceForm />),
+    children: <Route path="import" element={<PriceImportPage />} />,
+  },
 };

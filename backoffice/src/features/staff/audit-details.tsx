@@ -1,4 +1,5 @@
 import type { AuditEntry } from '@farm/core/staff/audit-schemas';
+import { Box } from '@mui/material';
 import { useTranslate } from 'react-admin';
 import { z } from 'zod';
 
@@ -21,8 +22,8 @@ export function AuditDetails({ details }: Pick<AuditEntry, 'details'>) {
   }
 
   return Object.entries(details).map(([key, value]) => (
-    <div key={key}>
+    <Box key={key} sx={{ overflowWrap: 'anywhere' }}>
       {translate(`audit.detailKeys.${key}`, { _: key })}: {formatValue(value)}
-    </div>
+    </Box>
   ));
 }

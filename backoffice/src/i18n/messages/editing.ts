@@ -6,6 +6,10 @@ export const editingMessages = {
   },
   deleteTitle: { en: 'Delete this record?', tr: 'Bu kayıt silinsin mi?' },
   deleteWarning: { en: 'This cannot be undone.', tr: 'Bu işlem geri alınamaz.' },
+  leaveTitle: { en: 'Leave without saving?', tr: 'Kaydetmeden çıkılsın mı?' },
+  leaveWarning: { en: 'What you entered will be lost.', tr: 'Girdiğiniz bilgiler kaybolur.' },
+  leave: { en: 'Leave', tr: 'Çık' },
+  stay: { en: 'Stay', tr: 'Sayfada kal' },
   saved: { en: 'Saved', tr: 'Kaydedildi' },
   deleted: { en: 'Deleted', tr: 'Silindi' },
 };

@@ -1,0 +1,78 @@
+import type { InspectionRequest, SheetInspection } from '@farm/core/prices/import-schemas';
+import {
+  Chip,
+  Table,
+  TableBody,
+  TableCell,
+  TableContainer,
+  TableHead,
+  TableRow,
+} from '@mui/material';
+
+import { useText } from '../../../i18n/use-text';
+import { Panel } from '../../../ui/panel';
+
+type ColumnRole = 'product' | 'price' | 'unit' | 'date' | 'year' | 'month';
+
+interface SamplePanelProps {
+  inspection: SheetInspection;
+  layout: InspectionRequest;
+}
+
+export function SamplePanel({ inspection, layout }: SamplePanelProps) {
+  const t = useText();
+  const rolesByColumn = getColumnRoles(layout);
+  const roles = inspection.columns.map((column) => rolesByColumn.get(column));
+  const getCellStyle = (role?: ColumnRole) =>
+    role ? { bgcolor: 'action.hover', color: 'text.primary' } : { color: 'text.secondary' };
+
+  return (
+    <Panel title={t('priceMapping.sample')}>
+      <TableContainer tabIndex={0}>
+        <Table
+          size="small"
+          sx={{
+            '& th, & td': { px: 1.25, py: 0.75, whiteSpace: 'nowrap', verticalAlign: 'bottom' },
+          }}
+        >
+          <TableHead>
+            <TableRow>
+              <TableCell>{t('priceImport.row')}</TableCell>
+              {inspection.columns.map((column, index) => (
+                <TableCell key={column} sx={getCellStyle(roles[index])}>
+                  {roles[index] && (
+                    <Chip size="small" color="primary" label={t(`priceMapping.${roles[index]}`)} />
+                  )}
+                  <div>{column}</div>
+                </TableCell>
+              ))}
+            </TableRow>
+          </TableHead>
+          <TableBody>
+            {inspection.sampleRows.map(({ rowNumber, cells }, rowIndex) => (
+              <TableRow key={rowIndex}>
+                <TableCell sx={getCellStyle()}>{rowNumber}</TableCell>
+                {cells.map((cell, index) => (
+                  <TableCell key={index} sx={getCellStyle(roles[index])}>
+                    {cell}
+                  </TableCell>
+                ))}
+              </TableRow>
+            ))}
+          </TableBody>
+        </Table>
+      </TableContainer>
+    </Panel>
+  );
+}
+
+function getColumnRoles({ productColumn, priceColumn, unit, date }: InspectionRequest) {
+  const roles = new Map<string | undefined, ColumnRole>([
+    [productColumn, 'product'],
+    [priceColumn, 'price'],
+  ]);
+  if (unit?.kind === 'column') roles.set(unit.column, 'unit');
+  if (date?.kind === 'column') roles.set(date.column, 'date');
+  if (date?.kind === 'yearMonth') roles.set(date.yearColumn, 'year').set(date.monthColumn, 'month');
+  return roles;
+}
