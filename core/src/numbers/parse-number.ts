@@ -28,19 +28,22 @@ type ParsedNumber = { value: number } | { problem: 'invalidNumber' | 'ambiguousN
  * | `250.000`  | 250000  | 250     |
  */
 export function parseNumber(text: string, language: Language): ParsedNumber {
-  const numeral = text.trim().replace(CURRENCY_MARK, '').trim();
-  const digitCount = keepDigits(numeral).length;
-  if (digitCount === 0 || digitCount > MAX_DIGIT_COUNT) return { problem: 'invalidNumber' };
+  const ownValue = parseNumberInNotation(text, language);
+  if (ownValue !== null) return { value: ownValue };
 
-  const ownNotation = notations[language];
-  const notation = [ownNotation, ...Object.values(notations)].find(({ pattern }) =>
-    pattern.test(numeral),
-  );
-  if (!notation) return { problem: 'invalidNumber' };
-  if (notation !== ownNotation && LONE_MARK_BEFORE_THREE_DIGITS.test(numeral)) {
-    return { problem: 'ambiguousNumber' };
-  }
-  return { value: Number(numeral.split(notation.decimalMark).map(keepDigits).join('.')) };
+  const value = parseNumberInNotation(text, language === 'tr' ? 'en' : 'tr');
+  if (value === null) return { problem: 'invalidNumber' };
+  const isAmbiguous = LONE_MARK_BEFORE_THREE_DIGITS.test(removeCurrencyMark(text));
+  return isAmbiguous ? { problem: 'ambiguousNumber' } : { value };
+}
+
+/** Null when `text` is not a non-negative number in the notation of `language`. */
+export function parseNumberInNotation(text: string, language: Language): number | null {
+  const { pattern, decimalMark } = notations[language];
+  const numeral = removeCurrencyMark(text);
+  const digitCount = keepDigits(numeral).length;
+  if (digitCount === 0 || digitCount > MAX_DIGIT_COUNT || !pattern.test(numeral)) return null;
+  return Number(numeral.split(decimalMark).map(keepDigits).join('.'));
 }
 
 /** `value` with the decimal mark of `language` and no group marks, as `parseNumber` reads it back. */
@@ -58,6 +61,10 @@ export function createTypedNumberSchema(language: Language) {
     context.addIssue(parsed.problem);
     return null;
   });
+}
+
+function removeCurrencyMark(text: string): string {
+  return text.trim().replace(CURRENCY_MARK, '').trim();
 }
 
 function keepDigits(text: string): string {

@@ -8,7 +8,7 @@ import { createRequiredTextSchema, createTextSchema } from '../text/text-schema'
 
 /** The history starts this many days before today. */
 export const PRICE_HISTORY_DAYS = 90;
-const MAX_PRICE_DECIMAL_COUNT = 5;
+export const MAX_PRICE_DECIMAL_COUNT = 5;
 export const MAX_PRICE_PER_KG = 100_000;
 const MAX_NAME_LENGTH = 80;
 

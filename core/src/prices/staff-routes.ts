@@ -4,9 +4,11 @@ import { idParamsSchema, pageQuerySchema, type RouteTable } from '../api/route';
 import { calendarDateSchema } from '../calendar/calendar-date';
 import { cropSchema } from '../crops/crop';
 import { createTextSchema } from '../text/text-schema';
+import { priceImportRoutes } from './import-routes';
 import { priceInputSchema, staffPriceSchema } from './schemas';
 
 export const staffPriceRoutes = {
+  ...priceImportRoutes,
   listAllPrices: {
     method: 'GET',
     path: '/staff/api/prices',

@@ -17,6 +17,7 @@ export const auditActionSchema = z.enum([
   'priceCreated',
   'priceUpdated',
   'priceDeleted',
+  'pricesImported',
   'staffInvited',
   'staffReinvited',
   'invitationAccepted',

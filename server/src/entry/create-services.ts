@@ -3,7 +3,6 @@ import type { Clock } from '@farm/core/calendar/clock';
 import type { Logger } from 'pino';
 
 import { createDatabase, createPool } from '../db/database';
-import { createPdfRenderer } from '../features/record/pdf/pdf-renderer';
 import { createDirectoryFileStore } from '../providers/file-store/directory-file-store';
 import { createStacImageryProvider } from '../providers/imagery/stac-imagery-provider';
 import { createSmtpMailSender } from '../providers/mail/smtp-mail-sender';
@@ -13,13 +12,15 @@ import { createSoilGridsProvider } from '../providers/soil/soilgrids-provider';
 import { createOpenMeteoProvider } from '../providers/weather/open-meteo-provider';
 import type { Services } from '../services';
 import type { Settings } from '../settings';
+import { threadTasks } from '../thread-tasks';
+import { createThreadPools } from '../threads/thread-pools';
 
 /** Connects nothing yet. End `pool` to release the database connections. */
 export function createServices(
   settings: Settings,
   clock: Clock,
   log: Logger,
-  pdfThreadUrl: URL,
+  threadUrl: URL,
 ): Services {
   const pool = createPool(settings.DATABASE_URL, settings.DATABASE_POOL_SIZE, log);
   return {
@@ -38,6 +39,6 @@ export function createServices(
     imagery: createStacImageryProvider(settings, log),
     weather: createOpenMeteoProvider(settings),
     soil: createSoilGridsProvider(settings),
-    pdfRenderer: createPdfRenderer(pdfThreadUrl),
+    threads: createThreadPools(threadTasks, threadUrl),
   };
 }

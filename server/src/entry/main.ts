@@ -13,17 +13,20 @@ import { parseSettings, SettingsError } from '../settings';
 import { createWorkerJobs } from '../worker';
 import { createLogger } from './create-logger';
 import { createServices } from './create-services';
+import { runImportPricesCommand } from './import-prices-command';
+import { UsageError } from './usage-error';
 
 // Relative to the bundle, server/dist/main.js.
 const BACK_OFFICE_DIRECTORY = fileURLToPath(new URL('../../backoffice/dist', import.meta.url));
-const PDF_THREAD_URL = new URL('pdf-thread.js', import.meta.url);
+const THREAD_URL = new URL('thread.js', import.meta.url);
 
-const COMMANDS = new Map<string, (services: Services, argument?: string) => Promise<void>>([
+const COMMANDS = new Map<string, (services: Services, args: string[]) => Promise<void>>([
   ['all', runAll],
   ['api', runApi],
   ['worker', runWorker],
   ['migrate', ({ pool }) => migrateDatabase(pool)],
   ['invite-admin', printAdminInvitation],
+  ['import-prices', printPriceImport],
 ]);
 
 async function runAll(services: Services): Promise<void> {
@@ -46,15 +49,21 @@ async function runWorker(services: Services): Promise<void> {
   await runner.stop();
 }
 
-async function printAdminInvitation(services: Services, argument?: string): Promise<void> {
+async function printAdminInvitation(services: Services, [argument]: string[]): Promise<void> {
   const { data: email } = invitationRequestSchema.shape.email.safeParse(argument);
-  if (!email) exitWithUsage('Expected an e-mail address: npm start -- invite-admin EMAIL');
+  if (!email) throw new UsageError('Expected an e-mail address: npm start -- invite-admin EMAIL');
 
   await migrateDatabase(services.pool);
   const { token, expiresAt } = await inviteAdmin(services, email);
   const { BACK_OFFICE_ORIGIN, HOST, PORT } = services.settings;
   console.log(`Single-use invitation for ${email}, valid until ${expiresAt}:`);
   console.log(buildInvitationUrl(BACK_OFFICE_ORIGIN ?? `http://${HOST}:${PORT}`, token));
+}
+
+async function printPriceImport(services: Services, args: string[]): Promise<void> {
+  const { exitCode, lines } = await runImportPricesCommand(services, args);
+  console.log(lines.join('\n'));
+  process.exitCode = exitCode;
 }
 
 function exitWithUsage(message: string): never {
@@ -66,7 +75,7 @@ function waitForStopSignal(): Promise<unknown> {
   return new Promise((resolve) => process.once('SIGINT', resolve).once('SIGTERM', resolve));
 }
 
-const [commandName = 'all', commandArgument] = process.argv.slice(2);
+const [commandName = 'all', ...commandArguments] = process.argv.slice(2);
 const runCommand = COMMANDS.get(commandName);
 if (!runCommand) {
   exitWithUsage(`Unknown command "${commandName}". Use one of: ${[...COMMANDS.keys()].join(', ')}`);
@@ -76,10 +85,11 @@ try {
   const settings = parseSettings(process.env);
   const systemClock = { now: () => new Date() };
   const log = createLogger(settings.LOG_LEVEL);
-  const services = createServices(settings, systemClock, log, PDF_THREAD_URL);
-  await runCommand(services, commandArgument);
+  const services = createServices(settings, systemClock, log, THREAD_URL);
+  await runCommand(services, commandArguments);
   await services.pool.end();
 } catch (error) {
+  if (error instanceof UsageError) exitWithUsage(error.message);
   console.error(error instanceof SettingsError ? error.message : error);
   process.exit(1);
 }

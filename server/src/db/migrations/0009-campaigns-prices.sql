@@ -69,4 +69,20 @@ create table prices (
 );
 create index on prices (date, sequence_number);
 
+-- How each market's price sheets are read.
+create table price_markets (
+  market_key text primary key,
+  market text not null,
+  mapping jsonb not null,
+  imported_at timestamptz not null
+);
+
+-- An uploaded file, kept while its editor maps and previews it.
+create table price_sheets (
+  id uuid primary key default gen_random_uuid(),
+  staff_id uuid not null references staff_members,
+  content bytea not null,
+  expires_at timestamptz not null default now() + interval '1 day'
+);
+
 create index on score_events (owner_id, sequence_number);

@@ -69,9 +69,9 @@ function validateDate(date: CalendarDate, today: CalendarDate): void {
   if (date > today) throw createInvalidInputError([{ path: 'date', message: 'futureDate' }]);
 }
 
-async function findOrCreateSeries(
+export async function findOrCreateSeries(
   trx: DatabaseTransaction,
-  { crop, market, grade }: PriceInput,
+  { crop, market, grade }: Pick<PriceInput, 'crop' | 'market' | 'grade'>,
 ): Promise<number> {
   // The update changes nothing, but unlike `do nothing` it returns the existing row.
   const { id } = await trx

@@ -15,7 +15,7 @@ import { applyStaffMove } from '../loans/staff-moves';
 import { recordAuditEntry } from './audit-log';
 
 export function createApplicationHandlers(
-  services: Pick<Services, 'db' | 'clock' | 'settings' | 'pdfRenderer' | 'archive'>,
+  services: Pick<Services, 'db' | 'clock' | 'settings' | 'threads' | 'archive'>,
 ): Handlers<typeof loanStaffRoutes> {
   const { db, clock, settings } = services;
   return {

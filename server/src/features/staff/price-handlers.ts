@@ -3,20 +3,23 @@ import type { staffPriceRoutes } from '@farm/core/prices/staff-routes';
 import { omit } from 'es-toolkit';
 
 import type { Handlers } from '../../http/handlers';
-import type { Services } from '../../services';
+import type { SheetServices } from '../prices/import/read-sheet';
 import { listAllPrices, readPrice } from '../prices/price-store';
 import { createPrice, deletePrice, updatePrice } from '../prices/price-writes';
 import { createAuditedWriter } from './audited-write';
+import { createPriceImportHandlers } from './price-import-handlers';
 
-export function createStaffPriceHandlers({
-  db,
-  clock,
-}: Pick<Services, 'db' | 'clock'>): Handlers<typeof staffPriceRoutes> {
+export function createStaffPriceHandlers(
+  services: SheetServices,
+): Handlers<typeof staffPriceRoutes> {
+  const { db, clock } = services;
   const runWrite = createAuditedWriter<StaffPrice>({ db, clock }, (price) =>
     omit(price, ['id', 'version']),
   );
 
   return {
+    ...createPriceImportHandlers(services),
+
     listAllPrices: ({ query }) => listAllPrices(db, query),
 
     getPrice: ({ params }) => readPrice(db, params.id),

@@ -1,0 +1,73 @@
+import type { SheetLayout } from '@farm/core/prices/mapping-schemas';
+import { MAX_SHEET_ROW_COUNT } from '@farm/core/prices/sheet-limits';
+import { maxBy } from 'es-toolkit';
+import Papa from 'papaparse';
+
+import { findHeader, type MappedColumn } from './columns';
+import { SheetError } from './sheet-error';
+import {
+  createRowLimitError,
+  createSheetRow,
+  HEADER_SEARCH_ROW_COUNT,
+  type SheetRow,
+} from './sheet-rows';
+
+const DELIMITERS = [';', '\t', ',', '|'] as const;
+const DELIMITER_LINE = /^"?sep=(.).*\n/i;
+/** Bounds the array that the parser allocates for one row. */
+const MAX_LINE_LENGTH = 100_000;
+/** A spreadsheet can save every row of its grid, however empty. */
+const MAX_GRID_ROW_COUNT = 2 ** 20;
+
+export function readCsv(
+  bytes: Uint8Array,
+  encoding: SheetLayout['encoding'],
+  columns: MappedColumn[],
+): SheetRow[] {
+  const fileText = decodeText(bytes, encoding).replace(/\r\n?/g, '\n');
+  for (const [line] of fileText.matchAll(/.+/g)) {
+    if (line.length > MAX_LINE_LENGTH) throw new SheetError({ cause: 'tooManyColumns' });
+  }
+  const text = fileText.replace(DELIMITER_LINE, '');
+  const delimiter = DELIMITER_LINE.exec(fileText)?.[1] ?? findDelimiter(text, columns);
+  return parseRows(text, delimiter);
+}
+
+function decodeText(bytes: Uint8Array, encoding: SheetLayout['encoding']): string {
+  try {
+    return new TextDecoder(encoding, { fatal: true }).decode(bytes);
+  } catch {
+    throw new SheetError({ cause: 'wrongEncoding', value: encoding });
+  }
+}
+
+/** Papa Parse's own guess counts fields, which a title or decimal commas mislead. */
+function findDelimiter(text: string, columns: MappedColumn[]): string {
+  return maxBy(DELIMITERS, (delimiter) => {
+    const options = { delimiter, skipEmptyLines: 'greedy' } as const;
+    const { data } = Papa.parse<string[]>(text.slice(0, MAX_LINE_LENGTH), options);
+    const rows = data.map((cells) => ({ cells }));
+    return findHeader(rows, columns).score;
+  });
+}
+
+function parseRows(text: string, delimiter: string): SheetRow[] {
+  const rows: SheetRow[] = [];
+  let rowNumber = 0;
+  Papa.parse<string[]>(text, {
+    delimiter,
+    newline: '\n',
+    // Fast mode splits the whole text before the first step, so no limit could stop it.
+    fastMode: false,
+    step: ({ data, errors }) => {
+      rowNumber += 1;
+      if (errors.length > 0) throw new SheetError({ cause: 'brokenQuotes', rowNumber });
+      const row = createSheetRow(data, rowNumber);
+      if (row) rows.push(row);
+      if (rows.length > MAX_SHEET_ROW_COUNT + HEADER_SEARCH_ROW_COUNT) throw createRowLimitError();
+      // The final line end yields one more empty row.
+      if (rowNumber > MAX_GRID_ROW_COUNT + 1) throw createRowLimitError();
+    },
+  });
+  return rows;
+}
