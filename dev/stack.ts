@@ -9,7 +9,7 @@ import { createWorkerJobs } from '@farm/server/worker';
 
 import { createAdjustableClock } from './adjustable-clock';
 import type { Environment } from './environment';
-import { PDF_THREAD_URL } from './pdf-thread-url';
+import { THREAD_URL } from './thread-url';
 import type { CaughtMessage, MessageListener } from './stand-ins/caught-message';
 import {
   getStandInEnvironment,
@@ -57,7 +57,7 @@ export async function startStack(options: StackOptions) {
     DATABASE_URL: options.databaseUrl,
   });
   const log = createLogger(settings.LOG_LEVEL, { write: options.writeLogLine });
-  const services = createServices(settings, clock, log, PDF_THREAD_URL);
+  const services = createServices(settings, clock, log, THREAD_URL);
 
   const api = await createApi(services);
   if (options.backOfficeDirectory) await serveBackOffice(api, options.backOfficeDirectory);

@@ -6,9 +6,11 @@ import packageJson from './package.json';
 
 await rm('dist', { recursive: true, force: true });
 await build({
-  entryPoints: ['src/entry/main.ts', 'src/entry/pdf-thread.ts'],
+  entryPoints: ['src/entry/main.ts', 'src/entry/thread.ts'],
   outdir: 'dist',
   bundle: true,
+  // Each thread task becomes a chunk, which only its own threads load.
+  splitting: true,
   platform: 'node',
   target: 'node20',
   format: 'esm',

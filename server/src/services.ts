@@ -8,10 +8,11 @@ import type { FileStore } from './features/activities/file-store';
 import type { MailSender, SmsSender } from './features/auth/message-senders';
 import type { ImageryProvider } from './features/imagery/imagery-provider';
 import type { PushSender } from './features/notifications/push-sender';
-import type { PdfRenderer } from './features/record/pdf/pdf-renderer';
 import type { SoilProvider } from './features/soil/soil-provider';
 import type { WeatherProvider } from './features/weather/weather-provider';
 import type { Settings } from './settings';
+import type { threadTasks } from './thread-tasks';
+import type { ThreadPools } from './threads/thread-pools';
 
 export interface BankClock extends Clock {
   /** The current calendar day in the bank's time zone. */
@@ -35,5 +36,5 @@ export interface Services {
   imagery: ImageryProvider;
   weather: WeatherProvider;
   soil: SoilProvider;
-  pdfRenderer: PdfRenderer;
+  threads: ThreadPools<typeof threadTasks>;
 }

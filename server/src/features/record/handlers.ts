@@ -18,7 +18,7 @@ const PDFS_PER_OWNER: RateLimit = {
 };
 
 export function createRecordHandlers(
-  services: MeteredWeatherServices & Pick<Services, 'pdfRenderer'>,
+  services: MeteredWeatherServices & Pick<Services, 'threads'>,
 ): Handlers<typeof recordRoutes> {
   const { db, clock, settings } = services;
 
@@ -40,7 +40,7 @@ export function createRecordHandlers(
       if (!season) throw createNotFoundError('season', seasonStart);
       const { displayName: producerName } = await readProfileRow(db, ownerId);
       const records = [{ ...record, seasons: [season] }];
-      return services.pdfRenderer.render({ records, language, producerName });
+      return services.threads.printRecordPdf({ records, language, producerName });
     },
   };
 }

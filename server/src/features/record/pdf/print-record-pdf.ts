@@ -22,7 +22,7 @@ pdfmake.setFonts({
 pdfmake.setUrlAccessPolicy(() => false);
 pdfmake.setLocalAccessPolicy((path) => Object.values(fontPaths).includes(path));
 
-/** Blocks its thread. The server calls it through `PdfRenderer`. */
-export function printRecordPdf(input: RecordPdfInput): Promise<Buffer> {
+/** Blocks its thread. The server calls it as a thread task. */
+export function printRecordPdf(input: RecordPdfInput): Promise<Uint8Array> {
   return pdfmake.createPdf(buildDocument(input)).getBuffer();
 }

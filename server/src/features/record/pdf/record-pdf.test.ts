@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { PDF_THREAD_URL } from '../../../../../dev/pdf-thread-url';
+import { THREAD_URL } from '../../../../../dev/thread-url';
 import { readPdfPages } from '../../../../../test/support/pdf-text';
 import {
   buildRecordedActivity,
@@ -8,10 +8,11 @@ import {
   buildRecordedZone,
   buildTestRecord,
 } from '../../../../../test/support/test-records';
-import { createPdfRenderer } from './pdf-renderer';
+import { threadTasks } from '../../../thread-tasks';
+import { createThreadPools } from '../../../threads/thread-pools';
 import type { RecordPdfInput } from './record-pdf-input';
 
-const renderer = createPdfRenderer(PDF_THREAD_URL);
+const threads = createThreadPools(threadTasks, THREAD_URL);
 
 async function renderPages(overrides: Partial<RecordPdfInput> = {}) {
   const defaults = {
@@ -19,7 +20,7 @@ async function renderPages(overrides: Partial<RecordPdfInput> = {}) {
     language: 'en' as const,
     producerName: 'Producer A',
   };
-  return readPdfPages(await renderer.render({ ...defaults, ...overrides }));
+  return readPdfPages(await threads.printRecordPdf({ ...defaults, ...overrides }));
 }
 
 function renderNotes(notes: string[]) {

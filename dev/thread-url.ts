@@ -1,0 +1,1 @@
+export const THREAD_URL = new URL('./thread.js', import.meta.url);
