@@ -52,8 +52,12 @@ function createParcelShapes({ polygon, problem }: ParcelOption, isSelected: bool
   const validAppearance = isSelected ? VALID_APPEARANCE : OTHER_FIELD_APPEARANCE;
   const appearance = problem ? INVALID_APPEARANCE : validAppearance;
   const { longitude, latitude } = computeCenter(polygon);
+  // As a line, because the engine omits a polygon whose crossing halves cancel to no area.
+  const geometry: MapShape['geometry'] = problem
+    ? { type: 'LineString', coordinates: polygon.coordinates[0] ?? [] }
+    : polygon;
   return [
-    { geometry: polygon, ...appearance },
+    { geometry, ...appearance },
     // The dot shows the state where neighbors share the outline, and stays visible at any zoom.
     { geometry: { type: 'Point', coordinates: [longitude, latitude] }, radius: 4, ...appearance },
   ];

@@ -60,7 +60,7 @@ export function isSelectedByDefault({ problem, match }: ParcelOption): boolean {
 
 export function isDrawable({ polygon }: Parcel): boolean {
   const positionCount = sum(polygon.coordinates, (ring) => ring.length);
-  return positionCount > 0 && positionCount <= MAX_DRAWN_POSITIONS;
+  return positionCount > 1 && positionCount <= MAX_DRAWN_POSITIONS;
 }
 
 /** The first limit that an account holding all of `fields` would exceed, or null. */

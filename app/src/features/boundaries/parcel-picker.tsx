@@ -10,6 +10,9 @@ import { ParcelRow } from './parcel-row';
 import { isDrawable, type ParcelOption } from './parcel-options';
 import { type SelectionProps, SelectionSummary } from './selection-summary';
 
+/** Keeps every parcel clear of the map's buttons, in dp. */
+const FIT_PADDING = 60;
+
 interface ParcelPickerProps extends SelectionProps {
   /** Hides the map and the list from screen readers. */
   isCovered: boolean;
@@ -60,7 +63,7 @@ function getParcelsCamera(parcels: ParcelOption[]): MapCamera {
   if (!firstPosition) return COUNTRY_CAMERA;
   const [longitude, latitude] = firstPosition;
   const firstBounds = { west: longitude, south: latitude, east: longitude, north: latitude };
-  return { bounds: positions.reduce(extendBounds, firstBounds) };
+  return { bounds: positions.reduce(extendBounds, firstBounds), padding: FIT_PADDING };
 }
 
 const styles = StyleSheet.create({ container: { flex: 1 }, list: { flex: 3 } });

@@ -38,7 +38,7 @@ export function ParcelRow({ parcel, isSelected, onToggle, onShowOnMap }: ParcelR
           {parcel.problem ? (
             <Icon name="alert-circle-outline" color="danger" size={28} />
           ) : (
-            <Icon name="check" color="mutedText" size={28} />
+            <Icon name="information-outline" color="mutedText" size={28} />
           )}
           <ParcelText parcel={parcel} />
         </View>

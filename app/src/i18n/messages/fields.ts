@@ -11,8 +11,8 @@ export const fieldMessages = {
     removePoint: { en: 'Remove point', tr: 'Noktayı sil' },
     clear: { en: 'Start over', tr: 'Baştan çiz' },
     startHint: {
-      en: 'Find your district, zoom in on your field and tap its corners in order.',
-      tr: 'İlçenizi bulun, tarlanıza yakınlaşın ve köşelerine sırayla dokunun.',
+      en: 'Find your field on the map, zoom in and tap its corners in order.',
+      tr: 'Tarlanızı haritada bulun, yakınlaşın ve köşelerine sırayla dokunun.',
     },
     drawHint: {
       en: 'Tap the next corner, or drag a point.',
