@@ -6,8 +6,8 @@ const RELATIONSHIPS = 'http://schemas.openxmlformats.org/officeDocument/2006/rel
 const SERIAL_EPOCH_MS = Date.UTC(1899, 11, 30);
 const DAY_MS = 86_400_000;
 
-/** A `Date` is stored as a formatted serial number, and `isoDate` as in Strict Open XML. */
-type XlsxValue = string | number | Date | { isoDate: string };
+/** A `Date` is stored as a formatted serial number. `d` is an ISO date cell, and `e` an error cell. */
+type XlsxValue = string | number | Date | { type: 'd' | 'e'; text: string };
 
 /** A minimal workbook with the given rows, of at most 26 columns, for each worksheet name. */
 export function buildXlsx(worksheets: Record<string, XlsxValue[][]>): Uint8Array {
@@ -53,5 +53,5 @@ function buildCell(value: XlsxValue, address: string): string {
   if (value instanceof Date) {
     return `<c r="${address}" s="1"><v>${(value.getTime() - SERIAL_EPOCH_MS) / DAY_MS}</v></c>`;
   }
-  return `<c r="${address}" t="d"><v>${value.isoDate}</v></c>`;
+  return `<c r="${address}" t="${value.type}"><v>${value.text}</v></c>`;
 }

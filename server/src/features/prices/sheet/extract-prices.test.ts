@@ -135,6 +135,22 @@ describe('an ambiguous value', () => {
   });
 });
 
+test.each(['2024;Şubat', '2024;FEB', '2024;2', '2024.0;2.0'])(
+  'the year and month %s are the first of February',
+  async (cells) => {
+    const date = { kind: 'yearMonth', yearColumn: 'Year', monthColumn: 'Month' };
+    const sheet = `Year;Month;Product;Unit;Price\n${cells};Wheat;kg;9.35`;
+    expect(await readOutcome(sheet, { date })).toEqual(['wheat 2024-02-01 9.35']);
+  },
+);
+
+test("a formula's error is not read as a day without a price", async () => {
+  const rows = [SHEET_HEADER, ['2024-02-01', 'Wheat', 'kg', { type: 'e', text: '#REF!' }]];
+  expect(await readOutcome(buildXlsx({ Prices: rows }))).toMatchObject([
+    { cause: 'invalidPrice', value: '#REF!' },
+  ]);
+});
+
 test('the chosen worksheet is read', async () => {
   const workbook = buildXlsx({ January: XLSX_ROWS.slice(0, 2), February: XLSX_ROWS });
   expect(await readOutcome(workbook, { worksheet: 'February' })).toEqual(EXPECTED);
@@ -142,7 +158,7 @@ test('the chosen worksheet is read', async () => {
 
 test("an ISO date cell keeps its day in the server's time zone", async () => {
   vi.stubEnv('TZ', 'Europe/Istanbul');
-  const rows = [SHEET_HEADER, [{ isoDate: '2024-02-01T00:00:00' }, 'Wheat', 'kg', 9.35]];
+  const rows = [SHEET_HEADER, [{ type: 'd', text: '2024-02-01T00:00:00' }, 'Wheat', 'kg', 9.35]];
   expect(await readOutcome(buildXlsx({ Prices: rows }))).toEqual(['wheat 2024-02-01 9.35']);
 });
 

@@ -15,7 +15,6 @@ import {
 
 const MAX_UNPACKED_BYTES = MAX_UNPACKED_SHEET_SIZE_MB * 1024 * 1024;
 const FILLED_ROW_END = '</c></row>';
-const ISO_DATE_CELL_TYPE = ' t="d"';
 
 export async function readXlsx(bytes: Uint8Array) {
   const worksheets = await repackWithinLimits(bytes)
@@ -38,7 +37,7 @@ async function repackWithinLimits(bytes: Uint8Array): Promise<Buffer> {
   for (const [path, content] of files) {
     if (!/\.(xml|rels)$/.test(path)) continue;
     checkRowCount(content);
-    zip.addBuffer(retypeIsoDates(content), path, { compress: false });
+    zip.addBuffer(retypeCellsAsText(content), path, { compress: false });
   }
   zip.end();
   return buffer(zip.outputStream);
@@ -53,10 +52,13 @@ function checkRowCount(xml: Buffer): void {
   }
 }
 
-/** read-excel-file parses such a cell in the process's time zone, which can change its day. */
-function retypeIsoDates(xml: Buffer): Buffer {
-  if (!xml.includes(ISO_DATE_CELL_TYPE)) return xml;
-  return Buffer.from(xml.toString().replaceAll(ISO_DATE_CELL_TYPE, ' t="str"'));
+/**
+ * read-excel-file reads an error cell (`e`) as empty, and an ISO date cell (`d`) in the process's
+ * time zone, which can change its day. Both are therefore read as text.
+ */
+function retypeCellsAsText(xml: Buffer): Buffer {
+  if (!xml.includes(' t="d"') && !xml.includes(' t="e"')) return xml;
+  return Buffer.from(xml.toString().replace(/ t="[de]"/g, ' t="str"'));
 }
 
 function toCell(value: Row[number]): SheetCell {

@@ -85,5 +85,6 @@ export function createRecordParser(records: SheetRecord[], options: ParseOptions
 }
 
 function getDateCell({ date, year, month }: SheetRecord) {
-  return year === '' ? date : `${year} ${month}`;
+  // Data tools export a whole number as `2024.0`.
+  return year === '' ? date : `${year} ${month}`.replace(/[.,]0\b/g, '');
 }
