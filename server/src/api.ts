@@ -6,6 +6,7 @@ import { createActivityHandlers } from './features/activities/handlers';
 import { createAnalysisHandlers } from './features/analysis/handlers';
 import { createAuthHandlers } from './features/auth/handlers';
 import { createProducerGuards } from './features/auth/producer-guards';
+import { createBoundaryHandlers } from './features/boundaries/handlers';
 import { createCampaignHandlers } from './features/campaigns/handlers';
 import { createFieldHandlers } from './features/fields/handlers';
 import { createImageryHandlers } from './features/imagery/handlers';
@@ -39,6 +40,7 @@ export async function createApi(services: Services): Promise<FastifyInstance> {
     ...createProfileHandlers(services),
     ...createScoreHandlers(services),
     ...createFieldHandlers(services),
+    ...createBoundaryHandlers(services),
     ...createActivityHandlers(services),
     ...createImageryHandlers(services),
     ...createAnalysisHandlers(services),

@@ -1,4 +1,5 @@
 import { ApiError, ConnectionError } from './client-errors';
+import { encodeMultipartBody, type NamedFile } from './multipart';
 import { problemSchema } from './problem';
 import {
   BINARY_CONTENT_TYPE,
@@ -74,6 +75,7 @@ async function sendRequest(route: Route, input: RequestInput, options: ApiClient
 
 function encodeBody(route: Route, { body }: RequestInput) {
   if (!route.body) return undefined;
+  if (route.upload?.isMultipart) return encodeMultipartBody((body as { file: NamedFile }).file);
   return route.upload
     ? { contentType: BINARY_CONTENT_TYPE, content: body as Uint8Array<ArrayBuffer> }
     : { contentType: 'application/json', content: JSON.stringify(body) };

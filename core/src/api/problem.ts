@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { activityProblems } from '../activities/problems';
 import { analysisProblems } from '../analysis/problems';
 import { authProblems } from '../auth/problems';
+import { boundaryFileProblems } from '../boundaries/problems';
 import { fieldProblems } from '../fields/problems';
 import { loanProblems } from '../loans/problems';
 import { profileProblems } from '../profile/problems';
@@ -25,6 +26,7 @@ export const problemStatuses = {
   ...generalProblems,
   ...authProblems,
   ...fieldProblems,
+  ...boundaryFileProblems,
   ...activityProblems,
   ...weatherProblems,
   ...analysisProblems,

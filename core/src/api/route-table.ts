@@ -1,6 +1,7 @@
 import { activityRoutes } from '../activities/routes';
 import { analysisRoutes } from '../analysis/routes';
 import { authRoutes } from '../auth/routes';
+import { boundaryRoutes } from '../boundaries/routes';
 import { campaignRoutes } from '../campaigns/routes';
 import { fieldRoutes } from '../fields/routes';
 import { imageryRoutes } from '../imagery/routes';
@@ -24,6 +25,7 @@ export const producerRoutes = {
   ...profileRoutes,
   ...scoreRoutes,
   ...fieldRoutes,
+  ...boundaryRoutes,
   ...activityRoutes,
   ...soilRoutes,
   ...imageryRoutes,

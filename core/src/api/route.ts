@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import type { StaffProblemCode } from '../staff/problems';
 import type { StaffRole } from '../staff/roles';
 import type { ProblemCode } from './problem';
 
@@ -16,6 +17,13 @@ export type RouteResponse =
   | { kind: 'page'; itemSchema: z.ZodType }
   | { kind: 'file'; contentType: string };
 
+export interface Upload {
+  maxBytes: number;
+  tooLargeCode: ProblemCode | StaffProblemCode;
+  /** When set, the route's `body` is `multipartBodySchema`, and otherwise `binaryBodySchema`. */
+  isMultipart?: boolean;
+}
+
 export interface Route {
   method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
   /** Path with `:name` segments, one for each key of `params`. */
@@ -25,8 +33,8 @@ export interface Route {
   params?: z.ZodType;
   query?: z.ZodType;
   body?: z.ZodType;
-  /** Set when the body is a file's bytes instead of JSON. `body` is then `binaryBodySchema`. */
-  upload?: { maxBytes: number; tooLargeCode: ProblemCode };
+  /** Set when the body is a file instead of JSON. */
+  upload?: Upload;
   /** Replaces the client's default timeout, for a response that is slow to build or download. */
   timeoutMs?: number;
   response: RouteResponse;
@@ -57,6 +65,8 @@ export type RouteResult<R extends Route> = R['response'] extends { schema: infer
       ? Uint8Array
       : // eslint-disable-next-line @typescript-eslint/no-invalid-void-type -- used only as a promise's result
         void;
+
+export const MAX_JSON_BYTES = 1024 * 1024;
 
 export const MAX_PAGE_SIZE = 1000;
 

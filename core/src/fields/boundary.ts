@@ -11,9 +11,9 @@ import {
 } from '../geometry/polygon';
 import { hasSelfCrossing, hasValidHoles } from '../geometry/topology';
 
-const MIN_RING_VERTICES = 3;
+export const MIN_RING_VERTICES = 3;
 /** Over all rings, holes included. */
-const MAX_VERTICES = 100;
+export const MAX_VERTICES = 100;
 /** Rings plus positions, repeated ones included. A larger input is refused before it is parsed. */
 const MAX_INPUT_ELEMENTS = 5000;
 const MIN_AREA_HA = 0.1;
@@ -21,16 +21,19 @@ const MAX_AREA_HA = 1000;
 /** Imagery is read over a field's bounds, which a sliver of valid area could stretch without limit. */
 const MAX_LENGTH_M = 20_000;
 
-export type BoundaryProblem =
-  | 'invalidPolygon'
-  | 'tooFewVertices'
-  | 'tooManyVertices'
-  | 'ringNotClosed'
-  | 'selfCrossing'
-  | 'invalidHole'
-  | 'areaTooSmall'
-  | 'areaTooLarge'
-  | 'boundaryTooLong';
+export const boundaryProblemSchema = z.enum([
+  'invalidPolygon',
+  'tooFewVertices',
+  'tooManyVertices',
+  'ringNotClosed',
+  'selfCrossing',
+  'invalidHole',
+  'areaTooSmall',
+  'areaTooLarge',
+  'boundaryTooLong',
+]);
+
+export type BoundaryProblem = z.infer<typeof boundaryProblemSchema>;
 
 /** The first rule of a field's boundary that `polygon` breaks, or null. */
 export function findBoundaryProblem(polygon: Polygon): BoundaryProblem | null {
@@ -45,10 +48,13 @@ export function findBoundaryProblem(polygon: Polygon): BoundaryProblem | null {
   if (hasSelfCrossing(boundary)) return 'selfCrossing';
   if (!hasValidHoles(boundary)) return 'invalidHole';
 
-  const areaHa = computeFieldAreaHa(boundary);
+  const areaProblem = findAreaProblem(computeFieldAreaHa(boundary));
+  return areaProblem ?? (isTooLong(boundary) ? 'boundaryTooLong' : null);
+}
+
+export function findAreaProblem(areaHa: number): BoundaryProblem | null {
   if (areaHa < MIN_AREA_HA) return 'areaTooSmall';
-  if (areaHa > MAX_AREA_HA) return 'areaTooLarge';
-  return isTooLong(boundary) ? 'boundaryTooLong' : null;
+  return areaHa > MAX_AREA_HA ? 'areaTooLarge' : null;
 }
 
 /** Rounded to a square meter, so that the limits apply to the figure that is stored. */

@@ -1,4 +1,7 @@
+import { z } from 'zod';
+
 import { idParamsSchema, type RouteTable } from '../api/route';
+import { fieldBatchSchema } from './field-batch';
 import { fieldSchema, fieldUpdateSchema, newFieldSchema, newSeasonSchema } from './schemas';
 
 export const fieldRoutes = {
@@ -9,6 +12,15 @@ export const fieldRoutes = {
     access: 'producer',
     body: newFieldSchema,
     response: { kind: 'json', schema: fieldSchema, status: 201 },
+  },
+  createFields: {
+    method: 'POST',
+    path: '/fields/batch',
+    summary: 'Adds all the given fields or none. A repeat with the same ids updates those fields',
+    access: 'producer',
+    body: fieldBatchSchema,
+    timeoutMs: 60_000,
+    response: { kind: 'json', schema: z.array(fieldSchema), status: 201 },
   },
   updateField: {
     method: 'PATCH',

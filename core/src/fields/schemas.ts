@@ -9,10 +9,10 @@ import { boundarySchema } from './boundary';
 import { seasonRecordSchema, seasonSchema } from './season';
 import { isSowingDateTooLate } from './season-edit';
 
-const MAX_NAME_LENGTH = 60;
+export const MAX_FIELD_NAME_LENGTH = 60;
 
 const fieldInputSchema = z.object({
-  name: createRequiredTextSchema(MAX_NAME_LENGTH),
+  name: createRequiredTextSchema(MAX_FIELD_NAME_LENGTH),
   crop: cropSchema,
   sowingDate: calendarDateSchema.nullish(),
   irrigated: z.boolean('required'),

@@ -42,7 +42,8 @@ export function computeCenter(polygon: Polygon): Coordinates {
 /** Makes a polygon across the antimeridian continuous, for planar tests: -179 becomes 181. */
 export function unwrapLongitudes(polygon: Polygon): Polygon {
   const longitudes = polygon.coordinates.flat().map(([longitude]) => longitude);
-  if (Math.max(...longitudes) - Math.min(...longitudes) <= 180) return polygon;
+  const [firstLongitude = 0] = longitudes;
+  if (longitudes.every((longitude) => Math.abs(longitude - firstLongitude) <= 180)) return polygon;
   const coordinates = polygon.coordinates.map((ring) =>
     ring.map(([longitude, latitude]): Position => [
       longitude < 0 ? longitude + 360 : longitude,

@@ -3,7 +3,7 @@ import geographicLib from 'geographiclib-geodesic';
 import type { Polygon, Position, Ring } from './polygon';
 
 const { WGS84 } = geographicLib.Geodesic;
-const SQUARE_METERS_PER_HECTARE = 10_000;
+export const SQUARE_METERS_PER_HECTARE = 10_000;
 
 /** The area on the WGS 84 ellipsoid, less the holes. Rings may have either winding. */
 export function computeAreaHa({ coordinates: [outerRing = [], ...holes] }: Polygon): number {

@@ -20,6 +20,11 @@ export function hasValidHoles(polygon: Polygon): boolean {
   );
 }
 
+/** A linear test for rings that do not cross. It takes two vertices, since one may touch the ring. */
+export function isHoleStartInside(hole: Ring, outerRing: Ring): boolean {
+  return hasVertexInside(hole.slice(0, 2), outerRing);
+}
+
 function areRingsDisjoint(first: Ring, second: Ring): boolean {
   return (
     !areRingsCrossing(first, second) &&

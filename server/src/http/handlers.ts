@@ -32,9 +32,14 @@ export type HandlerRequest<R extends Route> = ParsedRouteInput<R> & {
   clientAddress: string;
 };
 
-/** A file's handler may return a stream in place of the bytes. */
+/**
+ * A file's handler may return a stream in place of the bytes. An upload's handler may return JSON
+ * that a thread has already serialized, since its size follows the upload's.
+ */
 type HandlerResult<R extends Route> =
-  RouteResult<R> | (R['response'] extends { kind: 'file' } ? Readable : never);
+  | RouteResult<R>
+  | (R['response'] extends { kind: 'file' } ? Readable : never)
+  | (R extends { upload: object; response: { kind: 'json' } } ? Uint8Array : never);
 
 /** One handler for each route of `Table`. */
 export type Handlers<Table extends RouteTable> = {

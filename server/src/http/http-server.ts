@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { MAX_JSON_BYTES } from '@farm/core/api/route';
 import compress from '@fastify/compress';
 import helmet from '@fastify/helmet';
 import swagger from '@fastify/swagger';
@@ -16,7 +17,6 @@ import { allowEmptyBodies } from './empty-body';
 import { ProblemError } from './problem-error';
 import { sendProblem } from './send-problem';
 
-const MAX_JSON_BYTES = 1024 * 1024;
 const REQUEST_TIMEOUT_MS = 5 * 60_000;
 
 /** A Fastify server with validation, limits, headers and errors set up, and no routes yet. */

@@ -1,4 +1,5 @@
-import { problemSchema, type ProblemCode } from '@farm/core/api/problem';
+import { MULTIPART_CONTENT_TYPE } from '@farm/core/api/multipart';
+import { problemSchema } from '@farm/core/api/problem';
 import {
   BINARY_CONTENT_TYPE,
   getSuccessStatus,
@@ -18,13 +19,11 @@ import { z } from 'zod';
 
 import type { AccessGuards, Handlers } from './handlers';
 import { ProblemError } from './problem-error';
+import { registerUploadRoute } from './upload-routes';
 
 declare module 'fastify' {
   interface FastifyRequest {
     caller: unknown;
-  }
-  interface FastifyContextConfig {
-    tooLargeCode?: ProblemCode;
   }
 }
 
@@ -66,22 +65,6 @@ export function registerRoutes<Table extends RouteTable>(
   }
 }
 
-/** The route has a scope of its own, in which a body of any content type arrives as bytes. */
-function registerUploadRoute(
-  server: FastifyInstance,
-  options: RouteOptions,
-  { maxBytes, tooLargeCode }: NonNullable<Route['upload']>,
-): void {
-  server.register((scope, _options, done) => {
-    scope.removeAllContentTypeParsers();
-    scope.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, body, onParsed) =>
-      onParsed(null, body),
-    );
-    scope.route({ ...options, bodyLimit: maxBytes, config: { tooLargeCode } });
-    done();
-  });
-}
-
 function readBearerToken(request: FastifyRequest): string {
   const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
   if (!token) {
@@ -95,7 +78,7 @@ function sendResult({ response }: Route, result: unknown, reply: FastifyReply): 
     case 'empty':
       return reply.send();
     case 'json':
-      return reply.send(result);
+      return reply.type('application/json; charset=utf-8').send(result);
     case 'file':
       return reply.type(response.contentType).send(result);
     case 'page':
@@ -123,7 +106,9 @@ function buildSchema(name: string, route: Route): FastifySchema {
     ...(route.params && { params: route.params }),
     ...(route.query && { querystring: route.query }),
     ...(route.body && { body: route.body }),
-    ...(route.upload && { consumes: [BINARY_CONTENT_TYPE] }),
+    ...(route.upload && {
+      consumes: [route.upload.isMultipart ? MULTIPART_CONTENT_TYPE : BINARY_CONTENT_TYPE],
+    }),
     response: {
       [getSuccessStatus(route)]: buildResponseSchema(route),
       default: { content: { 'application/problem+json': { schema: problemSchema } } },

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { createPlainImage } from '../../support/test-activities';
-import { buildFieldInput } from '../../support/test-fields';
+import { buildFieldInput, createRectangle } from '../../support/test-fields';
 import { type AccessCase, type AccessCases, fieldCase } from './access-case';
 
 const PASSWORD = 'correct horse';
@@ -48,6 +48,18 @@ export const producerCases: AccessCases = {
   createField: {
     scope: 'owned',
     buildInput: ({ field }) => ({ body: buildFieldInput({ id: field.id, name: 'Renamed' }) }),
+  },
+  createFields: {
+    scope: 'owned',
+    buildInput: ({ field }) => ({
+      body: { fields: [buildFieldInput({ id: field.id, name: 'Imported' })] },
+    }),
+  },
+  readBoundaries: {
+    scope: 'signedIn',
+    buildInput: () => ({
+      body: { file: { name: 'field.json', bytes: Buffer.from(JSON.stringify(createRectangle())) } },
+    }),
   },
   updateField: {
     scope: 'owned',

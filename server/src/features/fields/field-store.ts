@@ -62,6 +62,19 @@ export function readOwnedField(db: Database, ownerId: string, id: string): Promi
   );
 }
 
+/** In the order of `ids`. A field that is missing or belongs to another owner is left out. */
+export function readOwnedFields(
+  db: Database,
+  ownerId: string,
+  ids: string[],
+): Promise<StoredField[]> {
+  return selectFields(db)
+    .where('fields.ownerId', '=', ownerId)
+    .where('fields.id', '=', sql<string>`any(${ids})`)
+    .orderBy(sql`array_position(${ids}::uuid[], fields.id)`)
+    .execute();
+}
+
 export function selectOwnedField(db: Database, ownerId: string, id: string) {
   return selectFields(db).where('fields.ownerId', '=', ownerId).where('fields.id', '=', id);
 }

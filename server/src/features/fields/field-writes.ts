@@ -1,4 +1,5 @@
-import type { FieldUpdate, NewField, NewSeason } from '@farm/core/fields/schemas';
+import type { IdentifiedField } from '@farm/core/fields/field-batch';
+import type { FieldUpdate, NewSeason } from '@farm/core/fields/schemas';
 import { getCurrentRecord } from '@farm/core/fields/season';
 import { planNewSeason, planSeasonEdit } from '@farm/core/fields/season-edit';
 import { isSamePolygon } from '@farm/core/geometry/polygon';
@@ -10,37 +11,57 @@ import { enqueueJob } from '../../jobs/enqueue-job';
 import { reversePoints } from '../score/ledger';
 import { buildBoundaryColumns } from './boundary-columns';
 import { bumpFieldRevisions } from './field-revisions';
-import type { StoredField } from './field-store';
+import { readOwnedFields, type StoredField } from './field-store';
 import { assertHoldingLimits, awardFieldPoints } from './holdings';
 import { savePastArea } from './past-areas';
 import { saveSeason } from './save-season';
 import type { WriteContext } from './write-runner';
 
-export async function insertField(
+/** Inserts the fields whose ids are new, and updates the others. */
+export async function saveFields(context: WriteContext, fields: IdentifiedField[]): Promise<void> {
+  const ids = fields.map(({ id }) => id);
+  const storedFields = await readOwnedFields(context.trx, context.ownerId, ids);
+  const storedFieldsById = new Map(storedFields.map((field) => [field.id, field]));
+  for (const field of fields) {
+    const storedField = storedFieldsById.get(field.id);
+    // After a lost reply, the form may have been edited before it is saved again.
+    if (storedField) await updateField(context, storedField, field);
+  }
+  const newFields = fields.filter(({ id }) => !storedFieldsById.has(id));
+  if (newFields.length > 0) await insertFields(context, newFields);
+}
+
+async function insertFields(
   { trx, ownerId, clock }: WriteContext,
-  id: string,
-  { name, crop, sowingDate = null, irrigated, polygon }: NewField,
+  fields: IdentifiedField[],
 ): Promise<void> {
   const now = clock.now();
-  await trx
+  const insertedRows = await trx
     .insertInto('fields')
-    .values({
-      id,
-      ownerId,
-      name,
-      irrigated,
-      ...buildBoundaryColumns(polygon),
-      createdAt: now,
-      updatedAt: now,
-    })
+    .values(
+      fields.map(({ id, name, irrigated, polygon }) => ({
+        id,
+        ownerId,
+        name,
+        irrigated,
+        ...buildBoundaryColumns(polygon),
+        createdAt: now,
+        updatedAt: now,
+      })),
+    )
     .onConflict((conflict) => conflict.column('id').doNothing())
     .returning('id')
-    .executeTakeFirstOrThrow(
-      () => new ProblemError('notFound', `Field id ${id} is not available; send a new id`),
-    );
+    .execute();
+  const insertedIds = new Set(insertedRows.map(({ id }) => id));
+  const takenId = fields.find(({ id }) => !insertedIds.has(id))?.id;
+  if (takenId) {
+    throw new ProblemError('notFound', `Field id ${takenId} is not available; send a new id`);
+  }
   await assertHoldingLimits(trx, ownerId);
-  const firstSeason = planSeasonEdit([], { crop, sowingDate }, clock.getToday());
-  await saveSeason(trx, { id, ownerId, seasons: [] }, firstSeason);
+  for (const { id, crop, sowingDate = null } of fields) {
+    const firstSeason = planSeasonEdit([], { crop, sowingDate }, clock.getToday());
+    await saveSeason(trx, { id, ownerId, seasons: [] }, firstSeason);
+  }
   await awardFieldPoints(trx, ownerId, now);
   await enqueueHistoryRead(trx);
 }

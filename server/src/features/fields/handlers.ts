@@ -4,8 +4,8 @@ import type { fieldRoutes } from '@farm/core/fields/routes';
 
 import type { Handlers } from '../../http/handlers';
 import type { Services } from '../../services';
-import { readOwnedField, selectOwnedField, toField } from './field-store';
-import { deleteField, insertField, startSeason, updateField } from './field-writes';
+import { readOwnedField, readOwnedFields, toField } from './field-store';
+import { deleteField, saveFields, startSeason, updateField } from './field-writes';
 import { createWriteRunner, type WriteContext } from './write-runner';
 
 export function createFieldHandlers({
@@ -22,11 +22,17 @@ export function createFieldHandlers({
     createField: ({ caller: { ownerId }, body }) =>
       runWrite(ownerId, async (context) => {
         const id = body.id ?? randomUUID();
-        const existingField = await selectOwnedField(context.trx, ownerId, id).executeTakeFirst();
-        // After a lost reply, the form may have been edited before it is saved again.
-        if (existingField) await updateField(context, existingField, body);
-        else await insertField(context, id, body);
+        await saveFields(context, [{ ...body, id }]);
         return readSavedField(context, id);
+      }),
+
+    createFields: ({ caller: { ownerId }, body: { fields } }) =>
+      runWrite(ownerId, async (context) => {
+        await saveFields(context, fields);
+        const ids = fields.map(({ id }) => id);
+        const savedFields = await readOwnedFields(context.trx, ownerId, ids);
+        const today = clock.getToday();
+        return savedFields.map((field) => toField(field, today));
       }),
 
     updateField: ({ caller: { ownerId }, params: { id }, body }) =>

@@ -1,12 +1,11 @@
+import { MAX_FIELD_COUNT } from '@farm/core/fields/field-batch';
+import { MAX_TOTAL_AREA_HA } from '@farm/core/fields/total-area-limit';
 import { MAX_SCORED_FIELDS } from '@farm/core/score/score-rules';
 import { sql } from 'kysely';
 
 import type { DatabaseTransaction } from '../../db/database';
 import { ProblemError } from '../../http/problem-error';
 import { awardPoints } from '../score/ledger';
-
-const MAX_FIELD_COUNT = 500;
-const MAX_TOTAL_AREA_HA = 20_000;
 
 /** Runs after the write, which the thrown error rolls back. */
 export async function assertHoldingLimits(
