@@ -65,7 +65,7 @@ export function ChoiceSelect<const Value>({
   );
 }
 
-/** A saved column name also matches a header in another letter case. */
+/** A saved column name also matches a header with other letter case, spacing or punctuation. */
 function toChoiceKey(value: unknown): string {
-  return foldText(hashKey([value]));
+  return foldText(hashKey([value])).replace(/[\s_.:*-]/g, '');
 }

@@ -6,7 +6,7 @@ import { useText } from '../../../i18n/use-text';
 import { type PlainColumn, PlainTable } from '../../../ui/plain-table';
 import { useRowPages } from '../../../ui/use-row-pages';
 
-const PAGE_SIZE = 25;
+const PAGE_SIZE = 10;
 
 interface PriceTableProps {
   group: ImportPreview['added'];

@@ -22,7 +22,10 @@ interface SamplePanelProps {
 export function SamplePanel({ inspection, layout }: SamplePanelProps) {
   const t = useText();
   const rolesByColumn = getColumnRoles(layout);
-  const roles = inspection.columns.map((column) => rolesByColumn.get(column));
+  // Matched columns come first, because a wide sheet would scroll them out of view.
+  const columns = inspection.columns
+    .map((name, index) => ({ name, index, role: rolesByColumn.get(name) }))
+    .sort((first, second) => Number(!first.role) - Number(!second.role));
   const getCellStyle = (role?: ColumnRole) =>
     role ? { bgcolor: 'action.hover', color: 'text.primary' } : { color: 'text.secondary' };
 
@@ -38,12 +41,10 @@ export function SamplePanel({ inspection, layout }: SamplePanelProps) {
           <TableHead>
             <TableRow>
               <TableCell>{t('priceImport.row')}</TableCell>
-              {inspection.columns.map((column, index) => (
-                <TableCell key={column} sx={getCellStyle(roles[index])}>
-                  {roles[index] && (
-                    <Chip size="small" color="primary" label={t(`priceMapping.${roles[index]}`)} />
-                  )}
-                  <div>{column}</div>
+              {columns.map(({ name, role }) => (
+                <TableCell key={name} sx={getCellStyle(role)}>
+                  {role && <Chip size="small" color="primary" label={t(`priceMapping.${role}`)} />}
+                  <div>{name}</div>
                 </TableCell>
               ))}
             </TableRow>
@@ -52,9 +53,9 @@ export function SamplePanel({ inspection, layout }: SamplePanelProps) {
             {inspection.sampleRows.map(({ rowNumber, cells }, rowIndex) => (
               <TableRow key={rowIndex}>
                 <TableCell sx={getCellStyle()}>{rowNumber}</TableCell>
-                {cells.map((cell, index) => (
-                  <TableCell key={index} sx={getCellStyle(roles[index])}>
-                    {cell}
+                {columns.map(({ index, role }) => (
+                  <TableCell key={index} sx={getCellStyle(role)}>
+                    {cells[index]}
                   </TableCell>
                 ))}
               </TableRow>
