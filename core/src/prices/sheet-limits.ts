@@ -1,6 +1,6 @@
 export const MAX_SHEET_SIZE_MB = 20;
 export const MAX_SHEET_BYTES = MAX_SHEET_SIZE_MB * 1024 * 1024;
-/** Holds `MAX_SHEET_ROW_COUNT` rows of about a dozen columns as XLSX. */
+/** The XML of an XLSX file takes 30 to 60 bytes a cell. */
 export const MAX_UNPACKED_SHEET_SIZE_MB = 100;
 /** Rows below the header that are not empty. */
 export const MAX_SHEET_ROW_COUNT = 200_000;
