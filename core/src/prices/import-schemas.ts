@@ -66,7 +66,7 @@ export const importRequestSchema = previewRequestSchema.extend({
 
 export type ImportRequest = z.infer<typeof importRequestSchema>;
 
-export const SKIP_REASONS = [
+const SKIP_REASONS = [
   'newProduct',
   'ignoredProduct',
   'soldByPiece',
