@@ -2,7 +2,7 @@
 const FEATURE_LAYERS = [
   ['system', 'auth', 'score', 'notifications', 'weather', 'soil'],
   ['prices', 'campaigns', 'benefits', 'fields'],
-  ['activities', 'imagery', 'alerts'],
+  ['activities', 'imagery', 'alerts', 'boundaries'],
   ['analysis'],
   ['zones'],
   ['record'],
