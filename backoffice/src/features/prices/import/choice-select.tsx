@@ -1,4 +1,4 @@
-import { foldText } from '@farm/core/text/fold-text';
+import { toColumnKey } from '@farm/core/prices/column-key';
 import { MenuItem, TextField, Typography } from '@mui/material';
 import { hashKey } from '@tanstack/react-query';
 
@@ -67,5 +67,5 @@ export function ChoiceSelect<const Value>({
 
 /** A saved column name also matches a header with other letter case, spacing or punctuation. */
 function toChoiceKey(value: unknown): string {
-  return foldText(hashKey([value])).replace(/[\s_.:*-]/g, '');
+  return toColumnKey(hashKey([value]));
 }

@@ -1,5 +1,5 @@
+import { toColumnKey } from '@farm/core/prices/column-key';
 import type { SheetInspection } from '@farm/core/prices/import-schemas';
-import { foldText } from '@farm/core/text/fold-text';
 
 import { HEADER_SEARCH_ROW_COUNT, isNumericCell, type SheetCell } from './sheet-rows';
 
@@ -26,11 +26,6 @@ export interface MappedColumn {
 /** The score of a row that has every mapped column. */
 export const COMPLETE_HEADER_SCORE = Infinity;
 const KNOWN_NAME_SCORE = 1000;
-
-/** `MAL_ADI`, `Mal Adı` and `MalAdi` have the same key. */
-export function toColumnKey(name: SheetCell): string {
-  return foldText(String(name)).replace(/[\s_.:*-]/g, '');
-}
 
 export function findColumnIndexes(header: SheetCell[], name: string): number[] {
   const key = toColumnKey(name);

@@ -1,4 +1,5 @@
 import type { CalendarDate } from '@farm/core/calendar/calendar-date';
+import { toColumnKey } from '@farm/core/prices/column-key';
 import type {
   InspectionRequest,
   SheetInspection,
@@ -7,7 +8,7 @@ import type {
 import { foldText } from '@farm/core/text/fold-text';
 import { compact, memoize, uniq, uniqBy } from 'es-toolkit';
 
-import { findColumnIndexes, toColumnKey } from './columns';
+import { findColumnIndexes } from './columns';
 import { parseDateCell } from './parse-date-cell';
 import { checkProductCount, isTotalLabel, suggestProduct } from './product-names';
 import { readTable, type SheetTable } from './read-table';

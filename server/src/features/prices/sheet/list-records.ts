@@ -1,6 +1,7 @@
+import { toColumnKey } from '@farm/core/prices/column-key';
 import { isEqual, uniqWith } from 'es-toolkit';
 
-import { type ColumnRole, findColumnIndexes, type MappedColumn, toColumnKey } from './columns';
+import { type ColumnRole, findColumnIndexes, type MappedColumn } from './columns';
 import type { SheetTable } from './read-table';
 import { SheetError } from './sheet-error';
 import { isNumericCell, type SheetCell, type SheetRow } from './sheet-rows';
