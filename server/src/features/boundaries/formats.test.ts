@@ -41,6 +41,7 @@ test.each([
   ['GeoJSON in UTF-16', Buffer.from(`\uFEFF${JSON.stringify(POLYGON)}`, 'utf16le')],
   ['KML', KML],
   ['KML with spaces after commas', KML.replaceAll(',', ', ')],
+  ['KML with a space before a comma', KML.replace(String(RING[2]), RING[2].join(' ,'))],
   ['KMZ', buildZip({ 'doc.kml': KML, 'files/icon.png': 'image' })],
   ['a shapefile in a subdirectory', buildZip({ 'x/a.shp': SHP, 'x/a.prj': WGS84_PRJ })],
   ['a shapefile with upper-case names', buildZip({ 'A.SHP': SHP, 'A.PRJ': WGS84_PRJ })],
@@ -88,6 +89,24 @@ test.each([
   await expect(readContent(content)).rejects.toMatchObject({ code });
 });
 
+describe('KML', () => {
+  test.each([
+    ['a corner that is not a number', 'invalidPolygon', RING.with(2, [NaN, NaN])],
+    ['two corners in one tuple', 'invalidPolygon', RING.toSpliced(1, 2, [...RING[1], ...RING[2]])],
+    ['only two corners', 'tooFewVertices', RING.slice(0, 2)],
+  ])('a polygon with %s is listed as %s', async (_fault, problem, ring) => {
+    const parcels = await readContent(buildKml([ring, OTHER_RING]));
+    expect(parcels).toMatchObject([{ problem }, { problem: undefined }]);
+  });
+
+  test('a hole may precede the outer ring', async () => {
+    const hole = createSquareRing([32.7505, 37.5005], 0.0005);
+    const innerBoundary = `<innerBoundaryIs><LinearRing><coordinates>${hole.join(' ')}</coordinates></LinearRing></innerBoundaryIs>`;
+    const kml = KML.replace('<Polygon>', `<Polygon>${innerBoundary}`);
+    expect(await readRingLists(kml)).toEqual([[RING, hole]]);
+  });
+});
+
 describe('GPX', () => {
   const walk = createRadialRing(90);
 
@@ -99,6 +118,11 @@ describe('GPX', () => {
     expect(await readContent(content)).toMatchObject([
       { areaHa: expect.closeTo(3.14, 2), problem: undefined },
     ]);
+  });
+
+  test.each([0, 2])('a track whose point %i has no position is invalid', async (index) => {
+    const parcels = await readContent(buildGpxTrack([RING.with(index, [NaN, NaN])]));
+    expect(parcels).toMatchObject([{ problem: 'invalidPolygon' }]);
   });
 
   test('an open track is listed as not closed', async () => {

@@ -5,6 +5,7 @@ import { DOMParser } from '@xmldom/xmldom';
 import type { Geometry } from 'geojson';
 
 import { WGS84 } from './coordinate-system';
+import { normalizeGpx, normalizeKml } from './normalize-xml';
 import { listShapes, type Shape } from './read-geojson';
 
 /** A walk around a field ends near its start, but never exactly on it. */
@@ -25,16 +26,14 @@ export function readXml(text: string): Shape[] | null {
 }
 
 function readKml(document: Document): Shape[] {
-  // Google Earth allows a space after a tuple's commas, and togeojson would drop such a tuple.
-  for (const element of Array.from(document.getElementsByTagName('coordinates'))) {
-    element.textContent = element.textContent.replace(/,\s+/g, ',');
-  }
+  normalizeKml(document);
   return kml(document)
     .features.filter(({ properties }) => properties?.['@geometry-type'] !== 'groundoverlay')
     .flatMap((feature) => listShapes(feature));
 }
 
 function readGpx(document: Document): Shape[] {
+  normalizeGpx(document);
   return gpx(document).features.flatMap(({ geometry, properties }) => {
     const segments = listSegments(geometry);
     // A receiver starts a new segment after each pause in one walk.
