@@ -65,6 +65,12 @@ test.each([
   expect(await readOutcome(bytes)).toEqual([{ cause: 'wrongEncoding', value: 'utf-8' }]);
 });
 
+test('UTF-8 is refused when Windows-1254 is chosen', async () => {
+  expect(await readOutcome(CLEAN, { encoding: 'windows-1254' })).toEqual([
+    { cause: 'wrongEncoding', value: 'windows-1254' },
+  ]);
+});
+
 test.each([
   ['01/02/2024;Wheat;kg;9', { cause: 'ambiguousDate', column: 'Date', value: '01/02/2024' }],
   ['2024-02-02;Wheat;kg;1.234', { cause: 'ambiguousPrice', column: 'Price', value: '1.234' }],

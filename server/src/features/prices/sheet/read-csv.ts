@@ -1,6 +1,8 @@
+import { isAscii, isUtf8 } from 'node:buffer';
+
 import type { SheetLayout } from '@farm/core/prices/mapping-schemas';
 import { MAX_SHEET_ROW_COUNT } from '@farm/core/prices/sheet-limits';
-import { maxBy } from 'es-toolkit';
+import { attempt, maxBy } from 'es-toolkit';
 import Papa from 'papaparse';
 
 import { findHeader, type MappedColumn } from './columns';
@@ -34,11 +36,11 @@ export function readCsv(
 }
 
 function decodeText(bytes: Uint8Array, encoding: SheetLayout['encoding']): string {
-  try {
-    return new TextDecoder(encoding, { fatal: true }).decode(bytes);
-  } catch {
-    throw new SheetError({ cause: 'wrongEncoding', value: encoding });
-  }
+  const [, text] = attempt(() => new TextDecoder(encoding, { fatal: true }).decode(bytes));
+  // Windows-1254 decodes any bytes, and would garble every Turkish letter of a UTF-8 file.
+  const isGarbled = encoding === 'windows-1254' && isUtf8(bytes) && !isAscii(bytes);
+  if (text === null || isGarbled) throw new SheetError({ cause: 'wrongEncoding', value: encoding });
+  return text;
 }
 
 /** Papa Parse's own guess counts fields, which a title or decimal commas mislead. */
