@@ -12,6 +12,12 @@ export type DatabaseTransaction = Transaction<DB>;
 
 const CONNECT_TIMEOUT_MS = 10_000;
 
+// A machine that loses power closes no connection. With these, PostgreSQL releases its locks after
+// a minute instead of the system's default of two hours.
+const SERVER_KEEPALIVE_OPTIONS =
+  '-c tcp_keepalives_idle=30 -c tcp_keepalives_interval=10 -c tcp_user_timeout=60000';
+const CLIENT_KEEPALIVE_DELAY_MS = 30_000;
+
 export function createPool(url: string, maxConnections: number, log: Logger): pg.Pool {
   const types = new pg.TypeOverrides();
   // A calendar date must not pass through a Date, which would tie it to the process's time zone.
@@ -23,6 +29,8 @@ export function createPool(url: string, maxConnections: number, log: Logger): pg
     max: maxConnections,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     keepAlive: true,
+    keepAliveInitialDelayMillis: CLIENT_KEEPALIVE_DELAY_MS,
+    options: SERVER_KEEPALIVE_OPTIONS,
     types,
   });
   // A lost connection emits 'error', which ends the process unless it has a listener.

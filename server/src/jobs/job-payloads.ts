@@ -2,6 +2,8 @@ type NoPayload = Record<string, never>;
 
 /** Every job by name. A feature reaches one that it may not import by queueing that one's job. */
 export interface JobPayloads {
+  /** Makes the jobs of dead workers available to the living ones. */
+  unlockAbandonedJobs: NoPayload;
   /** Deletes expired codes, sessions and rate limit counters. */
   purgeExpiredCredentials: NoPayload;
   /** Deletes the stored files that no record refers to. */
@@ -16,8 +18,6 @@ export interface JobPayloads {
   readImageryItem: { itemId: string };
   /** Brings zones up to date after the fields' scenes, boundary or seasons changed. */
   updateZones: { fieldIds: string[] };
-  /** Makes the likely cause of the fields' zones due again, after their irrigations changed. */
-  invalidateZoneCauses: { fieldIds: string[] };
   /** Works out the likely cause of the fields' zones from the water balance. */
   updateZoneCauses: { fieldIds: string[] };
   /** Queues unfinished zone work, and closes zones that are out of date. */

@@ -1,7 +1,8 @@
 import type { JobName, JobPayloads } from './job-payloads';
 
 /** Each pool has its own workers, so a backlog or a slow provider in one never delays another. */
-export type WorkerPool = 'general' | 'imagery' | 'fieldHistory' | 'weather' | 'push';
+export type WorkerPool =
+  'general' | 'imagery' | 'fieldHistory' | 'zones' | 'weather' | 'alerts' | 'push' | 'files';
 
 export interface Job<Payload> {
   pool: WorkerPool;

@@ -94,3 +94,21 @@ create trigger request_zone_rebuild_for_new_row after insert or update of date, 
 create trigger request_zone_rebuild_for_old_row after delete or update of is_final_harvest
   on activities for each row when (old.is_final_harvest)
   execute function request_zone_rebuild_for_harvest();
+
+-- A logged irrigation changes the water balance. A trigger, so that the sweep finds the zones even
+-- if the job that the write queued is lost.
+create function request_zone_causes() returns trigger language plpgsql as $$
+begin
+  update zones set moisture_request_id = gen_random_uuid()
+    from fields
+    where fields.id = coalesce(new.field_id, old.field_id) and irrigated and field_id = fields.id;
+  return null;
+end $$;
+
+create trigger request_zone_causes_for_new_row after insert or update of type, date, qty, unit
+  on activities for each row when (new.type = 'irrigation')
+  execute function request_zone_causes();
+
+create trigger request_zone_causes_for_old_row after delete or update of type
+  on activities for each row when (old.type = 'irrigation')
+  execute function request_zone_causes();

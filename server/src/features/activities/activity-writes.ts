@@ -155,6 +155,6 @@ async function enqueueZoneJobs(
     await enqueueJob(trx, 'updateZones', { fieldIds: [fieldId] });
   }
   if (versions.some(({ type }) => type === 'irrigation')) {
-    await enqueueJob(trx, 'invalidateZoneCauses', { fieldIds: [fieldId] });
+    await enqueueJob(trx, 'updateZoneCauses', { fieldIds: [fieldId] });
   }
 }

@@ -7,8 +7,8 @@ export function createActivityJobs(
 ): Jobs<'purgeOrphanFiles'> {
   return {
     purgeOrphanFiles: {
-      pool: 'general',
-      schedule: '*/15 * * * *',
+      pool: 'files',
+      schedule: '*/5 * * * *',
       run: () => purgeOrphanFiles(services),
     },
   };

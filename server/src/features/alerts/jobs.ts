@@ -6,15 +6,13 @@ import { checkClimate } from './check-climate';
 
 /** In the bank's time zone. */
 const CHECK_START_HOUR = 6;
-/** Ahead of any backlog of zone causes, which use the same workers. */
-const CHECK_PRIORITY = -1;
 
 type AlertServices = WeatherServices & Pick<Services, 'settings'>;
 
 export function createAlertJobs(services: AlertServices): Jobs<'checkClimate' | 'sweepAlerts'> {
   return {
-    checkClimate: { pool: 'weather', run: () => checkClimate(services) },
-    sweepAlerts: { pool: 'general', schedule: '*/15 * * * *', run: () => sweepAlerts(services) },
+    checkClimate: { pool: 'alerts', run: () => checkClimate(services) },
+    sweepAlerts: { pool: 'alerts', schedule: '*/5 * * * *', run: () => sweepAlerts(services) },
   };
 }
 
@@ -27,7 +25,7 @@ async function sweepAlerts({ db, clock, settings }: AlertServices): Promise<void
     .where('day', '=', clock.getToday())
     .executeTakeFirst();
   if (checkedDay) return;
-  await enqueueJob(db, 'checkClimate', {}, { key: 'checkClimate', priority: CHECK_PRIORITY });
+  await enqueueJob(db, 'checkClimate', {}, { key: 'checkClimate' });
 }
 
 function getHour(instant: Date, timeZone: string): number {

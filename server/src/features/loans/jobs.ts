@@ -4,9 +4,9 @@ import { archivePendingApplications, type ArchiveServices } from './archive';
 export function createLoanJobs(services: ArchiveServices): Jobs<'archiveApplications'> {
   return {
     archiveApplications: {
-      pool: 'general',
+      pool: 'files',
       // Covers an outage of the store that outlasts the job's retries.
-      schedule: '*/15 * * * *',
+      schedule: '*/5 * * * *',
       run: () => archivePendingApplications(services),
     },
   };
