@@ -8,7 +8,7 @@ import { openOpSqlite } from './op-sqlite';
 /** Kept out of cloud backups, and out of the cache directory, which the system may empty. */
 export const deviceDatabase: Database = {
   open: async () => {
-    // On Android, `allowBackup: false` covers the default directory.
+    // On Android, app.config.ts excludes the default directory from backups and transfers.
     if (Platform.OS === 'android') return openOpSqlite();
 
     const directory = `${IOS_LIBRARY_PATH as string}/Application Support/database`;
