@@ -3,9 +3,8 @@ import { createLogger } from '@farm/server/entry/create-logger';
 import { createServices } from '@farm/server/entry/create-services';
 import { serveBackOffice } from '@farm/server/http/serve-back-office';
 import type { Jobs } from '@farm/server/jobs/job';
-import { startJobRunner } from '@farm/server/jobs/job-runner';
 import { parseSettings } from '@farm/server/settings';
-import { createWorkerJobs } from '@farm/server/worker';
+import { startWorker } from '@farm/server/worker';
 
 import { createAdjustableClock } from './adjustable-clock';
 import type { Environment } from './environment';
@@ -62,8 +61,7 @@ export async function startStack(options: StackOptions) {
   const api = await createApi(services);
   if (options.backOfficeDirectory) await serveBackOffice(api, options.backOfficeDirectory);
   const apiUrl = await api.listen({ host: settings.HOST, port: options.port });
-  const jobs = createWorkerJobs(services);
-  const runner = await startJobRunner(services, options.now ? omitSchedules(jobs) : jobs);
+  const runner = await startWorker(services, options.now ? omitSchedules : undefined);
 
   return {
     apiUrl,

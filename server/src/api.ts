@@ -2,6 +2,7 @@ import { producerRoutes } from '@farm/core/api/route-table';
 import { staffRoutes } from '@farm/core/api/staff-route-table';
 import type { FastifyInstance } from 'fastify';
 
+import { withSeparatePool } from './db/separate-pool';
 import { createActivityHandlers } from './features/activities/handlers';
 import { createAnalysisHandlers } from './features/analysis/handlers';
 import { createAuthHandlers } from './features/auth/handlers';
@@ -31,12 +32,18 @@ import { createHttpServer } from './http/http-server';
 import { registerRoutes } from './http/register-routes';
 import type { Services } from './services';
 
+const SIGN_IN_CONNECTION_COUNT = 8;
+
 /** The REST API with every feature's handlers, not yet listening. */
 export async function createApi(services: Services): Promise<FastifyInstance> {
   const server = await createHttpServer(services.log, services.settings);
+  // Writes that wait for the row locks of imagery jobs can use up the main pool.
+  const signInServices = withSeparatePool(services, SIGN_IN_CONNECTION_COUNT);
+  server.addHook('onClose', () => signInServices.pool.end());
+
   const producerHandlers = {
     ...createSystemHandlers(services, () => server.swagger()),
-    ...createAuthHandlers(services),
+    ...createAuthHandlers(signInServices),
     ...createProfileHandlers(services),
     ...createScoreHandlers(services),
     ...createFieldHandlers(services),

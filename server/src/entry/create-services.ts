@@ -4,6 +4,7 @@ import type { Logger } from 'pino';
 
 import { createDatabase, createPool } from '../db/database';
 import { createDirectoryFileStore } from '../providers/file-store/directory-file-store';
+import { createS3FileStore } from '../providers/file-store/s3-file-store';
 import { createStacImageryProvider } from '../providers/imagery/stac-imagery-provider';
 import { createSmtpMailSender } from '../providers/mail/smtp-mail-sender';
 import { createExpoPushSender } from '../providers/push/expo-push-sender';
@@ -29,10 +30,10 @@ export function createServices(
     clock: { now: clock.now, getToday: () => toCalendarDate(clock.now(), settings.TIME_ZONE) },
     pool,
     db: createDatabase(pool),
-    fileStore: createDirectoryFileStore(settings.FILE_STORE_DIRECTORY),
-    archive: settings.ARCHIVE_DIRECTORY
-      ? createDirectoryFileStore(settings.ARCHIVE_DIRECTORY)
-      : null,
+    fileStore: settings.FILE_STORE_BUCKET
+      ? createS3FileStore(settings, settings.FILE_STORE_BUCKET)
+      : createDirectoryFileStore(settings.FILE_STORE_DIRECTORY),
+    archive: createArchive(settings),
     mail: createSmtpMailSender(settings),
     sms: createKannelSmsSender(settings),
     push: createExpoPushSender(settings),
@@ -41,4 +42,9 @@ export function createServices(
     soil: createSoilGridsProvider(settings),
     threads: createThreadPools(threadTasks, threadUrl),
   };
+}
+
+function createArchive(settings: Settings): Services['archive'] {
+  if (settings.ARCHIVE_BUCKET) return createS3FileStore(settings, settings.ARCHIVE_BUCKET);
+  return settings.ARCHIVE_DIRECTORY ? createDirectoryFileStore(settings.ARCHIVE_DIRECTORY) : null;
 }

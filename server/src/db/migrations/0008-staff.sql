@@ -8,7 +8,7 @@ create table staff_members (
   role staff_role not null,
   status staff_status not null,
   password_hash text,
-  -- The TOTP secret is derived from this seed and HASH_KEY, and is not stored.
+  -- Encrypted under a key derived from HASH_KEY, in base64.
   totp_seed text not null,
   -- The time step of the last accepted code.
   last_totp_step integer not null default 0,
@@ -39,6 +39,7 @@ create table audit_entries (
 create index on audit_entries (at, id);
 create index on audit_entries (staff_id, at, id);
 create index on audit_entries (action, at, id);
+create index on audit_entries (staff_id, action, at, id);
 create index on audit_entries (target_id, at, id);
 
 create function reject_audit_change() returns trigger language plpgsql as $$

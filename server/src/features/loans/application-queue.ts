@@ -10,7 +10,7 @@ import type { Services } from '../../services';
 import { summarizePoints } from '../score/point-history';
 import { readApplicant, readApplicantScore } from './applicant';
 import { selectApplications, toApplication } from './application-store';
-import { parseSearch } from './search-terms';
+import { buildSearchCondition } from './search-terms';
 
 const sortKeySchema = z.tuple([z.iso.datetime().transform((at) => new Date(at)), idSchema]);
 
@@ -26,7 +26,7 @@ export async function searchApplications(
     .orderBy('submittedAt', order)
     .orderBy('id', order)
     .limit(limit + 1);
-  if (search) query = query.where('searchTerms', '@>', sql.val(parseSearch(settings, search)));
+  if (search) query = query.where(buildSearchCondition(settings, search));
   if (status) query = query.where('status', '=', status);
   if (campaignId) query = query.where('campaignId', '=', campaignId);
   if (submittedFrom) query = query.where('submittedAt', '>=', toInstant(`${submittedFrom} 00:00`));

@@ -1,7 +1,6 @@
 import type { ApplicationReview, FieldChange } from '@farm/core/loans/review-schemas';
 import type { FieldRecord } from '@farm/core/record/schemas';
 import { keyBy } from 'es-toolkit';
-import { sql } from 'kysely';
 
 import type { Services } from '../../services';
 import { buildFieldRecord } from '../record/field-record';
@@ -11,7 +10,7 @@ import { readFullSubmission, type StoredApplication } from './application-store'
 import { listFieldChanges } from './field-changes';
 import { decryptNationalId } from './national-id-cipher';
 import { findOverlaps } from './overlaps';
-import { parseSearch } from './search-terms';
+import { buildSearchCondition } from './search-terms';
 
 /** For staff only: the flags come from other people's records, and so are never stored. */
 export async function buildApplicationReview(
@@ -54,7 +53,7 @@ function listSameNationalIdApplications(
     .selectFrom('applications')
     .distinctOn('ownerId')
     .select(['id', 'referenceNumber', 'status'])
-    .where('searchTerms', '@>', sql.val(parseSearch(settings, nationalId)))
+    .where(buildSearchCondition(settings, nationalId))
     .where('ownerId', '<>', ownerId)
     .orderBy('ownerId')
     .orderBy('referenceNumber', 'desc')

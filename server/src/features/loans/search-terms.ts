@@ -3,8 +3,9 @@ import { isValidNationalId } from '@farm/core/loans/national-id';
 import type { Applicant } from '@farm/core/loans/schemas';
 import { foldText } from '@farm/core/text/fold-text';
 import { compact, uniq } from 'es-toolkit';
+import { type Expression, sql } from 'kysely';
 
-import { computeKeyedHash } from '../../db/keyed-hash';
+import { computeKeyedHash, listHashKeys } from '../../db/keyed-hash';
 import type { Settings } from '../../settings';
 
 interface SearchSource {
@@ -25,13 +26,19 @@ export function buildSearchTerms(
     ...splitWords(applicant.displayName).flatMap(listPrefixes),
     ...compact([applicant.phone, applicant.email]),
     String(referenceNumber),
-    hashNationalId(settings, nationalId),
+    hashNationalId(settings.HASH_KEY, nationalId),
   ]);
 }
 
-/** The terms that an application must all have to match `search`. */
-export function parseSearch(settings: Settings, search: string): string[] {
-  if (isValidNationalId(search)) return [hashNationalId(settings, search)];
+/** The condition on `applications` that selects the matches of `search`. */
+export function buildSearchCondition(settings: Settings, search: string): Expression<boolean> {
+  if (!isValidNationalId(search)) return sql`search_terms @> ${listRequiredTerms(search)}`;
+  // During a key rotation, a row has its hash under either key.
+  const hashes = listHashKeys(settings).map((hashKey) => hashNationalId(hashKey, search));
+  return sql`search_terms && ${hashes}`;
+}
+
+function listRequiredTerms(search: string): string[] {
   const contact = parseContact(search);
   if (contact) return [contact.address];
   const words = splitWords(search);
@@ -48,6 +55,6 @@ function listPrefixes(word: string): string[] {
   return letters.map((_letter, index) => letters.slice(0, index + 1).join(''));
 }
 
-function hashNationalId(settings: Settings, nationalId: string): string {
-  return computeKeyedHash(settings, `nationalId:${nationalId}`);
+function hashNationalId(hashKey: string, nationalId: string): string {
+  return computeKeyedHash({ HASH_KEY: hashKey }, `nationalId:${nationalId}`);
 }

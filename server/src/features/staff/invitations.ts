@@ -8,10 +8,11 @@ import { generateToken, hashToken } from '../auth/tokens';
 import { recordAuditEntry } from './audit-log';
 import { lockRemovableMember, MEMBER_COLUMNS } from './members';
 import { endStaffSessions } from './staff-sessions';
+import { generateTotpSeed } from './totp-seed';
 
 const INVITATION_LIFETIME_MS = 48 * 60 * 60_000;
 
-type InvitationServices = Pick<Services, 'db' | 'clock'>;
+type InvitationServices = Pick<Services, 'db' | 'clock' | 'settings'>;
 type Invitee = Pick<StaffMember, 'email' | 'role'>;
 
 interface InvitationRequest extends Invitee {
@@ -23,28 +24,28 @@ interface InvitationRequest extends Invitee {
 }
 
 export function inviteMember(
-  { db, clock }: InvitationServices,
+  services: InvitationServices,
   { staffId }: StaffCaller,
   invitee: Invitee,
 ): Promise<Invitation> {
   const request = { ...invitee, staffId, action: 'staffInvited', onExisting: 'reject' } as const;
-  return db.transaction().execute((trx) => issueInvitation(trx, request, clock.now()));
+  return services.db.transaction().execute((trx) => issueInvitation(services, trx, request));
 }
 
 export function reinviteMember(
-  { db, clock }: InvitationServices,
+  services: InvitationServices,
   { staffId }: StaffCaller,
   id: string,
 ): Promise<Invitation> {
-  return db.transaction().execute(async (trx) => {
+  return services.db.transaction().execute(async (trx) => {
     const member = await lockRemovableMember(trx, id);
     const request = { ...member, staffId, action: 'staffReinvited', onExisting: 'reset' } as const;
-    return issueInvitation(trx, request, clock.now());
+    return issueInvitation(services, trx, request);
   });
 }
 
 /** For the server command: creates the first admin, or recovers one who is locked out. */
-export function inviteAdmin({ db, clock }: InvitationServices, email: string): Promise<Invitation> {
+export function inviteAdmin(services: InvitationServices, email: string): Promise<Invitation> {
   const request: InvitationRequest = {
     email,
     role: 'admin',
@@ -52,13 +53,13 @@ export function inviteAdmin({ db, clock }: InvitationServices, email: string): P
     action: 'staffInvited',
     onExisting: 'reset',
   };
-  return db.transaction().execute((trx) => issueInvitation(trx, request, clock.now()));
+  return services.db.transaction().execute((trx) => issueInvitation(services, trx, request));
 }
 
 async function issueInvitation(
+  { clock, settings }: InvitationServices,
   trx: DatabaseTransaction,
   { email, role, staffId, action, onExisting }: InvitationRequest,
-  now: Date,
 ): Promise<Invitation> {
   const token = generateToken();
   const row = {
@@ -66,7 +67,7 @@ async function issueInvitation(
     role,
     status: 'invited' as const,
     passwordHash: null,
-    totpSeed: generateToken(),
+    totpSeed: generateTotpSeed(settings),
     lastTotpStep: 0,
     invitationTokenHash: hashToken(token),
     invitationExpiresAt: new Date(Date.now() + INVITATION_LIFETIME_MS),
@@ -83,6 +84,6 @@ async function issueInvitation(
 
   await endStaffSessions(trx, member.id);
   const details = { email, role };
-  await recordAuditEntry(trx, { staffId, action, targetId: member.id, details }, now);
+  await recordAuditEntry(trx, { staffId, action, targetId: member.id, details }, clock.now());
   return { member, token, expiresAt: row.invitationExpiresAt.toISOString() };
 }

@@ -1,12 +1,9 @@
-import { hkdfSync } from 'node:crypto';
-
-import { Secret, TOTP } from 'otpauth';
+import { TOTP } from 'otpauth';
 
 import type { Settings } from '../../settings';
+import { decryptTotpSeed } from './totp-seed';
 
 const ISSUER = 'Farm Monitoring Loan';
-// The length that RFC 4226 recommends.
-const SECRET_BYTES = 20;
 const ALLOWED_DRIFT_STEPS = 1;
 
 interface TotpAccount {
@@ -15,10 +12,8 @@ interface TotpAccount {
   lastTotpStep: number;
 }
 
-/** The secret depends on `HASH_KEY`, so the database alone yields no code. */
 export function createTotp(settings: Settings, { email, totpSeed }: TotpAccount): TOTP {
-  const buffer = hkdfSync('sha256', settings.HASH_KEY, totpSeed, 'staff-totp', SECRET_BYTES);
-  return new TOTP({ issuer: ISSUER, label: email, secret: new Secret({ buffer }) });
+  return new TOTP({ issuer: ISSUER, label: email, secret: decryptTotpSeed(settings, totpSeed) });
 }
 
 /** The time step of `code`, or undefined unless it is correct and later than `lastTotpStep`. */

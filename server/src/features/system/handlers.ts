@@ -1,9 +1,8 @@
 import type { systemRoutes } from '@farm/core/system/routes';
-import { sql } from 'kysely';
 
 import type { Handlers } from '../../http/handlers';
-import { ProblemError } from '../../http/problem-error';
 import type { Services } from '../../services';
+import { assertDatabaseReachable } from './database-health';
 
 export function createSystemHandlers(
   { db, settings }: Pick<Services, 'db' | 'settings'>,
@@ -11,11 +10,7 @@ export function createSystemHandlers(
 ): Handlers<typeof systemRoutes> {
   return {
     getHealth: async () => {
-      try {
-        await sql`select`.execute(db);
-      } catch (cause) {
-        throw new ProblemError('serviceUnavailable', 'The database is unreachable', { cause });
-      }
+      await assertDatabaseReachable(db);
       return { status: 'ready' };
     },
     getAppConfig: () =>
