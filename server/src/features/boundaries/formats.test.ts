@@ -78,6 +78,7 @@ test.each([
   ['a PDF', 'boundaryFileUnsupported', '%PDF-1.7'],
   ['other JSON', 'boundaryFileUnsupported', '{"rows":[]}'],
   ['other XML', 'boundaryFileUnsupported', '<svg></svg>'],
+  ['a zip of other files', 'boundaryFileUnsupported', buildZip({ 'deed.pdf': '%PDF-1.7' })],
   ['a point', 'boundaryFileEmpty', '{"type":"Point","coordinates":[32,37]}'],
   ['truncated JSON', 'boundaryFileDamaged', JSON.stringify(POLYGON).slice(0, -2)],
   ['truncated KML', 'boundaryFileDamaged', KML.replace('</Document></kml>', '')],

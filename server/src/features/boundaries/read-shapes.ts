@@ -1,6 +1,6 @@
 import { MAX_BOUNDARY_FILE_BYTES } from '@farm/core/boundaries/schemas';
 import { decodeBuffer } from 'encoding-sniffer';
-import { sumBy } from 'es-toolkit';
+import { isNotNil, sumBy } from 'es-toolkit';
 
 import { ProblemError } from '../../http/problem-error';
 import { readGeoJson, type Shape } from './read-geojson';
@@ -35,7 +35,8 @@ export async function readShapes(bytes: Buffer): Promise<Shape[]> {
   );
 }
 
-function readArchive(archive: Archive): Shape[] {
+/** Null when no file in `archive` has a supported format. */
+function readArchive(archive: Archive): Shape[] | null {
   // The thread's limits cannot interrupt JSON.parse, so its input must fit the heap.
   const jsonByteCount = sumBy([...archive], ([path, { length }]) =>
     JSON_PATH.test(path) ? length : 0,
@@ -43,12 +44,12 @@ function readArchive(archive: Archive): Shape[] {
   if (jsonByteCount > MAX_BOUNDARY_FILE_BYTES) {
     throw new ProblemError('boundaryFileTooLarge', 'The zipped GeoJSON exceeds the limit of 10 MB');
   }
-  return [...archive].flatMap(([path, bytes]) => {
+  const shapeLists = [...archive].map(([path, bytes]) => {
     if (path.endsWith('.shp')) return readShapefile(archive, path, bytes);
-    if (XML_PATH.test(path)) return readXml(decodeText(bytes)) ?? [];
-    if (JSON_PATH.test(path)) return readGeoJson(decodeText(bytes)) ?? [];
-    return [];
+    if (XML_PATH.test(path)) return readXml(decodeText(bytes));
+    return JSON_PATH.test(path) ? readGeoJson(decodeText(bytes)) : null;
   });
+  return shapeLists.some(isNotNil) ? shapeLists.filter(isNotNil).flat() : null;
 }
 
 function readText(text: string): Shape[] | null {
