@@ -12,6 +12,7 @@ import {
 } from 'fastify-type-provider-zod';
 
 import type { Settings } from '../settings';
+import { API_HEADERS } from './api-headers';
 import { type BaseMapSettings, createContentSecurityPolicy } from './content-security-policy';
 import { allowEmptyBodies } from './empty-body';
 import { ProblemError } from './problem-error';
@@ -41,11 +42,14 @@ export async function createHttpServer(
     throw new ProblemError('notFound', `No route for ${request.method} ${request.url}`);
   });
   server.addHook('onRequest', (_request, reply, done) => {
-    reply.header('cache-control', 'no-store');
+    reply.headers(API_HEADERS);
     done();
   });
 
-  await server.register(helmet, { contentSecurityPolicy: createContentSecurityPolicy(settings) });
+  await server.register(helmet, {
+    global: false,
+    contentSecurityPolicy: createContentSecurityPolicy(settings),
+  });
   await server.register(compress, { encodings: ['gzip'], globalDecompression: false });
   await server.register(swagger, {
     openapi: {
