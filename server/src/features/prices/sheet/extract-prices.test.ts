@@ -175,6 +175,10 @@ test.each([
   expect(await readOutcome(content)).toMatchObject([{ cause }]);
 });
 
+test('empty rows do not count towards the row limit', async () => {
+  expect(await readOutcome(`${CLEAN}${' ;\n'.repeat(201_000)}`)).toEqual(EXPECTED);
+});
+
 test('a workbook that states over 100 MB of content is refused', async () => {
   const workbook = Buffer.from(buildXlsx({ Prices: XLSX_ROWS }));
   const lastEntrySizeOffset = workbook.lastIndexOf('PK\x01\x02') + 24;

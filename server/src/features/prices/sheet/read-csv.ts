@@ -32,7 +32,10 @@ export function readCsv(
   }
   const text = fileText.replace(DELIMITER_LINE, '');
   const delimiter = DELIMITER_LINE.exec(fileText)?.[1] ?? findDelimiter(text, columns);
-  return parseRows(text, delimiter);
+  // Normalizing the cells takes most of the time, so it starts only when the row count is known.
+  return parseFilledRows(text, delimiter).flatMap(
+    ({ cells, rowNumber }) => createSheetRow(cells, rowNumber) ?? [],
+  );
 }
 
 function decodeText(bytes: Uint8Array, encoding: SheetLayout['encoding']): string {
@@ -53,7 +56,7 @@ function findDelimiter(text: string, columns: MappedColumn[]): string {
   });
 }
 
-function parseRows(text: string, delimiter: string): SheetRow[] {
+function parseFilledRows(text: string, delimiter: string): SheetRow[] {
   const rows: SheetRow[] = [];
   let rowNumber = 0;
   Papa.parse<string[]>(text, {
@@ -64,8 +67,7 @@ function parseRows(text: string, delimiter: string): SheetRow[] {
     step: ({ data, errors }) => {
       rowNumber += 1;
       if (errors.length > 0) throw new SheetError({ cause: 'brokenQuotes', rowNumber });
-      const row = createSheetRow(data, rowNumber);
-      if (row) rows.push(row);
+      if (data.some((cell) => cell.trim() !== '')) rows.push({ rowNumber, cells: data });
       if (rows.length > MAX_SHEET_ROW_COUNT + HEADER_SEARCH_ROW_COUNT) throw createRowLimitError();
       // The final line end yields one more empty row.
       if (rowNumber > MAX_GRID_ROW_COUNT + 1) throw createRowLimitError();
