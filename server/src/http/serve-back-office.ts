@@ -7,9 +7,17 @@ export async function serveBackOffice(
   server: FastifyInstance,
   buildDirectory: string,
 ): Promise<void> {
-  await server.register(fastifyStatic, {
-    root: buildDirectory,
-    prefix: BACK_OFFICE_PATH,
-    redirect: true,
+  await server.register(async (pages) => {
+    pages.addHook('onRequest', (_request, reply, done) => {
+      // The API's policy would otherwise replace Helmet's, which is set on the raw response.
+      reply.removeHeader('content-security-policy');
+      reply.helmet();
+      done();
+    });
+    await pages.register(fastifyStatic, {
+      root: buildDirectory,
+      prefix: BACK_OFFICE_PATH,
+      redirect: true,
+    });
   });
 }
