@@ -1,6 +1,7 @@
 import type { SeasonRecord } from '@farm/core/fields/season';
 import type { ReadyScene } from '@farm/server/features/zones/drops';
 import { recomputeRecords, type ZoneRecords } from '@farm/server/features/zones/zone-records';
+import { createFootprint } from '@farm/server/raster/footprint';
 import { createSceneGrid } from '@farm/server/raster/scene-grid';
 import { partition } from 'es-toolkit';
 
@@ -16,16 +17,11 @@ const MAIZE_SEASON: SeasonRecord = {
 function parseScene(capturedAt: string, drawing: string): ReadyScene {
   const rows = drawing.split(' ');
   const width = rows[0]?.length ?? 0;
-  const grid = createSceneGrid({
-    window: { ...ORIGIN, width, height: rows.length },
-    pixelCount: width * rows.length,
-    spans: rows.map((_row, rowIndex) => ({
-      row: ORIGIN.row + rowIndex,
-      startColumn: ORIGIN.column,
-      endColumn: ORIGIN.column + width,
-      firstIndex: rowIndex * width,
-    })),
-  });
+  const footprint = createFootprint(
+    { ...ORIGIN, width, height: rows.length },
+    rows.flatMap((_row, rowIndex) => [ORIGIN.row + rowIndex, ORIGIN.column, ORIGIN.column + width]),
+  );
+  const grid = createSceneGrid(footprint);
   for (const [index, character] of rows.join('').split('').entries()) {
     if (character === '#') continue;
     grid.usable[index] = 1;

@@ -1,7 +1,9 @@
 import { range } from 'es-toolkit';
 
-import type { GridPoint } from './pixel-window';
-import { CLASS_CELL_SIZE_M, NO_DATA, type SceneGrid, toClassCell } from './scene-grid';
+import { forEachSpan } from './footprint';
+import { getCellIndex, type GridPoint } from './pixel-window';
+import { CLASS_CELL_SIZE_M, toClassCell } from './scene-classes';
+import { NO_DATA, type SceneGrid } from './scene-grid';
 
 const NO_DATA_CLASS = 0;
 const DEFECTIVE_CLASS = 1;
@@ -18,29 +20,18 @@ export interface MaskCounts {
   coveredPixelCount: number;
 }
 
-/**
- * Sets `grid.usable`. A band that is not read yet is zero-filled and masks nothing, so before the
- * bands are read this gives the mask of the scene classes alone.
- */
+/** Sets `grid.usable` from the scene classes and the bands. */
 export function updateMask(grid: SceneGrid): MaskCounts {
-  const { footprint, red, nir, blue, usable, classWindow, sceneClasses } = grid;
-  let usablePixelCount = 0;
-  let coveredPixelCount = 0;
+  const { red, nir, blue } = grid;
+  return maskPixels(
+    grid,
+    (index) => red[index] !== NO_DATA && nir[index] !== NO_DATA && blue[index] !== NO_DATA,
+  );
+}
 
-  for (const { row, startColumn, endColumn, firstIndex } of footprint.spans) {
-    const rowOffset = (toClassCell(row) - classWindow.row) * classWindow.width - classWindow.column;
-    for (let column = startColumn, index = firstIndex; column < endColumn; column++, index++) {
-      const hasBands = red[index] !== NO_DATA && nir[index] !== NO_DATA && blue[index] !== NO_DATA;
-      const sceneClass = hasBands
-        ? (sceneClasses[rowOffset + toClassCell(column)] ?? 0)
-        : NO_DATA_CLASS;
-      const usableFlag = USABLE_BY_CLASS[sceneClass] ?? 0;
-      usable[index] = usableFlag;
-      usablePixelCount += usableFlag;
-      if (sceneClass !== NO_DATA_CLASS) coveredPixelCount++;
-    }
-  }
-  return { usablePixelCount, coveredPixelCount };
+/** Sets `grid.usable` from the scene classes alone, as if no band lacked data. */
+export function maskByClasses(grid: SceneGrid): MaskCounts {
+  return maskPixels(grid, () => true);
 }
 
 /** Whether cloud or its shadow is classed within `distanceM`, at most 200, of the pixels' bounds. */
@@ -59,4 +50,24 @@ export function hasCloudWithin(grid: SceneGrid, pixels: GridPoint[], distanceM: 
       CLOUD_CLASSES.includes(sceneClasses[row * classWindow.width + column] ?? NO_DATA_CLASS),
     ),
   );
+}
+
+function maskPixels(grid: SceneGrid, hasBands: (index: number) => boolean): MaskCounts {
+  const { footprint, usable, classWindow, sceneClasses } = grid;
+  const counts = { usablePixelCount: usable.length, coveredPixelCount: usable.length };
+  usable.fill(1);
+
+  forEachSpan(footprint, (row, startColumn, endColumn, firstIndex) => {
+    const rowOffset = getCellIndex(classWindow, 0, toClassCell(row));
+    for (let column = startColumn, index = firstIndex; column < endColumn; column++, index++) {
+      const sceneClass = hasBands(index)
+        ? (sceneClasses[rowOffset + toClassCell(column)] ?? 0)
+        : NO_DATA_CLASS;
+      if (USABLE_BY_CLASS[sceneClass] === 1) continue;
+      usable[index] = 0;
+      counts.usablePixelCount--;
+      if (sceneClass === NO_DATA_CLASS) counts.coveredPixelCount--;
+    }
+  });
+  return counts;
 }

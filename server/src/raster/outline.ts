@@ -24,6 +24,10 @@ const SIDES = [
  */
 const TURN_ORDER = [3, 0, 1];
 
+/** Keys are small integers that repeat every 16,384 pixels, which is more than a tile's side. */
+const KEY_BITS_PER_AXIS = 14;
+const KEY_AXIS_MASK = 2 ** KEY_BITS_PER_AXIS - 1;
+
 /**
  * The exact outline of 4-connected `pixels` in the zone `epsg`, as a valid GeoJSON polygon: a
  * counterclockwise shell, then clockwise holes.
@@ -52,7 +56,7 @@ export function traceOutline(pixels: readonly GridPoint[], epsg: number): Polygo
 /** The first edge belongs to the first pixel in row-major order, and so to the shell. */
 function collectBorderEdges(pixels: readonly GridPoint[]) {
   const pixelKeys = new Set(pixels.map(getPointKey));
-  const edges = new Map<string, Edge>();
+  const edges = new Map<number, Edge>();
   for (const pixel of pixels.toSorted((a, b) => a.row - b.row || a.column - b.column)) {
     for (const [direction, side] of SIDES.entries()) {
       if (pixelKeys.has(getPointKey(movePoint(pixel, side.neighbor)))) continue;
@@ -63,12 +67,12 @@ function collectBorderEdges(pixels: readonly GridPoint[]) {
   return edges;
 }
 
-function findNextEdge(edges: Map<string, Edge>, { to, direction }: Edge) {
+function findNextEdge(edges: Map<number, Edge>, { to, direction }: Edge) {
   for (const turn of TURN_ORDER) {
     const edge = edges.get(getEdgeKey(to, (direction + turn) % SIDES.length));
     if (edge) return edge;
   }
-  throw new Error(`The outline is open at grid point ${getPointKey(to)}`);
+  throw new Error(`The outline is open at column ${to.column}, row ${to.row}`);
 }
 
 function movePoint({ column, row }: GridPoint, [columns, rows]: readonly [number, number]) {
@@ -76,9 +80,9 @@ function movePoint({ column, row }: GridPoint, [columns, rows]: readonly [number
 }
 
 function getPointKey({ column, row }: GridPoint) {
-  return `${column},${row}`;
+  return ((row & KEY_AXIS_MASK) << KEY_BITS_PER_AXIS) | (column & KEY_AXIS_MASK);
 }
 
 function getEdgeKey(from: GridPoint, direction: number) {
-  return `${getPointKey(from)},${direction}`;
+  return getPointKey(from) * SIDES.length + direction;
 }

@@ -1,5 +1,6 @@
 import { encode } from 'fast-png';
 
+import { forEachSpan } from './footprint';
 import {
   getRampEntry,
   HATCH_BACKGROUND_ENTRY,
@@ -19,7 +20,7 @@ const HATCH_LINE_PX = 4;
  * Pixels outside the field are transparent, and unusable ones are hatched in grey.
  */
 export function renderOverlayPng(grid: SceneGrid): Buffer {
-  const { window, spans } = grid.footprint;
+  const { window } = grid.footprint;
   const scale = Math.max(Math.floor(TARGET_SIZE_PX / Math.max(window.width, window.height)), 1);
   const width = window.width * scale;
   const height = window.height * scale;
@@ -32,11 +33,11 @@ export function renderOverlayPng(grid: SceneGrid): Buffer {
         data[y * width + x] = rampEntry ?? getHatchEntry(x, y);
     }
   };
-  for (const { row, startColumn, endColumn, firstIndex } of spans) {
+  forEachSpan(grid.footprint, (row, startColumn, endColumn, firstIndex) => {
     for (let column = startColumn, index = firstIndex; column < endColumn; column++, index++) {
       paintPixel((column - window.column) * scale, (row - window.row) * scale, index);
     }
-  }
+  });
   return Buffer.from(encode({ width, height, data, channels: 1, palette: OVERLAY_PALETTE }));
 }
 

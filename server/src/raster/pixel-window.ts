@@ -57,6 +57,16 @@ export function intersectRectangles(a: GridRectangle, b: GridRectangle): GridRec
   return width > 0 && height > 0 ? { column, row, width, height } : undefined;
 }
 
+export function containsRectangle(outer: GridRectangle, inner: GridRectangle) {
+  const overlap = intersectRectangles(outer, inner);
+  return overlap?.width === inner.width && overlap.height === inner.height;
+}
+
+/** The index of a cell in a row-major array over `rectangle`. */
+export function getCellIndex(rectangle: GridRectangle, column: number, row: number) {
+  return (row - rectangle.row) * rectangle.width + column - rectangle.column;
+}
+
 function roundDegrees(degrees: number) {
   return Math.round(degrees * DEGREE_PRECISION) / DEGREE_PRECISION;
 }

@@ -1,6 +1,6 @@
 import { type MaskCounts, updateMask } from './mask';
 import type { SceneGrid } from './scene-grid';
-import { computeNdvi } from './vegetation-index';
+import { computeBandNdvi } from './vegetation-index';
 
 const MAX_READY_CLOUD_PCT = 40;
 
@@ -15,19 +15,26 @@ export function isCloudy(usablePixelCount: number, pixelCount: number) {
   return pixelCount === 0 || 100 * unusablePixelCount > MAX_READY_CLOUD_PCT * pixelCount;
 }
 
-/** Masks `grid` and computes its figures. */
-export function measureScene(grid: SceneGrid): SceneReading {
-  const { usablePixelCount, coveredPixelCount } = updateMask(grid);
+/** Computes the figures of `grid`. It is masked first, unless the counts of its mask are given. */
+export function measureScene(
+  grid: SceneGrid,
+  { usablePixelCount, coveredPixelCount } = updateMask(grid),
+): SceneReading {
   const { pixelCount } = grid.footprint;
   const cloudPct = pixelCount === 0 ? 100 : (100 * (pixelCount - usablePixelCount)) / pixelCount;
   if (isCloudy(usablePixelCount, pixelCount)) {
     return { status: 'cloudy', cloudPct, usablePixelCount, coveredPixelCount };
   }
 
-  let ndviSum = 0;
-  for (let index = 0; index < pixelCount; index++) {
-    if (grid.usable[index] === 1) ndviSum += computeNdvi(grid, index);
-  }
-  const meanIndex = ndviSum / usablePixelCount;
+  const meanIndex = sumUsableNdvi(grid) / usablePixelCount;
   return { status: 'ready', cloudPct, usablePixelCount, coveredPixelCount, meanIndex, grid };
+}
+
+function sumUsableNdvi({ red, nir, usable }: SceneGrid) {
+  let sum = 0;
+  for (let index = 0; index < usable.length; index++) {
+    const ndvi = computeBandNdvi({ red: red[index] ?? 0, nir: nir[index] ?? 0 });
+    if (usable[index] === 1) sum += ndvi;
+  }
+  return sum;
 }

@@ -17,11 +17,9 @@ const FLATTENING = 1 / 298.257223563;
 const ECCENTRICITY = Math.sqrt(FLATTENING * (2 - FLATTENING));
 const N = FLATTENING / (2 - FLATTENING);
 const SCALED_RADIUS_M = ((0.9996 * 6_378_137) / (1 + N)) * (1 + N ** 2 / 4 + N ** 4 / 64);
-const SERIES_TERMS = [
-  { frequency: 2, weight: N / 2 - (2 * N ** 2) / 3 + (5 * N ** 3) / 16 + (41 * N ** 4) / 180 },
-  { frequency: 4, weight: (13 * N ** 2) / 48 - (3 * N ** 3) / 5 + (557 * N ** 4) / 1440 },
-  { frequency: 6, weight: (61 * N ** 3) / 240 - (103 * N ** 4) / 140 },
-];
+const ALPHA_1 = N / 2 - (2 * N ** 2) / 3 + (5 * N ** 3) / 16 + (41 * N ** 4) / 180;
+const ALPHA_2 = (13 * N ** 2) / 48 - (3 * N ** 3) / 5 + (557 * N ** 4) / 1440;
+const ALPHA_3 = (61 * N ** 3) / 240 - (103 * N ** 4) / 140;
 
 const convertersByEpsg = new Map<number, Converter>();
 
@@ -47,12 +45,22 @@ export function projectToUtm(epsg: number, longitude: number, latitude: number):
     Math.sin(lambda) / Math.sqrt(1 + tanConformalLatitude * tanConformalLatitude),
   );
 
-  let east = eta;
-  let north = xi;
-  for (const { frequency, weight } of SERIES_TERMS) {
-    east += weight * Math.cos(frequency * xi) * Math.sinh(frequency * eta);
-    north += weight * Math.sin(frequency * xi) * Math.cosh(frequency * eta);
-  }
+  // The functions of 4ξ, 6ξ, 4η and 6η follow from those of 2ξ and 2η by the addition formulas.
+  const sin2 = Math.sin(2 * xi);
+  const cos2 = Math.cos(2 * xi);
+  const sin4 = 2 * sin2 * cos2;
+  const cos4 = 2 * cos2 * cos2 - 1;
+  const sin6 = sin4 * cos2 + cos4 * sin2;
+  const cos6 = cos4 * cos2 - sin4 * sin2;
+  const sinh2 = Math.sinh(2 * eta);
+  const cosh2 = Math.sqrt(1 + sinh2 * sinh2);
+  const sinh4 = 2 * sinh2 * cosh2;
+  const cosh4 = 2 * cosh2 * cosh2 - 1;
+  const sinh6 = sinh4 * cosh2 + cosh4 * sinh2;
+  const cosh6 = cosh4 * cosh2 + sinh4 * sinh2;
+
+  const east = eta + ALPHA_1 * cos2 * sinh2 + ALPHA_2 * cos4 * sinh4 + ALPHA_3 * cos6 * sinh6;
+  const north = xi + ALPHA_1 * sin2 * cosh2 + ALPHA_2 * sin4 * cosh4 + ALPHA_3 * sin6 * cosh6;
   return {
     eastingM: FALSE_EASTING_M + SCALED_RADIUS_M * east,
     northingM: (epsg > SOUTH_EPSG_BASE ? SOUTH_FALSE_NORTHING_M : 0) + SCALED_RADIUS_M * north,

@@ -3,27 +3,19 @@ import type { SceneGrid } from './scene-grid';
 // Atmospheric correction leaves dark pixels slightly below zero. Counting them as zero keeps NDVI
 // within -1..1, and a pixel that is black in both bands gets 0 / 1.
 
-function subtractBands(nir = 0, red = 0) {
+export function getNdviNumerator(red: number, nir: number) {
   return Math.max(nir, 0) - Math.max(red, 0);
 }
 
-function addBands(nir = 0, red = 0) {
+/** Always positive. */
+export function getNdviDenominator(red: number, nir: number) {
   return Math.max(Math.max(nir, 0) + Math.max(red, 0), 1);
 }
 
-export function getNdviNumerator({ red, nir }: SceneGrid, pixelIndex: number) {
-  return subtractBands(nir[pixelIndex], red[pixelIndex]);
-}
-
-/** Always positive. */
-export function getNdviDenominator({ red, nir }: SceneGrid, pixelIndex: number) {
-  return addBands(nir[pixelIndex], red[pixelIndex]);
-}
-
-export function computeNdvi(grid: SceneGrid, pixelIndex: number) {
-  return getNdviNumerator(grid, pixelIndex) / getNdviDenominator(grid, pixelIndex);
+export function computeNdvi({ red, nir }: SceneGrid, pixelIndex: number) {
+  return computeBandNdvi({ red: red[pixelIndex] ?? 0, nir: nir[pixelIndex] ?? 0 });
 }
 
 export function computeBandNdvi({ red, nir }: { red: number; nir: number }) {
-  return subtractBands(nir, red) / addBands(nir, red);
+  return getNdviNumerator(red, nir) / getNdviDenominator(red, nir);
 }

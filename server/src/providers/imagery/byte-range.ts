@@ -1,19 +1,21 @@
+import { finished } from 'node:stream/promises';
+
 import { type Dispatcher, request } from 'undici';
 
 const PARTIAL_CONTENT = 206;
 
-/** Resolves to fewer than `length` bytes only where the file ends. */
-export type FetchRange = (url: string, offset: number, length: number) => Promise<Uint8Array>;
+/**
+ * Reads the file's bytes from `offset` into `destination`, and resolves to the filled part, which
+ * is shorter only where the file ends.
+ */
+export type FetchRange = (url: string, offset: number, destination: Buffer) => Promise<Buffer>;
 
 export function createRangeFetcher(dispatcher: Dispatcher): FetchRange {
-  return async (url, offset, length) => {
-    const range = `bytes=${offset}-${offset + length - 1}`;
+  return async (url, offset, destination) => {
+    const range = `bytes=${offset}-${offset + destination.length - 1}`;
     try {
-      return await readRangeResponse(
-        await request(url, { dispatcher, headers: { range } }),
-        offset,
-        length,
-      );
+      const response = await request(url, { dispatcher, headers: { range } });
+      return await readRangeResponse(response, offset, destination);
     } catch (error) {
       throw new Error(`Reading ${range} of ${url} failed: ${String(error)}`, { cause: error });
     }
@@ -23,7 +25,7 @@ export function createRangeFetcher(dispatcher: Dispatcher): FetchRange {
 async function readRangeResponse(
   response: Dispatcher.ResponseData,
   offset: number,
-  length: number,
+  destination: Buffer,
 ) {
   const { statusCode, headers, body } = response;
   if (statusCode !== PARTIAL_CONTENT) {
@@ -31,13 +33,19 @@ async function readRangeResponse(
     await body.dump();
     throw new Error(`Expected HTTP ${PARTIAL_CONTENT} for a Range request, got HTTP ${statusCode}`);
   }
-  const bytes = await body.bytes();
+  let byteCount = 0;
+  body.on('data', (chunk: Buffer) => {
+    chunk.copy(destination, byteCount);
+    byteCount += chunk.length;
+  });
+  await finished(body);
+
   const contentRange = String(headers['content-range']);
   const [, firstByte, fileSize] = /^bytes (\d+)-\d+\/(\d+)$/.exec(contentRange) ?? [];
   if (Number(firstByte) !== offset) throw new Error(`Unexpected Content-Range ${contentRange}`);
-  const expectedLength = Math.min(length, Number(fileSize) - offset);
-  if (bytes.length !== expectedLength) {
-    throw new Error(`Expected ${expectedLength} bytes, got ${bytes.length}`);
+  const expectedCount = Math.min(destination.length, Number(fileSize) - offset);
+  if (byteCount !== expectedCount) {
+    throw new Error(`Expected ${expectedCount} bytes, got ${byteCount}`);
   }
-  return bytes;
+  return destination.subarray(0, byteCount);
 }

@@ -8,6 +8,7 @@ import { encodeGeoTiff } from '../../../../dev/stand-ins/imagery/generated-geoti
 import { getRandom } from '../../../../dev/stand-ins/imagery/landscape/noise';
 import { getReferencePath, isReferenceDataMissing } from '../../../../test/support/reference-data';
 import { TEST_TILE } from '../../../../test/support/test-grids';
+import { createBufferPool } from './buffer-pool';
 import { groupByBlock, readBlock } from './geotiff-block';
 import { readGeoTiffLayout } from './geotiff-layout';
 
@@ -28,14 +29,16 @@ const NOISE_FILE = encodeGeoTiff(ONE_BLOCK_LAYOUT, () => getNoise);
 /** Reads the first `width` samples of row `y` from a file of one block. */
 async function readRow(file: Uint8Array, y: number, width: number, format = BAND_FORMAT) {
   const fetchedLengths: number[] = [];
-  const fetchRange = (_url: string, offset: number, length: number) => {
-    fetchedLengths.push(length);
-    return Promise.resolve(file.subarray(offset, offset + length));
+  const fetchRange = (_url: string, offset: number, destination: Buffer) => {
+    fetchedLengths.push(destination.length);
+    const byteCount = Buffer.from(file).copy(destination, 0, offset);
+    return Promise.resolve(destination.subarray(0, byteCount));
   };
   const layout = await readGeoTiffLayout(fetchRange, 'band.tif', format);
   const needed = { column: layout.extent.column, row: layout.extent.row + y, width, height: 1 };
   const [request] = groupByBlock(layout, [needed], (rectangle) => rectangle);
-  const { samples } = await readBlock(fetchRange, layout, request);
+  const access = { fetchRange, borrowBuffer: createBufferPool(1) };
+  const { samples } = await readBlock(access, layout, request);
   const start = y * layout.blockWidth;
   return {
     samples: samples.slice(start, start + width),

@@ -1,7 +1,10 @@
 import { promisify } from 'node:util';
 import { constants, inflate } from 'node:zlib';
 
+import pLimit from 'p-limit';
+
 import { type GridRectangle, intersectRectangles } from '../../raster/pixel-window';
+import type { BorrowBuffer } from './buffer-pool';
 import type { FetchRange } from './byte-range';
 import type { GeoTiffLayout } from './geotiff-layout';
 import { undoPredictor } from './geotiff-predictor';
@@ -10,7 +13,17 @@ import { undoPredictor } from './geotiff-predictor';
 const PREFIX_MARGIN_SHARE = 0.05;
 const PREFIX_MARGIN_BYTES = 16_384;
 
+/** The size of Node's thread pool. More would only hold output buffers and delay the pool's other work. */
+const MAX_CONCURRENT_INFLATIONS = 4;
+
+const limitInflations = pLimit(MAX_CONCURRENT_INFLATIONS);
 const inflateAsync = promisify(inflate);
+
+export interface FileAccess {
+  fetchRange: FetchRange;
+  /** Bounds the blocks in flight, across all the items that are being read. */
+  borrowBuffer: BorrowBuffer;
+}
 
 export interface BlockRequest<Consumer = unknown> {
   blockIndex: number;
@@ -62,13 +75,13 @@ export function groupByBlock<Consumer>(
 }
 
 export async function readBlock(
-  fetchRange: FetchRange,
+  access: FileAccess,
   layout: GeoTiffLayout,
   { blockIndex, extent, needed }: BlockRequest,
 ): Promise<DecodedBlock> {
   const rowCount = needed.row + needed.height - extent.row;
   try {
-    const { buffer, byteOffset } = await inflateRows(fetchRange, layout, blockIndex, rowCount);
+    const { buffer, byteOffset } = await inflateRows(access, layout, blockIndex, rowCount);
     const sampleCount = rowCount * extent.width;
     const samples =
       layout.bytesPerSample === 1
@@ -88,7 +101,7 @@ export async function readBlock(
  * field that halves the bytes on average. When the estimate falls short, the rest is fetched.
  */
 async function inflateRows(
-  fetchRange: FetchRange,
+  { fetchRange, borrowBuffer }: FileAccess,
   layout: GeoTiffLayout,
   blockIndex: number,
   rowCount: number,
@@ -108,14 +121,17 @@ async function inflateRows(
   const chunkSize = Math.max(blockHeight * rowBytes + 1, constants.Z_MIN_CHUNK);
   const prefixShare = rowCount / blockHeight + PREFIX_MARGIN_SHARE;
   const prefixBytes = Math.min(Math.ceil(byteCount * prefixShare) + PREFIX_MARGIN_BYTES, byteCount);
-  let compressed = await fetchRange(url, offset, prefixBytes);
-  if (prefixBytes < byteCount) {
-    const rows = await inflateAsync(compressed, { chunkSize, finishFlush: constants.Z_SYNC_FLUSH });
-    if (rows.length >= neededBytes) return rows;
-    const remainder = await fetchRange(url, offset + prefixBytes, byteCount - prefixBytes);
-    compressed = Buffer.concat([compressed, remainder]);
-  }
-  const rows = await inflateAsync(compressed, { chunkSize });
+  const inflateBytes = (compressed: Buffer, finishFlush: number) =>
+    limitInflations(() => inflateAsync(compressed, { chunkSize, finishFlush }));
+
+  const rows = await borrowBuffer(byteCount, async (compressed) => {
+    const prefix = await fetchRange(url, offset, compressed.subarray(0, prefixBytes));
+    if (prefixBytes === byteCount) return inflateBytes(prefix, constants.Z_FINISH);
+    const firstRows = await inflateBytes(prefix, constants.Z_SYNC_FLUSH);
+    if (firstRows.length >= neededBytes) return firstRows;
+    const rest = await fetchRange(url, offset + prefix.length, compressed.subarray(prefix.length));
+    return inflateBytes(compressed.subarray(0, prefix.length + rest.length), constants.Z_FINISH);
+  });
   if (rows.length < neededBytes) {
     throw new Error(`It inflates to ${rows.length} bytes, expected at least ${neededBytes}`);
   }

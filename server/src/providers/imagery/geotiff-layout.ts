@@ -34,7 +34,7 @@ export async function readGeoTiffLayout(
   url: string,
   expected: ExpectedFormat,
 ): Promise<GeoTiffLayout> {
-  const header = await fetchRange(url, 0, HEADER_BYTES);
+  const header = await fetchRange(url, 0, Buffer.alloc(HEADER_BYTES));
   try {
     const image = await openImage(header);
     const directory = image.getFileDirectory();

@@ -1,30 +1,23 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import type { LimitFunction } from 'p-limit';
-
 import type { ImageryItem } from '../../features/imagery/imagery-provider';
 import { type GridRectangle, PIXEL_SIZE_M } from '../../raster/pixel-window';
-import { CLASS_CELL_SIZE_M } from '../../raster/scene-grid';
+import { CLASS_CELL_SIZE_M } from '../../raster/scene-classes';
 import type { FetchRange } from './byte-range';
-import { type BlockRequest, readBlock } from './geotiff-block';
+import { type BlockRequest, type FileAccess, readBlock } from './geotiff-block';
 import { type GeoTiffLayout, readGeoTiffLayout } from './geotiff-layout';
-
-export interface FileAccess {
-  fetchRange: FetchRange;
-  /** Bounds the blocks in flight, across all the items that are being read. */
-  limitBlocks: LimitFunction;
-}
 
 export type ItemFiles = Awaited<ReturnType<typeof openItemFiles>>;
 
 /** Reads the headers of an item's files, for one read of that item. */
-export async function openItemFiles({ fetchRange, limitBlocks }: FileAccess, item: ImageryItem) {
+export async function openItemFiles({ fetchRange, borrowBuffer }: FileAccess, item: ImageryItem) {
   const { epsg } = item.window;
   const failure = new AbortController();
   let bytesRead = 0;
 
-  const fetchCountedRange: FetchRange = async (url, offset, length) => {
-    const bytes = await fetchRange(url, offset, length);
+  const fetchCountedRange: FetchRange = async (url, offset, destination) => {
+    failure.signal.throwIfAborted();
+    const bytes = await fetchRange(url, offset, destination);
     bytesRead += bytes.length;
     return bytes;
   };
@@ -50,16 +43,14 @@ export async function openItemFiles({ fetchRange, limitBlocks }: FileAccess, ite
     classLayout,
     bands,
     /** After one block fails, the blocks that are still queued fail without a request. */
-    readBlock: (layout: GeoTiffLayout, request: BlockRequest) =>
-      limitBlocks(async () => {
-        failure.signal.throwIfAborted();
-        try {
-          return await readBlock(fetchCountedRange, layout, request);
-        } catch (error) {
-          failure.abort(error);
-          throw error;
-        }
-      }),
+    readBlock: async (layout: GeoTiffLayout, request: BlockRequest) => {
+      try {
+        return await readBlock({ fetchRange: fetchCountedRange, borrowBuffer }, layout, request);
+      } catch (error) {
+        failure.abort(error);
+        throw error;
+      }
+    },
     /** The bytes fetched since the previous call. */
     takeBytesRead: () => {
       const byteCount = bytesRead;

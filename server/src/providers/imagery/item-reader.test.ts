@@ -14,6 +14,7 @@ import {
 } from '../../../../test/support/test-grids';
 import { findDropPatches } from '../../raster/drop-patches';
 import type { Footprint } from '../../raster/footprint';
+import { decodeSceneGrid, encodeSceneGrid } from '../../raster/scene-grid-codec';
 import { createStacImageryProvider } from './stac-imagery-provider';
 
 const NOW = new Date('2026-06-15T09:00:00Z');
@@ -95,13 +96,17 @@ test('a 20 m cloud cell masks the pixels under it', async () => {
   expect(readings[0].cloudPct).toBe(3);
 });
 
-test('the grid keeps cloud up to 200 m from the field', async () => {
+test.each([
+  { position: 'within one block', x: 26 },
+  { position: 'across two blocks', x: 42 },
+])('a stored grid keeps cloud up to 200 m from the field, $position', async ({ x }) => {
   const patches = [
-    { ...createPatch(70, 20, 2, 2), sceneClass: CLOUD_CLASS },
-    { ...createPatch(72, 20, 2, 2), sceneClass: CLOUD_CLASS },
+    { ...createPatch(x + 28, 26, 2, 2), sceneClass: CLOUD_CLASS },
+    { ...createPatch(x + 30, 26, 2, 2), sceneClass: CLOUD_CLASS },
   ];
-  const { readings } = await readScene({ patches }, [createRectangleFootprint(42, 20, 9.9, 10)]);
-  expect(readings[0].grid.sceneClasses.filter((value) => value === CLOUD_CLASS)).toHaveLength(1);
+  const { readings } = await readScene({ patches }, [createRectangleFootprint(x, 26, 9.9, 10)]);
+  const { sceneClasses } = decodeSceneGrid(encodeSceneGrid(readings[0].grid));
+  expect(sceneClasses.filter((value) => value === CLOUD_CLASS)).toHaveLength(1);
 });
 
 test.each([

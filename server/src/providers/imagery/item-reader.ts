@@ -1,27 +1,34 @@
+import { noop, partition } from 'es-toolkit';
+
 import type {
   ImageryItem,
   ReadingBatch,
   ReadTarget,
 } from '../../features/imagery/imagery-provider';
-import { updateMask } from '../../raster/mask';
+import type { Footprint } from '../../raster/footprint';
+import { maskByClasses, type MaskCounts } from '../../raster/mask';
 import { type GridRectangle, intersectRectangles } from '../../raster/pixel-window';
-import { createSceneGrid, getClassWindow, type SceneGrid } from '../../raster/scene-grid';
+import type { ClassRaster } from '../../raster/scene-classes';
+import { createSceneGrid, type SceneGrid } from '../../raster/scene-grid';
 import { isCloudy, measureScene } from '../../raster/scene-reading';
-import { copyBand, copySceneClasses } from './block-copy';
-import { type DecodedBlock, groupByBlock } from './geotiff-block';
-import { type FileAccess, type ItemFiles, openItemFiles } from './item-files';
+import { copyBand } from './block-copy';
+import { readSceneClasses } from './class-reader';
+import { type FileAccess, groupByBlock } from './geotiff-block';
+import { type ItemFiles, openItemFiles } from './item-files';
 
-/** A target whose grid is allocated and has its scene classes. */
-interface OpenTarget<Target> {
+/** A target whose grid is allocated, and masked by its scene classes. */
+interface OpenTarget<Target = unknown> {
   target: Target;
   grid: SceneGrid;
   needsBands: boolean;
+  /** Undefined once a band lacks data, which outdates the mask. */
+  maskCounts: MaskCounts | undefined;
 }
 
 /**
  * Sweeps the tile from north to south, one row of blocks at a time. A target's grid is allocated
  * in the first row that it touches and yielded after the last, so each block is fetched once and
- * memory holds one row's grids.
+ * memory holds the grids of two rows.
  */
 export async function* readItem<Target extends ReadTarget>(
   access: FileAccess,
@@ -33,31 +40,53 @@ export async function* readItem<Target extends ReadTarget>(
     throw new Error(`A footprint is not on the grid of item ${item.id}, EPSG:${item.window.epsg}`);
   }
   const files = await openItemFiles(access, item);
-  const classBlocks = await readClassBlocks(files, targets);
-  // In row order, consecutive copies from a block find its rows in the CPU cache.
-  let waiting = targets.toSorted((a, b) => a.footprint.window.row - b.footprint.window.row);
-  let open: OpenTarget<Target>[] = [];
-
-  for (const { extent, endRow } of listBlockRows(files)) {
-    const startsHere = ({ footprint: { window } }: Target) => window.row < endRow;
-    const endsHere = ({ footprint: { window } }: Target) => window.row + window.height <= endRow;
-
-    open = open.concat(
-      waiting.filter(startsHere).map((target) => openTarget(target, classBlocks.get(target))),
-    );
-    waiting = waiting.filter((target) => !startsHere(target));
-    await readBands(
-      files,
-      open.filter(({ needsBands }) => needsBands).map(({ grid }) => grid),
-      extent,
-    );
-
-    const readings = open
-      .filter(({ target }) => endsHere(target))
-      .map(({ target, grid }) => ({ target, reading: measureScene(grid) }));
-    open = open.filter(({ target }) => !endsHere(target));
+  const getClasses = await readSceneClasses(
+    files,
+    targets.map(({ footprint }) => footprint),
+  );
+  for await (const finished of readAhead(startRowReads(files, targets, getClasses))) {
+    const readings = finished.map(({ target, grid, maskCounts }) => ({
+      target,
+      reading: measureScene(grid, maskCounts),
+    }));
     if (readings.length > 0) yield { readings, bytesRead: files.takeBytesRead() };
   }
+}
+
+/** Each step starts the read of one row of blocks, which resolves to the targets that end in it. */
+function* startRowReads<Target extends ReadTarget>(
+  files: ItemFiles,
+  targets: readonly Target[],
+  getClasses: (footprint: Footprint) => ClassRaster,
+) {
+  let waiting = targets;
+  let unfinished: OpenTarget<Target>[] = [];
+
+  for (const { extent, endRow } of listBlockRows(files)) {
+    const [starting, later] = partition(waiting, ({ footprint }) => footprint.window.row < endRow);
+    const open = unfinished.concat(
+      starting.map((target) => openTarget(target, getClasses(target.footprint))),
+    );
+    const [ending, continuing] = partition(open, ({ grid }) => {
+      const { row, height } = grid.footprint.window;
+      return row + height <= endRow;
+    });
+    waiting = later;
+    unfinished = continuing;
+    yield readBands(files, open, extent).then(() => ending);
+  }
+}
+
+/** Yields the results in order, and keeps the next read running while the caller handles one. */
+async function* readAhead<Result>(reads: Iterable<Promise<Result>>) {
+  let previous: Promise<Result> | undefined;
+  for (const read of reads) {
+    // A failure is thrown in its turn. Until then it must not count as an unhandled rejection.
+    read.catch(noop);
+    if (previous) yield await previous;
+    previous = read;
+  }
+  if (previous) yield await previous;
 }
 
 /** The last row's `endRow` is unbounded, so that it also takes the targets south of the tile. */
@@ -73,42 +102,28 @@ function listBlockRows({ bands, pixelExtent }: ItemFiles) {
   });
 }
 
-/** Class windows overlap rows of blocks, so these are kept throughout: at most 32 MB for a tile. */
-async function readClassBlocks<Target extends ReadTarget>(
-  files: ItemFiles,
-  targets: readonly Target[],
-) {
-  const blocksByTarget = new Map<Target, DecodedBlock[]>(targets.map((target) => [target, []]));
-  const requests = groupByBlock(files.classLayout, targets, ({ footprint }) =>
-    getClassWindow(footprint.window),
-  );
-  await Promise.all(
-    requests.map(async (request) => {
-      const block = await files.readBlock(files.classLayout, request);
-      for (const target of request.consumers) blocksByTarget.get(target)?.push(block);
-    }),
-  );
-  return blocksByTarget;
-}
-
 function openTarget<Target extends ReadTarget>(
   target: Target,
-  classBlocks: DecodedBlock[] = [],
+  classes: ClassRaster,
 ): OpenTarget<Target> {
-  const grid = createSceneGrid(target.footprint);
-  for (const block of classBlocks) copySceneClasses(block, grid);
-  const { usablePixelCount } = updateMask(grid);
-  return { target, grid, needsBands: !isCloudy(usablePixelCount, target.footprint.pixelCount) };
+  const grid = createSceneGrid(target.footprint, classes);
+  const maskCounts = maskByClasses(grid);
+  const needsBands = !isCloudy(maskCounts.usablePixelCount, target.footprint.pixelCount);
+  return { target, grid, needsBands, maskCounts };
 }
 
 /** Fills the part of each grid that lies in `blockRow`. A block is released as soon as it is copied. */
-async function readBands(files: ItemFiles, grids: SceneGrid[], blockRow: GridRectangle) {
-  const getNeededPixels = (grid: SceneGrid) => intersectRectangles(grid.footprint.window, blockRow);
+async function readBands(files: ItemFiles, openTargets: OpenTarget[], blockRow: GridRectangle) {
+  const getNeededPixels = ({ grid, needsBands }: OpenTarget) =>
+    needsBands ? intersectRectangles(grid.footprint.window, blockRow) : undefined;
   await Promise.all(
     files.bands.flatMap(({ asset, layout }) =>
-      groupByBlock(layout, grids, getNeededPixels).map(async (request) => {
+      groupByBlock(layout, openTargets, getNeededPixels).map(async (request) => {
         const block = await files.readBlock(layout, request);
-        for (const grid of request.consumers) copyBand(block, grid, asset);
+        for (const consumer of request.consumers) {
+          const noDataCount = copyBand(block, consumer.grid, asset);
+          if (noDataCount > 0) consumer.maskCounts = undefined;
+        }
       }),
     ),
   );

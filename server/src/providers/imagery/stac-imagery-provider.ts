@@ -1,16 +1,16 @@
-import pLimit from 'p-limit';
 import type { Logger } from 'pino';
 import { Agent } from 'undici';
 
 import type { ImageryProvider } from '../../features/imagery/imagery-provider';
 import type { Settings } from '../../settings';
+import { createBufferPool } from './buffer-pool';
 import { createRangeFetcher } from './byte-range';
 import { readItem } from './item-reader';
 import { searchCatalog } from './stac-search';
 
-/** A block in flight holds about 5 MB. */
-const MAX_CONCURRENT_BLOCKS = 16;
-const MAX_CONNECTIONS_PER_HOST = 64;
+/** Each has a pooled buffer of about 2 MB. */
+const MAX_CONCURRENT_BLOCKS = 32;
+const MAX_CONNECTIONS_PER_HOST = 128;
 const DEFAULT_TIMEOUT_MS = 30_000;
 
 /** `timeoutMs` limits the wait for a response's headers, and for each chunk of its body. */
@@ -27,7 +27,7 @@ export function createStacImageryProvider(
   const catalog = { url: settings.STAC_URL, collection: settings.STAC_COLLECTION, dispatcher, log };
   const access = {
     fetchRange: createRangeFetcher(dispatcher),
-    limitBlocks: pLimit(MAX_CONCURRENT_BLOCKS),
+    borrowBuffer: createBufferPool(MAX_CONCURRENT_BLOCKS),
   };
   return {
     searchItems: (query) => searchCatalog(catalog, query),

@@ -11,6 +11,7 @@ const ERROR_BODY_LENGTH = 200;
 
 const pageSchema = z.object({
   features: z.array(z.looseObject({ id: z.string() })),
+  numberMatched: z.int().nullish(),
   links: z.array(z.object({ rel: z.string(), href: z.string(), body: z.unknown().optional() })),
 });
 
@@ -33,6 +34,7 @@ export async function searchCatalog(catalog: Catalog, { bbox, from, to }: ItemQu
     href: `${catalog.url}/search`,
     body: { collections: [catalog.collection], bbox, datetime, limit: PAGE_SIZE },
   };
+  let featureCount = 0;
 
   while (link) {
     const page = await fetchPage(catalog.dispatcher, link);
@@ -45,7 +47,10 @@ export async function searchCatalog(catalog: Catalog, { bbox, from, to }: ItemQu
         catalog.log.warn({ itemId: feature.id, reason }, 'Skipped an unreadable STAC item');
       }
     }
-    link = page.features.length > 0 ? page.links.find(({ rel }) => rel === 'next') : undefined;
+    featureCount += page.features.length;
+    // Earth Search links to a next page even from the last one.
+    const hasMore = page.features.length > 0 && featureCount < (page.numberMatched ?? Infinity);
+    link = hasMore ? page.links.find(({ rel }) => rel === 'next') : undefined;
   }
   return items.sort((a, b) => b.capturedAt.getTime() - a.capturedAt.getTime());
 }

@@ -1,0 +1,32 @@
+import pLimit from 'p-limit';
+
+/** Runs `task` with a buffer of `byteLength` arbitrary bytes, which it must not use afterwards. */
+export type BorrowBuffer = <Result>(
+  byteLength: number,
+  task: (buffer: Buffer) => Promise<Result>,
+) => Promise<Result>;
+
+/**
+ * Tasks beyond `bufferCount` wait in order of arrival. Buffers are reused because V8 runs a full
+ * collection for about every 64 MB of buffers that outlive the young generation.
+ */
+export function createBufferPool(bufferCount: number): BorrowBuffer {
+  const limitTasks = pLimit(bufferCount);
+  const idleBuffers: Buffer[] = [];
+
+  return (byteLength, task) =>
+    limitTasks(async () => {
+      let buffer = idleBuffers.pop();
+      if (!buffer || buffer.length < byteLength) {
+        buffer = Buffer.allocUnsafeSlow(roundUpToPowerOfTwo(byteLength));
+      }
+      const result = await task(buffer.subarray(0, byteLength));
+      // A failed task's buffer is dropped, since its response may still be writing to it.
+      idleBuffers.push(buffer);
+      return result;
+    });
+}
+
+function roundUpToPowerOfTwo(value: number) {
+  return 2 ** Math.ceil(Math.log2(value));
+}
