@@ -90,6 +90,13 @@ test.each([
   await expect(readContent(content)).rejects.toMatchObject({ code });
 });
 
+test('refuses a file of over two million positions', async () => {
+  const ring = `[${'[0,0],'.repeat(2_000_000)}[0,0]]`;
+  await expect(readContent(`{"type":"Polygon","coordinates":[${ring}]}`)).rejects.toMatchObject({
+    code: 'boundaryFileTooComplex',
+  });
+});
+
 describe('KML', () => {
   test.each([
     ['a corner that is not a number', 'invalidPolygon', RING.with(2, [NaN, NaN])],

@@ -3,6 +3,7 @@ import { parse as parsePath } from 'node:path';
 import type { NamedFile } from '@farm/core/api/multipart';
 import type { Parcel } from '@farm/core/boundaries/schemas';
 import { createPolygon, type Position } from '@farm/core/geometry/polygon';
+import { sumBy } from 'es-toolkit';
 import { z } from 'zod';
 
 import { ProblemError } from '../../http/problem-error';
@@ -11,6 +12,9 @@ import { fitBoundary, type FittedBoundary } from './fit-boundary';
 import { buildNumberedName, readAttributes } from './parcel-attributes';
 import type { Shape } from './read-geojson';
 import { readShapes } from './read-shapes';
+
+/** A shapefile can hold more, but checking them would use up the thread's timeout. */
+const MAX_POSITION_COUNT = 2_000_000;
 
 const INVALID_BOUNDARY: FittedBoundary = {
   polygon: createPolygon([]),
@@ -37,6 +41,7 @@ export async function convertBoundaryFile(file: NamedFile): Promise<Uint8Array> 
 export async function readParcels({ name, bytes }: NamedFile): Promise<Parcel[]> {
   const shapes = await readShapes(Buffer.from(bytes));
   if (shapes.length === 0) throw new ProblemError('boundaryFileEmpty', 'The file has no polygon');
+  checkPositionCount(shapes);
 
   const fileLabel = parsePath(name).name;
   const parcels = shapes.map((shape, index) => ({
@@ -45,6 +50,17 @@ export async function readParcels({ name, bytes }: NamedFile): Promise<Parcel[]>
   }));
   if (parcels.every(({ problem }) => problem === 'invalidPolygon')) assertShapesMalformed(shapes);
   return parcels;
+}
+
+function checkPositionCount(shapes: Shape[]): void {
+  const positionCount = sumBy(shapes, ({ coordinates }) =>
+    Array.isArray(coordinates) ? coordinates.flat().length : 0,
+  );
+  if (positionCount <= MAX_POSITION_COUNT) return;
+  throw new ProblemError(
+    'boundaryFileTooComplex',
+    `The file exceeds the limit of ${MAX_POSITION_COUNT} positions`,
+  );
 }
 
 function readBoundary({ coordinates, system }: Shape): FittedBoundary {
