@@ -21,8 +21,12 @@ export function compareSeries(prices: SheetPrice[], storedPrices: DatedPrice[]):
   const priceByDate = new Map(prices.map((price) => [price.date, price]));
   const storedByDate = new Map(storedPrices.map((price) => [price.date, price]));
   const compared: ComparedPrice[] = [];
-  // The sheet's own days are excluded, so that a repeated import starts from the same price.
-  let last = storedPrices.find(({ date }) => !priceByDate.has(date)) ?? getOpeningMedian(prices);
+  // Prices that this sheet could have stored are excluded, so that a repeated import starts alike.
+  const firstIndependentPrice = storedPrices.find((stored) => {
+    const price = priceByDate.get(stored.date);
+    return !price || isFarApart(price, stored);
+  });
+  let last = firstIndependentPrice ?? getOpeningMedian(prices);
 
   for (const date of union([...priceByDate.keys()], [...storedByDate.keys()]).sort()) {
     const price = priceByDate.get(date);

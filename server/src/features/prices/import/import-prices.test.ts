@@ -127,6 +127,12 @@ describe('a price far from the last one', () => {
     expect(await listWheatPrices()).toEqual([10]);
   });
 
+  test("is left out when the only stored price is on one of the sheet's later days", async () => {
+    await importSheet(api, buildWheatSheet([10], 3));
+    await importSheet(api, buildWheatSheet([9000, 9500, 10_000]));
+    expect(await listWheatPrices()).toEqual([10]);
+  });
+
   test('is left out when it opens a new series', async () => {
     await importSheet(api, buildWheatSheet([9000, 9, 10]));
     expect(await listWheatPrices()).toEqual([9, 10]);
