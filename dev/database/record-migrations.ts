@@ -1,0 +1,10 @@
+import {
+  appendChecksums,
+  computeChecksums,
+  readRecordedChecksums,
+  writeRecordedChecksums,
+} from './migration-checksums';
+
+await writeRecordedChecksums(
+  appendChecksums(await readRecordedChecksums(), await computeChecksums()),
+);
