@@ -14,15 +14,17 @@ import { createMonitoringServer } from './monitoring-server';
 import { recordRequestDurations } from './request-metrics';
 
 const DAY_SECONDS = 86_400;
-
 // Noon in the bank's time zone.
-const server = await startTestServer({ now: '2026-06-15T09:00:00Z' });
+const NOW = '2026-06-15T09:00:00Z';
+
+const server = await startTestServer({ now: NOW });
+const frozenClock = { ...server.services.clock, now: () => new Date(NOW) };
 const registry = new Registry();
 
 afterAll(() => server.stop());
 
 function sendProbe(path: string, { db = server.services.db, isAcceptingWork = true } = {}) {
-  const services = { ...server.services, db };
+  const services = { ...server.services, db, clock: frozenClock };
   return createMonitoringServer(services, registry, () => isAcceptingWork).inject(path);
 }
 
