@@ -15,13 +15,13 @@ export async function addNotifications(
   now: Date,
 ): Promise<void> {
   // The locks skip a profile or token that is being deleted, which would violate a foreign key.
+  // The profile's is in a subquery, as a plain join is planned as a scan of every profile.
   const { numAffectedRows: pushCount } = await sql`
     with added as (
       insert into notifications (owner_id, field_id, event_key, content, kind, at)
       select source.*, (content ->> 'kind')::notification_kind, ${now}
       from (${source}) as source (owner_id, field_id, event_key, content)
-      join profiles on profiles.id = owner_id
-      for key share of profiles
+      cross join lateral (select from profiles where id = owner_id for key share) as profile
       on conflict do nothing
       returning id, owner_id, kind
     ), summaries as (

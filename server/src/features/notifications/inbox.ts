@@ -85,10 +85,14 @@ export async function purgeNotifications(db: Database, now: Date): Promise<void>
     .selectFrom('notifications')
     .select('id')
     .where('at', '<', new Date(now.getTime() - RETENTION_MS))
+    .orderBy('at')
     .limit(PURGE_BATCH_SIZE)
     .forUpdate()
     .skipLocked();
-  const deleteBatch = db.deleteFrom('notifications').where('id', 'in', expiredIds);
+  // With `in`, each batch is planned as a scan of the whole table.
+  const deleteBatch = db
+    .deleteFrom('notifications')
+    .where('id', '=', sql<string>`any(array${expiredIds})`);
   for (;;) {
     const { numDeletedRows } = await deleteBatch.executeTakeFirstOrThrow();
     if (numDeletedRows < PURGE_BATCH_SIZE) return;

@@ -13,10 +13,21 @@ import { createNotFoundError } from '../../http/problem-error';
 /** The latest price, and the one that its change is measured against. */
 const MIN_PRICES_PER_SERIES = 2;
 
+const NEWEST_FIRST = sql`date desc, sequence_number desc`;
 const sortKeySchema = z.tuple([calendarDateSchema, z.int()]);
 
 // The column has 11 digits, and a double holds any decimal of up to 15.
 const pricePerKg = sql<number>`price_per_kg::float8`.as('pricePerKg');
+
+const STAFF_PRICE_COLUMNS = [
+  'prices.id',
+  'version',
+  'crop',
+  'market',
+  'grade',
+  'date',
+  pricePerKg,
+] as const;
 
 interface PriceFilter {
   crop?: Crop;
@@ -48,19 +59,40 @@ export async function listAllPrices(
   db: Database,
   { crop, date, search, limit, cursor }: PriceFilter & { limit: number; cursor?: string },
 ): Promise<Page<StaffPrice>> {
-  let query = selectPrices(db)
-    .select('sequenceNumber')
-    .orderBy('date', 'desc')
-    .orderBy('sequenceNumber', 'desc')
+  let prices = db
+    .selectFrom('prices')
+    .selectAll()
+    .orderBy(NEWEST_FIRST)
     .limit(limit + 1);
-  if (crop) query = query.where('crop', '=', crop);
-  if (date) query = query.where('date', '=', date);
-  if (search)
-    query = query.where(sql`strpos(market_key || ' ' || grade_key, ${foldText(search)})`, '>', 0);
+  if (date) prices = prices.where('date', '=', date);
   const sortKey = parseCursor(cursor, sortKeySchema);
-  if (sortKey) query = query.where(sql<boolean>`(date, sequence_number) < (${sql.join(sortKey)})`);
+  if (sortKey) {
+    prices = prices.where(sql<boolean>`(date, sequence_number) < (${sql.join(sortKey)})`);
+  }
 
-  return createPage(await query.execute(), limit, (row) => [row.date, row.sequenceNumber]);
+  let series = db.selectFrom('priceSeries').selectAll('priceSeries');
+  if (crop) series = series.where('crop', '=', crop);
+  if (search) {
+    series = series.where(sql`strpos(market_key || ' ' || grade_key, ${foldText(search)})`, '>', 0);
+  }
+  // Filtering the date index would scan every price for a series that is rare or has ended. So the
+  // page is merged from the `limit + 1` matching series that have the newest prices.
+  if (crop || search) {
+    prices = prices.where(sql<boolean>`series_id = price_series.id`);
+    series = series
+      .crossJoinLateral(prices.limit(1).as('newestPrice'))
+      .orderBy(NEWEST_FIRST)
+      .limit(limit + 1);
+  }
+
+  const rows = await db
+    .selectFrom(series.as('priceSeries'))
+    .innerJoinLateral(prices.as('prices'), 'seriesId', 'priceSeries.id')
+    .select([...STAFF_PRICE_COLUMNS, 'sequenceNumber'])
+    .orderBy(NEWEST_FIRST)
+    .limit(limit + 1)
+    .execute();
+  return createPage(rows, limit, (row) => [row.date, row.sequenceNumber]);
 }
 
 export function readPrice(db: Database, id: string): Promise<StaffPrice> {
@@ -73,5 +105,5 @@ function selectPrices(db: Database) {
   return db
     .selectFrom('prices')
     .innerJoin('priceSeries', 'priceSeries.id', 'seriesId')
-    .select(['prices.id', 'version', 'crop', 'market', 'grade', 'date', pricePerKg]);
+    .select(STAFF_PRICE_COLUMNS);
 }

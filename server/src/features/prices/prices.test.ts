@@ -152,3 +152,20 @@ test("the staff's search holds across pages", async () => {
 
   expect([...first.items, ...second.items]).toEqual([prices[2], prices[0]]);
 });
+
+test("the staff's crop filter merges more series than a page holds, newest first", async () => {
+  const marketsOldestFirst = ['A', 'B', 'C', 'D', 'B', 'A', 'A', 'A'];
+  for (const [index, market] of marketsOldestFirst.entries()) {
+    await createPrice({ market, date: `2026-06-0${index + 1}` });
+  }
+
+  const markets = [];
+  let cursor: string | undefined;
+  do {
+    const page = await editor.api.listAllPrices({ query: { crop: 'wheat', limit: 2, cursor } });
+    markets.push(...page.items.map(({ market }) => market));
+    cursor = page.nextCursor ?? undefined;
+  } while (cursor);
+
+  expect(markets).toEqual(marketsOldestFirst.toReversed());
+});
