@@ -23,6 +23,8 @@ create table sessions (
   last_used_at timestamptz not null
 );
 create index on sessions (owner_id);
+create index on sessions (signed_in_at);
+create index on sessions (last_used_at);
 
 -- The contact is stored only as a keyed hash, because it may never become an account.
 create table sign_in_codes (

@@ -1,16 +1,19 @@
 import type { AccessGuards } from '../../http/handlers';
 import { ProblemError } from '../../http/problem-error';
 import type { Services } from '../../services';
-import { resumeSession } from './sessions';
+import { createSessionResumer } from './sessions';
 
 const RECENT_SIGN_IN_MINUTES = 10;
 
 export function createProducerGuards({
   db,
+  pool,
   clock,
-}: Pick<Services, 'db' | 'clock'>): Pick<AccessGuards, 'producer' | 'recentProducer'> {
+}: Pick<Services, 'db' | 'pool' | 'clock'>): Pick<AccessGuards, 'producer' | 'recentProducer'> {
+  const resumeSession = createSessionResumer({ db, pool });
+
   async function authenticate(token: string) {
-    const session = await resumeSession(db, token, clock.now());
+    const session = await resumeSession(token, clock.now());
     if (!session) throw new ProblemError('unauthenticated', 'The token is unknown or has expired');
     const authenticatedAt = session.reauthenticatedAt ?? session.signedInAt;
     return { ownerId: session.ownerId, sessionId: session.id, authenticatedAt };

@@ -1,8 +1,9 @@
-import type { ExpressionBuilder } from 'kysely';
+import type { RawBuilder } from 'kysely';
 
 import type { Database, DatabaseTransaction } from '../../db/database';
-import type { DB } from '../../db/tables';
+import { createPreparedQuery } from '../../db/prepared-query';
 import type { ProducerCaller } from '../../http/handlers';
+import type { Services } from '../../services';
 import { lockAccount } from './account-lock';
 import { generateToken, hashToken } from './tokens';
 
@@ -10,8 +11,8 @@ const DAY_MS = 24 * 60 * 60_000;
 const IDLE_TIMEOUT_MS = 90 * DAY_MS;
 const MAX_LIFETIME_MS = 365 * DAY_MS;
 
-// Spares most requests a write.
-const LAST_USE_RESOLUTION_MS = 60_000;
+// Spares most requests a write, which also updates every index of the table.
+const LAST_USE_RESOLUTION_MS = 60 * 60_000;
 
 /** Returns the session's bearer token, of which only the hash is stored. */
 export async function createSession(db: Database, ownerId: string, now: Date): Promise<string> {
@@ -23,22 +24,30 @@ export async function createSession(db: Database, ownerId: string, now: Date): P
   return token;
 }
 
-/** The token's session unless it has expired. Restarts its idle timeout. */
-export async function resumeSession(db: Database, token: string, now: Date) {
-  const session = await db
-    .selectFrom('sessions')
-    .select(['id', 'ownerId', 'signedInAt', 'reauthenticatedAt', 'lastUsedAt'])
-    .where('tokenHash', '=', hashToken(token))
-    .where((eb) => eb.not(isExpired(eb, now)))
-    .executeTakeFirst();
-  if (session && now.getTime() - session.lastUsedAt.getTime() > LAST_USE_RESOLUTION_MS) {
-    await db
-      .updateTable('sessions')
-      .set({ lastUsedAt: now })
-      .where('id', '=', session.id)
-      .execute();
-  }
-  return session;
+/** The returned function finds a token's unexpired session, and restarts its idle timeout. */
+export function createSessionResumer({ db, pool }: Pick<Services, 'db' | 'pool'>) {
+  const findSessions = createPreparedQuery(pool, 'findSessions', (tokenHash: RawBuilder<Buffer>) =>
+    db
+      .selectFrom('sessions')
+      .select(['id', 'ownerId', 'signedInAt', 'reauthenticatedAt', 'lastUsedAt'])
+      .where('tokenHash', '=', tokenHash),
+  );
+
+  return async (token: string, now: Date) => {
+    const [session] = await findSessions(hashToken(token));
+    const { lastUseCutoff, signInCutoff } = getExpiryCutoffs(now);
+    if (!session || session.lastUsedAt <= lastUseCutoff || session.signedInAt <= signInCutoff) {
+      return undefined;
+    }
+    if (now.getTime() - session.lastUsedAt.getTime() > LAST_USE_RESOLUTION_MS) {
+      await db
+        .updateTable('sessions')
+        .set({ lastUsedAt: now })
+        .where('id', '=', session.id)
+        .execute();
+    }
+    return session;
+  };
 }
 
 /** The account stays locked until `trx` ends, so no sign-in can add a session before then. */
@@ -55,15 +64,16 @@ export async function endOtherSessions(
 }
 
 export async function deleteExpiredSessions(db: Database, now: Date): Promise<void> {
+  const { lastUseCutoff, signInCutoff } = getExpiryCutoffs(now);
   await db
     .deleteFrom('sessions')
-    .where((eb) => isExpired(eb, now))
+    .where((eb) => eb('lastUsedAt', '<=', lastUseCutoff).or('signedInAt', '<=', signInCutoff))
     .execute();
 }
 
-function isExpired(eb: ExpressionBuilder<DB, 'sessions'>, now: Date) {
-  return eb.or([
-    eb('lastUsedAt', '<=', new Date(now.getTime() - IDLE_TIMEOUT_MS)),
-    eb('signedInAt', '<=', new Date(now.getTime() - MAX_LIFETIME_MS)),
-  ]);
+function getExpiryCutoffs(now: Date) {
+  return {
+    lastUseCutoff: new Date(now.getTime() - IDLE_TIMEOUT_MS),
+    signInCutoff: new Date(now.getTime() - MAX_LIFETIME_MS),
+  };
 }

@@ -2,9 +2,9 @@ import type { CalendarDate } from '@farm/core/calendar/calendar-date';
 import { isBareGroundExpected } from '@farm/core/fields/crop-stage';
 import { isTooSmallToJudge } from '@farm/core/imagery/field-size';
 import { buildRasterUrl } from '@farm/core/imagery/raster-url';
-import { rasterCornersSchema } from '@farm/core/imagery/schemas';
+import type { RasterCorners } from '@farm/core/imagery/schemas';
 import type { FieldOverview } from '@farm/core/overview/schemas';
-import type { InferResult } from 'kysely';
+import { type Expression, type InferResult, sql } from 'kysely';
 import { jsonBuildObject } from 'kysely/helpers/postgres';
 
 import type { Database } from '../../db/database';
@@ -13,7 +13,7 @@ import { selectFields, toField } from '../fields/field-store';
 type OverviewRow = InferResult<ReturnType<typeof selectFieldOverviews>>[number];
 
 /** The owner's fields, newest first. Each join is one index lookup a field. */
-export function selectFieldOverviews(db: Database, ownerId: string) {
+export function selectFieldOverviews(db: Database, ownerId: string | Expression<string>) {
   return selectFields(db)
     .innerJoin('fieldImagery', 'fieldImagery.fieldId', 'fields.id')
     .leftJoinLateral(
@@ -23,9 +23,9 @@ export function selectFieldOverviews(db: Database, ownerId: string) {
           .select(['scenes.id as sceneId', 'version as sceneVersion', 'capturedAt', 'meanIndex'])
           .select((scene) => scene('grid', 'is not', null).as('hasRaster'))
           .whereRef('scenes.fieldId', '=', 'fields.id')
-          .where('status', '=', 'ready')
+          .where('status', '=', sql.lit('ready'))
           .orderBy('capturedAt', 'desc')
-          .limit(1)
+          .limit(sql.lit(1))
           .as('latestScene'),
       (join) => join.onTrue(),
     )
@@ -39,17 +39,18 @@ export function selectFieldOverviews(db: Database, ownerId: string) {
               jsonBuildObject({ id: zones.ref('zones.id'), firstSeen: zones.ref('firstSeen') }),
             )
             .orderBy('zones.id')
-            .filterWhere('zones.state', '=', 'open')
+            .filterWhere('zones.state', '=', sql.lit('open'))
             // `json_agg` of no rows is null.
             .$castTo<FieldOverview['openZones'] | null>()
             .as('openZones'),
         )
         .whereRef('zones.fieldId', '=', 'fields.id')
-        .where('zones.state', '<>', 'resolved')
+        .where('zones.state', '<>', sql.lit('resolved'))
         .as('unresolvedZones'),
     )
     .selectAll('latestScene')
-    .select(['redZoneCount', 'openZones', 'pixelCount', 'rasterCorners', 'historyDueAt'])
+    .select(['redZoneCount', 'openZones', 'pixelCount', 'historyDueAt'])
+    .select(sql<RasterCorners>`raster_corners`.as('rasterCorners'))
     .where('fields.ownerId', '=', ownerId)
     .orderBy('fields.sequenceNumber', 'desc');
 }
@@ -74,7 +75,7 @@ function toLatestScene(row: OverviewRow): FieldOverview['latestScene'] {
     capturedAt,
     meanIndex,
     rasterUrl: row.hasRaster ? buildRasterUrl({ id, version }) : null,
-    rasterCorners: rasterCornersSchema.parse(row.rasterCorners),
+    rasterCorners: row.rasterCorners,
     isBareGroundExpected: isBareGroundExpected(row.seasons, capturedAt),
   };
 }

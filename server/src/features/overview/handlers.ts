@@ -1,5 +1,7 @@
 import type { overviewRoutes } from '@farm/core/overview/routes';
+import type { RawBuilder } from 'kysely';
 
+import { createPreparedQuery } from '../../db/prepared-query';
 import type { Handlers } from '../../http/handlers';
 import { createNotFoundError } from '../../http/problem-error';
 import type { Services } from '../../services';
@@ -7,11 +9,16 @@ import { selectFieldOverviews, toFieldOverview } from './field-overviews';
 
 export function createOverviewHandlers({
   db,
+  pool,
   clock,
-}: Pick<Services, 'db' | 'clock'>): Handlers<typeof overviewRoutes> {
+}: Pick<Services, 'db' | 'pool' | 'clock'>): Handlers<typeof overviewRoutes> {
+  const listOverviews = createPreparedQuery(pool, 'listOverviews', (ownerId: RawBuilder<string>) =>
+    selectFieldOverviews(db, ownerId),
+  );
+
   return {
     listFields: async ({ caller }) => {
-      const rows = await selectFieldOverviews(db, caller.ownerId).execute();
+      const rows = await listOverviews(caller.ownerId);
       const today = clock.getToday();
       return rows.map((row) => toFieldOverview(row, today));
     },
