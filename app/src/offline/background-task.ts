@@ -1,6 +1,7 @@
 import type { QueryStatus } from '@tanstack/react-query';
 
 const RETRY_INTERVAL_MS = 30_000;
+const PREFETCH_STALE_TIME_MS = 12 * 60 * 60_000;
 
 /**
  * Options for a query that works in the background. After a failure it runs again on reconnect,
@@ -12,5 +13,8 @@ export const BACKGROUND_TASK_OPTIONS = {
   retry: false,
 };
 
-/** For the prefetch of data that changes about once a day, so not every foreground downloads it. */
-export const HOURLY_PREFETCH_OPTIONS = { ...BACKGROUND_TASK_OPTIONS, staleTime: 60 * 60_000 };
+/** For the prefetch of data that its screen refetches, so that not every launch downloads it. */
+export const PREFETCH_OPTIONS = { ...BACKGROUND_TASK_OPTIONS, staleTime: PREFETCH_STALE_TIME_MS };
+
+/** The `meta` of a query that is refetched when the count of unread notifications changes. */
+export const REFETCH_ON_NOTIFICATION = { refetchesOnNotification: true };

@@ -2,7 +2,7 @@ import type { ProducerApi } from '@farm/core/api/route-table';
 import { queryOptions, useQuery } from '@tanstack/react-query';
 
 import { useApi } from '../../api/api-context';
-import { HOURLY_PREFETCH_OPTIONS } from '../../offline/background-task';
+import { PREFETCH_OPTIONS, REFETCH_ON_NOTIFICATION } from '../../offline/background-task';
 
 function buildListOptions(api: ProducerApi) {
   return queryOptions({
@@ -10,6 +10,7 @@ function buildListOptions(api: ProducerApi) {
     queryFn: () => api.listCampaigns({ query: {} }),
     // A notification can name a campaign that was published after the last fetch.
     staleTime: 0,
+    meta: REFETCH_ON_NOTIFICATION,
   });
 }
 
@@ -19,7 +20,7 @@ export function useCampaigns() {
 
 /** Stores the campaigns before their screen is first opened. */
 export function useCampaignPrefetch(): void {
-  useQuery({ ...buildListOptions(useApi()), ...HOURLY_PREFETCH_OPTIONS });
+  useQuery({ ...buildListOptions(useApi()), ...PREFETCH_OPTIONS });
 }
 
 /** Succeeds with no data when the campaign has ended or was unpublished. */

@@ -5,7 +5,7 @@ import { queryOptions, useQuery } from '@tanstack/react-query';
 
 import { useApi } from '../../api/api-context';
 import { fetchAllPages } from '../../api/fetch-all-pages';
-import { HOURLY_PREFETCH_OPTIONS } from '../../offline/background-task';
+import { PREFETCH_OPTIONS, REFETCH_ON_NOTIFICATION } from '../../offline/background-task';
 
 export const APPLICATIONS_KEY = ['applications'];
 
@@ -15,6 +15,7 @@ function buildListOptions(api: ProducerApi) {
     queryFn: () => fetchAllPages((query) => api.listApplications({ query })),
     // A notification can announce a status that was set after the last fetch.
     staleTime: 0,
+    meta: REFETCH_ON_NOTIFICATION,
   });
 }
 
@@ -24,7 +25,7 @@ export function useApplications() {
 
 /** Stores the applications before their screen is first opened. */
 export function useApplicationPrefetch(): void {
-  useQuery({ ...buildListOptions(useApi()), ...HOURLY_PREFETCH_OPTIONS });
+  useQuery({ ...buildListOptions(useApi()), ...PREFETCH_OPTIONS });
 }
 
 export function useApplication(applicationId: string) {

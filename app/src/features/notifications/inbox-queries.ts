@@ -1,7 +1,9 @@
 import type { Page } from '@farm/core/api/route';
+import type { ProducerApi } from '@farm/core/api/route-table';
 import type { markReadSchema, Notification } from '@farm/core/notifications/schemas';
 import {
   type InfiniteData,
+  infiniteQueryOptions,
   type QueryClient,
   useInfiniteQuery,
   useMutation,
@@ -12,7 +14,11 @@ import { useEffect } from 'react';
 import type { z } from 'zod';
 
 import { useApi } from '../../api/api-context';
-import { BACKGROUND_TASK_OPTIONS } from '../../offline/background-task';
+import {
+  BACKGROUND_TASK_OPTIONS,
+  PREFETCH_OPTIONS,
+  REFETCH_ON_NOTIFICATION,
+} from '../../offline/background-task';
 import { useOfflineCache } from '../../offline/offline-cache';
 import { useServices } from '../../services/services';
 import { groupNotifications } from './inbox-entries';
@@ -29,9 +35,8 @@ type ReadSelection = z.infer<typeof markReadSchema>;
 const selectEntries = ({ pages }: InboxPages) =>
   groupNotifications(pages.flatMap(({ items }) => items));
 
-export function useInbox() {
-  const api = useApi();
-  return useInfiniteQuery({
+function buildInboxOptions(api: ProducerApi) {
+  return infiniteQueryOptions({
     ...BACKGROUND_TASK_OPTIONS,
     queryKey: PAGES_KEY,
     queryFn: ({ pageParam }) =>
@@ -39,7 +44,12 @@ export function useInbox() {
     initialPageParam: null as string | null,
     getNextPageParam: ({ nextCursor }) => nextCursor,
     select: selectEntries,
+    meta: REFETCH_ON_NOTIFICATION,
   });
+}
+
+export function useInbox() {
+  return useInfiniteQuery(buildInboxOptions(useApi()));
 }
 
 /** Only the count is polled. The much larger inbox is refetched when the count changes. */
@@ -51,7 +61,10 @@ export function useUnreadCount(): number {
       const { unreadCount } = await api.getUnreadCount();
       const previousCount = client.getQueryData<number>(UNREAD_COUNT_KEY) ?? unreadCount;
       if (unreadCount !== previousCount) {
-        void client.invalidateQueries({ queryKey: PAGES_KEY }, { cancelRefetch: false });
+        void client.invalidateQueries(
+          { predicate: ({ meta }) => meta?.refetchesOnNotification === true },
+          { cancelRefetch: false },
+        );
       }
       return unreadCount;
     },
@@ -69,7 +82,7 @@ export function refreshInbox(queryClient: QueryClient) {
 export function useInboxSync(): void {
   const { push } = useServices();
   const queryClient = useQueryClient();
-  useInbox();
+  useInfiniteQuery({ ...buildInboxOptions(useApi()), ...PREFETCH_OPTIONS });
 
   useEffect(
     () =>

@@ -4,7 +4,7 @@ import { groupPriceSeries } from '@farm/core/prices/price-series';
 import { queryOptions, useQueries, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { useApi } from '../../api/api-context';
-import { HOURLY_PREFETCH_OPTIONS } from '../../offline/background-task';
+import { PREFETCH_OPTIONS } from '../../offline/background-task';
 
 export const PRICES_KEY = ['prices'];
 
@@ -25,7 +25,7 @@ export function usePricePrefetch(crops: Crop[]): void {
   useQueries({
     queries: [...new Set(crops)].filter(isSpecificCrop).map((crop) => ({
       ...buildPriceOptions(api, crop),
-      ...HOURLY_PREFETCH_OPTIONS,
+      ...PREFETCH_OPTIONS,
     })),
   });
 }

@@ -1,14 +1,16 @@
 import type { Page } from '@farm/core/api/route';
+import type { ProducerApi } from '@farm/core/api/route-table';
 import type { ScoreEvent } from '@farm/core/score/schemas';
 import {
   type InfiniteData,
+  infiniteQueryOptions,
   type QueryClient,
   useInfiniteQuery,
   useQuery,
 } from '@tanstack/react-query';
 
 import { useApi } from '../../api/api-context';
-import { BACKGROUND_TASK_OPTIONS } from '../../offline/background-task';
+import { BACKGROUND_TASK_OPTIONS, PREFETCH_OPTIONS } from '../../offline/background-task';
 
 const HISTORY_PAGE_SIZE = 30;
 
@@ -29,9 +31,8 @@ export function useScore() {
   });
 }
 
-export function useScoreHistory() {
-  const api = useApi();
-  return useInfiniteQuery({
+function buildHistoryOptions(api: ProducerApi) {
+  return infiniteQueryOptions({
     ...BACKGROUND_TASK_OPTIONS,
     queryKey: HISTORY_KEY,
     queryFn: ({ pageParam }) =>
@@ -42,10 +43,14 @@ export function useScoreHistory() {
   });
 }
 
+export function useScoreHistory() {
+  return useInfiniteQuery(buildHistoryOptions(useApi()));
+}
+
 /** Stores the score and its history before their tab is first opened. */
 export function useScorePrefetch(): void {
   useScore();
-  useScoreHistory();
+  useInfiniteQuery({ ...buildHistoryOptions(useApi()), ...PREFETCH_OPTIONS });
 }
 
 /** Call after every write that may earn or reverse points. */
