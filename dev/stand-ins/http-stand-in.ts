@@ -1,3 +1,4 @@
+import type { Socket } from 'node:net';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import Fastify, { type FastifyInstance } from 'fastify';
@@ -21,6 +22,8 @@ export interface HttpStandIn {
   requestUrls: string[];
   /** Applies to every later request, until it is called with undefined. */
   setFault: (fault: Fault | undefined) => void;
+  /** Fails the requests that hang, without the wait for their timeouts. */
+  dropHangingRequests: () => void;
   stop: () => Promise<void>;
 }
 
@@ -30,6 +33,7 @@ export async function startHttpStandIn(
 ): Promise<HttpStandIn> {
   const server = Fastify({ forceCloseConnections: true });
   const requestUrls: string[] = [];
+  const hangingSockets: Socket[] = [];
   let currentFault: Fault | undefined;
   const findFault = (url: string) =>
     currentFault?.urlPattern?.test(url) === false ? undefined : currentFault;
@@ -38,7 +42,10 @@ export async function startHttpStandIn(
     requestUrls.push(request.url);
     const fault = findFault(request.url);
     if (fault?.kind === 'delay') await sleep(fault.delayMs);
-    if (fault?.kind === 'hang') reply.hijack();
+    if (fault?.kind === 'hang') {
+      reply.hijack();
+      hangingSockets.push(request.socket);
+    }
     if (fault?.kind === 'status') await reply.status(fault.status).send(fault.body);
   });
   server.addHook('onSend', (request, reply, payload: string | Buffer | undefined) => {
@@ -54,6 +61,9 @@ export async function startHttpStandIn(
     requestUrls,
     setFault: (fault) => {
       currentFault = fault;
+    },
+    dropHangingRequests: () => {
+      for (const socket of hangingSockets.splice(0)) socket.destroy();
     },
     stop: () => server.close(),
   };

@@ -14,9 +14,12 @@ import type { Jobs } from './job';
 export function createLivenessEvents(log: Logger): WorkerEvents {
   const events: WorkerEvents = new EventEmitter();
   events.on('pool:listen:success', ({ client, workerPool }) => {
-    client
-      .query(`select set_config('application_name', $1, false)`, [workerPool.id])
-      .catch((error: unknown) => log.warn({ err: error }, 'Naming the job listener failed'));
+    // After the runner's own LISTEN, because a client runs one query at a time.
+    client.once('drain', () => {
+      client
+        .query(`select set_config('application_name', $1, false)`, [workerPool.id])
+        .catch((error: unknown) => log.warn({ err: error }, 'Naming the job listener failed'));
+    });
   });
   return events;
 }

@@ -1,0 +1,40 @@
+import type { JobName } from '@farm/server/jobs/job-payloads';
+import { isSubset } from 'es-toolkit';
+import { type RawBuilder, sql } from 'kysely';
+
+import type { Cluster } from './cluster';
+import { waitUntil } from './wait-until';
+
+/** Holds the locks that `statement` takes until `action` ends. */
+export function holdLocks(
+  { services }: Cluster,
+  statement: RawBuilder<unknown>,
+  action: () => Promise<void>,
+) {
+  return services.db.transaction().execute(async (trx) => {
+    await statement.execute(trx);
+    await action();
+  });
+}
+
+export function waitForBlockedQueries({ services }: Cluster, minCount: number) {
+  const blockedQueries = sql`
+    select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
+  return waitUntil(
+    `${minCount} queries wait for a lock`,
+    async () => (await blockedQueries.execute(services.db)).rows.length >= minCount,
+  );
+}
+
+export async function listLockedJobs({ services }: Cluster) {
+  const { rows } = await sql<{ name: JobName }>`
+    select task_identifier as name from graphile_worker.jobs where locked_at is not null
+  `.execute(services.db);
+  return rows.map(({ name }) => name);
+}
+
+export function waitForRunningJobs(cluster: Cluster, names: JobName[]) {
+  return waitUntil(`${names.join(', ')} are running`, async () =>
+    isSubset(await listLockedJobs(cluster), names),
+  );
+}
