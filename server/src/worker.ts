@@ -13,7 +13,7 @@ import { type JobRunner, startJobRunner } from './jobs/job-runner';
 import type { Services } from './services';
 
 /** As many as the imagery and zone jobs of one process can use at once. */
-const IMAGERY_CONNECTION_COUNT = 16;
+const IMAGERY_CONNECTION_COUNT = 20;
 
 /** Runs every job. Imagery has its own connections, so that its backlog delays nothing else. */
 export async function startWorker(
