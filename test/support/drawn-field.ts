@@ -19,7 +19,11 @@ function parseScene(capturedAt: string, drawing: string): ReadyScene {
   const width = rows[0]?.length ?? 0;
   const footprint = createFootprint(
     { ...ORIGIN, width, height: rows.length },
-    rows.flatMap((_row, rowIndex) => [ORIGIN.row + rowIndex, ORIGIN.column, ORIGIN.column + width]),
+    rows.map((_row, rowIndex) => ({
+      row: ORIGIN.row + rowIndex,
+      startColumn: ORIGIN.column,
+      endColumn: ORIGIN.column + width,
+    })),
   );
   const grid = createSceneGrid(footprint);
   for (const [index, character] of rows.join('').split('').entries()) {

@@ -58,5 +58,7 @@ function hasDropped(previousRed: number, previousNir: number, red: number, nir: 
 }
 
 function isSameFootprint(a: Footprint, b: Footprint) {
-  return a === b || (a.window.epsg === b.window.epsg && isDeepStrictEqual(a.spans, b.spans));
+  return (
+    a === b || (a.window.epsg === b.window.epsg && isDeepStrictEqual(a.packedSpans, b.packedSpans))
+  );
 }

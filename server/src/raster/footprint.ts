@@ -1,9 +1,19 @@
 import type { Polygon } from '@farm/core/geometry/polygon';
+import { range } from 'es-toolkit';
 
 import { type GridPoint, type PixelWindow, projectToPixelGrid } from './pixel-window';
 import { allocateArray } from './slab';
 
-export const VALUES_PER_SPAN = 3;
+const VALUES_PER_SPAN = 4;
+
+/** A run of a field's pixels in one grid row. `endColumn` is exclusive. */
+interface PixelSpan {
+  row: number;
+  startColumn: number;
+  endColumn: number;
+  /** The pixel index of the span's first pixel. */
+  firstIndex: number;
+}
 
 /**
  * The pixels whose centres lie inside a boundary. They are numbered from 0 in row-major order,
@@ -12,8 +22,9 @@ export const VALUES_PER_SPAN = 3;
 export interface Footprint {
   /** Encloses the whole boundary, also when `pixelCount` is 0. */
   window: PixelWindow;
-  /** Row, start column and exclusive end column of each run of pixels. Read it with `forEachSpan`. */
-  spans: Int32Array;
+  /** One array, since a pass has hundreds of thousands of spans. Read it with `getSpan`. */
+  packedSpans: Int32Array;
+  spanCount: number;
   pixelCount: number;
 }
 
@@ -21,21 +32,13 @@ export interface FootprintPixel extends GridPoint {
   index: number;
 }
 
-/** `firstIndex` is the pixel index of the span's first pixel. */
-type SpanVisitor = (
-  row: number,
-  startColumn: number,
-  endColumn: number,
-  firstIndex: number,
-) => void;
-
 /** A centre exactly on an edge belongs to the field on its east or south side, never to both. */
 export function computeFootprint(boundary: Polygon, epsg: number): Footprint {
   const rings = boundary.coordinates.map((ring) =>
     ring.map(([longitude, latitude]) => projectToPixelGrid(epsg, longitude, latitude)),
   );
   const window = encloseRing(rings[0] ?? [], epsg);
-  const spanValues: number[] = [];
+  const spans = [];
   const columns: number[] = [];
 
   for (let row = window.row; row < window.row + window.height; row++) {
@@ -44,48 +47,53 @@ export function computeFootprint(boundary: Polygon, epsg: number): Footprint {
     for (let index = 0; index < crossingCount; index += 2) {
       const startColumn = columns[index] ?? 0;
       const endColumn = columns[index + 1] ?? 0;
-      if (startColumn < endColumn) spanValues.push(row, startColumn, endColumn);
+      if (startColumn < endColumn) spans.push({ row, startColumn, endColumn });
     }
   }
-  return createFootprint(window, spanValues);
+  return createFootprint(window, spans);
 }
 
-/** `spanValues` has the layout of `Footprint.spans`. */
-export function createFootprint(window: PixelWindow, spanValues: number[]): Footprint {
-  const footprint = { window, spans: allocateArray(Int32Array, spanValues.length), pixelCount: 0 };
-  footprint.spans.set(spanValues);
-  forEachSpan(footprint, (_row, startColumn, endColumn) => {
-    footprint.pixelCount += endColumn - startColumn;
-  });
-  return footprint;
-}
-
-export function forEachSpan({ spans }: Footprint, visitSpan: SpanVisitor) {
-  let firstIndex = 0;
-  for (let offset = 0; offset < spans.length; offset += VALUES_PER_SPAN) {
-    const startColumn = spans[offset + 1] ?? 0;
-    const endColumn = spans[offset + 2] ?? 0;
-    visitSpan(spans[offset] ?? 0, startColumn, endColumn, firstIndex);
-    firstIndex += endColumn - startColumn;
+/** `spans` must be in row-major order. */
+export function createFootprint(
+  window: PixelWindow,
+  spans: Omit<PixelSpan, 'firstIndex'>[],
+): Footprint {
+  const packedSpans = allocateArray(Int32Array, spans.length * VALUES_PER_SPAN);
+  let offset = 0;
+  let pixelCount = 0;
+  for (const { row, startColumn, endColumn } of spans) {
+    packedSpans[offset++] = row;
+    packedSpans[offset++] = startColumn;
+    packedSpans[offset++] = endColumn;
+    packedSpans[offset++] = pixelCount;
+    pixelCount += endColumn - startColumn;
   }
+  return { window, packedSpans, spanCount: spans.length, pixelCount };
 }
 
-export function listSpans(footprint: Footprint) {
-  const spans: { row: number; startColumn: number; endColumn: number; firstIndex: number }[] = [];
-  forEachSpan(footprint, (row, startColumn, endColumn, firstIndex) => {
-    spans.push({ row, startColumn, endColumn, firstIndex });
-  });
-  return spans;
+export function getSpan({ packedSpans }: Footprint, spanIndex: number): PixelSpan {
+  const offset = spanIndex * VALUES_PER_SPAN;
+  return {
+    row: packedSpans[offset] ?? 0,
+    startColumn: packedSpans[offset + 1] ?? 0,
+    endColumn: packedSpans[offset + 2] ?? 0,
+    firstIndex: packedSpans[offset + 3] ?? 0,
+  };
+}
+
+export function listSpans(footprint: Footprint): PixelSpan[] {
+  return range(footprint.spanCount).map((spanIndex) => getSpan(footprint, spanIndex));
 }
 
 /** The pixels whose index satisfies `isSelected`, in index order. */
 export function selectPixels(footprint: Footprint, isSelected: (index: number) => boolean) {
   const pixels: FootprintPixel[] = [];
-  forEachSpan(footprint, (row, startColumn, endColumn, firstIndex) => {
+  for (let spanIndex = 0; spanIndex < footprint.spanCount; spanIndex++) {
+    const { row, startColumn, endColumn, firstIndex } = getSpan(footprint, spanIndex);
     for (let column = startColumn, index = firstIndex; column < endColumn; column++, index++) {
       if (isSelected(index)) pixels.push({ index, column, row });
     }
-  });
+  }
   return pixels;
 }
 

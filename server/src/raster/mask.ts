@@ -1,6 +1,6 @@
 import { range } from 'es-toolkit';
 
-import { forEachSpan } from './footprint';
+import { getSpan } from './footprint';
 import { getCellIndex, type GridPoint } from './pixel-window';
 import { CLASS_CELL_SIZE_M, toClassCell } from './scene-classes';
 import { NO_DATA, type SceneGrid } from './scene-grid';
@@ -22,16 +22,12 @@ export interface MaskCounts {
 
 /** Sets `grid.usable` from the scene classes and the bands. */
 export function updateMask(grid: SceneGrid): MaskCounts {
-  const { red, nir, blue } = grid;
-  return maskPixels(
-    grid,
-    (index) => red[index] !== NO_DATA && nir[index] !== NO_DATA && blue[index] !== NO_DATA,
-  );
+  return maskPixels(grid, { checksBands: true });
 }
 
 /** Sets `grid.usable` from the scene classes alone, as if no band lacked data. */
 export function maskByClasses(grid: SceneGrid): MaskCounts {
-  return maskPixels(grid, () => true);
+  return maskPixels(grid, { checksBands: false });
 }
 
 /** Whether cloud or its shadow is classed within `distanceM`, at most 200, of the pixels' bounds. */
@@ -52,22 +48,27 @@ export function hasCloudWithin(grid: SceneGrid, pixels: GridPoint[], distanceM: 
   );
 }
 
-function maskPixels(grid: SceneGrid, hasBands: (index: number) => boolean): MaskCounts {
+function maskPixels(grid: SceneGrid, { checksBands }: { checksBands: boolean }): MaskCounts {
   const { footprint, usable, classWindow, sceneClasses } = grid;
-  const counts = { usablePixelCount: usable.length, coveredPixelCount: usable.length };
+  let usablePixelCount = footprint.pixelCount;
+  let coveredPixelCount = footprint.pixelCount;
   usable.fill(1);
 
-  forEachSpan(footprint, (row, startColumn, endColumn, firstIndex) => {
+  for (let spanIndex = 0; spanIndex < footprint.spanCount; spanIndex++) {
+    const { row, startColumn, endColumn, firstIndex } = getSpan(footprint, spanIndex);
     const rowOffset = getCellIndex(classWindow, 0, toClassCell(row));
     for (let column = startColumn, index = firstIndex; column < endColumn; column++, index++) {
-      const sceneClass = hasBands(index)
-        ? (sceneClasses[rowOffset + toClassCell(column)] ?? 0)
-        : NO_DATA_CLASS;
+      const cellClass = sceneClasses[rowOffset + toClassCell(column)] ?? 0;
+      const sceneClass = checksBands && lacksBandData(grid, index) ? NO_DATA_CLASS : cellClass;
       if (USABLE_BY_CLASS[sceneClass] === 1) continue;
       usable[index] = 0;
-      counts.usablePixelCount--;
-      if (sceneClass === NO_DATA_CLASS) counts.coveredPixelCount--;
+      usablePixelCount--;
+      if (sceneClass === NO_DATA_CLASS) coveredPixelCount--;
     }
-  });
-  return counts;
+  }
+  return { usablePixelCount, coveredPixelCount };
+}
+
+function lacksBandData({ red, nir, blue }: SceneGrid, index: number) {
+  return red[index] === NO_DATA || nir[index] === NO_DATA || blue[index] === NO_DATA;
 }

@@ -1,6 +1,6 @@
 import { encode } from 'fast-png';
 
-import { forEachSpan } from './footprint';
+import { listSpans } from './footprint';
 import {
   getRampEntry,
   HATCH_BACKGROUND_ENTRY,
@@ -33,11 +33,11 @@ export function renderOverlayPng(grid: SceneGrid): Buffer {
         data[y * width + x] = rampEntry ?? getHatchEntry(x, y);
     }
   };
-  forEachSpan(grid.footprint, (row, startColumn, endColumn, firstIndex) => {
+  for (const { row, startColumn, endColumn, firstIndex } of listSpans(grid.footprint)) {
     for (let column = startColumn, index = firstIndex; column < endColumn; column++, index++) {
       paintPixel((column - window.column) * scale, (row - window.row) * scale, index);
     }
-  });
+  }
   return Buffer.from(encode({ width, height, data, channels: 1, palette: OVERLAY_PALETTE }));
 }
 

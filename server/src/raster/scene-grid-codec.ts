@@ -1,5 +1,5 @@
 import { packValues, unpackValues } from './bit-packing';
-import { createFootprint, type Footprint, forEachSpan, VALUES_PER_SPAN } from './footprint';
+import { createFootprint, type Footprint, listSpans } from './footprint';
 import { decodeRuns, encodeRuns } from './run-length';
 import { cropClasses, getClassWindow } from './scene-classes';
 import { BAND_NAMES, createSceneGrid, type SceneGrid } from './scene-grid';
@@ -36,7 +36,7 @@ export function decodeSceneGrid(stored: Buffer): SceneGrid {
     throw new Error(`Unsupported scene grid format version ${String(stored[0])}`);
   }
   const grid = createSceneGrid(decodeFootprint(stored));
-  let offset = getBandsOffset(grid.footprint.spans.length / VALUES_PER_SPAN);
+  let offset = getBandsOffset(grid.footprint.spanCount);
   for (const name of BAND_NAMES) offset = unpackValues(stored, offset, grid[name]);
   offset = decodeRuns(stored, offset, grid.usable);
   decodeRuns(stored, offset, grid.sceneClasses);
@@ -45,17 +45,17 @@ export function decodeSceneGrid(stored: Buffer): SceneGrid {
 
 function encodeHeaderAndSpans(footprint: Footprint) {
   const { epsg, column, row, width, height } = footprint.window;
-  const spanCount = footprint.spans.length / VALUES_PER_SPAN;
+  const { spanCount } = footprint;
   const bytes = Buffer.allocUnsafe(getBandsOffset(spanCount));
   let offset = bytes.writeUInt8(FORMAT_VERSION);
   for (const value of [epsg, column, row, width, height, spanCount]) {
     offset = bytes.writeInt32LE(value, offset);
   }
-  forEachSpan(footprint, (spanRow, startColumn, endColumn) => {
-    offset = bytes.writeUInt16LE(spanRow - row, offset);
-    offset = bytes.writeUInt16LE(startColumn - column, offset);
-    offset = bytes.writeUInt16LE(endColumn - column, offset);
-  });
+  for (const span of listSpans(footprint)) {
+    offset = bytes.writeUInt16LE(span.row - row, offset);
+    offset = bytes.writeUInt16LE(span.startColumn - column, offset);
+    offset = bytes.writeUInt16LE(span.endColumn - column, offset);
+  }
   return bytes;
 }
 
@@ -68,15 +68,15 @@ function decodeFootprint(stored: Buffer): Footprint {
     height: stored.readInt32LE(17),
   };
   const endOffset = getBandsOffset(stored.readInt32LE(21));
-  const spanValues: number[] = [];
+  const spans = [];
   for (let offset = HEADER_BYTES; offset < endOffset; offset += SPAN_BYTES) {
-    spanValues.push(
-      window.row + stored.readUInt16LE(offset),
-      window.column + stored.readUInt16LE(offset + 2),
-      window.column + stored.readUInt16LE(offset + 4),
-    );
+    spans.push({
+      row: window.row + stored.readUInt16LE(offset),
+      startColumn: window.column + stored.readUInt16LE(offset + 2),
+      endColumn: window.column + stored.readUInt16LE(offset + 4),
+    });
   }
-  return createFootprint(window, spanValues);
+  return createFootprint(window, spans);
 }
 
 function getBandsOffset(spanCount: number) {

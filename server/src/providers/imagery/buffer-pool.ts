@@ -6,13 +6,14 @@ export type BorrowBuffer = <Result>(
   task: (buffer: Buffer) => Promise<Result>,
 ) => Promise<Result>;
 
+const idleBuffers: Buffer[] = [];
+
 /**
  * Tasks beyond `bufferCount` wait in order of arrival. Buffers are reused because V8 runs a full
  * collection for about every 64 MB of buffers that outlive the young generation.
  */
 export function createBufferPool(bufferCount: number): BorrowBuffer {
   const limitTasks = pLimit(bufferCount);
-  const idleBuffers: Buffer[] = [];
 
   return (byteLength, task) =>
     limitTasks(async () => {

@@ -34,7 +34,8 @@ export async function readSceneClasses(files: ItemFiles, footprints: Footprint[]
   };
 }
 
-function toClassRaster({ samples, extent, needed }: DecodedBlock) {
+function toClassRaster({ getSamples, extent, needed }: DecodedBlock) {
+  const samples = getSamples(needed);
   const sceneClasses = new Uint8Array(samples.buffer, samples.byteOffset, samples.length);
   return cropClasses([{ classWindow: extent, sceneClasses }], needed);
 }

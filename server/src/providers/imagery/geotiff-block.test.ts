@@ -38,10 +38,10 @@ async function readRow(file: Uint8Array, y: number, width: number, format = BAND
   const needed = { column: layout.extent.column, row: layout.extent.row + y, width, height: 1 };
   const [request] = groupByBlock(layout, [needed], (rectangle) => rectangle);
   const access = { fetchRange, borrowBuffer: createBufferPool(1) };
-  const { samples } = await readBlock(access, layout, request);
+  const block = await readBlock(access, layout, request);
   const start = y * layout.blockWidth;
   return {
-    samples: samples.slice(start, start + width),
+    samples: block.getSamples(needed).slice(start, start + width),
     blockFetchLengths: fetchedLengths.slice(1),
   };
 }

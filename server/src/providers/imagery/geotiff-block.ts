@@ -7,7 +7,7 @@ import { type GridRectangle, intersectRectangles } from '../../raster/pixel-wind
 import type { BorrowBuffer } from './buffer-pool';
 import type { FetchRange } from './byte-range';
 import type { GeoTiffLayout } from './geotiff-layout';
-import { undoPredictor } from './geotiff-predictor';
+import { createRowRestorer } from './geotiff-predictor';
 
 // Rows compress unevenly, so a prefix is fetched longer than its rows' share of the block.
 const PREFIX_MARGIN_SHARE = 0.05;
@@ -34,9 +34,12 @@ export interface BlockRequest<Consumer = unknown> {
   consumers: Consumer[];
 }
 
-/** `samples` is row-major over `extent`, and valid only inside `needed`. */
 export interface DecodedBlock extends Pick<BlockRequest, 'extent' | 'needed'> {
-  samples: Uint8Array | Uint16Array;
+  /**
+   * Row-major over `extent`, and valid where `rectangle` overlaps `needed`. Rows are decoded on
+   * demand, so a caller that moves from north to south finds them in the CPU cache.
+   */
+  getSamples: (rectangle: GridRectangle) => Uint8Array | Uint16Array;
 }
 
 /** One request for each block that some consumer's rectangle touches. */
@@ -87,8 +90,12 @@ export async function readBlock(
       layout.bytesPerSample === 1
         ? new Uint8Array(buffer, byteOffset, sampleCount)
         : new Uint16Array(buffer, byteOffset, sampleCount);
-    if (layout.hasPredictor) undoPredictor(samples, extent, needed);
-    return { extent, needed, samples };
+    const restoreRows = createRowRestorer(samples, extent, needed);
+    const getSamples = ({ row, height }: GridRectangle) => {
+      if (layout.hasPredictor) restoreRows(row + height);
+      return samples;
+    };
+    return { extent, needed, getSamples };
   } catch (error) {
     throw new Error(`Block ${blockIndex} of ${layout.url} is unreadable: ${String(error)}`, {
       cause: error,

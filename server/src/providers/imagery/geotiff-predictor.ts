@@ -2,27 +2,28 @@ import type { GridRectangle } from '../../raster/pixel-window';
 
 /**
  * TIFF predictor 2 stores each sample as the difference from its west neighbour, modulo its range.
- * This restores, in place, the rows of `needed` as far east as `needed` reaches.
+ * The returned function restores, in place, the rows of `needed` north of its `endRow`, each once.
  */
-export function undoPredictor(
+export function createRowRestorer(
   samples: Uint8Array | Uint16Array,
   extent: GridRectangle,
   needed: GridRectangle,
 ) {
   const columnCount = needed.column + needed.width - extent.column;
-  const firstRow = needed.row - extent.row;
-  const endRow = firstRow + needed.height;
-
-  if (samples instanceof Uint8Array) {
-    for (let row = firstRow; row < endRow; row++)
-      accumulateBytes(samples, row * extent.width, columnCount);
-    return;
-  }
   // The width of a 10 m block is even, because a 20 m cell covers two of its pixels.
-  const pairs = new Int32Array(samples.buffer, samples.byteOffset, samples.length / 2);
-  for (let row = firstRow; row < endRow; row++) {
-    accumulatePairs(pairs, (row * extent.width) / 2, Math.ceil(columnCount / 2));
-  }
+  const elements =
+    samples instanceof Uint8Array
+      ? samples
+      : new Int32Array(samples.buffer, samples.byteOffset, samples.length / 2);
+  let nextRow = needed.row;
+
+  return (endRow: number) => {
+    for (; nextRow < Math.min(endRow, needed.row + needed.height); nextRow++) {
+      const start = (nextRow - extent.row) * extent.width;
+      if (elements instanceof Uint8Array) accumulateBytes(elements, start, columnCount);
+      else accumulatePairs(elements, start / 2, Math.ceil(columnCount / 2));
+    }
+  };
 }
 
 function accumulateBytes(samples: Uint8Array, start: number, count: number) {

@@ -64,6 +64,7 @@ function* startRowReads<Target extends ReadTarget>(
 
   for (const { extent, endRow } of listBlockRows(files)) {
     const [starting, later] = partition(waiting, ({ footprint }) => footprint.window.row < endRow);
+    starting.sort((a, b) => a.footprint.window.row - b.footprint.window.row);
     const open = unfinished.concat(
       starting.map((target) => openTarget(target, getClasses(target.footprint))),
     );

@@ -89,10 +89,16 @@ describe.skipIf(isReferenceDataMissing)('on recorded Earth Search responses', ()
     ]);
   });
 
+  test('asks for no further page once it has every match', async () => {
+    const { requestBodies } = await searchPages([readResponse('search-page1')]);
+    expect(requestBodies).toHaveLength(1);
+  });
+
   test('posts the next link’s body unchanged, until a page is empty', async () => {
-    const { requestBodies } = await searchPages(
-      ['search-page1', 'search-page2-empty'].map(readResponse),
-    );
+    const { requestBodies } = await searchPages([
+      { ...readResponse('search-page1'), numberMatched: undefined },
+      readResponse('search-page2-empty'),
+    ]);
     expect(requestBodies.slice(1)).toEqual([readResponse('search-page2-empty.request')]);
   });
 
