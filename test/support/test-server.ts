@@ -20,6 +20,8 @@ export const REQUEST_TIMEOUT_MS = 60_000;
 
 interface TestServerOptions {
   now?: string;
+  /** A migrated database that outlives the server. Without it, the server gets a temporary one. */
+  databaseUrl?: string;
   /** A recorded site's directory. Without it, imagery holds only what `scriptedImagery` is given. */
   site?: string;
   environment?: Environment;
@@ -30,12 +32,17 @@ interface TestServerOptions {
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 export type TestProducer = Awaited<ReturnType<TestServer['signUp']>>;
 
-/** The real API and worker on a database of their own, with every provider on its stand-in. */
-export async function startTestServer(options: TestServerOptions = {}) {
-  const { now = DEFAULT_NOW, site, environment, backOfficeDirectory } = options;
+async function createTestDatabase() {
   const templateName = process.env.TEMPLATE_DATABASE_NAME;
   const database = await createTemporaryDatabase(readDatabaseUrl(), templateName);
   if (!templateName) await migrateDatabaseAt(database.url);
+  return database;
+}
+
+/** The real API and worker on a database of their own, with every provider on its stand-in. */
+export async function startTestServer(options: TestServerOptions = {}) {
+  const { now = DEFAULT_NOW, databaseUrl, site, environment, backOfficeDirectory } = options;
+  const database = databaseUrl ? { url: databaseUrl, drop: null } : await createTestDatabase();
 
   const fileDirectory = await mkdtemp(join(tmpdir(), 'farm-files-'));
   const scriptedImagery = createScriptedSource();
@@ -122,7 +129,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
     stop: async () => {
       await controls.stop();
       await stack.stop();
-      await database.drop();
+      await database.drop?.();
       await rm(fileDirectory, { recursive: true });
     },
   };

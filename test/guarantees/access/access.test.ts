@@ -5,12 +5,11 @@ import { type StaffRole, staffRoleSchema } from '@farm/core/staff/roles';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 
 import { readOwnedRows } from '../../support/owned-rows';
-import { createRectangle } from '../../support/test-fields';
 import { startTestServer, type TestServer } from '../../support/test-server';
 import { createStaffClient, signInStaff, type TestStaff } from '../../support/test-staff';
 import type { AccessCase } from './access-case';
-import { allProducerCases, allStaffCases } from './all-cases';
-import { createOwnedRecords, type OwnedRecords } from './owned-records';
+import { allProducerCases, allStaffCases, isIrreversibleRoute } from './all-cases';
+import { addOwnedScenes, createOwnedRecords, type OwnedRecords } from './owned-records';
 
 const ROLES = staffRoleSchema.options;
 
@@ -20,26 +19,13 @@ const PRODUCER_ROUTE_OUTCOMES = {
   owned: { nobody: 'unauthenticated', other: 'notFound' },
 };
 
-/** The routes share one owner's records, which are created again after these and every DELETE. */
-const IRREVERSIBLE_ROUTES = [
-  'logOut',
-  'startSeason',
-  'saveActivityPhoto',
-  'getSubmission',
-  'submitApplication',
-  'withdrawApplication',
-];
-
 let server: TestServer;
 let records: OwnedRecords;
 let staff: Record<StaffRole, TestStaff>;
 
 beforeAll(async () => {
   server = await startTestServer();
-  const polygon = createRectangle();
-  const patches = [{ widthPx: 5, heightPx: 2, index: 0.4 }];
-  server.scriptedImagery.addScene({ polygon, capturedAt: '2026-06-08T08:40:00Z' });
-  server.scriptedImagery.addScene({ polygon, capturedAt: '2026-06-13T08:40:00Z', patches });
+  addOwnedScenes(server);
   staff = await signInEveryRole();
   records = await createOwnedRecords(server);
 });
@@ -89,9 +75,7 @@ describe.each(Object.entries(allProducerCases))('%s', (routeName, accessCase) =>
   const expected = { ...outcomes, other: notFoundCode ?? outcomes.other };
 
   afterAll(async () => {
-    if (producerRoutes[routeName].method === 'DELETE' || IRREVERSIBLE_ROUTES.includes(routeName)) {
-      records = await createOwnedRecords(server);
-    }
+    if (isIrreversibleRoute(routeName)) records = await createOwnedRecords(server);
   });
 
   async function callRoute(token?: string) {

@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import { getProfileContact } from '@farm/core/auth/contact';
+
 import type { TestServer } from '../../support/test-server';
 import type { AccessCases } from './access-case';
 
@@ -13,11 +15,11 @@ export const accountCases: AccessCases = {
   reauthenticate: {
     scope: 'signedIn',
     buildInput: async ({ owner }, server, token = owner.token) => {
-      const { phone } = await server
+      const profile = await server
         .createClient(token)
         .getProfile()
         .catch(() => owner.profile);
-      return { body: { code: await requestCode(server, phone) } };
+      return { body: { code: await requestCode(server, getProfileContact(profile).address) } };
     },
   },
   changeContact: {

@@ -52,7 +52,7 @@ function buildEditorCases(
   const recordCase: StaffAccessCase = {
     scope: 'editor',
     buildInput: async ({ admin }) => {
-      const record = await admin.api[`create${recordType}`]({ body: buildBody() });
+      const record = await admin.api[`create${recordType}`]({ body: buildBody() as never });
       return { params: { id: record.id }, body: record };
     },
   };

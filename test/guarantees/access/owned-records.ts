@@ -1,14 +1,23 @@
+import assert from 'node:assert';
 import { randomUUID } from 'node:crypto';
 
 import { notifyOwners } from '@farm/server/features/notifications/add-notifications';
 
 import { addTestPhoto, createTestActivity } from '../../support/test-activities';
-import { createTestField } from '../../support/test-fields';
+import { createRectangle, createTestField } from '../../support/test-fields';
 import type { TestProducer, TestServer } from '../../support/test-server';
 
 export type OwnedRecords = Awaited<ReturnType<typeof createOwnedRecords>>;
 
-/** A new producer who owns one record of every kind. The server must already have scripted scenes. */
+/** Scripts the two scenes that give the default test field a zone. */
+export function addOwnedScenes({ scriptedImagery }: TestServer): void {
+  const polygon = createRectangle();
+  const patches = [{ widthPx: 5, heightPx: 2, index: 0.4 }];
+  scriptedImagery.addScene({ polygon, capturedAt: '2026-06-08T08:40:00Z' });
+  scriptedImagery.addScene({ polygon, capturedAt: '2026-06-13T08:40:00Z', patches });
+}
+
+/** A new producer who owns one record of every kind. `addOwnedScenes` must have run first. */
 export async function createOwnedRecords(server: TestServer) {
   const owner = await server.signUp();
   const field = await createTestField(owner);
@@ -22,6 +31,7 @@ export async function createOwnedRecords(server: TestServer) {
   } = await owner.api.listZones({ params, query: {} });
   const activity = await addTestPhoto(owner, await createTestActivity(owner, field.id));
   const notification = await createNotification(server, owner);
+  assert(scene && zone && notification, 'Expected a scene, a zone and a notification');
   const ids = [owner.profile.id, field.id, scene.id, zone.id, activity.id, notification.id];
   return { owner, field, scene, zone, activity, notification, ids };
 }
