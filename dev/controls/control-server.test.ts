@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@farm/core/calendar/durations';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 
 import { startTestServer, type TestServer } from '../../test/support/test-server';
@@ -33,7 +34,7 @@ test('moving the clock forwards by an hour ends the hourly limit on codes', asyn
   const requestCode = () => server.sendRequest('POST', '/auth/otp', { body });
   await Promise.all(Array.from({ length: 5 }, requestCode));
 
-  const now = new Date(server.clock.now().getTime() + 61 * 60_000);
+  const now = new Date(server.clock.now().getTime() + 61 * MINUTE_MS);
   await sendControlRequest('PUT', '/clock', { now });
 
   expect((await requestCode()).status).toBe(202);

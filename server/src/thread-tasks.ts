@@ -1,3 +1,5 @@
+import { MINUTE_MS } from '@farm/core/calendar/durations';
+
 import type { ThreadTaskTable } from './threads/thread-task';
 
 const SHEET_TASK_LIMITS = {
@@ -12,7 +14,7 @@ export const threadTasks = {
   printRecordPdf: {
     load: async () => (await import('./features/record/pdf/print-record-pdf')).printRecordPdf,
     maxHeapMb: 2048,
-    timeoutMs: 10 * 60_000,
+    timeoutMs: 10 * MINUTE_MS,
     maxQueueLength: 1000,
     limitCode: 'serviceUnavailable',
   },

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@farm/core/calendar/durations';
 import type { Page } from '@playwright/test';
 
 import { getButton, getHeading, getTab, getTextbox } from '../support/browser/controls';
@@ -5,7 +6,7 @@ import { expect, test } from '../support/browser/fixtures';
 
 const EMAIL = 'producer@example.org';
 const PASSWORD = 'first password';
-const CODE_LIFETIME_MS = 5 * 60_000;
+const CODE_LIFETIME_MS = 5 * MINUTE_MS;
 
 async function requestCode(page: Page, contact: string) {
   await getTextbox(page, 'Phone or e-mail').fill(contact);

@@ -1,10 +1,10 @@
+import { DAY_MS } from '@farm/core/calendar/durations';
 import { escape, mapValues } from 'es-toolkit';
 import { strToU8, zipSync } from 'fflate';
 
 const NAMESPACE = 'http://schemas.openxmlformats.org/spreadsheetml/2006/main';
 const RELATIONSHIPS = 'http://schemas.openxmlformats.org/officeDocument/2006/relationships';
 const SERIAL_EPOCH_MS = Date.UTC(1899, 11, 30);
-const DAY_MS = 86_400_000;
 
 /** A `Date` is stored as a formatted serial number. `d` is an ISO date cell, and `e` an error cell. */
 type XlsxValue = string | number | Date | { type: 'd' | 'e'; text: string };

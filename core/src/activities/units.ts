@@ -1,5 +1,6 @@
 import { Decimal } from 'decimal.js';
 
+import { SQUARE_METERS_PER_HECTARE } from '../numbers/hectare';
 import { foldText } from '../text/fold-text';
 import type { Activity } from './schemas';
 
@@ -23,7 +24,6 @@ const ALIASES: Record<KnownUnit, string[]> = {
 const KG_PER_UNIT: Factors = { kg: 1, t: 1000, g: 0.001 };
 // Irrigation water is often counted in tonnes, each a cubic metre.
 const WATER_LITRES_PER_UNIT: Factors = { l: 1, ml: 0.001, m3: 1000, t: 1000 };
-const SQUARE_METRES_PER_HA = 10_000;
 
 /** Ignores case and Turkish diacritics. Null for a unit with no conversion, such as sacks. */
 export function findKnownUnit(unit: string | null): KnownUnit | null {
@@ -40,7 +40,7 @@ export function convertToKg(quantity: Quantity): number | null {
 export function convertToDepthMm(quantity: Quantity, areaHa: number): number | null {
   if (findKnownUnit(quantity.unit) === 'mm') return quantity.qty;
   const litres = convertQuantity(quantity, WATER_LITRES_PER_UNIT);
-  return litres === null ? null : litres / (areaHa * SQUARE_METRES_PER_HA);
+  return litres === null ? null : litres / (areaHa * SQUARE_METERS_PER_HECTARE);
 }
 
 function convertQuantity({ qty, unit }: Quantity, factors: Factors): number | null {

@@ -1,9 +1,9 @@
 import geographicLib from 'geographiclib-geodesic';
 
+import { SQUARE_METERS_PER_HECTARE } from '../numbers/hectare';
 import type { Polygon, Position, Ring } from './polygon';
 
 const { WGS84 } = geographicLib.Geodesic;
-export const SQUARE_METERS_PER_HECTARE = 10_000;
 
 /** The area on the WGS 84 ellipsoid, less the holes. Rings may have either winding. */
 export function computeAreaHa({ coordinates: [outerRing = [], ...holes] }: Polygon): number {

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { MAX_JSON_BYTES } from '@farm/core/api/route';
+import { MINUTE_MS } from '@farm/core/calendar/durations';
 import compress from '@fastify/compress';
 import helmet from '@fastify/helmet';
 import swagger from '@fastify/swagger';
@@ -18,7 +19,7 @@ import { allowEmptyBodies } from './empty-body';
 import { ProblemError } from './problem-error';
 import { sendProblem } from './send-problem';
 
-const REQUEST_TIMEOUT_MS = 5 * 60_000;
+const REQUEST_TIMEOUT_MS = 5 * MINUTE_MS;
 
 /** A Fastify server with validation, limits, headers and errors set up, and no routes yet. */
 export async function createHttpServer(

@@ -1,4 +1,5 @@
 import type { ProblemCode } from '@farm/core/api/problem';
+import { MINUTE_MS } from '@farm/core/calendar/durations';
 import ipaddr from 'ipaddr.js';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 
@@ -27,7 +28,7 @@ export async function consumeRateLimit(
     await createLimiter(pool, limit).consume(computeKeyedHash(settings, subject), useCount);
   } catch (rejection) {
     if (!(rejection instanceof RateLimiterRes)) throw rejection;
-    const waitMinutes = Math.ceil(rejection.msBeforeNext / 60_000);
+    const waitMinutes = Math.ceil(rejection.msBeforeNext / MINUTE_MS);
     throw new ProblemError(
       limit.problemCode,
       `Limit ${limit.name} of ${limit.maxPerHour} an hour reached; retry in ${waitMinutes} minutes`,

@@ -1,3 +1,4 @@
+import { HOUR_MS } from '@farm/core/calendar/durations';
 import { chunk, range } from 'es-toolkit';
 import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 
@@ -17,7 +18,6 @@ const FIRST_STEP_AT = '2026-06-01T19:30:00Z';
 /** Concurrent sequences share the server's clock, so it stays after every time of entry. */
 const WRITES_ARRIVE_AT = '2026-07-15T09:00:00Z';
 const STEP_DURATION_MS = 1000;
-const HOUR_MS = 3_600_000;
 
 let server: TestServer;
 

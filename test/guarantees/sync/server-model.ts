@@ -1,7 +1,8 @@
+import { HOUR_MS } from '@farm/core/calendar/durations';
+
 const POINTS_PER_FIELD = 10;
 const POINTS_PER_ACTIVITY = 2;
 const MAX_PAID_ACTIVITIES_PER_DAY = 5;
-const HOUR_MS = 3_600_000;
 const ISTANBUL_OFFSET_MS = 3 * HOUR_MS;
 
 export interface ModelActivity {

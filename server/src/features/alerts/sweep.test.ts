@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@farm/core/calendar/durations';
 import { afterAll, afterEach, beforeAll, beforeEach, describe, expect, it, vi } from 'vitest';
 
 import { insertFieldsInPlaces } from '../../../../bench/alerts/insert-fields';
@@ -10,7 +11,7 @@ import {
   type TestServer,
 } from '../../../../test/support/test-server';
 
-const SWEEP_INTERVAL_MS = 15 * 60_000;
+const SWEEP_INTERVAL_MS = 15 * MINUTE_MS;
 const FROST = { time: ['2026-06-18'], temperature_2m_min: [-2] };
 
 let server: TestServer;

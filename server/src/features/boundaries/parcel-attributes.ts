@@ -1,6 +1,6 @@
 import type { Parcel } from '@farm/core/boundaries/schemas';
 import { MAX_FIELD_NAME_LENGTH } from '@farm/core/fields/schemas';
-import { SQUARE_METERS_PER_HECTARE } from '@farm/core/geometry/geodesic';
+import { SQUARE_METERS_PER_HECTARE } from '@farm/core/numbers/hectare';
 import { deburr, mapKeys } from 'es-toolkit';
 
 /** Property names after `normalizeKey`, in order of preference. */

@@ -1,3 +1,4 @@
+import { DAY_MS } from '@farm/core/calendar/durations';
 import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
 
 import { APPROVAL, listInbox, sendBankNotice } from '../../../../test/support/test-notifications';
@@ -6,8 +7,6 @@ import {
   type TestProducer,
   type TestServer,
 } from '../../../../test/support/test-server';
-
-const DAY_MS = 24 * 60 * 60_000;
 
 let server: TestServer;
 let producer: TestProducer;

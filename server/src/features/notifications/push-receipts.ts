@@ -1,3 +1,4 @@
+import { DAY_MS, MINUTE_MS } from '@farm/core/calendar/durations';
 import { sql } from 'kysely';
 
 import type { Database } from '../../db/database';
@@ -5,9 +6,9 @@ import type { Services } from '../../services';
 import { MAX_RECEIPTS_PER_REQUEST, type PushTicket } from './push-sender';
 import { handlePushFailures } from './push-tokens';
 
-const RECEIPT_DELAY_MS = 15 * 60_000;
+const RECEIPT_DELAY_MS = 15 * MINUTE_MS;
 /** The push service deletes a receipt after this long. */
-const RECEIPT_LIFETIME_MS = 24 * 60 * 60_000;
+const RECEIPT_LIFETIME_MS = DAY_MS;
 
 interface StoredTicket {
   id: string;

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { DAY_MS, MINUTE_MS } from '@farm/core/calendar/durations';
 import { range } from 'es-toolkit';
 import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
 
@@ -16,9 +17,6 @@ import {
   type TestServer,
 } from '../../../../test/support/test-server';
 import { createSession } from '../auth/sessions';
-
-const MINUTE_MS = 60_000;
-const DAY_MS = 24 * 60 * MINUTE_MS;
 
 let server: TestServer;
 let standIn: TestServer['standIns']['push'];

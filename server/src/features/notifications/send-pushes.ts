@@ -1,5 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
+import { DAY_MS } from '@farm/core/calendar/durations';
 import type { NotificationKind } from '@farm/core/notifications/schemas';
 import type { Language } from '@farm/core/text/language';
 import { difference, zip } from 'es-toolkit';
@@ -16,7 +17,7 @@ import { handlePushFailures } from './push-tokens';
 
 /** Doubles with each attempt. Longer than a request's timeout, so attempts never overlap. */
 const FIRST_RETRY_DELAY_SECONDS = 60;
-const MAX_PUSH_AGE_MS = 24 * 60 * 60_000;
+const MAX_PUSH_AGE_MS = DAY_MS;
 const BATCH_INTERVAL_MS = (1000 * MAX_PUSHES_PER_REQUEST) / MAX_PUSHES_PER_SECOND;
 
 export type PushServices = Pick<Services, 'db' | 'clock' | 'log' | 'push'>;

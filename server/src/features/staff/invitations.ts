@@ -1,3 +1,4 @@
+import { HOUR_MS } from '@farm/core/calendar/durations';
 import type { Invitation, StaffMember } from '@farm/core/staff/schemas';
 
 import type { DatabaseTransaction } from '../../db/database';
@@ -10,7 +11,7 @@ import { lockRemovableMember, MEMBER_COLUMNS } from './members';
 import { endStaffSessions } from './staff-sessions';
 import { generateTotpSeed } from './totp-seed';
 
-const INVITATION_LIFETIME_MS = 48 * 60 * 60_000;
+const INVITATION_LIFETIME_MS = 48 * HOUR_MS;
 
 type InvitationServices = Pick<Services, 'db' | 'clock' | 'settings'>;
 type Invitee = Pick<StaffMember, 'email' | 'role'>;

@@ -1,4 +1,5 @@
 import type { StaffApi } from '@farm/core/api/staff-route-table';
+import { MINUTE_MS } from '@farm/core/calendar/durations';
 import { Secret } from 'otpauth';
 import { afterAll, afterEach, beforeAll, beforeEach, describe, expect, test, vi } from 'vitest';
 
@@ -25,7 +26,7 @@ beforeEach(() => void vi.useFakeTimers({ toFake: ['Date'] }));
 afterEach(() => void vi.useRealTimers());
 
 function advanceMinutes(minutes: number) {
-  vi.setSystemTime(Date.now() + minutes * 60_000);
+  vi.setSystemTime(Date.now() + minutes * MINUTE_MS);
 }
 
 async function expectProblem(request: Promise<unknown>, code: string) {

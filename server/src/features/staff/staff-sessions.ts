@@ -1,9 +1,11 @@
+import { HOUR_MS, MINUTE_MS } from '@farm/core/calendar/durations';
+
 import type { Database } from '../../db/database';
 import type { StaffCaller } from '../../http/handlers';
 import { generateToken, hashToken } from '../auth/tokens';
 
-const IDLE_TIMEOUT_MS = 30 * 60_000;
-const MAX_LIFETIME_MS = 10 * 60 * 60_000;
+const IDLE_TIMEOUT_MS = 30 * MINUTE_MS;
+const MAX_LIFETIME_MS = 10 * HOUR_MS;
 
 /** Returns the bearer token, of which only the hash is stored. Purges the member's old sessions. */
 export async function createStaffSession(db: Database, staffId: string): Promise<string> {

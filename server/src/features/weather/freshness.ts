@@ -1,4 +1,5 @@
 import { countDaysBetween, listDays } from '@farm/core/calendar/calendar-date';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@farm/core/calendar/durations';
 import { hasUnknownHazard } from '@farm/core/weather/hazards';
 
 import type { BankClock } from '../../services';
@@ -11,12 +12,9 @@ import type {
 } from './stored-days';
 import { FORECAST_DAY_COUNT } from './weather-provider';
 
-const HOUR_MS = 3_600_000;
-const DAY_MS = 24 * HOUR_MS;
-
 const FORECAST_MAX_AGE_MS = 3 * HOUR_MS;
 /** Shorter than the interval between the climate check's retries, so that each one asks again. */
-const INCOMPLETE_FORECAST_MAX_AGE_MS = 10 * 60_000;
+const INCOMPLETE_FORECAST_MAX_AGE_MS = 10 * MINUTE_MS;
 /** The archive's newest days are null or preliminary for up to a week. */
 const ARCHIVE_DELAY_MS = 7 * DAY_MS;
 /** Covers the archive's delay plus the wait before it is fetched again. */

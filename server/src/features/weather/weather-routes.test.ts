@@ -1,3 +1,4 @@
+import { HOUR_MS } from '@farm/core/calendar/durations';
 import { sql } from 'kysely';
 import { afterAll, beforeEach, describe, expect, test } from 'vitest';
 
@@ -5,7 +6,7 @@ import { startTestServer, type TestProducer } from '../../../../test/support/tes
 import { deleteStoredWeather } from './weather-store';
 
 const POSITION = { lat: 39.1, lon: 33.4 };
-const FOUR_HOURS_MS = 4 * 3_600_000;
+const FOUR_HOURS_MS = 4 * HOUR_MS;
 
 const server = await startTestServer();
 const { weather } = server.standIns;

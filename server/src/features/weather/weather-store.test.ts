@@ -1,3 +1,4 @@
+import { HOUR_MS } from '@farm/core/calendar/durations';
 import { sql } from 'kysely';
 import { afterAll, beforeEach, describe, expect, test } from 'vitest';
 
@@ -7,7 +8,6 @@ import { resolveWeatherLocations } from './weather-locations';
 import { deleteStoredWeather, loadWeather } from './weather-store';
 
 const NOW = '2026-06-15T09:00:00Z';
-const HOUR_MS = 3_600_000;
 const KONYA = { latitude: 37.61234, longitude: 32.81789 };
 const LAST_WEEK = { start: '2026-06-08', end: '2026-06-14' };
 const NEXT_WEEK = { start: '2026-06-15', end: '2026-06-21' };

@@ -1,0 +1,1 @@
+export const SQUARE_METERS_PER_HECTARE = 10_000;
