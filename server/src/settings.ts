@@ -1,4 +1,5 @@
 import { DEFAULT_TIME_ZONE } from '@farm/core/system/routes';
+import { omitBy } from 'es-toolkit';
 import { z } from 'zod';
 
 const httpUrlSchema = z.url({ protocol: /^https?$/ });
@@ -72,8 +73,7 @@ export class SettingsError extends Error {}
 
 /** An empty variable counts as unset. The error names every invalid variable, and no value. */
 export function parseSettings(environment: Record<string, string | undefined>): Settings {
-  const nonEmptyEntries = Object.entries(environment).filter(([, value]) => value !== '');
-  const result = environmentSchema.safeParse(Object.fromEntries(nonEmptyEntries));
+  const result = environmentSchema.safeParse(omitBy(environment, (value) => value === ''));
   if (!result.success) {
     throw new SettingsError(`Invalid settings:\n${z.prettifyError(result.error)}`);
   }

@@ -1,3 +1,5 @@
+import { sumBy } from 'es-toolkit';
+
 import type { CalendarDate } from '../calendar/calendar-date';
 import { getCropFigures } from '../crops/crop-figures';
 import { getGrowthDay } from '../fields/crop-stage';
@@ -55,6 +57,6 @@ function findLastDate(irrigations: Irrigation[]): CalendarDate | null {
 }
 
 function sumKnownMm(amountsMm: (number | null)[]): number {
-  const totalMm = amountsMm.reduce<number>((sumMm, amountMm) => sumMm + (amountMm ?? 0), 0);
+  const totalMm = sumBy(amountsMm, (amountMm) => amountMm ?? 0);
   return roundNumber(totalMm, 1);
 }

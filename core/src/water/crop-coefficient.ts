@@ -1,3 +1,5 @@
+import { clamp } from 'es-toolkit';
+
 import type { CropFigures } from '../crops/crop-table';
 
 /** Kc by FAO-56 equation 66. The sowing day is day 1, and Kc stays at its end value after the last. */
@@ -16,5 +18,5 @@ export function getCropCoefficient(
 }
 
 function interpolateClamped(start: number, end: number, fraction: number): number {
-  return start + (end - start) * Math.min(Math.max(fraction, 0), 1);
+  return start + (end - start) * clamp(fraction, 0, 1);
 }

@@ -1,3 +1,5 @@
+import { clamp } from 'es-toolkit';
+
 import { removeFloatError } from '../numbers/round-number';
 import type { WaterLimits } from '../soil/water-limits';
 
@@ -31,7 +33,7 @@ export function advanceDepletion(
 ): number {
   const usedWaterMm = getStressCoefficient(rootZone, startDepletionMm) * day.cropDemandMm;
   const depletionMm = startDepletionMm - day.addedWaterMm + usedWaterMm;
-  return Math.min(Math.max(depletionMm, 0), rootZone.totalAvailableMm);
+  return clamp(depletionMm, 0, rootZone.totalAvailableMm);
 }
 
 /** Ks, by FAO-56 equation 84. */

@@ -1,3 +1,5 @@
+import { sumBy } from 'es-toolkit';
+
 import type { CalendarDate } from '../calendar/calendar-date';
 import { getCropFigures } from '../crops/crop-figures';
 import { getGrowthDay } from '../fields/crop-stage';
@@ -42,7 +44,7 @@ export function computeWaterBalance(input: WaterBalanceInput): WaterBalance {
   let depletionMm: number | null = 0;
   for (const [dayIndex, { date, precipitationMm, et0Mm }] of weather.entries()) {
     const dayIrrigations = irrigations.filter((irrigation) => irrigation.date === date);
-    const irrigationMm = dayIrrigations.reduce((sumMm, { amountMm }) => sumMm + (amountMm ?? 0), 0);
+    const irrigationMm = sumBy(dayIrrigations, ({ amountMm }) => amountMm ?? 0);
     if (dayIrrigations.some(({ amountMm }) => amountMm === null)) {
       depletionMm = 0;
     } else if (depletionMm === null || precipitationMm === null || et0Mm === null) {

@@ -1,12 +1,13 @@
 import { type CalendarDate, listDays } from '@farm/core/calendar/calendar-date';
 import type { DailyWeather } from '@farm/core/weather/daily-weather';
+import { chunk } from 'es-toolkit';
 
 import { getForecastRange } from './forecast-range';
 import { isForecastCurrent } from './freshness';
 import { refreshWeather, type WeatherServices } from './refresh-weather';
-import { listRequestBatches } from './request-batches';
 import { readStoredDays } from './stored-days';
 import type { WeatherLocation } from './weather-locations';
+import { MAX_LOCATIONS_PER_REQUEST } from './weather-provider';
 
 /** One failing request must not hold back the others, but a provider that is down gets no more. */
 const MAX_CONSECUTIVE_FAILURES = 3;
@@ -28,7 +29,7 @@ export async function loadCurrentForecasts(
   const forecasts: LocationForecast[] = [];
   let failureCount = 0;
 
-  for (const batch of listRequestBatches(locations)) {
+  for (const batch of chunk(locations, MAX_LOCATIONS_PER_REQUEST)) {
     const ranges = batch.map((location) => ({ location, start, end }));
     const nowMs = services.clock.now().getTime();
     if (failureCount < MAX_CONSECUTIVE_FAILURES) {

@@ -1,10 +1,11 @@
 import { countDaysBetween } from '@farm/core/calendar/calendar-date';
+import { chunk } from 'es-toolkit';
 
 import { type Deadline, runSingleFlight } from '../../db/single-flight';
 import type { Services } from '../../services';
 import { listDueRanges } from './freshness';
-import { listRequestBatches } from './request-batches';
 import { type DaySource, type LocationRange, readStoredDays, saveDays } from './stored-days';
+import { MAX_LOCATIONS_PER_REQUEST } from './weather-provider';
 
 export type WeatherServices = Pick<Services, 'db' | 'clock' | 'log' | 'weather'> & Deadline;
 
@@ -21,7 +22,7 @@ export async function refreshWeather(
   // A request has one date range for all of its locations, so similar ranges go together.
   const sortedRanges = [...dueRanges].sort((a, b) => a.start.localeCompare(b.start));
   try {
-    for (const batch of listRequestBatches(sortedRanges)) {
+    for (const batch of chunk(sortedRanges, MAX_LOCATIONS_PER_REQUEST)) {
       const rangesByKey = new Map(
         batch.map((range) => [`${source}:${range.location.id}:${range.start}:${range.end}`, range]),
       );

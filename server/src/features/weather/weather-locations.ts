@@ -1,11 +1,11 @@
 import type { Coordinates } from '@farm/core/geometry/polygon';
+import { chunk } from 'es-toolkit';
 import { sql } from 'kysely';
 
 import type { Database } from '../../db/database';
 import { type Deadline, runSingleFlight } from '../../db/single-flight';
 import type { Services } from '../../services';
-import { listRequestBatches } from './request-batches';
-import type { WeatherPosition } from './weather-provider';
+import { MAX_LOCATIONS_PER_REQUEST, type WeatherPosition } from './weather-provider';
 
 const CELLS_PER_DEGREE = 10;
 const ELEVATION_BAND_M = 100;
@@ -36,7 +36,7 @@ export async function resolveWeatherLocations(
   );
   if (unknownSquaresByKey.size > 0) {
     try {
-      for (const batch of listRequestBatches([...unknownSquaresByKey])) {
+      for (const batch of chunk([...unknownSquaresByKey], MAX_LOCATIONS_PER_REQUEST)) {
         await runSingleFlight(db, new Map(batch), (claimed) => locateSquares(services, claimed), {
           deadlineMs,
         });

@@ -1,3 +1,5 @@
+import { areBoundsOverlapping } from '@farm/core/geometry/coverage';
+import { clamp } from 'es-toolkit';
 import { fromArrayBuffer } from 'geotiff';
 
 import type { SoilGrid } from '../../features/soil/soil-provider';
@@ -27,9 +29,7 @@ export async function decodeCoverage(geoTiff: ArrayBuffer): Promise<Coverage> {
 export function resampleCoverage(coverage: Coverage, grid: SoilGrid): (number | null)[] {
   const { boundingBox, widthPx, heightPx, values } = coverage;
   const [west = NaN, south = NaN, east = NaN, north = NaN] = boundingBox;
-  const overlapsGrid =
-    west < grid.east && east > grid.west && south < grid.north && north > grid.south;
-  if (!overlapsGrid) {
+  if (!areBoundsOverlapping({ west, south, east, north }, grid)) {
     throw new Error(`Coverage bounding box ${boundingBox.join()} is outside the requested subset`);
   }
 
@@ -51,5 +51,5 @@ function listCellCenters(start: number, end: number, cellCount: number): number[
 }
 
 function toPixelIndex(fraction: number, pixelCount: number): number {
-  return Math.min(Math.max(Math.floor(fraction * pixelCount), 0), pixelCount - 1);
+  return clamp(Math.floor(fraction * pixelCount), 0, pixelCount - 1);
 }
