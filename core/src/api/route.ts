@@ -75,6 +75,8 @@ export const pageQuerySchema = z.object({
   cursor: z.string().max(200).optional(),
 });
 
+export type PageQuery = z.infer<typeof pageQuerySchema>;
+
 export const idSchema = z.guid().toLowerCase();
 
 export const idParamsSchema = z.object({ id: idSchema });

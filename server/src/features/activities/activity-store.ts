@@ -1,5 +1,5 @@
 import type { Activity } from '@farm/core/activities/schemas';
-import { idSchema, type Page, type pageQuerySchema } from '@farm/core/api/route';
+import { idSchema, type Page, type PageQuery } from '@farm/core/api/route';
 import { calendarDateSchema } from '@farm/core/calendar/calendar-date';
 import { toLira } from '@farm/core/money/money';
 import type { Selectable } from 'kysely';
@@ -24,7 +24,7 @@ export async function listActivities(
   db: Database,
   ownerId: string,
   fieldId: string,
-  { limit, cursor }: z.infer<typeof pageQuerySchema>,
+  { limit, cursor }: PageQuery,
 ): Promise<Page<Activity>> {
   await readOwnedField(db, ownerId, fieldId);
   const after = parseCursor(cursor, sortKeySchema);

@@ -1,4 +1,4 @@
-import type { Page } from '@farm/core/api/route';
+import type { Page, PageQuery } from '@farm/core/api/route';
 import { getCampaignPhase, isPublished } from '@farm/core/campaigns/campaign-rules';
 import type { Campaign, StaffCampaign } from '@farm/core/campaigns/schemas';
 import { toLira } from '@farm/core/money/money';
@@ -58,7 +58,7 @@ export async function listCurrentCampaigns(
 
 export async function listAllCampaigns(
   db: Database,
-  { limit, cursor }: { limit: number; cursor?: string },
+  { limit, cursor }: PageQuery,
   clock: BankClock,
 ): Promise<Page<StaffCampaign>> {
   let query = db

@@ -4,8 +4,8 @@ import type { ApplicationStatus } from '@farm/core/loans/status-rules';
 import type { Language } from '@farm/core/text/language';
 
 import type { Database } from '../../db/database';
-import { createZipStream } from '../../http/zip-stream';
 import type { Services } from '../../services';
+import { createZipStream } from '../../zip/zip-stream';
 import { readFullSubmission, type StoredApplication, toApplication } from './application-store';
 
 /** A ZIP file of the application as it stood on reaching `status`, however much later this is called. */

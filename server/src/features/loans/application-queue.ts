@@ -1,9 +1,10 @@
-import { idSchema, type Page } from '@farm/core/api/route';
+import { idSchema, type Page, type PageQuery } from '@farm/core/api/route';
 import type { QueueEntry, QueueFilter, StaffApplication } from '@farm/core/loans/staff-schemas';
-import { type NotNull, sql } from 'kysely';
+import type { NotNull } from 'kysely';
 import { z } from 'zod';
 
 import type { Database } from '../../db/database';
+import { buildDayEnd, buildDayStart } from '../../db/day-bounds';
 import { createPage, parseCursor } from '../../http/pagination';
 import { createNotFoundError } from '../../http/problem-error';
 import type { Services } from '../../services';
@@ -17,11 +18,8 @@ const sortKeySchema = z.tuple([z.iso.datetime().transform((at) => new Date(at)),
 export async function searchApplications(
   { db, settings }: Pick<Services, 'db' | 'settings'>,
   { search, status, campaignId, submittedFrom, submittedTo, order }: QueueFilter,
-  { limit, cursor }: { limit: number; cursor?: string },
+  { limit, cursor }: PageQuery,
 ): Promise<Page<QueueEntry>> {
-  const toInstant = (localTime: string) =>
-    sql<Date>`${localTime}::timestamp at time zone ${settings.TIME_ZONE}`;
-
   let query = selectSubmittedApplications(db)
     .orderBy('submittedAt', order)
     .orderBy('id', order)
@@ -29,8 +27,10 @@ export async function searchApplications(
   if (search) query = query.where(buildSearchCondition(settings, search));
   if (status) query = query.where('status', '=', status);
   if (campaignId) query = query.where('campaignId', '=', campaignId);
-  if (submittedFrom) query = query.where('submittedAt', '>=', toInstant(`${submittedFrom} 00:00`));
-  if (submittedTo) query = query.where('submittedAt', '<', toInstant(`${submittedTo} 24:00`));
+  if (submittedFrom)
+    query = query.where('submittedAt', '>=', buildDayStart(submittedFrom, settings.TIME_ZONE));
+  if (submittedTo)
+    query = query.where('submittedAt', '<', buildDayEnd(submittedTo, settings.TIME_ZONE));
   const sortKey = parseCursor(cursor, sortKeySchema);
   if (sortKey) {
     const operator = order === 'asc' ? '>' : '<';

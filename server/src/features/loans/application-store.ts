@@ -1,4 +1,4 @@
-import type { Page } from '@farm/core/api/route';
+import type { Page, PageQuery } from '@farm/core/api/route';
 import type { Campaign } from '@farm/core/campaigns/schemas';
 import type { FullSubmission, LoanApplication } from '@farm/core/loans/schemas';
 import { toLira } from '@farm/core/money/money';
@@ -81,7 +81,7 @@ export function readFullSubmission(
 export async function listApplications(
   db: Database,
   ownerId: string,
-  { limit, cursor }: { limit: number; cursor?: string },
+  { limit, cursor }: PageQuery,
 ): Promise<Page<LoanApplication>> {
   let query = selectOwnedApplications(db, ownerId).limit(limit + 1);
   const sortKey = parseCursor(cursor, sortKeySchema);

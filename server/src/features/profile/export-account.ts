@@ -1,12 +1,12 @@
 import type { Readable } from 'node:stream';
 
-import { MAX_PAGE_SIZE, type Page } from '@farm/core/api/route';
+import { MAX_PAGE_SIZE, type Page, type PageQuery } from '@farm/core/api/route';
 import { chunk } from 'es-toolkit';
 import type { NotNull } from 'kysely';
 
 import { consumeRateLimit, type RateLimit } from '../../http/rate-limits';
-import { createZipStream, type ZipEntry } from '../../http/zip-stream';
 import type { Services } from '../../services';
+import { createZipStream, type ZipEntry } from '../../zip/zip-stream';
 import { readProfileRow } from '../auth/profile-row';
 import { listAllApplications, readFullSubmission } from '../loans/application-store';
 import { listNotifications } from '../notifications/inbox';
@@ -97,9 +97,7 @@ async function* executeQueries(queries: RowQuery[]) {
   for (const query of queries) yield await query.execute();
 }
 
-async function* readPages(
-  readPage: (query: { limit: number; cursor?: string }) => Promise<Page<object>>,
-) {
+async function* readPages(readPage: (query: PageQuery) => Promise<Page<object>>) {
   let cursor: string | undefined;
   do {
     const page = await readPage({ limit: MAX_PAGE_SIZE, cursor });

@@ -1,4 +1,4 @@
-import type { Page } from '@farm/core/api/route';
+import type { Page, PageQuery } from '@farm/core/api/route';
 import type { PointsSummary, ScoreEvent } from '@farm/core/score/schemas';
 import { scoreReasonSchema } from '@farm/core/score/score-rules';
 import { sql } from 'kysely';
@@ -12,7 +12,7 @@ const sortKeySchema = z.tuple([z.int()]);
 export async function listScoreEvents(
   db: Database,
   ownerId: string,
-  { limit, cursor }: { limit: number; cursor?: string },
+  { limit, cursor }: PageQuery,
 ): Promise<Page<ScoreEvent>> {
   let query = db
     .selectFrom('scoreEvents')

@@ -1,9 +1,9 @@
 import type { Page } from '@farm/core/api/route';
 import type { AuditEntry, auditQuerySchema } from '@farm/core/staff/audit-schemas';
-import { sql } from 'kysely';
 import { z } from 'zod';
 
 import type { DatabaseTransaction } from '../../db/database';
+import { buildDayEnd, buildDayStart } from '../../db/day-bounds';
 import { createPage, parseCursor } from '../../http/pagination';
 import type { Services } from '../../services';
 
@@ -30,9 +30,6 @@ export async function listAuditEntries(
   { db, settings }: Pick<Services, 'db' | 'settings'>,
   { limit, cursor, action, staffId, targetId, from, to }: z.output<typeof auditQuerySchema>,
 ): Promise<Page<AuditEntry>> {
-  const toInstant = (localTime: string) =>
-    sql<Date>`${localTime}::timestamp at time zone ${settings.TIME_ZONE}`;
-
   let query = db
     .selectFrom('auditEntries as entries')
     .leftJoin('staffMembers', 'staffMembers.id', 'entries.staffId')
@@ -44,8 +41,8 @@ export async function listAuditEntries(
   if (action) query = query.where('action', '=', action);
   if (staffId) query = query.where('staffId', '=', staffId);
   if (targetId) query = query.where('targetId', '=', targetId);
-  if (from) query = query.where('at', '>=', toInstant(`${from} 00:00`));
-  if (to) query = query.where('at', '<', toInstant(`${to} 24:00`));
+  if (from) query = query.where('at', '>=', buildDayStart(from, settings.TIME_ZONE));
+  if (to) query = query.where('at', '<', buildDayEnd(to, settings.TIME_ZONE));
   const sortKey = parseCursor(cursor, sortKeySchema);
   if (sortKey) {
     query = query.where((eb) => eb(eb.refTuple('at', 'entries.id'), '<', eb.tuple(...sortKey)));

@@ -1,4 +1,4 @@
-import type { Page } from '@farm/core/api/route';
+import type { Page, PageQuery } from '@farm/core/api/route';
 import type { StaffRole } from '@farm/core/staff/roles';
 import type { StaffMember } from '@farm/core/staff/schemas';
 import { z } from 'zod';
@@ -27,7 +27,7 @@ export function selectActiveAdmins(db: Database) {
 
 export async function listMembers(
   db: Database,
-  { limit, cursor }: { limit: number; cursor?: string },
+  { limit, cursor }: PageQuery,
 ): Promise<Page<StaffMember>> {
   const [previousEmail] = parseCursor(cursor, z.tuple([z.email()])) ?? [''];
   const members = await db
