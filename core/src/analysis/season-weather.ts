@@ -1,4 +1,4 @@
-import { addDays, addMonths, type CalendarDate } from '../calendar/calendar-date';
+import { addDays, addMonths, type CalendarDate, type DateRange } from '../calendar/calendar-date';
 import type { DailyWeather } from '../weather/daily-weather';
 import { accumulateMetric, listCurveIndexes } from './accumulation';
 import { assessDiseaseRisk, DISEASE_WINDOW_DAYS } from './disease-risk';
@@ -10,10 +10,7 @@ type WeatherFigures = Pick<
 >;
 
 /** The days that `analyzeSeasonWeather` needs. They end yesterday. */
-export function getAnalysisRange(
-  seasonStart: CalendarDate,
-  today: CalendarDate,
-): { start: CalendarDate; end: CalendarDate } {
+export function getAnalysisRange(seasonStart: CalendarDate, today: CalendarDate): DateRange {
   const start =
     seasonStart < today ? getLastYearStart(seasonStart) : addDays(today, -DISEASE_WINDOW_DAYS);
   return { start, end: addDays(today, -1) };

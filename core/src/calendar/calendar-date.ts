@@ -4,6 +4,12 @@ import { z } from 'zod';
 /** A calendar day as `YYYY-MM-DD`. Such strings sort and compare in date order. */
 export type CalendarDate = string;
 
+/** Includes both `start` and `end`. */
+export interface DateRange {
+  start: CalendarDate;
+  end: CalendarDate;
+}
+
 export const calendarDateSchema = z.iso
   .date({ error: 'invalidDate', abort: true })
   .refine((date) => date >= '1900-01-01' && date <= '2199-12-31', {

@@ -1,6 +1,6 @@
 import { scaleLinear, scaleUtc } from 'd3-scale';
 
-import { type CalendarDate, countDaysBetween } from '../calendar/calendar-date';
+import { type CalendarDate, countDaysBetween, type DateRange } from '../calendar/calendar-date';
 import { type ChartSeries, listDefinedPoints } from './chart-series';
 
 const PLOT_HEIGHT = 160;
@@ -17,7 +17,7 @@ const DATE_LABEL_HALF_WIDTH_EM = 1.7;
 export interface ChartData {
   series: ChartSeries[];
   /** The date axis. It must include every point. */
-  period: { start: CalendarDate; end: CalendarDate };
+  period: DateRange;
   /** Values that the value axis includes whatever the data, such as 0. */
   includedValues?: number[];
   formatValue: (value: number) => string;

@@ -1,11 +1,11 @@
-import { addMonths, type CalendarDate } from '../calendar/calendar-date';
+import { addMonths, type CalendarDate, type DateRange } from '../calendar/calendar-date';
 import type { weatherProblems } from './problems';
 
 const MAX_RANGE_MONTHS = 12;
 
 /** Why the days from `start` through `end` cannot be requested, or null if they can. */
 export function findRangeProblem(
-  { start, end }: { start: CalendarDate; end: CalendarDate },
+  { start, end }: DateRange,
   today: CalendarDate,
 ): keyof typeof weatherProblems | null {
   if (start > end) return 'rangeReversed';

@@ -1,4 +1,4 @@
-import type { CalendarDate } from '@farm/core/calendar/calendar-date';
+import type { CalendarDate, DateRange } from '@farm/core/calendar/calendar-date';
 import type { Season } from '@farm/core/fields/season';
 import { buildProductionHistory, type Period } from '@farm/core/record/production-history';
 
@@ -20,6 +20,6 @@ export function listRecordedPeriods(
     });
 }
 
-export function isInRange(date: CalendarDate, { start, end }: Omit<Season, 'crop'>): boolean {
+export function isInRange(date: CalendarDate, { start, end }: DateRange): boolean {
   return date >= start && date <= end;
 }

@@ -1,4 +1,4 @@
-import type { CalendarDate } from '@farm/core/calendar/calendar-date';
+import type { DateRange } from '@farm/core/calendar/calendar-date';
 import { findRangeProblem } from '@farm/core/weather/history-range';
 import type { weatherRoutes } from '@farm/core/weather/routes';
 import type { WeatherReport } from '@farm/core/weather/schemas';
@@ -19,7 +19,7 @@ export function createWeatherHandlers(
 ): Handlers<typeof weatherRoutes> {
   async function loadReport(
     ownerId: string,
-    { lat, lon, start, end }: { lat: number; lon: number; start: CalendarDate; end: CalendarDate },
+    { lat, lon, start, end }: DateRange & { lat: number; lon: number },
   ): Promise<WeatherReport> {
     const position = { latitude: lat, longitude: lon };
     const { requireRange } = createMeteredWeather(services, ownerId);

@@ -1,5 +1,4 @@
-import { type CalendarDate, countDaysBetween } from '@farm/core/calendar/calendar-date';
-import type { Coordinates } from '@farm/core/geometry/polygon';
+import { countDaysBetween } from '@farm/core/calendar/calendar-date';
 import { toDailySeries } from '@farm/core/weather/daily-weather';
 import type { StoredWeather } from '@farm/core/weather/schemas';
 import { withTimeout } from 'es-toolkit';
@@ -8,11 +7,9 @@ import { ProblemError } from '../../http/problem-error';
 import { consumeRateLimit, type RateLimit, type RateLimitServices } from '../../http/rate-limits';
 import type { WeatherServices } from './refresh-weather';
 import type { WeatherProvider } from './weather-provider';
-import { loadWeather, type Weather } from './weather-store';
+import { loadWeather, type Weather, type WeatherRequest } from './weather-store';
 
 export type MeteredWeatherServices = WeatherServices & RateLimitServices;
-
-type RangeRequest = Coordinates & { start: CalendarDate; end: CalendarDate };
 
 /**
  * The provider calls that one person's requests may cause. Reading stored weather is free. The
@@ -73,12 +70,12 @@ export function createMeteredWeather(
     },
   };
 
-  function loadRanges(requests: RangeRequest[]): Promise<Weather[]> {
+  function loadRanges(requests: WeatherRequest[]): Promise<Weather[]> {
     return loadWeather({ ...services, weather, deadlineMs }, requests);
   }
 
   /** Throws `rateLimited` or `serviceUnavailable` when no day of the range is stored. */
-  async function requireRange(request: RangeRequest): Promise<StoredWeather> {
+  async function requireRange(request: WeatherRequest): Promise<StoredWeather> {
     const [stored] = (await loadRanges([request])).map(toStoredWeather);
     if (stored) return stored;
     throw limitError ?? new ProblemError('serviceUnavailable', 'The weather provider failed');

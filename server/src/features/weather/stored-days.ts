@@ -1,4 +1,4 @@
-import type { CalendarDate } from '@farm/core/calendar/calendar-date';
+import type { CalendarDate, DateRange } from '@farm/core/calendar/calendar-date';
 import type { DailyWeather } from '@farm/core/weather/daily-weather';
 import { sql } from 'kysely';
 
@@ -15,10 +15,8 @@ export type StoredSources = Partial<Record<DaySource, StoredDay>>;
 
 export type StoredDayLookup = (locationId: number, date: CalendarDate) => StoredSources;
 
-export interface LocationRange {
+export interface LocationRange extends DateRange {
   location: WeatherLocation;
-  start: CalendarDate;
-  end: CalendarDate;
 }
 
 export async function readStoredDays(

@@ -1,4 +1,4 @@
-import { type CalendarDate, listDays } from '@farm/core/calendar/calendar-date';
+import { type CalendarDate, type DateRange, listDays } from '@farm/core/calendar/calendar-date';
 import type { Coordinates } from '@farm/core/geometry/polygon';
 import type { DailyWeather } from '@farm/core/weather/daily-weather';
 import { memoize } from 'es-toolkit';
@@ -19,10 +19,7 @@ import { resolveWeatherLocations } from './weather-locations';
 // The archive comes first, as the forecast is asked only for the past days that it lacks.
 const DAY_SOURCES: DaySource[] = ['archive', 'forecast'];
 
-interface WeatherRequest extends Coordinates {
-  start: CalendarDate;
-  end: CalendarDate;
-}
+export type WeatherRequest = Coordinates & DateRange;
 
 export interface Weather {
   /** Every day of the requested range, with null for each unknown value. */
