@@ -6,7 +6,6 @@ import { authProblems } from '../auth/problems';
 import { boundaryFileProblems } from '../boundaries/problems';
 import { fieldProblems } from '../fields/problems';
 import { loanProblems } from '../loans/problems';
-import { profileProblems } from '../profile/problems';
 import { weatherProblems } from '../weather/problems';
 
 /** HTTP status of each error that any route can answer with. */
@@ -31,7 +30,6 @@ export const problemStatuses = {
   ...weatherProblems,
   ...analysisProblems,
   ...loanProblems,
-  ...profileProblems,
 } as const;
 
 export type ProblemCode = keyof typeof problemStatuses;

@@ -19,7 +19,7 @@ export interface TaskRequest {
   input: unknown;
 }
 
-/** A thrown error loses its class and properties between threads, so a problem travels as data. */
+/** A thrown error loses its class and properties between threads, so a problem is returned. */
 export type TaskReply =
   { result: unknown } | { problem: Pick<ProblemError, 'code' | 'message' | 'inputErrors'> };
 

@@ -6,6 +6,7 @@ import { cropNames } from '../../crops/crop-names';
 import { toLira } from '../../money/money';
 import { formatsByLanguage } from '../../text/formats';
 import type { Language } from '../../text/language';
+import { getCropCheck } from '../crop-check';
 import type { RecordedSeason, RecordedWeather } from '../schemas';
 import { describeActivity } from './describe-activity';
 import { describeCheck } from './describe-check';
@@ -19,10 +20,7 @@ export function describeSeason(season: RecordedSeason, language: Language): Disp
   return {
     title: cropNames[season.crop][language],
     period: formatsByLanguage[language].formatPeriod(season),
-    cropCheck: describeCheck(
-      { verdict: season.cropCheck, reason: season.cropCheckReason },
-      language,
-    ),
+    cropCheck: describeCheck(getCropCheck(season), language),
     sections: [
       describeProduction(season, language),
       describeSatellite(season, language),

@@ -56,8 +56,8 @@ export function sliceCurve(curve: Curve, range: DayRange): Curve {
 /** Whether the curve reaches both ends of `range` with no gap over `MAX_GAP_DAYS`. */
 export function isRangeObserved(curve: Curve, range: DayRange): boolean {
   const days = [-Infinity, ...curve.map(({ day }) => day)];
-  return days.every((day, position) => {
-    const nextDay = days[position + 1] ?? Infinity;
+  return days.every((day, dayIndex) => {
+    const nextDay = days[dayIndex + 1] ?? Infinity;
     return nextDay - day <= MAX_GAP_DAYS || nextDay <= range.from || day >= range.to;
   });
 }

@@ -49,8 +49,8 @@ export function isCrossingObserved({ from, to }: Crossing): boolean {
 
 /** Both parts include the observation at the split. */
 function splitCurve(curve: Curve, observation: Observation): [Curve, Curve] {
-  const position = curve.indexOf(observation);
-  return [curve.slice(0, position + 1), curve.slice(position)];
+  const splitIndex = curve.indexOf(observation);
+  return [curve.slice(0, splitIndex + 1), curve.slice(splitIndex)];
 }
 
 function findLowestTrough(curve: Curve): Observation | undefined {

@@ -59,7 +59,7 @@ export async function removePhoto(
   { id, photoId }: PhotoParams,
 ): Promise<StoredActivity> {
   const activity = await readOwnedActivity(context.trx, context.ownerId, id);
-  // An upload of this photo may still be on its way.
+  // An upload of this photo may still be in flight.
   await claimWriteId(context, id, photoId);
   if (activity.photoId !== photoId) return activity;
   await enqueueJob(context.trx, 'purgeOrphanFiles', {});

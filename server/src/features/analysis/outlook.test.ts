@@ -13,7 +13,7 @@ soil.setValues({ sand: 32, silt: 35, clay: 33, wv0033: 35, wv1500: 20 });
 
 afterAll(() => server.stop());
 
-// First, because it needs the stand-in's varied climate, which `setDaily` replaces for good.
+// First, because it needs the stand-in's varied climate, which `setDaily` replaces permanently.
 test('the list, outlook and analyses of 14 fields are under 20 KB compressed', async () => {
   const producer = await server.signUp();
   const replies: unknown[] = [];

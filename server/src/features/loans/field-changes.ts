@@ -1,12 +1,8 @@
 import { getCurrentRecord } from '@farm/core/fields/season';
 import { isSamePolygon } from '@farm/core/geometry/polygon';
 import type { FieldChange } from '@farm/core/loans/review-schemas';
-import type { Check } from '@farm/core/record/phenology/schemas';
-import {
-  declaredActivitySchema,
-  type FieldRecord,
-  type RecordedSeason,
-} from '@farm/core/record/schemas';
+import { getCropCheck } from '@farm/core/record/crop-check';
+import { declaredActivitySchema, type FieldRecord } from '@farm/core/record/schemas';
 import { differenceBy, isEqual, keyBy } from 'es-toolkit';
 
 import type { RecordSource } from '../record/record-sources';
@@ -106,10 +102,6 @@ function listActivities({ seasons }: FieldRecord) {
 
 function listZones({ seasons }: FieldRecord) {
   return seasons.flatMap(({ observed }) => observed.zones);
-}
-
-function getCropCheck({ cropCheck, cropCheckReason }: RecordedSeason): Check {
-  return { verdict: cropCheck, reason: cropCheckReason };
 }
 
 function getId({ id }: { id: string }): string {

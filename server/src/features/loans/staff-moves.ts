@@ -9,7 +9,7 @@ import { readSubmittedApplication } from './application-queue';
 import { assertMoveAllowed, changeStatus } from './change-status';
 import { composeStatusNotice } from './status-notice';
 
-/** Unlike an owner's move, a repeat is refused: of two officers who decide alike, one must lose. */
+/** Unlike an owner's move, it is not idempotent: a second officer's identical move is a conflict. */
 export async function applyStaffMove(
   services: Pick<Services, 'clock' | 'archive'>,
   trx: DatabaseTransaction,

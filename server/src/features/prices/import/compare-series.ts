@@ -21,7 +21,7 @@ export function compareSeries(prices: SheetPrice[], storedPrices: DatedPrice[]):
   const priceByDate = new Map(prices.map((price) => [price.date, price]));
   const storedByDate = new Map(storedPrices.map((price) => [price.date, price]));
   const compared: ComparedPrice[] = [];
-  // Prices that this sheet could have stored are excluded, so that a repeated import starts alike.
+  // Prices that this sheet could have stored are excluded, so that the import is idempotent.
   const firstIndependentPrice = storedPrices.find((stored) => {
     const price = priceByDate.get(stored.date);
     return !price || isFarApart(price, stored);
