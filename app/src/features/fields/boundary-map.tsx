@@ -3,7 +3,7 @@ import type { Field } from '@farm/core/fields/schemas';
 import type { Position } from '@farm/core/geometry/polygon';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { MapView } from '../../ui/map/map-view';
 import { useMovableCamera } from '../../ui/map/use-movable-camera';
@@ -34,9 +34,12 @@ interface BoundaryMapProps {
 
 export function BoundaryMap({ field, problem, isCovered }: BoundaryMapProps) {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const editor = useBoundaryEditor();
   const otherFields = useFields().data?.filter(({ id }) => id !== field?.id) ?? [];
-  const { mapProps, moveCamera } = useMovableCamera(() => getInitialCamera(field, otherFields));
+  const { mapProps, moveCamera } = useMovableCamera(() =>
+    getInitialCamera(field, otherFields, fontScale),
+  );
   const [marker, setMarker] = useState<Position>();
 
   function showTarget(target: SearchTarget) {

@@ -19,8 +19,8 @@ const NEARBY_FIELDS_ZOOM = 15;
 const MARKER_ZOOM = 16;
 const PRESS_ZOOM_STEP = 4;
 
-/** Keeps every point clear of the status panel and the zoom buttons, in dp. */
-const EDITING_PADDING = 84;
+/** Keeps every point clear of the status panel and the zoom buttons, in dp at a font scale of 1. */
+const EDITING_PADDING = 92;
 
 export interface SearchTarget {
   camera: MapCamera;
@@ -28,8 +28,12 @@ export interface SearchTarget {
 }
 
 /** The edited field, else the surroundings of the newest of `otherFields`, else Türkiye. */
-export function getInitialCamera(field: Field | undefined, otherFields: Field[]): MapCamera {
-  if (field) return { bounds: computeBounds(field.polygon), padding: EDITING_PADDING };
+export function getInitialCamera(
+  field: Field | undefined,
+  otherFields: Field[],
+  fontScale: number,
+): MapCamera {
+  if (field) return { bounds: computeBounds(field.polygon), padding: EDITING_PADDING * fontScale };
   const center = otherFields[0]?.center;
   if (center) return { center: [center.longitude, center.latitude], zoom: NEARBY_FIELDS_ZOOM };
   return COUNTRY_CAMERA;

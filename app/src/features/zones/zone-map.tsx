@@ -20,5 +20,5 @@ export function ZoneMap({ field, zone }: { field: FieldOverview; zone: Zone }) {
 }
 
 const styles = StyleSheet.create({
-  map: { flexGrow: 1, minHeight: 180 },
+  map: { flexGrow: 1, minHeight: 220 },
 });

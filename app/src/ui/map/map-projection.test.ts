@@ -32,6 +32,17 @@ test('wide bounds are fitted between the side paddings', () => {
   expect(projectPosition([45, 42], viewport, size).x).toBeCloseTo(340);
 });
 
+test('by default, fitted bounds end left of the zoom buttons', () => {
+  const size = { width: 360, height: 500 };
+  const bounds = { west: 26, south: 36, east: 45, north: 42 };
+  const zoomButtonsLeft = 302;
+
+  const viewport = resolveCamera({ bounds }, size);
+
+  expect(projectPosition([26, 36], viewport, size).x).toBeGreaterThan(0);
+  expect(projectPosition([45, 36], viewport, size).x).toBeLessThan(zoomButtonsLeft);
+});
+
 test('the bounds of a single point get a finite zoom', () => {
   const bounds = { west: 32, south: 37, east: 32, north: 37 };
 

@@ -8,7 +8,9 @@ export const MAX_ZOOM = 19;
 
 /** MapLibre's world is this many dp wide at zoom 0. */
 const WORLD_SIZE = 512;
-const FIT_PADDING = 32;
+const FIT_PADDING = 24;
+/** Keeps fitted bounds clear of the buttons along the map's right edge. */
+const FIT_PADDING_RIGHT = 68;
 const MAX_FIT_ZOOM = 17.5;
 
 /** In dp from the map's top left corner. */
@@ -42,20 +44,21 @@ export function offsetPosition(position: Position, offset: ScreenPoint, zoom: nu
 
 export function resolveCamera(camera: MapCamera, size: MapSize): MapViewport {
   if ('center' in camera) return camera;
-  const { bounds, padding = FIT_PADDING } = camera;
-  const { west, south, east, north } = bounds;
+  const padding = camera.padding ?? FIT_PADDING;
+  const paddingRight = camera.padding ?? FIT_PADDING_RIGHT;
+  const { west, south, east, north } = camera.bounds;
   const topLeft = toWorldPoint([west, north], 0);
   const bottomRight = toWorldPoint([east, south], 0);
-  const getInnerLength = (length: number) => Math.max(length - 2 * padding, length / 3);
+  const innerWidth = Math.max(size.width - padding - paddingRight, size.width / 3);
+  const innerHeight = Math.max(size.height - 2 * padding, size.height / 3);
   const scale = Math.min(
-    getInnerLength(size.width) / (bottomRight.x - topLeft.x),
-    getInnerLength(size.height) / (bottomRight.y - topLeft.y),
+    innerWidth / (bottomRight.x - topLeft.x),
+    innerHeight / (bottomRight.y - topLeft.y),
   );
+  const zoom = clampZoom(Math.min(Math.log2(scale), MAX_FIT_ZOOM));
   const center = { x: (topLeft.x + bottomRight.x) / 2, y: (topLeft.y + bottomRight.y) / 2 };
-  return {
-    center: fromWorldPoint(center, 0),
-    zoom: clampZoom(Math.min(Math.log2(scale), MAX_FIT_ZOOM)),
-  };
+  const offset = { x: (paddingRight - padding) / 2, y: 0 };
+  return { center: offsetPosition(fromWorldPoint(center, 0), offset, zoom), zoom };
 }
 
 // Web Mercator. The phone's engine projects only asynchronously, which is too slow for a drag.
