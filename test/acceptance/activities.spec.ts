@@ -106,7 +106,6 @@ test.describe('in March', () => {
     await getButton(page, 'Spraying 19 Mar 2026 Synced').click();
     await getButton(page, 'Date: 19 Mar 2026').click();
     await page.getByTestId('react-native-paper-dates-day-2026-2-12').click();
-    await getButton(page, 'Done').click();
     await getButton(page, 'Save').click();
     await expect(getButton(page, 'Spraying 12 Mar 2026 Synced')).toBeVisible();
 

@@ -41,7 +41,6 @@ test('minimums of -2, 1 and -1 °C are 2 frost days, counted from the season sta
 
   await getButton(page, 'Season start: 15 Apr 2026').click();
   await page.getByTestId('react-native-paper-dates-day-2026-3-21').click();
-  await getButton(page, 'Done').click();
   await expect(frostCard.getByText('1 day', { exact: true })).toBeVisible();
 });
 

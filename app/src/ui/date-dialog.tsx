@@ -1,14 +1,18 @@
 import type { CalendarDate } from '@farm/core/calendar/calendar-date';
-import { StatusBar } from 'expo-status-bar';
-import { useTranslation } from 'react-i18next';
-import { DatePickerModal, en, registerTranslation, tr } from 'react-native-paper-dates';
+import { ThemeProvider, useTheme } from 'react-native-paper';
+import { Calendar, en, registerTranslation, tr } from 'react-native-paper-dates';
 
 import { useToday } from '../api/use-today';
 import { useLanguage } from '../i18n/use-language';
+import { FullScreenDialog } from './full-screen-dialog';
 import { fromLocalDate, toLocalDate } from './local-date';
+import { typography } from './theme';
 
 registerTranslation('en', en);
 registerTranslation('tr', tr);
+
+/** The variants of the calendar's days and month, which are too small to read outdoors. */
+const calendarFonts = { bodySmall: typography.label, titleSmall: typography.label };
 
 interface DateDialogProps {
   title: string;
@@ -21,35 +25,30 @@ interface DateDialogProps {
   onClose: () => void;
 }
 
-/** A full-screen calendar. It is open for as long as it is mounted. */
+/** A full-screen calendar on which one tap selects a day. It is open for as long as it is mounted. */
 export function DateDialog({ title, value, minDate, maxDate, onSelect, onClose }: DateDialogProps) {
-  const { t } = useTranslation();
   const language = useLanguage();
   const today = useToday();
+  const theme = useTheme();
 
   return (
-    <>
-      {/* The calendar covers the dark header with the surface colour. */}
-      <StatusBar style="auto" />
-      <DatePickerModal
-        visible
-        mode="single"
-        locale={language}
-        label={title}
-        saveLabel={t('ui.done')}
-        uppercase={false}
-        startWeekOnMonday
-        date={toLocalDate(value ?? today)}
-        validRange={{
-          startDate: minDate === undefined ? undefined : toLocalDate(minDate),
-          endDate: maxDate === undefined ? undefined : toLocalDate(maxDate),
-        }}
-        onDismiss={onClose}
-        onConfirm={({ date }) => {
-          if (date) onSelect(fromLocalDate(date));
-          onClose();
-        }}
-      />
-    </>
+    <FullScreenDialog title={title} onClose={onClose}>
+      <ThemeProvider theme={{ ...theme, fonts: { ...theme.fonts, ...calendarFonts } }}>
+        <Calendar
+          mode="single"
+          locale={language}
+          startWeekOnMonday
+          date={toLocalDate(value ?? today)}
+          validRange={{
+            startDate: minDate === undefined ? undefined : toLocalDate(minDate),
+            endDate: maxDate === undefined ? undefined : toLocalDate(maxDate),
+          }}
+          onChange={({ date }) => {
+            if (date) onSelect(fromLocalDate(date));
+            onClose();
+          }}
+        />
+      </ThemeProvider>
+    </FullScreenDialog>
   );
 }

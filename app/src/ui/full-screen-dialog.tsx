@@ -13,7 +13,12 @@ interface FullScreenDialogProps extends PropsWithChildren {
 export function FullScreenDialog({ title, onClose, children }: FullScreenDialogProps) {
   const colors = useColors();
   return (
-    <Modal statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
+    <Modal
+      aria-label={title}
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={onClose}
+    >
       <KeyboardAvoidingView
         behavior="padding"
         style={[styles.dialog, { backgroundColor: colors.surface }]}

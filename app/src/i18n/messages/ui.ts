@@ -9,7 +9,6 @@ export const uiMessages = {
   delete: { en: 'Delete', tr: 'Sil' },
   yes: { en: 'Yes', tr: 'Evet' },
   no: { en: 'No', tr: 'Hayır' },
-  done: { en: 'Done', tr: 'Tamam' },
   retry: { en: 'Try again', tr: 'Tekrar dene' },
   refresh: { en: 'Refresh', tr: 'Yenile' },
   loading: { en: 'Loading', tr: 'Yükleniyor' },
