@@ -110,7 +110,7 @@ test('a producer whose sign-in is old secures, downloads and deletes the account
     await expect(getTextbox(page, 'Code')).toBeVisible();
     await getTextbox(page, 'Code').fill(server.readCode(producer.contact));
     await getButton(page, 'Confirm').click();
-    await expect(page.getByRole('link', { name: 'Change your password' })).toBeVisible();
+    await expect(page.getByRole('link', { name: 'Change my password' })).toBeVisible();
   });
 
   await test.step('changes the contact after confirming by password', async () => {

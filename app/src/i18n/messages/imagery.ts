@@ -7,7 +7,7 @@ export const imageryMessages = {
     fair: { en: 'Fair', tr: 'Orta' },
     poor: { en: 'Poor', tr: 'Zayıf' },
   },
-  bareGround: { en: 'Bare ground is expected', tr: 'Çıplak toprak normal' },
+  bareGround: { en: 'Bare ground is expected', tr: 'Çıplak toprak bu dönemde normal' },
   unexpectedGrowth: { en: 'Bare ground was expected', tr: 'Çıplak toprak bekleniyordu' },
   tooSmall: { en: 'Too small to judge well', tr: 'Güvenilir ölçüm için çok küçük' },
   tooSmallForImages: {

@@ -90,16 +90,16 @@ export const loanMessages = {
   },
   submission: {
     preview: {
-      action: { en: 'See what the bank will receive', tr: 'Bankaya gidecekleri gör' },
-      title: { en: 'What the bank will receive', tr: 'Bankaya gidecekler' },
+      action: { en: 'See what the bank will receive', tr: 'Bankaya gidecek bilgileri gör' },
+      title: { en: 'What the bank will receive', tr: 'Bankaya gidecek bilgiler' },
       notice: {
         en: 'A preview. It has not been sent yet.',
         tr: 'Önizleme. Henüz gönderilmedi.',
       },
     },
     frozen: {
-      action: { en: 'See what the bank received', tr: 'Bankaya gidenleri gör' },
-      title: { en: 'What the bank received', tr: 'Bankaya gidenler' },
+      action: { en: 'See what the bank received', tr: 'Bankaya giden bilgileri gör' },
+      title: { en: 'What the bank received', tr: 'Bankaya giden bilgiler' },
       notice: {
         en: 'As it was when you applied. Later edits do not change this copy.',
         tr: 'Başvurduğunuz günkü haliyle. Sonraki düzenlemeler bu kopyayı değiştirmez.',
@@ -160,7 +160,7 @@ export const loanMessages = {
   detail: {
     title: { en: 'Application', tr: 'Başvuru' },
     history: { en: 'Status', tr: 'Durum' },
-    reason: { en: "The bank's reason", tr: 'Bankanın açıklaması' },
+    reason: { en: 'The bank’s reason', tr: 'Bankanın açıklaması' },
     frozenFields: { en: 'As they were when you applied', tr: 'Başvurduğunuz günkü haliyle' },
     continueDraft: { en: 'Continue', tr: 'Başvuruya devam et' },
   },

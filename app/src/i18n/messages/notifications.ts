@@ -32,12 +32,12 @@ export const notificationMessages = {
       name: { en: 'Red zones', tr: 'Kırmızı bölgeler' },
       description: {
         en: 'New damage seen from the satellite',
-        tr: 'Uydudan görülen yeni hasarlar',
+        tr: 'Uydudan görülen yeni zararlar',
       },
     },
     campaign: {
       name: { en: 'Campaign notices', tr: 'Kampanya duyuruları' },
-      description: { en: "The bank's new loan offers", tr: 'Bankanın yeni kredi fırsatları' },
+      description: { en: 'The bank’s new loan offers', tr: 'Bankanın yeni kredi fırsatları' },
     },
     application: {
       name: { en: 'Loan applications', tr: 'Kredi başvuruları' },
@@ -47,10 +47,10 @@ export const notificationMessages = {
   problems: {
     refused: {
       message: {
-        en: "Notifications are blocked. Allow them in your phone's Settings, then come back here.",
+        en: 'Notifications are blocked. Allow them in your phone’s Settings, then come back here.',
         tr: 'Bildirim izni verilmedi. Telefonun ayarlarından izin verip buraya dönün.',
       },
-      action: { en: 'Open Settings', tr: 'Telefon ayarlarını aç' },
+      action: { en: 'Open Settings', tr: 'Ayarları aç' },
     },
     notAllowed: {
       message: {

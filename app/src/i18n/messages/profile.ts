@@ -7,7 +7,7 @@ export const profileMessages = {
   name: { en: 'Your name', tr: 'Adınız' },
   edit: { en: 'Edit my details', tr: 'Bilgilerimi düzenle' },
   region: { en: 'Province or district', tr: 'İl veya ilçe' },
-  noRegion: { en: 'No region chosen', tr: 'Bölge seçilmedi' },
+  noRegion: { en: 'No region chosen', tr: 'İl veya ilçe seçilmedi' },
   customer: {
     question: { en: 'Are you a customer of the bank?', tr: 'Bankanın müşterisi misiniz?' },
     hint: {
@@ -30,8 +30,8 @@ export const profileMessages = {
     changed: { en: 'Your sign-in details have changed', tr: 'Giriş bilginiz değiştirildi' },
   },
   password: {
-    set: { en: 'Set a password', tr: 'Şifre belirleyin' },
-    change: { en: 'Change your password', tr: 'Şifrenizi değiştirin' },
+    set: { en: 'Set a password', tr: 'Şifre belirle' },
+    change: { en: 'Change my password', tr: 'Şifremi değiştir' },
     saved: { en: 'Your password is saved', tr: 'Şifreniz kaydedildi' },
   },
   language: { en: 'Language', tr: 'Dil' },
@@ -117,6 +117,6 @@ export const profileMessages = {
     confirm: { en: 'Yes, delete my account', tr: 'Evet, hesabımı sil' },
   },
   errors: {
-    unknownRegion: { en: 'Choose a region from the list', tr: 'Listeden bir bölge seçin' },
+    unknownRegion: { en: 'Choose a region from the list', tr: 'Listeden bir il veya ilçe seçin' },
   },
 } as const satisfies MessageTree;

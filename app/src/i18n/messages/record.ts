@@ -58,7 +58,7 @@ export const recordMessages = {
     action: { en: 'Share as a spreadsheet', tr: 'Tablo olarak paylaş' },
     field: { en: 'Field', tr: 'Tarla' },
     area: { en: 'Area (dekar)', tr: 'Alan (dekar)' },
-    seasonStart: { en: 'Season start', tr: 'Sezon başı' },
+    seasonStart: { en: 'Season start', tr: 'Sezon başlangıcı' },
     activity: { en: 'Activity', tr: 'İşlem' },
     seasonYield: { en: 'Season yield (kg/dekar)', tr: 'Sezon verimi (kg/dekar)' },
     seasonCost: { en: 'Season cost (TL/dekar)', tr: 'Sezon masrafı (TL/dekar)' },

@@ -1,7 +1,7 @@
 import type { MessageTree } from '@farm/core/text/message-tree';
 
 export const soilMessages = {
-  notAvailable: { en: 'Not available', tr: 'Mevcut değil' },
+  notAvailable: { en: 'Not available', tr: 'Veri yok' },
   providerFailed: {
     en: 'The soil service is not answering.',
     tr: 'Toprak servisi yanıt vermiyor.',

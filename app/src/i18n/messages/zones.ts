@@ -16,8 +16,8 @@ export const zoneMessages = {
     notIrrigated: { en: 'The field is not irrigated', tr: 'Tarla sulanmıyor' },
     pending: { en: 'Soil moisture is not known yet', tr: 'Toprak nemi henüz bilinmiyor' },
     betweenSeasons: { en: 'Seen outside the season', tr: 'Sezon dışında görüldü' },
-    drySoil: { en: 'The soil was probably dry', tr: 'Toprak tahminen kuruydu' },
-    moistSoil: { en: 'The soil was probably moist', tr: 'Toprak tahminen nemliydi' },
+    drySoil: { en: 'The soil was probably dry', tr: 'Toprak muhtemelen kuruydu' },
+    moistSoil: { en: 'The soil was probably moist', tr: 'Toprak muhtemelen nemliydi' },
   },
   explained: {
     legend: { en: 'Grey: explained fall', tr: 'Gri: olağan düşüş' },
@@ -174,7 +174,7 @@ export const zoneMessages = {
     noMapsApp: { en: 'No maps app could be opened', tr: 'Harita uygulaması açılamadı' },
   },
   route: {
-    title: { en: 'Way to the zone', tr: 'Bölgeye gidiş' },
+    title: { en: 'Way to the zone', tr: 'Yol tarifi' },
     offline: { en: 'Directions work offline.', tr: 'Yön bulma internetsiz de çalışır.' },
     waiting: { en: 'Finding your position', tr: 'Konumunuz aranıyor' },
     waitingHint: {
