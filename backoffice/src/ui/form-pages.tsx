@@ -4,12 +4,14 @@ import {
   Edit,
   type RaRecord,
   useCreatePath,
+  useEditContext,
   useNotify,
   useResourceContext,
 } from 'react-admin';
 import { Navigate } from 'react-router';
 
 import { useText } from '../i18n/use-text';
+import { ErrorAlert, SILENT_QUERY_OPTIONS } from './error-alert';
 
 /** The create and edit pages of a resource whose records have a `version`. */
 export function createFormPages(form: ReactElement, maxWidthPx = 760) {
@@ -42,7 +44,11 @@ function FormPage({ mode, form, maxWidthPx }: FormPageProps) {
     },
   };
   // The card's default, `hidden`, disables `position: sticky` inside it.
-  const sx = { maxWidth: maxWidthPx, '& .RaCreate-card, & .RaEdit-card': { overflow: 'clip' } };
+  const sx = {
+    maxWidth: maxWidthPx,
+    '& .RaCreate-card, & .RaEdit-card': { overflow: 'clip' },
+    '& .RaEdit-main': { mt: 2 },
+  };
 
   return mode === 'create' ? (
     <Create mutationOptions={mutationOptions} sx={sx}>
@@ -52,12 +58,20 @@ function FormPage({ mode, form, maxWidthPx }: FormPageProps) {
     <Edit
       mutationMode="pessimistic"
       mutationOptions={mutationOptions}
+      queryOptions={SILENT_QUERY_OPTIONS}
+      // Not `error`, which would replace the form and its typed values when a refetch fails.
+      actions={<RecordError />}
       transform={addVersion}
       sx={sx}
     >
       {form}
     </Edit>
   );
+}
+
+function RecordError() {
+  const { error, refetch } = useEditContext();
+  return <ErrorAlert error={error} onRetry={refetch} />;
 }
 
 function addVersion(values: object, options?: { previousData: RaRecord & { version: number } }) {

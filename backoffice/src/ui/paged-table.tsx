@@ -1,6 +1,7 @@
+import { TableContainer } from '@mui/material';
 import { DataTable, type DataTableProps, List, type ListProps, useListContext } from 'react-admin';
 
-import { ErrorAlert } from './error-alert';
+import { ErrorAlert, SILENT_QUERY_OPTIONS } from './error-alert';
 import { PageButtons } from './page-buttons';
 
 const PAGE_SIZE = 25;
@@ -16,11 +17,14 @@ export function PagedTable({ children, rowClick, ...listProps }: PagedTableProps
       exporter={false}
       empty={false}
       error={<ListError />}
+      queryOptions={SILENT_QUERY_OPTIONS}
       {...listProps}
     >
-      <DataTable bulkActionButtons={false} rowClick={rowClick}>
-        {children}
-      </DataTable>
+      <TableContainer tabIndex={0}>
+        <DataTable bulkActionButtons={false} rowClick={rowClick}>
+          {children}
+        </DataTable>
+      </TableContainer>
     </List>
   );
 }

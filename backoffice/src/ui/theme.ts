@@ -1,6 +1,8 @@
 import { darkPalette, lightPalette, type Palette } from '@farm/core/look/palette';
 import type { RaThemeOptions } from 'react-admin';
 
+const ON_PHONE = '@media (width < 600px)';
+
 const INPUT_PROPS = {
   variant: 'outlined',
   margin: 'dense',
@@ -87,6 +89,13 @@ function createTheme(mode: 'light' | 'dark', colors: Palette): RaThemeOptions {
           },
         ],
       },
+      MuiFab: { styleOverrides: { primary: signalStyle } },
+      MuiTable: {
+        styleOverrides: {
+          // A table scrolls sideways instead of wrapping at every word.
+          root: { [ON_PHONE]: { width: 'max-content', minWidth: '100%', maxWidth: 960 } },
+        },
+      },
       MuiTableCell: {
         styleOverrides: {
           root: { borderColor: colors.divider, fontVariantNumeric: 'tabular-nums' },
@@ -95,7 +104,39 @@ function createTheme(mode: 'light' | 'dark', colors: Palette): RaThemeOptions {
         },
       },
       RaLayout: {
-        styleOverrides: { root: { '& .RaLayout-content': { padding: '8px 24px 24px' } } },
+        styleOverrides: {
+          // By default a wide table widens the whole page.
+          root: {
+            minWidth: 0,
+            '& .RaLayout-content': { minWidth: 0, padding: '8px min(24px, 3vw) 24px' },
+          },
+        },
+      },
+      RaList: {
+        styleOverrides: {
+          root: {
+            '& .RaList-main': { minWidth: 0 },
+            [ON_PHONE]: {
+              '& .RaList-actions, & .RaList-actions .MuiToolbar-root': {
+                background: 'none',
+                minHeight: 0,
+                marginBottom: 4,
+              },
+            },
+          },
+        },
+      },
+      RaLocalesMenuButton: {
+        styleOverrides: {
+          // The icon alone leaves room for the page's title.
+          root: {
+            [ON_PHONE]: {
+              '& button': { fontSize: 0, minWidth: 40, minHeight: 40 },
+              '& .MuiButton-startIcon': { margin: 0 },
+              '& .MuiButton-endIcon': { display: 'none' },
+            },
+          },
+        },
       },
       RaSidebar: {
         styleOverrides: {

@@ -37,7 +37,11 @@ export function EnrolmentForm({ token, enrolment }: { token: string; enrolment: 
       <Typography variant="h6" component="h2">
         {t('auth.scanStep')}
       </Typography>
-      <Stack direction="row" spacing={2} sx={{ alignItems: 'center' }}>
+      <Stack
+        direction={{ xs: 'column', sm: 'row' }}
+        spacing={2}
+        sx={{ alignItems: { sm: 'center' } }}
+      >
         <QRCodeSVG value={totpUri} title={t('auth.qrCode')} size={QR_CODE_SIZE_PX} marginSize={4} />
         <Stack spacing={1} sx={{ flex: 1 }}>
           <Typography variant="caption" color="textSecondary">

@@ -16,7 +16,7 @@ export function EntryPage({ title, children }: { title: string; children: ReactN
       <AppBar position="static" color="secondary">
         <Toolbar sx={{ gap: 1 }}>
           <img src={emblemUrl} alt="" width={40} height={40} />
-          <Typography variant="h5" component="p" sx={{ flexGrow: 1 }}>
+          <Typography component="p" sx={{ flexGrow: 1, typography: { xs: 'h6', sm: 'h5' } }}>
             {t('ui.productName')} · {t('ui.backOffice')}
           </Typography>
           <LocalesMenuButton />

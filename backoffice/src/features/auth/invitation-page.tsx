@@ -18,7 +18,7 @@ export function InvitationPage() {
 
   return (
     <EntryPage title={t('auth.invitationTitle')}>
-      {isPending && <LinearProgress />}
+      {isPending && <LinearProgress aria-label={t('ui.loading')} />}
       <ErrorAlert error={error} onRetry={isInvalid ? undefined : refetch} />
       {isInvalid && (
         <Button variant="outlined" component={Link} to="/">

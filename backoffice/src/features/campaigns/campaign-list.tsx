@@ -6,6 +6,7 @@ import { useFormats } from '../../i18n/use-formats';
 import { useLanguage } from '../../i18n/use-language';
 import { useText } from '../../i18n/use-text';
 import { PagedTable } from '../../ui/paged-table';
+import { RowLink } from '../../ui/row-link';
 
 const Column = DataTable.Col<StaffCampaign>;
 
@@ -15,7 +16,10 @@ export function CampaignList() {
   const { formatDate, formatDateTime, formatPercent } = useFormats();
   return (
     <PagedTable rowClick="edit">
-      <Column label={t('campaigns.title')} render={({ texts }) => texts[language].title} />
+      <Column
+        label={t('campaigns.title')}
+        render={({ texts }) => <RowLink type="edit">{texts[language].title}</RowLink>}
+      />
       <Column label={t('campaigns.kind')} render={({ kind }) => t(`campaigns.kinds.${kind}`)} />
       <Column
         label={t('campaigns.monthlyRate')}

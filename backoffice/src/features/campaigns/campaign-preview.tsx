@@ -22,7 +22,7 @@ export function CampaignPreview() {
       component="section"
       aria-label={t('campaigns.preview')}
       spacing={1}
-      sx={{ width: PHONE_WIDTH_PX, position: 'sticky', top: 64 }}
+      sx={{ width: '100%', maxWidth: PHONE_WIDTH_PX, position: 'sticky', top: 64 }}
     >
       <Stack direction="row" sx={{ justifyContent: 'space-between', alignItems: 'center' }}>
         <Typography variant="h6" component="h2">

@@ -7,7 +7,7 @@ import { Link } from 'react-router';
 
 import { useApiQuery } from '../../api/use-api-query';
 import { useText } from '../../i18n/use-text';
-import { ErrorAlert } from '../../ui/error-alert';
+import { ErrorAlert, SILENT_QUERY_OPTIONS } from '../../ui/error-alert';
 import { ApplicantPanel } from './applicant-panel';
 import { DecisionPanel } from './decision-panel';
 import { ExportButton } from './export-button';
@@ -22,11 +22,18 @@ import { StatusChip } from './status-chip';
 import { TermsPanel } from './terms-panel';
 
 export function ApplicationPage() {
+  const t = useText();
   // Until the application has loaded, react-admin supplies its row of the queue as the record.
-  const { record, error, refetch } = useShowController<StaffApplication | QueueEntry>();
+  const { record, error, refetch } = useShowController<StaffApplication | QueueEntry>({
+    queryOptions: SILENT_QUERY_OPTIONS,
+  });
   if (record && 'submission' in record)
     return <ApplicationDetail key={record.id} application={record} />;
-  return error ? <ErrorAlert error={error} onRetry={refetch} /> : <LinearProgress />;
+  return error ? (
+    <ErrorAlert error={error} onRetry={refetch} />
+  ) : (
+    <LinearProgress aria-label={t('ui.loading')} />
+  );
 }
 
 function ApplicationDetail({ application }: { application: StaffApplication }) {
@@ -41,7 +48,7 @@ function ApplicationDetail({ application }: { application: StaffApplication }) {
   return (
     <Stack spacing={2} sx={{ pt: 1.5, maxWidth: 1280 }}>
       <Title title={t('loans.pageTitle', { referenceNumber })} />
-      <Stack direction="row" spacing={1.5} sx={{ alignItems: 'center' }}>
+      <Stack direction="row" sx={{ alignItems: 'center', flexWrap: 'wrap', gap: 1.5 }}>
         <IconButton component={Link} to="/applications" aria-label={t('loans.backToQueue')}>
           <ArrowBackIcon />
         </IconButton>
@@ -86,7 +93,13 @@ interface ApplicationTabProps {
 
 function ApplicationTab({ application, records }: ApplicationTabProps) {
   return (
-    <Box sx={{ display: 'grid', gridTemplateColumns: { lg: 'minmax(0, 1fr) 380px' }, gap: 2 }}>
+    <Box
+      sx={{
+        display: 'grid',
+        gridTemplateColumns: { xs: 'minmax(0, 1fr)', lg: 'minmax(0, 1fr) 380px' },
+        gap: 2,
+      }}
+    >
       <Stack spacing={2}>
         <RequestPanel application={application} />
         <ApplicantPanel application={application} />

@@ -1,11 +1,11 @@
 import type { QueueEntry } from '@farm/core/loans/staff-schemas';
-import type { MouseEvent } from 'react';
-import { DataTable, Link } from 'react-admin';
+import { DataTable } from 'react-admin';
 
 import { useFormats } from '../../i18n/use-formats';
 import { useLanguage } from '../../i18n/use-language';
 import { useText } from '../../i18n/use-text';
 import { PagedTable } from '../../ui/paged-table';
+import { RowLink } from '../../ui/row-link';
 import { StatusChip } from './status-chip';
 import { useQueueFilters } from './use-queue-filters';
 
@@ -25,7 +25,10 @@ export function ApplicationQueue() {
       storeKey="applicationQueue"
       rowClick="show"
     >
-      <Column label={t('loans.referenceNumber')} render={renderReferenceLink} />
+      <Column
+        label={t('loans.referenceNumber')}
+        render={({ referenceNumber }) => <RowLink type="show">{referenceNumber}</RowLink>}
+      />
       <Column
         label={t('loans.submittedAt')}
         render={({ submittedAt }) => formatDateTime(submittedAt)}
@@ -49,14 +52,5 @@ export function ApplicationQueue() {
       <Column label={t('loans.tier')} render={({ tier }) => t(`tiers.${tier}`)} />
       <Column label={t('loans.status')} render={({ status }) => <StatusChip status={status} />} />
     </PagedTable>
-  );
-}
-
-/** A keyboard cannot click a row. */
-function renderReferenceLink({ id, referenceNumber }: QueueEntry) {
-  return (
-    <Link to={`/applications/${id}/show`} onClick={(event: MouseEvent) => event.stopPropagation()}>
-      {referenceNumber}
-    </Link>
   );
 }

@@ -17,7 +17,7 @@ export function NationalId({
 
   return (
     <Stack spacing={1}>
-      <Stack direction="row" spacing={2} sx={{ alignItems: 'center' }}>
+      <Stack direction="row" sx={{ alignItems: 'center', flexWrap: 'wrap', columnGap: 2 }}>
         <Typography
           aria-live="polite"
           translate="no"

@@ -23,7 +23,7 @@ export function RecordsTab({ fields, selectedFieldId }: RecordsTabProps) {
     <Box
       sx={{
         display: 'grid',
-        gridTemplateColumns: { md: '260px minmax(0, 1fr)' },
+        gridTemplateColumns: { xs: 'minmax(0, 1fr)', md: '260px minmax(0, 1fr)' },
         alignItems: 'start',
         gap: 2,
       }}

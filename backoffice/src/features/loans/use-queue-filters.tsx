@@ -20,7 +20,7 @@ export function useQueueFilters() {
       source="search"
       label={t('loans.search')}
       autoComplete="off"
-      sx={{ minWidth: 350 }}
+      sx={{ minWidth: { sm: 350 } }}
       alwaysOn
     />,
     <SelectInput

@@ -16,6 +16,7 @@ import { Link } from 'react-router';
 import { useFormats } from '../../i18n/use-formats';
 import { useText } from '../../i18n/use-text';
 import { PagedTable } from '../../ui/paged-table';
+import { RowLink } from '../../ui/row-link';
 import { useCropChoices } from './use-crop-choices';
 
 const Column = DataTable.Col<StaffPrice>;
@@ -47,7 +48,10 @@ export function PriceList() {
 
   return (
     <PagedTable rowClick="edit" filters={filters} actions={actions}>
-      <Column label={t('prices.date')} render={({ date }) => formatDate(date)} />
+      <Column
+        label={t('prices.date')}
+        render={({ date }) => <RowLink type="edit">{formatDate(date)}</RowLink>}
+      />
       <Column label={t('prices.crop')} render={({ crop }) => t(`crops.${crop}`)} />
       <Column label={t('prices.market')} render={({ market }) => market} />
       <Column label={t('prices.grade')} render={({ grade }) => grade} />

@@ -6,6 +6,7 @@ export const uiMessages = {
   cancel: { en: 'Cancel', tr: 'Vazgeç' },
   close: { en: 'Close', tr: 'Kapat' },
   retry: { en: 'Try again', tr: 'Yeniden dene' },
+  loading: { en: 'Loading', tr: 'Yükleniyor' },
   yes: { en: 'Yes', tr: 'Evet' },
   no: { en: 'No', tr: 'Hayır' },
   page: { en: 'Page %{pageNumber}', tr: 'Sayfa %{pageNumber}' },

@@ -50,7 +50,13 @@ export function MappingStep({ sheet, draft, onChange, onConfirm }: MappingStepPr
     <>
       <SheetErrorAlert error={error} onRetry={refetch} />
       {faults && <FaultAlert faults={faults} />}
-      <Box sx={{ display: 'grid', gridTemplateColumns: { md: '360px minmax(0, 1fr)' }, gap: 2 }}>
+      <Box
+        sx={{
+          display: 'grid',
+          gridTemplateColumns: { xs: 'minmax(0, 1fr)', md: '360px minmax(0, 1fr)' },
+          gap: 2,
+        }}
+      >
         <LayoutPanel
           inspection={inspection}
           layout={layout}

@@ -39,7 +39,12 @@ function SavedMarketsPanel({ onChoose }: MarketStepProps) {
   const language = useLanguage();
   const { formatDateTime } = useFormats();
   const { data, error, refetch } = useApiQuery(['priceMarkets'], (api) => api.listPriceMarkets());
-  if (!data) return error ? <ErrorAlert error={error} onRetry={refetch} /> : <LinearProgress />;
+  if (!data)
+    return error ? (
+      <ErrorAlert error={error} onRetry={refetch} />
+    ) : (
+      <LinearProgress aria-label={t('ui.loading')} />
+    );
   if (data.length === 0) return null;
 
   // By name, so that a market's button does not move from one import to the next.

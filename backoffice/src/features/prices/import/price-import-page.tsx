@@ -17,7 +17,7 @@ export function PriceImportPage() {
   useRequireAccess({ resource: 'prices', action: 'create' });
 
   return (
-    <Stack spacing={2} inert={isUploading} sx={{ pt: 1.5, maxWidth: 1280, contain: 'inline-size' }}>
+    <Stack spacing={2} inert={isUploading} sx={{ pt: 1.5, maxWidth: 1280 }}>
       <Title title={t('resources.prices.name')} />
       <Stack direction="row" spacing={1.5} sx={{ alignItems: 'center', overflowWrap: 'anywhere' }}>
         <IconButton component={Link} to="/prices" aria-label={t('priceImport.backToPrices')}>

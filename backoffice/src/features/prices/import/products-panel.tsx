@@ -85,7 +85,7 @@ export function ProductsPanel({ rows, onChange }: ProductsPanelProps) {
       <Typography variant="body2" color="textSecondary">
         {t('priceMapping.productsHint', { matchedCount, count: rows.length })}
       </Typography>
-      <Stack direction="row" spacing={1.5}>
+      <Stack direction={{ xs: 'column', sm: 'row' }} spacing={1.5}>
         <TextField
           type="search"
           label={t('priceMapping.search')}
