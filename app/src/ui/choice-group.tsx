@@ -74,6 +74,11 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: CORNER_RADIUS,
   },
-  tile: { flexDirection: 'column', gap: 0, paddingHorizontal: spacing.xs },
+  tile: {
+    flexDirection: 'column',
+    justifyContent: 'flex-start',
+    gap: 0,
+    paddingHorizontal: spacing.xs,
+  },
   label: { flexShrink: 1, textAlign: 'center' },
 });

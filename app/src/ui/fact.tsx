@@ -8,7 +8,9 @@ export function Fact({ label, value }: { label: string; value: string }) {
   return (
     <View accessible style={styles.fact}>
       <Text color="mutedText">{label}</Text>
-      <Text variant="panelTitle">{value}</Text>
+      <Text variant="panelTitle" style={styles.value}>
+        {value}
+      </Text>
     </View>
   );
 }
@@ -17,7 +19,7 @@ const styles = StyleSheet.create({
   fact: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'space-between',
     columnGap: spacing.md,
   },
+  value: { flexGrow: 1, textAlign: 'right' },
 });

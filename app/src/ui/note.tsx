@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, type IconName } from './icon';
+import type { IconName } from './icon';
+import { LeadingIcon } from './leading-icon';
 import { Text } from './text';
 import { spacing } from './theme';
 
@@ -8,7 +9,7 @@ import { spacing } from './theme';
 export function Note({ icon, text }: { icon: IconName; text: string }) {
   return (
     <View style={styles.note}>
-      <Icon name={icon} color="mutedText" size={18} />
+      <LeadingIcon textVariant="caption" name={icon} color="mutedText" size={18} />
       <Text variant="caption" color="mutedText" style={styles.text}>
         {text}
       </Text>

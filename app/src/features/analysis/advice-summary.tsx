@@ -55,7 +55,7 @@ export function AdviceSummary({ advice, computedOn }: AdviceSummaryProps) {
         <View>
           <Text variant="label">{t('analysis.irrigation.amountTitle')}</Text>
           <Text variant="figure">
-            {`${formatTenths(shortage.amountMm)} mm · ${formatNumber(shortage.amountM3)} m³`}
+            {`${formatTenths(shortage.amountMm)} mm · ${formatNumber(shortage.amountM3)}\u00a0m³`}
           </Text>
           <Text variant="caption" color="mutedText">
             {t('analysis.irrigation.amountNote')}

@@ -29,14 +29,14 @@ export function DraftActions({ draft: { id, campaignId } }: { draft: LoanApplica
   return (
     <>
       <Button
-        kind="main"
-        label={t('loans.detail.continueDraft')}
-        onPress={() => navigation.navigate('LoanApplication', { campaignId, draftId: id })}
-      />
-      <Button
         kind="danger"
         label={t('loans.withdraw.button')}
         onPress={() => setIsConfirming(true)}
+      />
+      <Button
+        kind="main"
+        label={t('loans.detail.continueDraft')}
+        onPress={() => navigation.navigate('LoanApplication', { campaignId, draftId: id })}
       />
       <ConfirmDialog
         isVisible={isConfirming}

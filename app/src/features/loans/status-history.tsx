@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useFormats } from '../../i18n/use-formats';
-import { Icon } from '../../ui/icon';
+import { LeadingIcon } from '../../ui/leading-icon';
 import { Panel } from '../../ui/panel';
 import { Text } from '../../ui/text';
 import { CORNER_RADIUS, spacing, useColors } from '../../ui/theme';
@@ -37,7 +37,7 @@ function HistoryRow({ entry: { status, at, reason }, isOldest }: HistoryRowProps
   return (
     <View accessible style={styles.row}>
       <View style={styles.marker}>
-        <Icon name={STATUS_BADGES[status].icon} size={22} />
+        <LeadingIcon textVariant="label" name={STATUS_BADGES[status].icon} size={22} />
         {!isOldest && <View style={[styles.line, { backgroundColor: colors.divider }]} />}
       </View>
       <View style={[styles.text, !isOldest && styles.spaced]}>

@@ -23,6 +23,8 @@ import { SatelliteTab } from './satellite-tab';
 import { useImageryPolling } from './use-imagery-polling';
 import { WeatherTab } from './weather-tab';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 const tabs: Record<FieldTab, { icon: IconName; Content: ComponentType<{ field: FieldOverview }> }> =
   {
     satellite: { icon: 'satellite-variant', Content: SatelliteTab },
@@ -85,7 +87,10 @@ export function FieldDetailScreen({ route, navigation }: ScreenProps<'FieldDetai
   return (
     <Screen
       title={field?.name ?? ''}
-      subtitle={field && `${t(`crops.${field.crop}`)} · ${formatArea(field.areaHa)}`}
+      subtitle={
+        field &&
+        `${t(`crops.${field.crop}`)} · ${formatArea(field.areaHa).replaceAll(' ', NO_BREAK_SPACE)}`
+      }
       actions={field && actions}
       tabBar={field && tabBar}
       footer={field && footer}

@@ -12,7 +12,7 @@ const MAX_GAP_DAYS = 14;
 
 export function PriceChart({ history: { period, prices } }: { history: PriceHistory }) {
   const { t } = useTranslation();
-  const { formatDecimal, formatLira } = useFormats();
+  const { formatLira } = useFormats();
   const [selectedDate, setSelectedDate] = useState<CalendarDate>();
   const points = insertGaps(
     prices.map(({ date, pricePerKg }) => ({ date, value: pricePerKg })),
@@ -24,7 +24,6 @@ export function PriceChart({ history: { period, prices } }: { history: PriceHist
       series={[{ label: t('prices.chart.series'), color: 'text', points }]}
       period={period}
       formatValue={formatLira}
-      formatTick={formatDecimal}
       selectedDate={selectedDate}
       onSelectDate={setSelectedDate}
     />

@@ -1,12 +1,10 @@
 import { getProfileContact } from '@farm/core/auth/contact';
 import type { Profile } from '@farm/core/profile/schemas';
 import { useNavigation } from '@react-navigation/native';
-import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
+import { LinkPanel } from '../../ui/link-panel';
 import { LinkRow } from '../../ui/link-row';
-import { Panel } from '../../ui/panel';
 import { formatContact } from '../auth/format-contact';
 
 export function AccountLinks({ profile }: { profile: Profile }) {
@@ -59,12 +57,3 @@ export function DataLinks() {
     </LinkPanel>
   );
 }
-
-function LinkPanel({ children }: PropsWithChildren) {
-  return <Panel style={styles.panel}>{children}</Panel>;
-}
-
-const styles = StyleSheet.create({
-  // The last row draws the bottom border.
-  panel: { gap: 0, padding: 0, borderBottomWidth: 0, overflow: 'hidden' },
-});

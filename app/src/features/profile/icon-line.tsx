@@ -1,13 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, type IconName } from '../../ui/icon';
+import type { IconName } from '../../ui/icon';
+import { LeadingIcon } from '../../ui/leading-icon';
 import { Text } from '../../ui/text';
 import { spacing } from '../../ui/theme';
 
 export function IconLine({ icon, text }: { icon: IconName; text: string }) {
   return (
     <View style={styles.line}>
-      <Icon name={icon} color="mutedText" />
+      <LeadingIcon textVariant="body" name={icon} color="mutedText" />
       <Text style={styles.text}>{text}</Text>
     </View>
   );

@@ -9,7 +9,7 @@ import { useErrorToast } from '../../ui/toast';
 import { useSession } from '../auth/session-provider';
 import { useUnsentRecordCount } from './use-unsent-record-count';
 
-export function SignOutButton() {
+export function SignOutButton({ kind }: { kind?: 'text' }) {
   const { t } = useTranslation();
   const { endSession } = useSession();
   const { files } = useServices();
@@ -25,7 +25,12 @@ export function SignOutButton() {
 
   return (
     <>
-      <Button icon="logout" label={t('profile.signOut')} onPress={() => setIsConfirming(true)} />
+      <Button
+        kind={kind}
+        icon="logout"
+        label={t('profile.signOut')}
+        onPress={() => setIsConfirming(true)}
+      />
       <ConfirmDialog
         isVisible={isConfirming}
         title={t('profile.signOutQuestion')}

@@ -31,7 +31,7 @@ export function WelcomeScreen() {
       <ScrollContent>
         <Text variant="figure">{t('profile.nameQuestion')}</Text>
         <NameField autoFocus onSubmitEditing={() => form.handleSubmit()} />
-        <SignOutButton />
+        <SignOutButton kind="text" />
       </ScrollContent>
     </FormScreen>
   );

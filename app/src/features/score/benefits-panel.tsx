@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useLanguage } from '../../i18n/use-language';
 import { Badge } from '../../ui/badge';
-import { Icon } from '../../ui/icon';
+import { LeadingIcon } from '../../ui/leading-icon';
 import { Panel } from '../../ui/panel';
 import { Text } from '../../ui/text';
 import { spacing, useColors } from '../../ui/theme';
@@ -58,7 +58,11 @@ function TierBenefits({ tier, benefits, isUnlocked }: TierBenefitsProps) {
       </View>
       {benefits.map(({ id, text }) => (
         <View key={id} style={styles.benefit}>
-          <Icon name={isUnlocked ? 'check' : 'circle-small'} color={color} />
+          <LeadingIcon
+            textVariant="body"
+            name={isUnlocked ? 'check' : 'circle-small'}
+            color={color}
+          />
           <Text color={color} style={styles.text}>
             {text[language]}
           </Text>

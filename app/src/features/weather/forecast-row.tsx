@@ -1,7 +1,7 @@
 import type { DailyWeather } from '@farm/core/weather/daily-weather';
 import { hasUnknownHazard, listHazards } from '@farm/core/weather/hazards';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useFormats } from '../../i18n/use-formats';
 import { Badge } from '../../ui/badge';
@@ -10,6 +10,7 @@ import { CORNER_RADIUS, spacing, useColors } from '../../ui/theme';
 import { HazardBadge } from './hazard-badge';
 
 const UNKNOWN_VALUE_TEXT = '–';
+const DATE_WIDTH = 52;
 
 interface ForecastRowProps {
   day: DailyWeather;
@@ -22,6 +23,7 @@ export function ForecastRow({ day, isToday, getPositionPct }: ForecastRowProps) 
   const { t } = useTranslation();
   const { formatDate, formatTemperature, formatRain } = useFormats();
   const colors = useColors();
+  const dateWidth = DATE_WIDTH * useWindowDimensions().fontScale;
   const { date, minTemperatureC, maxTemperatureC, precipitationMm } = day;
   const hazards = listHazards(day);
   const isIncomplete = hasUnknownHazard(day);
@@ -47,7 +49,7 @@ export function ForecastRow({ day, isToday, getPositionPct }: ForecastRowProps) 
       style={[styles.row, { borderColor: colors.divider }]}
     >
       <View style={styles.values}>
-        <View style={styles.date}>
+        <View style={{ minWidth: dateWidth }}>
           <Text variant="label">
             {isToday ? t('weather.forecast.today') : formatDate(date, 'shortWeekday')}
           </Text>
@@ -80,7 +82,7 @@ export function ForecastRow({ day, isToday, getPositionPct }: ForecastRowProps) 
         </Text>
       </View>
       {(hazards.length > 0 || isIncomplete) && (
-        <View style={styles.badges}>
+        <View style={[styles.badges, { marginLeft: dateWidth + spacing.xs }]}>
           {hazards.map((hazard) => (
             <HazardBadge key={hazard} hazard={hazard} />
           ))}
@@ -97,12 +99,9 @@ export function ForecastRow({ day, isToday, getPositionPct }: ForecastRowProps) 
   );
 }
 
-const DATE_WIDTH = 54;
-
 const styles = StyleSheet.create({
   row: { paddingVertical: spacing.sm, borderTopWidth: 1 },
   values: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  date: { minWidth: DATE_WIDTH },
   temperature: { minWidth: 48, textAlign: 'center' },
   track: { flex: 1, height: 8, borderRadius: CORNER_RADIUS },
   range: { position: 'absolute', top: 0, bottom: 0, minWidth: 2, borderRadius: CORNER_RADIUS },
@@ -111,6 +110,5 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     gap: spacing.xs,
-    marginLeft: DATE_WIDTH + spacing.xs,
   },
 });

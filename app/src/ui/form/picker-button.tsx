@@ -66,5 +66,5 @@ const styles = StyleSheet.create({
     borderRadius: CORNER_RADIUS,
   },
   button: { flex: 1, flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.lg },
-  value: { flex: 1 },
+  value: { flex: 1, paddingVertical: spacing.sm },
 });
