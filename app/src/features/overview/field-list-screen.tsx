@@ -19,6 +19,9 @@ import { TodayPanel } from './today/today-panel';
 import { UnsentWorkBar } from './unsent/unsent-work-bar';
 import { useImageryPolling } from './use-imagery-polling';
 
+/** About one screen. The default of ten delays the first frame. */
+const INITIAL_CARD_COUNT = 5;
+
 /** In screen heights. Each mounted card downloads its image, so this is far below the default. */
 const LIST_WINDOW_SIZE = 5;
 /** A card draws an SVG, so the default batch of ten makes scrolling stutter. */
@@ -47,6 +50,7 @@ export function FieldListScreen() {
           <>
             <UnsentWorkBar />
             <FlatList
+              initialNumToRender={INITIAL_CARD_COUNT}
               data={fields}
               renderItem={({ item }) => <FieldCard field={item} />}
               windowSize={LIST_WINDOW_SIZE}
