@@ -21,6 +21,9 @@ create index on field_imagery (history_read_from desc nulls first, history_due_a
 create index on field_imagery (field_id) where history_failure_count > 0;
 create index on field_imagery (field_id) where scenes_changed_from is not null;
 
+-- Every pass raises the revision of every field. With room in the page, that writes to no index.
+alter table fields set (fillfactor = 70);
+
 create type scene_status as enum ('ready', 'cloudy');
 
 -- `history`: read because a field was drawn. `pass`: found by the sweep for new passes.

@@ -15,5 +15,13 @@ export async function bumpFieldRevisions(
   fieldIds: string[],
 ): Promise<void> {
   await lockFields(trx, fieldIds);
+  await bumpLockedFieldRevisions(trx, fieldIds);
+}
+
+/** Like `bumpFieldRevisions`, for fields that `trx` has locked already. */
+export async function bumpLockedFieldRevisions(
+  trx: DatabaseTransaction,
+  fieldIds: string[],
+): Promise<void> {
   await sql`update fields set revision = revision + 1 where id = any(${fieldIds})`.execute(trx);
 }

@@ -14,6 +14,9 @@ import { bumpFieldRevisions } from '../fields/field-revisions';
 const CENTRAL_MERIDIAN_COLUMN = 500_000 / PIXEL_SIZE_M;
 
 export type ImageryField = InferResult<ReturnType<typeof selectImageryFields>>[number];
+export type PlacedField<Field extends ImageryField = ImageryField> = Omit<Field, 'polygon'> & {
+  footprint: Footprint;
+};
 
 /** Fields with their boundary and UTM grid. The caller adds the filter. */
 export function selectImageryFields(db: Database) {
@@ -29,14 +32,14 @@ export function selectImageryFields(db: Database) {
 }
 
 /**
- * Adds each field's footprint on its one UTM grid. A field with no grid yet gets the best one
- * among `tiles` for good, and is left out when no tile touches it.
+ * Replaces each field's polygon by its footprint on its one UTM grid. A field with no grid yet gets
+ * the best one among `tiles` for good, and is left out when no tile touches it.
  */
 export async function placeFieldsOnGrids<Field extends ImageryField>(
   db: Database,
   fields: Field[],
   tiles: PixelWindow[],
-): Promise<(Field & { footprint: Footprint })[]> {
+): Promise<PlacedField<Field>[]> {
   const distinctTiles = [...new Map(tiles.map((tile) => [JSON.stringify(tile), tile])).values()];
   const choices = fields.flatMap((field) => {
     const footprint = field.epsg === null && chooseFootprint(field.polygon, distinctTiles);
@@ -44,9 +47,9 @@ export async function placeFieldsOnGrids<Field extends ImageryField>(
   });
   const savedEpsgs = await saveGrids(db, choices);
 
-  return fields.flatMap((field) => {
+  return fields.flatMap(({ polygon, ...field }) => {
     const epsg = field.epsg ?? savedEpsgs.get(field.id);
-    return epsg ? [{ ...field, footprint: computeFootprint(field.polygon, epsg) }] : [];
+    return epsg ? [{ ...field, footprint: computeFootprint(polygon, epsg) }] : [];
   });
 }
 

@@ -14,6 +14,8 @@ export function createImageryJobs(
   return {
     readFieldHistories: {
       pool: 'fieldHistory',
+      // Finds the step of a killed worker once its claim expires.
+      schedule: '* * * * *',
       run: async () => {
         await readNextHistoryStep(services, 'recent');
         // This job is also queued for an earlier sowing date, which leaves only older days to read.

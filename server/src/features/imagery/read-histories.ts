@@ -1,7 +1,7 @@
 import { addDays } from '@farm/core/calendar/calendar-date';
 import { computeBounds } from '@farm/core/geometry/bounds';
 
-import type { Database } from '../../db/database';
+import type { Database, DatabaseTransaction } from '../../db/database';
 import { enqueueJob } from '../../jobs/enqueue-job';
 import { mergeBounds, toBoundingBox } from './bounding-box';
 import { placeFieldsOnGrids } from './field-grids';
@@ -13,10 +13,11 @@ import {
   type HistoryStep,
   postponeHistoryStep,
 } from './history-queue';
+import type { ImageryItem } from './imagery-provider';
 import { JOB_PRIORITIES, queueItems } from './item-queue';
 import { type ImageryServices, readScenes } from './read-scenes';
 import { enqueueZoneUpdate } from './scene-store';
-import { registerAreas } from './search-areas';
+import { registerAreas, SEARCH_OVERLAP_MS } from './search-areas';
 
 const JOB_NAMES = { recent: 'readFieldHistories', older: 'readOlderHistories' } as const;
 const FIRST_RETRY_DELAY_SECONDS = 5;
@@ -49,10 +50,10 @@ export async function readNextHistoryStep(
     }
     await db.transaction().execute(async (trx) => {
       await completeHistoryStep(trx, step, clock.getToday());
-      await queueItems(
+      await queueFailedItems(
         trx,
         failures.map(({ item }) => item),
-        'history',
+        clock.now(),
       );
       if (phase === 'older') await enqueueZoneUpdate(trx, fieldIds);
       await enqueueHistoryJob(trx, 'older');
@@ -88,6 +89,18 @@ async function readStepScenes(services: ImageryServices, { fields, from, until }
     needsDay: ({ historyStart, historyReadFrom }, day) =>
       day >= from && day >= historyStart && (historyReadFrom === null || day < historyReadFrom),
   });
+}
+
+/**
+ * The sweep skips a known item. One that it has yet to find is therefore queued as a pass, so that
+ * the zones which it raises in neighbouring fields notify their owners.
+ */
+async function queueFailedItems(trx: DatabaseTransaction, items: ImageryItem[], now: Date) {
+  const recentItems = items.filter(
+    ({ capturedAt }) => now.getTime() - capturedAt.getTime() <= SEARCH_OVERLAP_MS,
+  );
+  await queueItems(trx, recentItems, 'pass');
+  await queueItems(trx, items, 'history');
 }
 
 async function scheduleRetry(db: Database, step: HistoryStep, phase: HistoryPhase) {

@@ -1,7 +1,7 @@
 import { type CalendarDate, toCalendarDate } from '@farm/core/calendar/calendar-date';
 import { sql } from 'kysely';
 
-import { buildOverlapCondition, toBounds } from './bounding-box';
+import { buildOverlapCondition, forceIndexLookups, toBounds } from './bounding-box';
 import { placeFieldsOnGrids, selectImageryFields } from './field-grids';
 import {
   buildHistoryStart,
@@ -45,16 +45,19 @@ function findFieldsLackingItem(
   item: ImageryItem,
   day: CalendarDate,
 ) {
-  return selectImageryFields(db)
-    .where(buildOverlapCondition('fields.bounds', toBounds(item.bbox)))
-    .where((eb) => eb('epsg', 'is', null).or('epsg', '=', item.window.epsg))
-    .where(sql`coalesce(history_read_from, ${buildHistoryStart(clock.getToday())})`, '<=', day)
-    .where(
-      sql<boolean>`not exists (
-        select from scenes
-        where field_id = fields.id and captured_at = ${day}
-          and item_id = ${item.id} and item_generated_at = ${item.generatedAt}
-      )`,
-    )
-    .execute();
+  return db.transaction().execute(async (trx) => {
+    await forceIndexLookups(trx);
+    return selectImageryFields(trx)
+      .where(buildOverlapCondition('fields.bounds', toBounds(item.bbox)))
+      .where((eb) => eb('epsg', 'is', null).or('epsg', '=', item.window.epsg))
+      .where(sql`coalesce(history_read_from, ${buildHistoryStart(clock.getToday())})`, '<=', day)
+      .where(
+        sql<boolean>`not exists (
+          select from scenes
+          where field_id = fields.id and captured_at = ${day}
+            and item_id = ${item.id} and item_generated_at = ${item.generatedAt}
+        )`,
+      )
+      .execute();
+  });
 }

@@ -1,13 +1,16 @@
 import { type CalendarDate, toCalendarDate } from '@farm/core/calendar/calendar-date';
+import { clamp } from 'es-toolkit';
 import pLimit from 'p-limit';
 
 import type { SceneOrigin } from '../../db/tables';
 import type { Services } from '../../services';
-import type { ImageryField } from './field-grids';
-import type { ImageryItem, ReadTarget } from './imagery-provider';
-import { storeScenes } from './scene-store';
+import type { PlacedField } from './field-grids';
+import type { ImageryItem } from './imagery-provider';
+import { createSceneWriter } from './scene-store';
 
-const MAX_CONCURRENT_ITEMS = 16;
+const MAX_CONCURRENT_ITEMS = 48;
+/** An item that is being read holds up to one grid for each field. */
+const MAX_GRIDS_IN_MEMORY = 32_000;
 
 export type ImageryServices = Pick<Services, 'db' | 'clock' | 'imagery' | 'log' | 'settings'>;
 
@@ -24,7 +27,7 @@ interface SceneRequest<Field> {
  * Reads each item once for all the fields on its grid, and commits its scenes as they arrive. An
  * item that fails is returned in `failures`, and does not stop the others.
  */
-export async function readScenes<Field extends ImageryField & ReadTarget>(
+export async function readScenes<Field extends PlacedField>(
   { db, imagery, settings }: ImageryServices,
   {
     items,
@@ -34,13 +37,18 @@ export async function readScenes<Field extends ImageryField & ReadTarget>(
     needsDay = () => true,
   }: SceneRequest<Field>,
 ) {
-  // Every store locks the same fields, so concurrent ones would only hold connections and wait.
-  const limitStores = pLimit(1);
+  const writeScenes = createSceneWriter(db, { isZoneUpdateDeferred });
   const failures: { item: ImageryItem; error: unknown }[] = [];
   let bytesRead = 0;
+  const concurrency = clamp(
+    Math.floor(MAX_GRIDS_IN_MEMORY / fields.length),
+    1,
+    MAX_CONCURRENT_ITEMS,
+  );
 
-  await pLimit(MAX_CONCURRENT_ITEMS).map(items, async (item) => {
+  await pLimit(concurrency).map(items, async (item) => {
     const day = toCalendarDate(item.capturedAt, settings.TIME_ZONE);
+    const source = { item, day, origin };
     const targets = fields.filter((field) => {
       const { window, pixelCount } = field.footprint;
       return window.epsg === item.window.epsg && pixelCount > 0 && needsDay(field, day);
@@ -50,9 +58,7 @@ export async function readScenes<Field extends ImageryField & ReadTarget>(
         bytesRead += batch.bytesRead;
         // A swath or tile that misses the field is no scene, not a cloudy one.
         const readings = batch.readings.filter(({ reading }) => reading.coveredPixelCount > 0);
-        await limitStores(() =>
-          storeScenes(db, { item, day, origin, isZoneUpdateDeferred }, readings),
-        );
+        await writeScenes(readings.map(({ target, reading }) => ({ source, target, reading })));
       }
     } catch (error) {
       failures.push({ item, error });

@@ -8,7 +8,7 @@ import { queueItems } from './item-queue';
 import type { ImageryServices } from './read-scenes';
 
 /** The catalogue lists some items days after their capture, and replaces others. */
-const SEARCH_OVERLAP_MS = 10 * 24 * 60 * 60_000;
+export const SEARCH_OVERLAP_MS = 10 * 24 * 60 * 60_000;
 const MAX_CONCURRENT_SEARCHES = 4;
 
 /** One degree square, which is about the size of a tile. */

@@ -53,6 +53,17 @@ describe('on a field that was healthy on 4 June', () => {
     ]);
   });
 
+  it("a pass that failed in a new neighbour's history notifies once it is read", async () => {
+    addPass(server, '2026-06-14', LOSS);
+    server.standIns.imagery.setFault({ kind: 'status', status: 503, urlPattern: /\.tif$/ });
+    await createSettledField(server);
+    server.standIns.imagery.setFault(undefined);
+
+    await server.runJob('sweepImagery');
+
+    expect(await listInbox(field.producer)).toMatchObject([{ kind: 'zone' }]);
+  });
+
   it('two zones on one scene are one push that opens the satellite view', async () => {
     const token = await enablePushes(field.producer, 'zone');
 

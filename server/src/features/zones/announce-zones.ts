@@ -5,7 +5,6 @@ import { sql } from 'kysely';
 import type { DatabaseTransaction } from '../../db/database';
 import type { BankClock } from '../../services';
 import { addNotifications } from '../notifications/add-notifications';
-import type { OutdatedField } from './outdated-fields';
 import type { Replacement } from './zone-writes';
 
 /** The catalogue lists some passes ten days late. An older one is read only after downtime. */
@@ -17,16 +16,19 @@ const MAX_FRESH_SCENE_AGE_DAYS = 14;
  */
 export async function announceNewZones(
   trx: DatabaseTransaction,
-  fields: OutdatedField[],
   replacements: Replacement[],
   clock: BankClock,
 ): Promise<void> {
-  const newZoneIds = replacements
-    .flatMap(({ stored, recomputed }) =>
-      differenceBy(recomputed.zones, stored.zones, ({ id }) => id),
-    )
+  const newZones = replacements.flatMap(({ stored, recomputed, comparedThrough }) =>
+    differenceBy(recomputed.zones, stored.zones, ({ id }) => id).filter(
+      ({ firstSeen }) => comparedThrough === null || firstSeen > comparedThrough,
+    ),
+  );
+  const oldestFreshDay = addDays(clock.getToday(), -MAX_FRESH_SCENE_AGE_DAYS);
+  const zoneIds = newZones
+    .filter(({ firstSeen }) => firstSeen >= oldestFreshDay)
     .map(({ id }) => id);
-  if (newZoneIds.length === 0) return;
+  if (zoneIds.length === 0) return;
 
   const source = sql`
     select zones.owner_id, field_id, first_seen::text, jsonb_build_object(
@@ -36,15 +38,9 @@ export async function announceNewZones(
       'areaHa', sum(area_ha)
     )
     from zones
-    join scenes using (field_id)
-    join unnest(
-      ${fields.map(({ fieldId }) => fieldId)}::uuid[],
-      ${fields.map(({ comparedThrough }) => comparedThrough)}::date[]
-    ) as previous (field_id, compared_through) using (field_id)
-    where zones.id = any(${newZoneIds}) and state = 'open'
-      and captured_at = first_seen and origin = 'pass'
-      and captured_at >= ${addDays(clock.getToday(), -MAX_FRESH_SCENE_AGE_DAYS)}
-      and (compared_through is null or captured_at > compared_through)
+    where id = any(${zoneIds}) and state = 'open' and (
+      select origin = 'pass' from scenes where field_id = zones.field_id and captured_at = first_seen
+    )
     group by zones.owner_id, field_id, first_seen`;
   await addNotifications(trx, source, clock.now());
 }

@@ -51,6 +51,14 @@ export function compareScenes(scenes: ReadyScene[], seasons: SeasonRecord[]): Co
   });
 }
 
+/** Whether `compareScenes` would find a drop, which does not depend on the seasons. */
+export function hasAnyDrop(scenes: ReadyScene[]): boolean {
+  return scenes.some((baseline, index) => {
+    const scene = scenes[index + 1];
+    return scene !== undefined && findDropPatches(baseline.grid, scene.grid).length > 0;
+  });
+}
+
 function findDrops(baseline: ReadyScene, scene: ReadyScene, seasons: SeasonRecord[]): Drop[] {
   const patches = findDropPatches(baseline.grid, scene.grid);
   if (patches.length === 0) return [];

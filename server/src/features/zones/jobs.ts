@@ -5,7 +5,7 @@ import { enqueueJob } from '../../jobs/enqueue-job';
 import type { Jobs } from '../../jobs/job';
 import type { Services } from '../../services';
 import { findFieldsAwaitingCause, findFieldsAwaitingUpdate } from './outdated-fields';
-import { type CauseServices, invalidateZoneCauses, updateZoneCauses } from './update-causes';
+import { type CauseServices, updateZoneCauses } from './update-causes';
 import { updateZones } from './update-zones';
 
 const MAX_FIELDS_PER_SWEEP = 100_000;
@@ -15,15 +15,9 @@ const SWEPT_JOB_PRIORITY = 1;
 
 type FieldJobName = 'updateZones' | 'updateZoneCauses';
 
-export function createZoneJobs(
-  services: CauseServices,
-): Jobs<FieldJobName | 'invalidateZoneCauses' | 'sweepZones'> {
+export function createZoneJobs(services: CauseServices): Jobs<FieldJobName | 'sweepZones'> {
   return {
-    updateZones: { pool: 'general', run: ({ fieldIds }) => updateZones(services, fieldIds) },
-    invalidateZoneCauses: {
-      pool: 'general',
-      run: ({ fieldIds }) => invalidateZoneCauses(services.db, fieldIds),
-    },
+    updateZones: { pool: 'zones', run: ({ fieldIds }) => updateZones(services, fieldIds) },
     updateZoneCauses: {
       pool: 'weather',
       run: ({ fieldIds }) => updateZoneCauses(services, fieldIds),

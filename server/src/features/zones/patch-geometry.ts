@@ -2,7 +2,7 @@ import type { Polygon } from '@farm/core/geometry/polygon';
 import type { Zone } from '@farm/core/zones/schemas';
 import { groupBy, meanBy, minBy, uniqBy } from 'es-toolkit';
 
-import { computeFootprint, type Footprint, selectPixels } from '../../raster/footprint';
+import { computeFootprint, type Footprint, listSpans, selectPixels } from '../../raster/footprint';
 import { traceOutline } from '../../raster/outline';
 import {
   type GridPoint,
@@ -37,8 +37,9 @@ export function mergeOutlines(outlines: Polygon[], epsg: number): ZoneShape {
     ({ column, row }) => `${column},${row}`,
   );
   const [longitude, latitude] = unprojectFromPixelGrid(epsg, findInteriorPoint(pixels));
+  const onlyOutline = outlines.length === 1 ? outlines[0] : undefined;
   return {
-    polygon: traceOutline(pixels, epsg),
+    polygon: onlyOutline ?? traceOutline(pixels, epsg),
     areaHa: (pixels.length * PIXEL_SIZE_M ** 2) / SQUARE_METERS_PER_HECTARE,
     centroid: { latitude, longitude },
   };
@@ -68,9 +69,9 @@ function getFootprint(outline: Polygon, epsg: number): Footprint {
 /** The indexes, in `footprint`, of the pixels that `other` has too. */
 function listSharedIndexes(footprint: Footprint, other: Footprint): number[] {
   if (!intersectRectangles(footprint.window, other.window)) return [];
-  const otherSpansByRow = groupBy(other.spans, ({ row }) => row);
+  const otherSpansByRow = groupBy(listSpans(other), ({ row }) => row);
   const indexes: number[] = [];
-  for (const { row, startColumn, endColumn, firstIndex } of footprint.spans) {
+  for (const { row, startColumn, endColumn, firstIndex } of listSpans(footprint)) {
     for (const otherSpan of otherSpansByRow[row] ?? []) {
       const sharedStart = Math.max(startColumn, otherSpan.startColumn);
       const sharedEnd = Math.min(endColumn, otherSpan.endColumn);

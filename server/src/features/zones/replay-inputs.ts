@@ -12,7 +12,6 @@ type EncodedScene = Omit<ReadyScene, 'grid'> & { grid: Buffer };
 export interface ReplayInput {
   field: OutdatedField;
   scenes: EncodedScene[];
-  seasons: SeasonRecord[];
   stored: ZoneRecords;
 }
 
@@ -33,11 +32,9 @@ export async function readReplayInputs(
   const zonesByFieldId = groupByFieldId(zones);
   const dropsByFieldId = groupByFieldId(await readDrops(trx, replays, zoneIds));
   const scenesByFieldId = groupByFieldId(await readScenes(trx, replays));
-  const seasonsByFieldId = await readSeasons(trx, fieldIds);
   return fields.map((field) => ({
     field,
     scenes: scenesByFieldId.get(field.fieldId) ?? [],
-    seasons: seasonsByFieldId.get(field.fieldId) ?? [],
     stored: {
       zones: zonesByFieldId.get(field.fieldId) ?? [],
       drops: dropsByFieldId.get(field.fieldId) ?? [],
@@ -45,19 +42,23 @@ export async function readReplayInputs(
   }));
 }
 
+/** Leaves out a field's only grid, which has nothing to be compared with. */
 async function readScenes(trx: DatabaseTransaction, replays: RawBuilder<unknown>) {
   const { rows } = await sql<FieldRow<EncodedScene>>`
-    select replays.field_id, grids.*
+    select field_id, id, captured_at, grid
     from ${replays}, lateral (
-      (
-        select id, captured_at, grid from scenes
-        where field_id = replays.field_id and captured_at < start_date and grid is not null
-        order by captured_at desc limit 1
-      ) union all (
-        select id, captured_at, grid from scenes
-        where field_id = replays.field_id and captured_at >= start_date and grid is not null
-      )
+      select *, count(*) over () as grid_count from (
+        (
+          select id, captured_at, grid from scenes
+          where field_id = replays.field_id and captured_at < start_date and grid is not null
+          order by captured_at desc limit 1
+        ) union all (
+          select id, captured_at, grid from scenes
+          where field_id = replays.field_id and captured_at >= start_date and grid is not null
+        )
+      ) as reached
     ) as grids
+    where grid_count > 1
     order by captured_at
   `.execute(trx);
   return rows;
@@ -96,7 +97,11 @@ async function readDrops(
   return rows;
 }
 
-async function readSeasons(trx: DatabaseTransaction, fieldIds: string[]) {
+export async function readSeasonsByFieldId(
+  trx: DatabaseTransaction,
+  fieldIds: string[],
+): Promise<Map<string, SeasonRecord[]>> {
+  if (fieldIds.length === 0) return new Map();
   const rows = await trx
     .selectFrom(selectFields(trx).as('fields'))
     .select(['id', 'seasons'])

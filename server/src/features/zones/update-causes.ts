@@ -5,7 +5,7 @@ import type { Database, DatabaseTransaction } from '../../db/database';
 import { enqueueJob } from '../../jobs/enqueue-job';
 import type { Services } from '../../services';
 import { assessSoilMoisture, type SoilMoisture } from '../analysis/soil-moisture';
-import { bumpFieldRevisions, lockFields } from '../fields/field-revisions';
+import { bumpLockedFieldRevisions, lockFields } from '../fields/field-revisions';
 import { readFields } from '../fields/field-store';
 
 export type CauseServices = Pick<Services, 'db' | 'clock' | 'log' | 'weather' | 'soil'>;
@@ -18,6 +18,7 @@ interface Assessment {
 
 /** Makes the soil moisture of the fields' zones due again, or no longer due without irrigation. */
 export async function requestCauses(trx: DatabaseTransaction, fieldIds: string[]): Promise<void> {
+  if (fieldIds.length === 0) return;
   await sql`
     update zones set moisture_request_id = case when irrigated then gen_random_uuid() end
     from fields
@@ -34,21 +35,13 @@ export async function enqueueDueCauses(
   await enqueueJob(trx, 'updateZoneCauses', { fieldIds: rows.map(({ fieldId }) => fieldId) });
 }
 
-export function invalidateZoneCauses(db: Database, fieldIds: string[]): Promise<void> {
-  return db.transaction().execute(async (trx) => {
-    await lockFields(trx, fieldIds);
-    await requestCauses(trx, fieldIds);
-    await enqueueDueCauses(trx, fieldIds);
-  });
-}
-
 /** A zone whose weather is missing stays due, and the sweep queues it again. */
 export async function updateZoneCauses(services: CauseServices, fieldIds: string[]): Promise<void> {
   const assessments = await assessDueZones(services, fieldIds);
   if (assessments.length === 0) return;
   await services.db.transaction().execute(async (trx) => {
     await lockFields(trx, fieldIds);
-    await bumpFieldRevisions(trx, await saveAssessments(trx, assessments));
+    await bumpLockedFieldRevisions(trx, await saveAssessments(trx, assessments));
   });
 }
 

@@ -4,10 +4,11 @@ import pLimit from 'p-limit';
 import type { Database, DatabaseTransaction } from '../../db/database';
 import { decodeSceneGrid } from '../../raster/scene-grid-codec';
 import type { BankClock, Services } from '../../services';
-import { bumpFieldRevisions, lockFields } from '../fields/field-revisions';
+import { bumpLockedFieldRevisions, lockFields } from '../fields/field-revisions';
 import { announceNewZones } from './announce-zones';
-import { claimEditedFields, claimOutdatedFields } from './outdated-fields';
-import { readReplayInputs, type ReplayInput } from './replay-inputs';
+import { hasAnyDrop, type ReadyScene } from './drops';
+import { claimEditedFields, claimOutdatedFields, type OutdatedField } from './outdated-fields';
+import { readReplayInputs, readSeasonsByFieldId, type ReplayInput } from './replay-inputs';
 import { enqueueDueCauses, requestCauses } from './update-causes';
 import { areRecordsEqual, recomputeRecords } from './zone-records';
 import {
@@ -50,27 +51,49 @@ async function updateBatch(trx: DatabaseTransaction, fieldIds: string[], clock: 
   const editedFieldIds = await claimEditedFields(trx, fieldIds);
   const outdatedFields = await claimOutdatedFields(trx, fieldIds, editedFieldIds);
 
-  const replacements = (await readReplayInputs(trx, outdatedFields))
-    .map(replayField)
-    .filter(({ stored, recomputed }) => !areRecordsEqual(stored, recomputed));
+  const replacements = await replayFields(trx, outdatedFields);
   await replaceRecords(trx, replacements);
   const trimmedFieldIds = await deleteZonesOutOfBounds(trx, editedFieldIds);
   const expiredFieldIds = await closeExpiredZones(trx, fieldIds, clock.getToday());
 
   const replacedFieldIds = replacements.map(({ fieldId }) => fieldId);
-  await bumpFieldRevisions(trx, [...replacedFieldIds, ...trimmedFieldIds, ...expiredFieldIds]);
+  await bumpLockedFieldRevisions(trx, [
+    ...replacedFieldIds,
+    ...trimmedFieldIds,
+    ...expiredFieldIds,
+  ]);
   await requestCauses(trx, editedFieldIds);
   await enqueueDueCauses(trx, [...replacedFieldIds, ...editedFieldIds]);
-  await announceNewZones(trx, outdatedFields, replacements, clock);
+  await announceNewZones(trx, replacements, clock);
 }
 
-function replayField({ field, scenes: encodedScenes, seasons, stored }: ReplayInput): Replacement {
-  const { fieldId, ownerId, startDate, epsg } = field;
-  const scenes = encodedScenes.map(({ id, capturedAt, grid }) => ({
+/** Returns a replacement for each field whose zones or drops changed. */
+async function replayFields(
+  trx: DatabaseTransaction,
+  fields: OutdatedField[],
+): Promise<Replacement[]> {
+  // Most fields come through a pass with no drop and no zone, and their seasons need not be read.
+  const inputs = (await readReplayInputs(trx, fields)).filter(
+    ({ stored, scenes }) =>
+      stored.zones.length > 0 || stored.drops.length > 0 || hasAnyDrop(decodeScenes(scenes)),
+  );
+  const seasonsByFieldId = await readSeasonsByFieldId(
+    trx,
+    inputs.map(({ field }) => field.fieldId),
+  );
+  return inputs.flatMap(({ field, scenes, stored }) => {
+    const { fieldId, startDate, epsg } = field;
+    const seasons = seasonsByFieldId.get(fieldId) ?? [];
+    const history = { startDate, scenes: decodeScenes(scenes), seasons, epsg };
+    const recomputed = recomputeRecords(stored, history);
+    return areRecordsEqual(stored, recomputed) ? [] : [{ ...field, stored, recomputed }];
+  });
+}
+
+function decodeScenes(scenes: ReplayInput['scenes']): ReadyScene[] {
+  return scenes.map(({ id, capturedAt, grid }) => ({
     id,
     capturedAt,
     grid: decodeSceneGrid(grid),
   }));
-  const recomputed = recomputeRecords(stored, { startDate, scenes, seasons, epsg });
-  return { fieldId, ownerId, stored, recomputed };
 }

@@ -32,9 +32,6 @@ interface FieldHistory {
 /** The records that replace `stored`, which need not hold what ended before `history.startDate`. */
 export function recomputeRecords(stored: ZoneRecords, history: FieldHistory): ZoneRecords {
   const scenes = compareScenes(history.scenes, history.seasons);
-  if (stored.zones.length === 0 && scenes.every(({ drops }) => drops.length === 0)) {
-    return { zones: [], drops: [] };
-  }
   const zones = reconcileZones(toLastingZones(stored), {
     ...history,
     scenes,

@@ -3,11 +3,10 @@ import { differenceBy } from 'es-toolkit';
 import { sql } from 'kysely';
 
 import type { DatabaseTransaction } from '../../db/database';
+import type { OutdatedField } from './outdated-fields';
 import type { ZoneRecords } from './zone-records';
 
-export interface Replacement {
-  fieldId: string;
-  ownerId: string;
+export interface Replacement extends OutdatedField {
   stored: ZoneRecords;
   recomputed: ZoneRecords;
 }
@@ -112,6 +111,7 @@ export async function deleteZonesOutOfBounds(
   trx: DatabaseTransaction,
   fieldIds: string[],
 ): Promise<string[]> {
+  if (fieldIds.length === 0) return [];
   const { rows } = await sql<{ fieldId: string }>`
     delete from zones using fields
     where fields.id = any(${fieldIds}) and field_id = fields.id and not is_protected

@@ -26,9 +26,11 @@ export function measureMeanChange(grids: GridPair, pixels: FootprintPixel[]): Ba
 
 /** The pixels that are usable on both dates. */
 export function listComparableIndexes({ before, after }: GridPair): number[] {
-  return [...after.usable.keys()].filter(
-    (index) => before.usable[index] === 1 && after.usable[index] === 1,
-  );
+  const indexes = [];
+  for (let index = 0; index < after.usable.length; index++) {
+    if (before.usable[index] === 1 && after.usable[index] === 1) indexes.push(index);
+  }
+  return indexes;
 }
 
 /**

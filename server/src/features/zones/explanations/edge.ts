@@ -1,7 +1,7 @@
 import { groupBy, meanBy } from 'es-toolkit';
 
 import type { Patch } from '../../../raster/drop-patches';
-import type { Footprint } from '../../../raster/footprint';
+import { type Footprint, listSpans } from '../../../raster/footprint';
 import type { GridPoint } from '../../../raster/pixel-window';
 import { computeBandNdvi, computeNdvi } from '../../../raster/vegetation-index';
 import { type Comparison, FIELD_VARIATION_NDVI } from './comparison';
@@ -28,10 +28,14 @@ export function explainEdge({ pixels }: Patch, { grids, field }: Comparison) {
   return contrastNdvi > FIELD_VARIATION_NDVI ? 'boundary' : null;
 }
 
-function createInteriorTest({ spans }: Footprint) {
-  const spansByRow = groupBy(spans, ({ row }) => row);
+function createInteriorTest(footprint: Footprint) {
+  const { row: firstRow } = footprint.window;
+  // Grid rows are negative, and as keys they would be converted to strings.
+  const spansByRow = groupBy(listSpans(footprint), ({ row }) => row - firstRow);
   const isInField = ({ column, row }: GridPoint) =>
-    (spansByRow[row] ?? []).some((span) => span.startColumn <= column && column < span.endColumn);
+    (spansByRow[row - firstRow] ?? []).some(
+      (span) => span.startColumn <= column && column < span.endColumn,
+    );
   return (pixel: GridPoint) => isInField(pixel) && listNeighbors(pixel).every(isInField);
 }
 

@@ -70,9 +70,7 @@ function hasUnexplainedCore({ pixels }: Patch, comparison: Comparison): boolean 
       explainLocalAtmosphere(change, [pixel], comparison) === null
     );
   });
-  return findPatches(corePixels, comparison.grids.after.footprint).some(
-    (core) => explainPatch(core, comparison) === null,
-  );
+  return findPatches(corePixels).some((core) => explainPatch(core, comparison) === null);
 }
 
 /** The NDVI fall beyond that of the field, counting only the part below the field's level. */
