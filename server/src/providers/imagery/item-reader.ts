@@ -1,6 +1,7 @@
 import { noop, partition } from 'es-toolkit';
 
 import type {
+  BandAsset,
   ImageryItem,
   ReadingBatch,
   ReadTarget,
@@ -13,7 +14,7 @@ import { createSceneGrid, type SceneGrid } from '../../raster/scene-grid';
 import { isCloudy, measureScene } from '../../raster/scene-reading';
 import { copyBand } from './block-copy';
 import { readSceneClasses } from './class-reader';
-import { type FileAccess, groupByBlock } from './geotiff-block';
+import { type DecodedBlock, type FileAccess, groupByBlock } from './geotiff-block';
 import { type ItemFiles, openItemFiles } from './item-files';
 
 /** A target whose grid is allocated, and masked by its scene classes. */
@@ -64,6 +65,7 @@ function* startRowReads<Target extends ReadTarget>(
 
   for (const { extent, endRow } of listBlockRows(files)) {
     const [starting, later] = partition(waiting, ({ footprint }) => footprint.window.row < endRow);
+    // In row order, consecutive copies from a block find its rows in the CPU cache.
     starting.sort((a, b) => a.footprint.window.row - b.footprint.window.row);
     const open = unfinished.concat(
       starting.map((target) => openTarget(target, getClasses(target.footprint))),
@@ -120,12 +122,15 @@ async function readBands(files: ItemFiles, openTargets: OpenTarget[], blockRow: 
   await Promise.all(
     files.bands.flatMap(({ asset, layout }) =>
       groupByBlock(layout, openTargets, getNeededPixels).map(async (request) => {
-        const block = await files.readBlock(layout, request);
-        for (const consumer of request.consumers) {
-          const noDataCount = copyBand(block, consumer.grid, asset);
-          if (noDataCount > 0) consumer.maskCounts = undefined;
-        }
+        copyBlock(await files.readBlock(layout, request), request.consumers, asset);
       }),
     ),
   );
+}
+
+function copyBlock(block: DecodedBlock, consumers: OpenTarget[], asset: BandAsset) {
+  for (const consumer of consumers) {
+    const noDataCount = copyBand(block, consumer.grid, asset);
+    if (noDataCount > 0) consumer.maskCounts = undefined;
+  }
 }
