@@ -42,7 +42,7 @@ export const test = base.extend<Fixtures>({
       const staff = await signInStaff(server, role);
       await staffPage.goto(`${server.apiUrl}${BACK_OFFICE_PATH}/`);
       await submitSignIn(staffPage, staff.getCredentials());
-      await expect(staffPage.getByRole('menuitem').first()).toBeVisible();
+      await expect(staffPage.locator('.list-page')).toBeVisible();
       return staffPage;
     });
   },

@@ -19,7 +19,10 @@ export function PriceImportPage() {
   return (
     <Stack spacing={2} inert={isUploading} sx={{ pt: 1.5, maxWidth: 1280 }}>
       <Title title={t('resources.prices.name')} />
-      <Stack direction="row" spacing={1.5} sx={{ alignItems: 'center', overflowWrap: 'anywhere' }}>
+      <Stack
+        direction="row"
+        sx={{ alignItems: 'center', flexWrap: 'wrap', gap: 1.5, overflowWrap: 'anywhere' }}
+      >
         <IconButton component={Link} to="/prices" aria-label={t('priceImport.backToPrices')}>
           <ArrowBackIcon />
         </IconButton>
