@@ -45,7 +45,9 @@ async function readMultipartBody(request: FastifyRequest): Promise<void> {
   }
   const { part, bytes } = await readFirstFile(request);
   if (part?.file.truncated) throw new errorCodes.FST_ERR_CTP_BODY_TOO_LARGE();
-  request.body = part ? { [part.fieldname]: { name: part.filename || '', bytes } } : {};
+  // A binary part may come with no file name.
+  const name = part?.filename ?? '';
+  request.body = part ? { [part.fieldname]: { name, bytes } } : {};
 }
 
 async function readFirstFile(request: FastifyRequest) {
