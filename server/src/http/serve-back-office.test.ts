@@ -51,6 +51,11 @@ test("the page may connect only to its own origin and the base map's", async () 
   );
 });
 
+test("a response outside the back office carries the API's policy, not the page's", async () => {
+  const { headers } = await server.inject('/unknown');
+  expect(headers['content-security-policy']).toBe("default-src 'none';frame-ancestors 'none'");
+});
+
 test.each(['/staff/api/unknown', '/staff/package.json'])('%s is not found', async (path) => {
   expect((await server.inject(path)).json()).toMatchObject({ code: 'notFound' });
 });

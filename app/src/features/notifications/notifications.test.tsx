@@ -77,6 +77,19 @@ test.each([
   expect(screen.getByText('New red zone')).toBeOnTheScreen();
 });
 
+test('a new notification refetches the applications while their screen is closed', async () => {
+  const listApplications = jest.fn(() => new Response('[]'));
+  const responses = { '/applications': listApplications };
+  await renderApp({ responses });
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+  listApplications.mockClear();
+  responses['/notifications/unread'] = { unreadCount: 1 };
+
+  await act(() => jest.advanceTimersByTimeAsync(61_000));
+
+  expect(listApplications).toHaveBeenCalledTimes(1);
+});
+
 test.each([
   [zoneTarget, { name: 'ZoneDetail', params: { fieldId, zoneId } }],
   [
