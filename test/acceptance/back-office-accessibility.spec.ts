@@ -1,8 +1,8 @@
-import { AxeBuilder } from '@axe-core/playwright';
 import { BACK_OFFICE_PATH, buildInvitationUrl } from '@farm/core/staff/back-office-url';
 import { createBenefit } from '@farm/server/features/score/benefit-writes';
 import type { Locator, Page } from '@playwright/test';
 
+import { listAxeViolations } from '../support/browser/axe-violations';
 import { expect, test } from '../support/browser/back-office-fixtures';
 import { createTestActivity } from '../support/test-activities';
 import { submitTestApplication } from '../support/test-applications';
@@ -40,13 +40,9 @@ async function checkPage(name: string, content: Locator) {
   // A color in mid-transition fails the contrast rule.
   await page.waitForFunction(() => document.getAnimations().length === 0);
 
-  const { violations } = await new AxeBuilder({ page })
-    .setLegacyMode()
-    .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'])
-    .analyze();
-  const faults = violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
+  const violations = await listAxeViolations(page);
   const overflowPx = await page.evaluate(() => document.documentElement.scrollWidth - innerWidth);
-  expect.soft({ faults, overflowPx }, name).toEqual({ faults: [], overflowPx: 0 });
+  expect.soft({ violations, overflowPx }, name).toEqual({ violations: [], overflowPx: 0 });
 }
 
 async function checkPriceImport(page: Page) {
