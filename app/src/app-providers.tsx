@@ -11,6 +11,7 @@ import type { LoadedApp } from './load-app';
 import { StorageFailure } from './offline/storage-failure';
 import { ServicesContext } from './services/services';
 import { ErrorBoundary } from './ui/error-boundary';
+import { paperSettings } from './ui/icon';
 import { darkTheme, lightTheme } from './ui/theme';
 import { ToastProvider } from './ui/toast';
 
@@ -26,7 +27,7 @@ export function AppProviders({ app, children }: PropsWithChildren<{ app: LoadedA
   const content = app.getOwnerData ? (
     <SessionProvider store={app.sessionStore} getOwnerData={app.getOwnerData}>
       <OutboxProvider fallback={storageFailure}>
-        <PaperProvider theme={theme}>
+        <PaperProvider theme={theme} settings={paperSettings}>
           <ErrorBoundary>
             <BackgroundTasks />
             <ToastProvider>{children}</ToastProvider>

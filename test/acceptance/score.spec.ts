@@ -61,11 +61,11 @@ test('an activity lifts a producer to Silver, and deleting its field reverses th
   await expect(getHeading(page, 'Bronze tier')).toBeVisible();
   await expect(getButton(page, 'Refresh')).toBeEnabled();
   await getTab(page, 'History').click();
-  const reversals = page.getByRole('listitem').filter({ hasText: 'Points taken back' });
+  const reversals = page.getByRole('group').filter({ hasText: 'Points taken back' });
   await expect(reversals.filter({ hasText: 'Field deleted' })).toContainText('−10');
   await expect(reversals.filter({ hasText: 'Activity deleted' })).toContainText('−2');
   await getButton(page, 'Show older').click();
-  await expect(page.getByRole('listitem')).toHaveCount(60);
+  await expect(page.getByRole('group')).toHaveCount(60);
 
   await restartOffline(page, appUrl);
   await getTab(page, 'Score').click();

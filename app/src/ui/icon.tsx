@@ -1,4 +1,5 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import type { ProviderProps } from 'react-native-paper';
 
 import { type ColorName, useColors } from './theme';
 
@@ -15,3 +16,10 @@ export function Icon({ name, color = 'text', size = 24 }: IconProps) {
   const colors = useColors();
   return <MaterialCommunityIcons aria-hidden name={name} size={size} color={colors[color]} />;
 }
+
+/** Hides the icons inside Paper's components from screen readers too. */
+export const paperSettings: ProviderProps['settings'] = {
+  icon: ({ name, size, color }) => (
+    <MaterialCommunityIcons aria-hidden name={name as IconName} size={size} color={color} />
+  ),
+};

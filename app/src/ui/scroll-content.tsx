@@ -27,6 +27,8 @@ export function ScrollContent({ contentContainerStyle, children, ...props }: Scr
   return (
     <ScrollView
       ref={scrollViewRef}
+      // Lets a hardware keyboard scroll content that has no control.
+      focusable
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.container}
       {...props}

@@ -1,8 +1,8 @@
 import type { NotificationKind } from '@farm/core/notifications/schemas';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Switch } from 'react-native-paper';
 
+import { Icon } from '../../ui/icon';
 import { Text } from '../../ui/text';
 import { spacing, useColors } from '../../ui/theme';
 import { useErrorToast } from '../../ui/toast';
@@ -40,10 +40,12 @@ export function PushToggle({ kind, isOn, requestPermission }: PushToggleProps) {
           {t(`notifications.kinds.${kind}.description`)}
         </Text>
       </View>
-      {/* The whole row is the control, as the switch alone is too small for a thumb. */}
-      <View aria-hidden style={styles.indicator}>
-        <Switch value={isChecked} />
-      </View>
+      {/* The whole row is the control, so a native switch would be a second one nested in it. */}
+      <Icon
+        name={isChecked ? 'toggle-switch' : 'toggle-switch-off-outline'}
+        color={isChecked ? 'text' : 'outline'}
+        size={52}
+      />
     </Touchable>
   );
 }
@@ -57,5 +59,4 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
   },
   text: { flex: 1 },
-  indicator: { pointerEvents: 'none' },
 });

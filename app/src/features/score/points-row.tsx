@@ -27,7 +27,7 @@ export function PointsRow({ reason, title, detail, points, style }: PointsRowPro
   const color = isReversal ? 'mutedText' : 'text';
 
   return (
-    <View accessible role="listitem" style={[styles.row, style]}>
+    <View accessible role="group" style={[styles.row, style]}>
       <Icon name={isReversal ? 'undo-variant' : REASON_ICONS[reason]} color={color} size={28} />
       <View style={styles.text}>
         <Text variant="label">{title}</Text>

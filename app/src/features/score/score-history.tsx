@@ -33,6 +33,7 @@ export function ScoreHistory({ refreshControl }: Pick<ScrollViewProps, 'refreshC
     <QueryView query={query}>
       {(events) => (
         <FlatList
+          focusable
           data={events}
           renderItem={({ item }) => <EventRow event={item} />}
           refreshControl={refreshControl}
