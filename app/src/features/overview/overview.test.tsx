@@ -27,6 +27,16 @@ describe('the field list', () => {
   });
 });
 
+test("Today's list shows a field with two new zones once", async () => {
+  const openZones = ['zone-1', 'zone-2'].map((id) => ({ id, firstSeen: '2026-06-14' }));
+  await renderApp({ responses: { '/fields': [{ ...field, openZones }] } });
+
+  await fireEventAsync.press(await screen.findByText('2 new red zones'));
+
+  expect(await screen.findByRole('heading', { name: 'New red zone' })).toBeOnTheScreen();
+  expect(screen.getAllByText(field.name)).toHaveLength(1);
+});
+
 describe('Field Detail', () => {
   beforeEach(async () => {
     const scenes = [

@@ -51,15 +51,26 @@ export function AttentionGroupRow({
   );
 }
 
-export function AttentionItemRow({ item }: { item: AttentionItem }) {
+interface AttentionFieldRowProps {
+  /** The first of the field's `count` items. Only zones can number more than one. */
+  item: AttentionItem;
+  count: number;
+}
+
+/** Opens the field's only item, or else the field, whose map tells its zones apart. */
+export function AttentionFieldRow({ item, count }: AttentionFieldRowProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
   const formatDay = useDayFormat();
   const openItem = useOpenItem();
   return (
     <LinkRow
       icon={KIND_ICONS[item.kind]}
       title={item.field.name}
-      detail={formatDay(item.date)}
-      onPress={() => openItem(item)}
+      detail={count > 1 ? t('overview.today.zoneCount', { count }) : formatDay(item.date)}
+      onPress={() =>
+        count > 1 ? navigation.navigate('FieldDetail', { fieldId: item.field.id }) : openItem(item)
+      }
     />
   );
 }

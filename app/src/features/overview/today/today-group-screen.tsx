@@ -1,5 +1,6 @@
 import type { AttentionKind } from '@farm/core/overview/attention';
 import type { FieldOverview } from '@farm/core/overview/schemas';
+import { group } from 'd3-array';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 
@@ -8,10 +9,10 @@ import { QueryView } from '../../../ui/query-view';
 import { Screen } from '../../../ui/screen';
 import { StateMessage } from '../../../ui/state-message';
 import { useFields } from '../../fields/field-queries';
-import { AttentionItemRow, getKindTitle } from './attention-rows';
+import { AttentionFieldRow, getKindTitle } from './attention-rows';
 import { useAttention } from './use-attention';
 
-/** The items of one row of Today. */
+/** The fields of one row of Today. */
 export function TodayGroupScreen({ route }: ScreenProps<'TodayGroup'>) {
   const { kind } = route.params;
   const { t } = useTranslation();
@@ -26,11 +27,15 @@ export function TodayGroupScreen({ route }: ScreenProps<'TodayGroup'>) {
 function ItemList({ kind, fields }: { kind: AttentionKind; fields: FieldOverview[] }) {
   const { t } = useTranslation();
   const { groups } = useAttention(fields);
+  const items = groups.find((candidate) => candidate.kind === kind)?.items ?? [];
+  const rows = [...group(items, ({ field }) => field.id).values()].flatMap((fieldItems) =>
+    fieldItems[0] ? [{ item: fieldItems[0], count: fieldItems.length }] : [],
+  );
   return (
     <FlatList
-      data={groups.find((group) => group.kind === kind)?.items}
-      keyExtractor={({ zoneId, field }) => zoneId ?? field.id}
-      renderItem={({ item }) => <AttentionItemRow item={item} />}
+      data={rows}
+      keyExtractor={({ item }) => item.field.id}
+      renderItem={({ item: row }) => <AttentionFieldRow {...row} />}
       ListEmptyComponent={<StateMessage icon="check" title={t('overview.today.nothingLeft')} />}
     />
   );
