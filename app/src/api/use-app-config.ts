@@ -1,8 +1,9 @@
+import { HOUR_MS } from '@farm/core/calendar/durations';
 import { useQuery } from '@tanstack/react-query';
 
 import { useApi } from './api-context';
 
-const STALE_TIME_MS = 60 * 60_000;
+const STALE_TIME_MS = HOUR_MS;
 
 export function useAppConfig() {
   const api = useApi();

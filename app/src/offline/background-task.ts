@@ -1,7 +1,8 @@
+import { HOUR_MS } from '@farm/core/calendar/durations';
 import type { QueryStatus } from '@tanstack/react-query';
 
 const RETRY_INTERVAL_MS = 30_000;
-const PREFETCH_STALE_TIME_MS = 12 * 60 * 60_000;
+const PREFETCH_STALE_TIME_MS = 12 * HOUR_MS;
 
 /**
  * Options for a query that works in the background. After a failure it runs again on reconnect,

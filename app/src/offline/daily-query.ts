@@ -1,7 +1,8 @@
+import { HOUR_MS } from '@farm/core/calendar/durations';
 import { type QueryKey, type QueryMeta, queryOptions, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-const STALE_TIME_MS = 60 * 60_000;
+const STALE_TIME_MS = HOUR_MS;
 
 /** A query on data that follows the weather, and so changes with no new revision. */
 export interface DailyQuery<Data extends object> {

@@ -1,12 +1,7 @@
-import type { Page } from '@farm/core/api/route';
+import type { Page, PageQuery } from '@farm/core/api/route';
 import type { StaffApi } from '@farm/core/api/staff-route-table';
 import type { StaffRole } from '@farm/core/staff/roles';
 import type { RaRecord, ResourceProps } from 'react-admin';
-
-interface PageQuery {
-  limit: number;
-  cursor?: string;
-}
 
 /**
  * The API calls behind a resource's pages. They are declared as methods, so that a resource can

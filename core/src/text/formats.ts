@@ -1,4 +1,4 @@
-import type { CalendarDate } from '../calendar/calendar-date';
+import type { CalendarDate, DateRange } from '../calendar/calendar-date';
 import type { Coordinates } from '../geometry/polygon';
 import { toDekar } from '../numbers/dekar';
 import type { Language } from './language';
@@ -77,8 +77,7 @@ function createFormats(language: Language) {
   // Parsed and formatted in UTC, so that the phone's time zone cannot move the day.
   const formatDate = (date: CalendarDate, style: keyof typeof dateFormats = 'dayMonthYear') =>
     dateFormats[style].format(Date.parse(`${date}T00:00:00Z`));
-  const formatPeriod = ({ start, end }: { start: CalendarDate; end: CalendarDate }) =>
-    `${formatDate(start)} – ${formatDate(end)}`;
+  const formatPeriod = ({ start, end }: DateRange) => `${formatDate(start)} – ${formatDate(end)}`;
   /** An instant, in the phone's time zone. */
   const formatDateTime = (epochMs: number) => dateTimeFormat.format(epochMs);
   const formatFullDateTime = (epochMs: number) => fullDateTimeFormat.format(epochMs);

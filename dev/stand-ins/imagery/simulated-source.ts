@@ -1,3 +1,5 @@
+import { DAY_MS } from '@farm/core/calendar/durations';
+
 import type { CreateSampler } from './generated-geotiff';
 import { createGeneratedScene, type Pixel } from './generated-scene';
 import { createSceneId, type ImagerySource, type SceneQuery } from './imagery-source';
@@ -28,7 +30,6 @@ const BLOCK_SIZE_PX = 64;
 const TILE_SIZE_PX = 2560;
 const TILE_SPACING_M = 20_480;
 
-const DAY_MS = 86_400_000;
 const REVISIT_DAYS = 5;
 const FIRST_PASS_MS = Date.parse('1970-01-01T08:40:00Z');
 

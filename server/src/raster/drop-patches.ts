@@ -1,5 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 
+import { SQUARE_METERS_PER_HECTARE } from '@farm/core/numbers/hectare';
+
 import { groupConnectedPixels } from './connected-pixels';
 import { type Footprint, type FootprintPixel, selectPixels } from './footprint';
 import { PIXEL_SIZE_M } from './pixel-window';
@@ -9,7 +11,7 @@ import { getNdviDenominator, getNdviNumerator } from './vegetation-index';
 const MIN_DROP_HUNDREDTHS = 15;
 /** 0.05 ha. */
 const MIN_PATCH_PIXELS = 5;
-const PIXELS_PER_HA = 10_000 / PIXEL_SIZE_M ** 2;
+const PIXELS_PER_HA = SQUARE_METERS_PER_HECTARE / PIXEL_SIZE_M ** 2;
 
 export interface Patch {
   /** 4-connected, in index order. */

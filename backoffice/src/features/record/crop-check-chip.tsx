@@ -1,3 +1,4 @@
+import { getCropCheck } from '@farm/core/record/crop-check';
 import { describeCheck } from '@farm/core/record/display/describe-check';
 import type { FieldRecord } from '@farm/core/record/schemas';
 
@@ -10,6 +11,6 @@ export function CropCheckChip({ record }: { record: FieldRecord | undefined }) {
   const season = record?.seasons[0];
   if (!season) return null;
 
-  const check = { verdict: season.cropCheck, reason: season.cropCheckReason };
+  const check = getCropCheck(season);
   return <VerdictChip {...describeCheck(check, language)} />;
 }

@@ -14,7 +14,7 @@ import { bumpFieldRevisions } from '../fields/field-revisions';
 const CENTRAL_MERIDIAN_COLUMN = 500_000 / PIXEL_SIZE_M;
 
 export type ImageryField = InferResult<ReturnType<typeof selectImageryFields>>[number];
-export type PlacedField<Field extends ImageryField = ImageryField> = Omit<Field, 'polygon'> & {
+export type RasterizedField<Field extends ImageryField = ImageryField> = Omit<Field, 'polygon'> & {
   footprint: Footprint;
 };
 
@@ -33,13 +33,13 @@ export function selectImageryFields(db: Database) {
 
 /**
  * Replaces each field's polygon by its footprint on its one UTM grid. A field with no grid yet gets
- * the best one among `tiles` for good, and is left out when no tile touches it.
+ * the best one among `tiles` permanently, and is left out when no tile touches it.
  */
-export async function placeFieldsOnGrids<Field extends ImageryField>(
+export async function rasterizeFields<Field extends ImageryField>(
   db: Database,
   fields: Field[],
   tiles: PixelWindow[],
-): Promise<PlacedField<Field>[]> {
+): Promise<RasterizedField<Field>[]> {
   const distinctTiles = [...new Map(tiles.map((tile) => [JSON.stringify(tile), tile])).values()];
   const choices = fields.flatMap((field) => {
     const footprint = field.epsg === null && chooseFootprint(field.polygon, distinctTiles);

@@ -1,4 +1,4 @@
-import type { Page } from '@farm/core/api/route';
+import type { Page, PageQuery } from '@farm/core/api/route';
 import { calendarDateSchema } from '@farm/core/calendar/calendar-date';
 import { buildRasterUrl } from '@farm/core/imagery/raster-url';
 import type { RasterCorners, Scene } from '@farm/core/imagery/schemas';
@@ -16,7 +16,7 @@ export async function listScenes(
   db: Database,
   ownerId: string,
   fieldId: string,
-  { limit, cursor }: { limit: number; cursor?: string },
+  { limit, cursor }: PageQuery,
 ): Promise<Page<Scene>> {
   await readOwnedField(db, ownerId, fieldId);
   const [beforeDay] = parseCursor(cursor, sortKeySchema) ?? ['infinity'];

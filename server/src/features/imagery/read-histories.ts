@@ -4,7 +4,7 @@ import { computeBounds } from '@farm/core/geometry/bounds';
 import type { Database, DatabaseTransaction } from '../../db/database';
 import { enqueueJob } from '../../jobs/enqueue-job';
 import { mergeBounds, toBoundingBox } from './bounding-box';
-import { placeFieldsOnGrids } from './field-grids';
+import { rasterizeFields } from './field-grids';
 import { chargeHistoryBudget, isHistoryBudgetSpent } from './history-limits';
 import {
   claimHistoryStep,
@@ -78,7 +78,7 @@ async function readStepScenes(services: ImageryServices, { fields, from, until }
   });
   return readScenes(services, {
     items,
-    fields: await placeFieldsOnGrids(
+    fields: await rasterizeFields(
       db,
       fields,
       items.map((item) => item.window),

@@ -2,7 +2,7 @@ import { type CalendarDate, toCalendarDate } from '@farm/core/calendar/calendar-
 import { sql } from 'kysely';
 
 import { buildOverlapCondition, forceIndexLookups, toBounds } from './bounding-box';
-import { placeFieldsOnGrids, selectImageryFields } from './field-grids';
+import { rasterizeFields, selectImageryFields } from './field-grids';
 import {
   buildHistoryStart,
   chargeHistoryBudget,
@@ -24,7 +24,7 @@ export async function readImageryItem(services: ImageryServices, itemId: string)
   const isBudgeted = origin === 'history' && day < getRecentHistoryStart(clock.getToday());
   if (isBudgeted && (await isHistoryBudgetSpent(services))) return;
 
-  const fields = await placeFieldsOnGrids(
+  const fields = await rasterizeFields(
     db,
     await findFieldsLackingItem(services, item, day),
     await listOverlappingTiles(db, item),

@@ -4,7 +4,7 @@ import pLimit from 'p-limit';
 
 import type { SceneOrigin } from '../../db/tables';
 import type { Services } from '../../services';
-import type { PlacedField } from './field-grids';
+import type { RasterizedField } from './field-grids';
 import type { ImageryItem } from './imagery-provider';
 import { createSceneWriter } from './scene-store';
 
@@ -27,7 +27,7 @@ interface SceneRequest<Field> {
  * Reads each item once for all the fields on its grid, and commits its scenes as they arrive. An
  * item that fails is returned in `failures`, and does not stop the others.
  */
-export async function readScenes<Field extends PlacedField>(
+export async function readScenes<Field extends RasterizedField>(
   { db, imagery, settings }: ImageryServices,
   {
     items,

@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import type { SceneOrigin } from '../../db/tables';
 import { encodeSceneGrid } from '../../raster/scene-grid-codec';
 import type { SceneReading } from '../../raster/scene-reading';
-import type { PlacedField } from './field-grids';
+import type { RasterizedField } from './field-grids';
 import type { ImageryItem } from './imagery-provider';
 
 interface SceneSource {
@@ -15,7 +15,7 @@ interface SceneSource {
 
 export interface NewScene {
   source: SceneSource;
-  target: PlacedField;
+  target: RasterizedField;
   reading: SceneReading;
 }
 

@@ -1,3 +1,4 @@
+import { DAY_MS } from '@farm/core/calendar/durations';
 import type { Bounds } from '@farm/core/geometry/bounds';
 import { sql } from 'kysely';
 import pLimit from 'p-limit';
@@ -8,7 +9,7 @@ import { queueItems } from './item-queue';
 import type { ImageryServices } from './read-scenes';
 
 /** The catalogue lists some items days after their capture, and replaces others. */
-export const SEARCH_OVERLAP_MS = 10 * 24 * 60 * 60_000;
+export const SEARCH_OVERLAP_MS = 10 * DAY_MS;
 const MAX_CONCURRENT_SEARCHES = 4;
 
 /** One degree square, which is about the size of a tile. */

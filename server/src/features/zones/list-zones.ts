@@ -1,4 +1,4 @@
-import { idSchema, type Page, type pageQuerySchema } from '@farm/core/api/route';
+import { idSchema, type Page, type PageQuery } from '@farm/core/api/route';
 import { calendarDateSchema } from '@farm/core/calendar/calendar-date';
 import type { Coordinates, Polygon } from '@farm/core/geometry/polygon';
 import type { Zone, ZoneEvidence } from '@farm/core/zones/schemas';
@@ -22,7 +22,7 @@ export async function listZones(
   db: Database,
   ownerId: string,
   fieldId: string,
-  { limit, cursor }: z.infer<typeof pageQuerySchema>,
+  { limit, cursor }: PageQuery,
 ): Promise<Page<Zone>> {
   await readOwnedField(db, ownerId, fieldId);
   const after = parseCursor(cursor, sortKeySchema);

@@ -1,4 +1,5 @@
 import type { Polygon } from '@farm/core/geometry/polygon';
+import { SQUARE_METERS_PER_HECTARE } from '@farm/core/numbers/hectare';
 import type { Zone } from '@farm/core/zones/schemas';
 import { groupBy, meanBy, minBy, uniqBy } from 'es-toolkit';
 
@@ -11,8 +12,6 @@ import {
   unprojectFromPixelGrid,
 } from '../../raster/pixel-window';
 import type { SceneGrid } from '../../raster/scene-grid';
-
-const SQUARE_METERS_PER_HECTARE = 10_000;
 
 export type ZoneShape = Pick<Zone, 'polygon' | 'areaHa' | 'centroid'>;
 
