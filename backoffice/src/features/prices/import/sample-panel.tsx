@@ -1,4 +1,5 @@
 import type { InspectionRequest, SheetInspection } from '@farm/core/prices/import-schemas';
+import { type ColumnRole, findColumnRole } from '@farm/core/prices/mapped-columns';
 import {
   Chip,
   Table,
@@ -12,8 +13,6 @@ import {
 import { useText } from '../../../i18n/use-text';
 import { Panel } from '../../../ui/panel';
 
-type ColumnRole = 'product' | 'price' | 'unit' | 'date' | 'year' | 'month';
-
 interface SamplePanelProps {
   inspection: SheetInspection;
   layout: InspectionRequest;
@@ -21,10 +20,9 @@ interface SamplePanelProps {
 
 export function SamplePanel({ inspection, layout }: SamplePanelProps) {
   const t = useText();
-  const rolesByColumn = getColumnRoles(layout);
   // Matched columns come first, because a wide sheet would scroll them out of view.
   const columns = inspection.columns
-    .map((name, index) => ({ name, index, role: rolesByColumn.get(name) }))
+    .map((name, index) => ({ name, index, role: findColumnRole(layout, name) }))
     .sort((first, second) => Number(!first.role) - Number(!second.role));
   const getCellStyle = (role?: ColumnRole) =>
     role ? { bgcolor: 'action.hover', color: 'text.primary' } : { color: 'text.secondary' };
@@ -65,15 +63,4 @@ export function SamplePanel({ inspection, layout }: SamplePanelProps) {
       </TableContainer>
     </Panel>
   );
-}
-
-function getColumnRoles({ productColumn, priceColumn, unit, date }: InspectionRequest) {
-  const roles = new Map<string | undefined, ColumnRole>([
-    [productColumn, 'product'],
-    [priceColumn, 'price'],
-  ]);
-  if (unit?.kind === 'column') roles.set(unit.column, 'unit');
-  if (date?.kind === 'column') roles.set(date.column, 'date');
-  if (date?.kind === 'yearMonth') roles.set(date.yearColumn, 'year').set(date.monthColumn, 'month');
-  return roles;
 }

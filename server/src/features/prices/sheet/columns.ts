@@ -1,10 +1,10 @@
 import { toColumnKey } from '@farm/core/prices/column-key';
-import type { SheetInspection } from '@farm/core/prices/import-schemas';
+import type { ColumnRole, MappedColumn } from '@farm/core/prices/mapped-columns';
 
 import { HEADER_SEARCH_ROW_COUNT, isNumericCell, type SheetCell } from './sheet-rows';
 
 /** The usual column keys of each role, best first. */
-const KEY_PATTERNS = {
+const KEY_PATTERNS: Record<ColumnRole, RegExp[]> = {
   product: [
     /^(mal|urun|product|item)(adi|cinsi|name)$/,
     /^(mal|urun|cinsi?|product|item|crop|commodity)$/,
@@ -16,13 +16,6 @@ const KEY_PATTERNS = {
   unit: [/^(birimi?|unit)$/],
 };
 
-export type ColumnRole = keyof typeof KEY_PATTERNS;
-
-export interface MappedColumn {
-  role: ColumnRole;
-  name: string;
-}
-
 /** The score of a row that has every mapped column. */
 export const COMPLETE_HEADER_SCORE = Infinity;
 const KNOWN_NAME_SCORE = 1000;
@@ -30,22 +23,6 @@ const KNOWN_NAME_SCORE = 1000;
 export function findColumnIndexes(header: SheetCell[], name: string): number[] {
   const key = toColumnKey(name);
   return header.flatMap((cell, index) => (toColumnKey(cell) === key ? [index] : []));
-}
-
-export function listMappedColumns(layout: SheetInspection['suggestedLayout']): MappedColumn[] {
-  const { productColumn, priceColumn, date, unit } = layout;
-  const columns: MappedColumn[] = [];
-  if (productColumn) columns.push({ role: 'product', name: productColumn });
-  if (priceColumn) columns.push({ role: 'price', name: priceColumn });
-  if (unit?.kind === 'column') columns.push({ role: 'unit', name: unit.column });
-  if (date?.kind === 'column') columns.push({ role: 'date', name: date.column });
-  if (date?.kind === 'yearMonth') {
-    columns.push(
-      { role: 'year', name: date.yearColumn },
-      { role: 'month', name: date.monthColumn },
-    );
-  }
-  return columns;
 }
 
 export function suggestColumn(role: ColumnRole, names: string[]): string | undefined {

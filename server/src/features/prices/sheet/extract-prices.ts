@@ -1,7 +1,7 @@
 import type { ImportPreview, SheetRefusal, SkipReason } from '@farm/core/prices/import-schemas';
+import { listMappedColumns } from '@farm/core/prices/mapped-columns';
 import type { SheetFault } from '@farm/core/prices/sheet-fault';
 
-import { listMappedColumns } from './columns';
 import { listRecords, type SheetRecord } from './list-records';
 import { checkProductCount } from './product-names';
 import { readTable } from './read-table';

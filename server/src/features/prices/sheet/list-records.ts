@@ -1,7 +1,8 @@
 import { toColumnKey } from '@farm/core/prices/column-key';
+import type { ColumnRole, MappedColumn } from '@farm/core/prices/mapped-columns';
 import { isEqual, uniqWith } from 'es-toolkit';
 
-import { type ColumnRole, findColumnIndexes, type MappedColumn } from './columns';
+import { findColumnIndexes } from './columns';
 import type { SheetTable } from './read-table';
 import { SheetError } from './sheet-error';
 import { isNumericCell, type SheetCell, type SheetRow } from './sheet-rows';

@@ -1,11 +1,12 @@
 import { isAscii, isUtf8 } from 'node:buffer';
 
+import type { MappedColumn } from '@farm/core/prices/mapped-columns';
 import type { SheetLayout } from '@farm/core/prices/mapping-schemas';
 import { MAX_SHEET_ROW_COUNT } from '@farm/core/prices/sheet-limits';
 import { attempt, maxBy } from 'es-toolkit';
 import Papa from 'papaparse';
 
-import { findHeader, type MappedColumn } from './columns';
+import { findHeader } from './columns';
 import { SheetError } from './sheet-error';
 import {
   createRowLimitError,

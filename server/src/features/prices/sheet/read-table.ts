@@ -1,9 +1,10 @@
 import type { InspectionRequest } from '@farm/core/prices/import-schemas';
+import { listMappedColumns, type MappedColumn } from '@farm/core/prices/mapped-columns';
 import { MAX_SHEET_ROW_COUNT } from '@farm/core/prices/sheet-limits';
 import { foldText } from '@farm/core/text/fold-text';
 import { maxBy } from 'es-toolkit';
 
-import { COMPLETE_HEADER_SCORE, findHeader, listMappedColumns, type MappedColumn } from './columns';
+import { COMPLETE_HEADER_SCORE, findHeader } from './columns';
 import { readCsv } from './read-csv';
 import { readXlsx } from './read-xlsx';
 import { SheetError } from './sheet-error';

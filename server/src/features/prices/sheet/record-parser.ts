@@ -1,4 +1,5 @@
 import type { CalendarDate } from '@farm/core/calendar/calendar-date';
+import { type ColumnRole, listMappedColumns } from '@farm/core/prices/mapped-columns';
 import type { PriceMapping } from '@farm/core/prices/mapping-schemas';
 import { MAX_PRICE_DECIMAL_COUNT, MAX_PRICE_PER_KG } from '@farm/core/prices/schemas';
 import type { SheetFault } from '@farm/core/prices/sheet-fault';
@@ -6,7 +7,6 @@ import { Decimal } from 'decimal.js';
 import { memoize } from 'es-toolkit';
 
 import { createColumnParser } from './column-parser';
-import { type ColumnRole, listMappedColumns } from './columns';
 import type { SheetRecord } from './list-records';
 import { parseDateCell } from './parse-date-cell';
 import { parsePriceCell, parseUnitCell } from './parse-price-cell';

@@ -1,6 +1,7 @@
 import type { SheetInspection } from '@farm/core/prices/import-schemas';
+import { listMappedColumns } from '@farm/core/prices/mapped-columns';
 
-import { findColumnIndexes, listMappedColumns, suggestColumn } from './columns';
+import { findColumnIndexes, suggestColumn } from './columns';
 import { parseUnitCell } from './parse-price-cell';
 
 type Layout = SheetInspection['suggestedLayout'];
