@@ -1,10 +1,9 @@
+import { HOUR_MS } from '@farm/core/calendar/durations';
 import type { Page } from '@playwright/test';
 
 import { getButton, getHeading, getTab, getTextbox } from '../support/browser/controls';
 import { expect, test } from '../support/browser/fixtures';
 import { createTestField } from '../support/test-fields';
-
-const HOUR_MS = 3_600_000;
 
 test.use({ timezoneId: 'Europe/Istanbul', serverOptions: { now: '2026-06-15T09:00:00Z' } });
 

@@ -1,11 +1,12 @@
 import { readFile } from 'node:fs/promises';
 
+import { MINUTE_MS } from '@farm/core/calendar/durations';
 import { unzipSync } from 'fflate';
 
 import { getButton, getHeading, getTab, getTextbox } from '../support/browser/controls';
 import { expect, test } from '../support/browser/fixtures';
 
-const ELEVEN_MINUTES_MS = 11 * 60_000;
+const ELEVEN_MINUTES_MS = 11 * MINUTE_MS;
 
 test.beforeEach(async ({ page, openSignedIn }) => {
   await openSignedIn();

@@ -1,3 +1,4 @@
+import { DAY_MS } from '@farm/core/calendar/durations';
 import { baseMapStyleSchema, buildMapStyle } from '@farm/core/look/base-map-style';
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
@@ -7,7 +8,7 @@ import type { MapStyle } from '../../services/map';
 import { useServices } from '../../services/services';
 import { useColors } from '../theme';
 
-const STYLE_STALE_TIME_MS = 24 * 60 * 60 * 1000;
+const STYLE_STALE_TIME_MS = DAY_MS;
 
 export function useMapStyle() {
   const { fetch } = useServices();

@@ -2,6 +2,7 @@ import { randomInt } from 'node:crypto';
 
 import type { Contact } from '@farm/core/auth/contact';
 import { CODE_LENGTH } from '@farm/core/auth/schemas';
+import { MINUTE_MS } from '@farm/core/calendar/durations';
 import type { Language } from '@farm/core/text/language';
 
 import type { DatabaseTransaction } from '../../db/database';
@@ -46,7 +47,7 @@ export async function sendCode(
   const row = {
     ...hashCode(settings, contact.address, code),
     attemptCount: 0,
-    expiresAt: new Date(clock.now().getTime() + CODE_LIFETIME_MINUTES * 60_000),
+    expiresAt: new Date(clock.now().getTime() + CODE_LIFETIME_MINUTES * MINUTE_MS),
   };
   await db
     .insertInto('signInCodes')

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { DAY_MS, MINUTE_MS } from '@farm/core/calendar/durations';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 
 import { registerPhone } from '../../../../test/support/test-notifications';
@@ -10,8 +11,6 @@ import {
 } from '../../../../test/support/test-server';
 
 const PASSWORD = 'first password';
-const MINUTE_MS = 60_000;
-const DAY_MS = 24 * 60 * MINUTE_MS;
 
 let server: TestServer;
 

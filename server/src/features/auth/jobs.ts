@@ -1,9 +1,11 @@
+import { HOUR_MS } from '@farm/core/calendar/durations';
+
 import type { Jobs } from '../../jobs/job';
 import type { Services } from '../../services';
 import { deleteExpiredSessions } from './sessions';
 
 // A code outlives its expiry by this long, so that a late attempt is told that it expired.
-const EXPIRED_CODE_RETENTION_MS = 60 * 60_000;
+const EXPIRED_CODE_RETENTION_MS = HOUR_MS;
 
 export function createAuthJobs({
   db,

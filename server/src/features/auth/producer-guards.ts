@@ -1,3 +1,5 @@
+import { MINUTE_MS } from '@farm/core/calendar/durations';
+
 import type { AccessGuards } from '../../http/handlers';
 import { ProblemError } from '../../http/problem-error';
 import type { Services } from '../../services';
@@ -24,7 +26,7 @@ export function createProducerGuards({
     recentProducer: async (token) => {
       const caller = await authenticate(token);
       const elapsedMs = clock.now().getTime() - caller.authenticatedAt.getTime();
-      if (elapsedMs > RECENT_SIGN_IN_MINUTES * 60_000) {
+      if (elapsedMs > RECENT_SIGN_IN_MINUTES * MINUTE_MS) {
         throw new ProblemError(
           'recentSignInRequired',
           `This route requires a sign-in within the last ${RECENT_SIGN_IN_MINUTES} minutes`,

@@ -1,8 +1,7 @@
+import { DAY_MS } from '@farm/core/calendar/durations';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 
 import { startTestServer, type TestServer } from '../../../../test/support/test-server';
-
-const DAY_MS = 24 * 60 * 60_000;
 
 let server: TestServer;
 

@@ -1,3 +1,4 @@
+import { DAY_MS, HOUR_MS } from '@farm/core/calendar/durations';
 import type { RawBuilder } from 'kysely';
 
 import type { Database, DatabaseTransaction } from '../../db/database';
@@ -7,12 +8,11 @@ import type { Services } from '../../services';
 import { lockAccount } from './account-lock';
 import { generateToken, hashToken } from './tokens';
 
-const DAY_MS = 24 * 60 * 60_000;
 const IDLE_TIMEOUT_MS = 90 * DAY_MS;
 const MAX_LIFETIME_MS = 365 * DAY_MS;
 
 // Spares most requests a write, which also updates every index of the table.
-const LAST_USE_RESOLUTION_MS = 60 * 60_000;
+const LAST_USE_RESOLUTION_MS = HOUR_MS;
 
 /** Returns the session's bearer token, of which only the hash is stored. */
 export async function createSession(db: Database, ownerId: string, now: Date): Promise<string> {

@@ -1,8 +1,8 @@
+import { MINUTE_MS } from '@farm/core/calendar/durations';
 import { afterAll, afterEach, beforeAll, describe, expect, test } from 'vitest';
 
 import { startTestServer, type TestServer } from '../../../../test/support/test-server';
 
-const MINUTE_MS = 60_000;
 const PASSWORD = 'correct horse';
 
 let server: TestServer;

@@ -1,18 +1,19 @@
-import { idSchema, type Page } from '@farm/core/api/route';
+import { idSchema, type Page, type PageQuery } from '@farm/core/api/route';
+import { DAY_MS } from '@farm/core/calendar/durations';
 import type { Notification } from '@farm/core/notifications/schemas';
 import { pick } from 'es-toolkit';
 import { sql } from 'kysely';
 import { z } from 'zod';
 
 import type { Database } from '../../db/database';
-import { createPage, parseCursor } from '../../http/pagination';
+import { createPage, cursorInstantSchema, parseCursor } from '../../http/pagination';
 import { composeInboxText } from './inbox-text';
 import { getTarget, type NotificationContent } from './notification-content';
 
-const RETENTION_MS = 90 * 24 * 60 * 60_000;
+const RETENTION_MS = 90 * DAY_MS;
 const PURGE_BATCH_SIZE = 10_000;
 
-const sortKeySchema = z.tuple([z.iso.datetime().transform((at) => new Date(at)), idSchema]);
+const sortKeySchema = z.tuple([cursorInstantSchema, idSchema]);
 
 /** Notifications with all that their text is composed from. */
 export function selectNotifications(db: Database) {
@@ -28,7 +29,7 @@ export function selectNotifications(db: Database) {
 export async function listNotifications(
   db: Database,
   ownerId: string,
-  { limit, cursor }: { limit: number; cursor?: string },
+  { limit, cursor }: PageQuery,
 ): Promise<Page<Notification>> {
   let query = selectNotifications(db)
     .where('notifications.ownerId', '=', ownerId)

@@ -1,4 +1,4 @@
-import type { Page } from '@farm/core/api/route';
+import type { Page, PageQuery } from '@farm/core/api/route';
 import { addDays, type CalendarDate, calendarDateSchema } from '@farm/core/calendar/calendar-date';
 import type { Crop } from '@farm/core/crops/crop';
 import { type Price, PRICE_HISTORY_DAYS, type StaffPrice } from '@farm/core/prices/schemas';
@@ -57,7 +57,7 @@ export function listRecentPrices(db: Database, crop: Crop, today: CalendarDate):
 
 export async function listAllPrices(
   db: Database,
-  { crop, date, search, limit, cursor }: PriceFilter & { limit: number; cursor?: string },
+  { crop, date, search, limit, cursor }: PriceFilter & PageQuery,
 ): Promise<Page<StaffPrice>> {
   let prices = db
     .selectFrom('prices')

@@ -1,3 +1,4 @@
+import { getCropCheck } from '@farm/core/record/crop-check';
 import { describeCheck } from '@farm/core/record/display/describe-check';
 import type { RecordedSeason } from '@farm/core/record/schemas';
 import { useTranslation } from 'react-i18next';
@@ -18,9 +19,7 @@ interface SeasonLinkProps {
 export function SeasonLink({ season, ...props }: SeasonLinkProps) {
   const { t } = useTranslation();
   const language = useLanguage();
-  const check =
-    season &&
-    describeCheck({ verdict: season.cropCheck, reason: season.cropCheckReason }, language);
+  const check = season && describeCheck(getCropCheck(season), language);
   return (
     <LinkRow
       {...props}
