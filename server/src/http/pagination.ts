@@ -1,7 +1,10 @@
 import type { Page } from '@farm/core/api/route';
-import type { z } from 'zod';
+import { z } from 'zod';
 
 import { createInvalidInputError } from './problem-error';
+
+/** An instant in a sort key, which the cursor holds as ISO text. */
+export const cursorInstantSchema = z.iso.datetime().transform((text) => new Date(text));
 
 /**
  * Builds a page from a query that fetched `limit + 1` rows. The extra row shows that a next page

@@ -1,4 +1,5 @@
 import type { MessageTree } from '@farm/core/text/message-tree';
+import { hazardLabels } from '@farm/core/weather/hazard-labels';
 import { weatherCredit } from '@farm/core/weather/weather-credit';
 
 export const weatherMessages = {
@@ -7,11 +8,7 @@ export const weatherMessages = {
     en: 'The weather service is not answering. Last updated {{time}}',
     tr: 'Hava servisi yanıt vermiyor. Son güncelleme: {{time}}',
   },
-  hazards: {
-    frost: { en: 'Frost', tr: 'Don' },
-    heat: { en: 'Heat', tr: 'Aşırı sıcak' },
-    heavyRain: { en: 'Heavy rain', tr: 'Şiddetli yağış' },
-  },
+  hazards: hazardLabels,
   forecast: {
     title: { en: '7-day forecast', tr: '7 günlük tahmin' },
     today: { en: 'Today', tr: 'Bugün' },

@@ -7,17 +7,13 @@ import { z } from 'zod';
 
 import type { Database } from '../../db/database';
 import type { Activities } from '../../db/tables';
-import { createPage, parseCursor } from '../../http/pagination';
+import { createPage, cursorInstantSchema, parseCursor } from '../../http/pagination';
 import { createNotFoundError, ProblemError } from '../../http/problem-error';
 import { readOwnedField } from '../fields/field-store';
 
 export type StoredActivity = Selectable<Activities>;
 
-const sortKeySchema = z.tuple([
-  calendarDateSchema,
-  z.iso.datetime().transform((text) => new Date(text)),
-  idSchema,
-]);
+const sortKeySchema = z.tuple([calendarDateSchema, cursorInstantSchema, idSchema]);
 
 /** Newest first. Throws `notFound` unless the field belongs to `ownerId`. */
 export async function listActivities(

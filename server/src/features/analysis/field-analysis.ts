@@ -7,10 +7,9 @@ import { listSeriesDays } from '@farm/core/weather/daily-weather';
 
 import { ProblemError } from '../../http/problem-error';
 import type { Services } from '../../services';
-import type { StoredField } from '../fields/field-store';
+import { getFieldCenter, type StoredField } from '../fields/field-store';
 import { loadReadyTopsoils } from '../soil/ready-topsoils';
 import { createMeteredWeather, type MeteredWeatherServices } from '../weather/metered-weather';
-import { getFieldCenter } from './field-center';
 
 export async function analyzeField(
   services: MeteredWeatherServices & Pick<Services, 'soil'>,

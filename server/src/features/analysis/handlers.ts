@@ -5,11 +5,10 @@ import type { soilRoutes } from '@farm/core/soil/routes';
 import type { Handlers } from '../../http/handlers';
 import { ProblemError } from '../../http/problem-error';
 import type { Services } from '../../services';
-import { readOwnedField } from '../fields/field-store';
+import { getFieldCenter, readOwnedField } from '../fields/field-store';
 import { loadTopsoils } from '../soil/soil-store';
 import type { MeteredWeatherServices } from '../weather/metered-weather';
 import { analyzeField } from './field-analysis';
-import { getFieldCenter } from './field-center';
 import { buildOutlook } from './outlook';
 
 export function createAnalysisHandlers(

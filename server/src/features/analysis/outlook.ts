@@ -5,7 +5,7 @@ import { uniqBy } from 'es-toolkit';
 
 import type { Services } from '../../services';
 import { readIrrigations } from '../activities/irrigations';
-import { selectFields } from '../fields/field-store';
+import { getFieldCenter, selectFields } from '../fields/field-store';
 import { loadReadyTopsoils } from '../soil/ready-topsoils';
 import { getForecastRange } from '../weather/forecast-range';
 import {
@@ -14,7 +14,6 @@ import {
   toStoredWeather,
 } from '../weather/metered-weather';
 import type { Weather } from '../weather/weather-store';
-import { getFieldCenter } from './field-center';
 
 /** The forecast and irrigation advice of all of a person's fields. A provider failure does not throw. */
 export async function buildOutlook(

@@ -2,6 +2,11 @@ import type { DatabaseTransaction } from '../../db/database';
 import type { ProducerCaller } from '../../http/handlers';
 import { ProblemError } from '../../http/problem-error';
 
+/** Its row lock serializes the writes to one owner's records until `trx` ends. */
+export function selectLockedProfile(trx: DatabaseTransaction, ownerId: string) {
+  return trx.selectFrom('profiles').selectAll().where('id', '=', ownerId).forNoKeyUpdate();
+}
+
 /**
  * Locks and returns the caller's profile. The session is checked again under the lock, so of two
  * sessions that revoke each other at the same time, only the first succeeds.
@@ -11,12 +16,7 @@ export async function lockAccount(
   { ownerId, sessionId }: ProducerCaller,
 ) {
   const createError = () => new ProblemError('unauthenticated', 'The session has ended');
-  const profile = await trx
-    .selectFrom('profiles')
-    .selectAll()
-    .where('id', '=', ownerId)
-    .forNoKeyUpdate()
-    .executeTakeFirstOrThrow(createError);
+  const profile = await selectLockedProfile(trx, ownerId).executeTakeFirstOrThrow(createError);
   await trx
     .selectFrom('sessions')
     .select('id')

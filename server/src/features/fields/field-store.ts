@@ -1,7 +1,7 @@
 import type { CalendarDate } from '@farm/core/calendar/calendar-date';
 import type { Field } from '@farm/core/fields/schemas';
 import { getCurrentRecord, getCurrentSeason, type SeasonRecord } from '@farm/core/fields/season';
-import type { Polygon } from '@farm/core/geometry/polygon';
+import type { Coordinates, Polygon } from '@farm/core/geometry/polygon';
 import { sql, type InferResult } from 'kysely';
 
 import type { Database } from '../../db/database';
@@ -79,6 +79,10 @@ export function selectOwnedField(db: Database, ownerId: string, id: string) {
   return selectFields(db).where('fields.ownerId', '=', ownerId).where('fields.id', '=', id);
 }
 
+export function getFieldCenter(field: StoredField): Coordinates {
+  return { latitude: field.centerLatitude, longitude: field.centerLongitude };
+}
+
 export function toField(field: StoredField, today: CalendarDate): Field {
   const { id, ownerId, name, irrigated, polygon, areaHa, revision, seasons } = field;
   const { crop, sowingDate } = getCurrentRecord(seasons);
@@ -92,7 +96,7 @@ export function toField(field: StoredField, today: CalendarDate): Field {
     polygon,
     areaHa,
     pastAreas: field.pastAreas,
-    center: { latitude: field.centerLatitude, longitude: field.centerLongitude },
+    center: getFieldCenter(field),
     season: getCurrentSeason(seasons, today),
     seasonRecords: seasons,
     revision,

@@ -3,6 +3,7 @@ import pLimit, { type LimitFunction } from 'p-limit';
 import type { DatabaseTransaction } from '../../db/database';
 import { ProblemError } from '../../http/problem-error';
 import type { BankClock, Services } from '../../services';
+import { selectLockedProfile } from '../auth/account-lock';
 
 export interface WriteContext {
   /** Holds the lock on the profile of `ownerId`. */
@@ -20,14 +21,9 @@ export function createWriteRunner({ db, clock }: Pick<Services, 'db' | 'clock'>)
 
   function runLockedWrite<Result>(ownerId: string, write: Write<Result>): Promise<Result> {
     return db.transaction().execute(async (trx) => {
-      await trx
-        .selectFrom('profiles')
-        .select('id')
-        .where('id', '=', ownerId)
-        .forNoKeyUpdate()
-        .executeTakeFirstOrThrow(
-          () => new ProblemError('unauthenticated', 'The account was deleted'),
-        );
+      await selectLockedProfile(trx, ownerId).executeTakeFirstOrThrow(
+        () => new ProblemError('unauthenticated', 'The account was deleted'),
+      );
       return write({ trx, ownerId, clock });
     });
   }

@@ -5,7 +5,7 @@ import { z } from 'zod';
 
 import type { Database } from '../../db/database';
 import { buildDayEnd, buildDayStart } from '../../db/day-bounds';
-import { createPage, parseCursor } from '../../http/pagination';
+import { createPage, cursorInstantSchema, parseCursor } from '../../http/pagination';
 import { createNotFoundError } from '../../http/problem-error';
 import type { Services } from '../../services';
 import { summarizePoints } from '../score/point-history';
@@ -13,7 +13,7 @@ import { readApplicant, readApplicantScore } from './applicant';
 import { selectApplications, toApplication } from './application-store';
 import { buildSearchCondition } from './search-terms';
 
-const sortKeySchema = z.tuple([z.iso.datetime().transform((at) => new Date(at)), idSchema]);
+const sortKeySchema = z.tuple([cursorInstantSchema, idSchema]);
 
 export async function searchApplications(
   { db, settings }: Pick<Services, 'db' | 'settings'>,

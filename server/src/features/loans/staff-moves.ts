@@ -3,6 +3,7 @@ import { type ApplicationStatus, isOpenStatus } from '@farm/core/loans/status-ru
 
 import type { DatabaseTransaction } from '../../db/database';
 import type { Services } from '../../services';
+import { selectLockedProfile } from '../auth/account-lock';
 import { notifyOwners } from '../notifications/add-notifications';
 import { reversePoints } from '../score/ledger';
 import { readSubmittedApplication } from './application-queue';
@@ -18,12 +19,7 @@ export async function applyStaffMove(
 ): Promise<{ previousStatus: ApplicationStatus }> {
   const { clock } = services;
   const { ownerId, referenceNumber } = await readSubmittedApplication(trx, id);
-  await trx
-    .selectFrom('profiles')
-    .select('id')
-    .where('id', '=', ownerId)
-    .forNoKeyUpdate()
-    .execute();
+  await selectLockedProfile(trx, ownerId).execute();
   // Read again, because the lock's previous holder may have moved or deleted the application.
   const { status: previousStatus } = await readSubmittedApplication(trx, id);
   assertMoveAllowed('staff', previousStatus, status);

@@ -1,6 +1,7 @@
 import type { NotificationKind, PushData } from '@farm/core/notifications/schemas';
 import type { Language } from '@farm/core/text/language';
-import { type Hazard, hazardSchema } from '@farm/core/weather/hazards';
+import { hazardLabels } from '@farm/core/weather/hazard-labels';
+import { hazardSchema } from '@farm/core/weather/hazards';
 import { isEqual } from 'es-toolkit';
 
 import { composeInboxText } from './inbox-text';
@@ -21,12 +22,6 @@ const BANK_TEXTS: Record<BankContent['kind'], Record<Language, NotificationText>
     en: { title: 'News about your application', body: 'Open the app to see the details.' },
     tr: { title: 'Başvurunuzla ilgili bir gelişme var', body: 'Ayrıntılar için uygulamayı açın.' },
   },
-};
-
-const HAZARD_NAMES: Record<Hazard, Record<Language, string>> = {
-  frost: { en: 'Frost', tr: 'Don' },
-  heat: { en: 'Heat', tr: 'Aşırı sıcak' },
-  heavyRain: { en: 'Heavy rain', tr: 'Şiddetli yağış' },
 };
 
 interface PushedNotification {
@@ -63,7 +58,7 @@ function summarizeAlerts(contents: NotificationContent[], language: Language): N
   const sentences = hazardSchema.options.flatMap((hazard) => {
     const fieldCount = alerts.filter((alert) => alert.hazard === hazard).length;
     const noun = { en: fieldCount === 1 ? 'field' : 'fields', tr: 'tarla' }[language];
-    return fieldCount > 0 ? [`${HAZARD_NAMES[hazard][language]}: ${fieldCount} ${noun}.`] : [];
+    return fieldCount > 0 ? [`${hazardLabels[hazard][language]}: ${fieldCount} ${noun}.`] : [];
   });
   const title = { en: 'Weather alerts', tr: 'Hava uyarıları' }[language];
   return { title, body: sentences.join(' ') };

@@ -4,7 +4,7 @@ import { z } from 'zod';
 
 import type { DatabaseTransaction } from '../../db/database';
 import { buildDayEnd, buildDayStart } from '../../db/day-bounds';
-import { createPage, parseCursor } from '../../http/pagination';
+import { createPage, cursorInstantSchema, parseCursor } from '../../http/pagination';
 import type { Services } from '../../services';
 
 interface AuditEvent extends Pick<AuditEntry, 'staffId' | 'action' | 'targetId'> {
@@ -12,7 +12,7 @@ interface AuditEvent extends Pick<AuditEntry, 'staffId' | 'action' | 'targetId'>
   details?: AuditEntry['details'];
 }
 
-const sortKeySchema = z.tuple([z.iso.datetime().transform((at) => new Date(at)), z.int()]);
+const sortKeySchema = z.tuple([cursorInstantSchema, z.int()]);
 
 /** Runs in the transaction of the audited action, so that neither commits without the other. */
 export async function recordAuditEntry(
