@@ -23,8 +23,10 @@ import {
   Source,
 } from 'react-map-gl/maplibre';
 
-/** Metro does not emit the worker, so the app's host serves it from the installed package. */
-const WORKER_URL = '/maplibre/maplibre-gl-worker.mjs';
+// Metro does not emit the worker, so the app's host serves it from the installed package.
+maplibre.setWorkerUrl('/maplibre/maplibre-gl-worker.mjs');
+// Loading it now lets a map that first opens offline draw its shapes, as it does on a phone.
+maplibre.prewarm();
 
 export function BrowserMapRenderer(props: MapRendererProps) {
   const { mapStyle, viewport, shapes, image, onViewportChange, onPress, onShapePress } = props;
@@ -55,7 +57,6 @@ export function BrowserMapRenderer(props: MapRendererProps) {
     <BrowserMap
       ref={setMap}
       mapLib={maplibre}
-      workerUrl={WORKER_URL}
       mapStyle={mapStyle}
       style={{ position: 'absolute', inset: 0 }}
       initialViewState={{ longitude, latitude, zoom }}
