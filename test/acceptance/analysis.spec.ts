@@ -57,7 +57,7 @@ test('an irrigation logged from the advice moves it once it is sent', async ({
   await openFieldTab(page, 'Analysis');
   const advice = getPanel(page, 'Irrigation advice');
   await expect(advice).toContainText('Water is short. Irrigate now.');
-  const advisedMm = parseFloat(await advice.getByText(/ mm · .* m³$/).innerText());
+  const advisedMm = parseFloat(await advice.getByText(/\smm · .*\sm³$/).innerText());
   await context.setOffline(true);
 
   await getButton(page, 'Log irrigation').click();
