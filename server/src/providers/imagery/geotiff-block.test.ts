@@ -8,6 +8,7 @@ import { encodeGeoTiff } from '../../../../dev/stand-ins/imagery/generated-geoti
 import { getRandom } from '../../../../dev/stand-ins/imagery/landscape/noise';
 import { getReferencePath, isReferenceDataMissing } from '../../../../test/support/reference-data';
 import { TEST_TILE } from '../../../../test/support/test-grids';
+import { getCellIndex } from '../../raster/pixel-window';
 import { createBufferPool } from './buffer-pool';
 import { groupByBlock, readBlock } from './geotiff-block';
 import { readGeoTiffLayout } from './geotiff-layout';
@@ -39,7 +40,7 @@ async function readRow(file: Uint8Array, y: number, width: number, format = BAND
   const [request] = groupByBlock(layout, [needed], (rectangle) => rectangle);
   const access = { fetchRange, borrowBuffer: createBufferPool(1) };
   const block = await readBlock(access, layout, request);
-  const start = y * layout.blockWidth;
+  const start = getCellIndex(block.extent, needed.column, needed.row);
   return {
     samples: block.getSamples(needed).slice(start, start + width),
     blockFetchLengths: fetchedLengths.slice(1),

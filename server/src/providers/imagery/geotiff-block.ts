@@ -1,23 +1,15 @@
-import { promisify } from 'node:util';
-import { constants, inflate } from 'node:zlib';
-
-import pLimit from 'p-limit';
+import { constants } from 'node:zlib';
 
 import { type GridRectangle, intersectRectangles } from '../../raster/pixel-window';
 import type { BorrowBuffer } from './buffer-pool';
 import type { FetchRange } from './byte-range';
 import type { GeoTiffLayout } from './geotiff-layout';
 import { createRowRestorer } from './geotiff-predictor';
+import { inflateRange } from './inflate-range';
 
 // Rows compress unevenly, so a prefix is fetched longer than its rows' share of the block.
 const PREFIX_MARGIN_SHARE = 0.05;
 const PREFIX_MARGIN_BYTES = 16_384;
-
-/** The size of Node's thread pool. More would only hold output buffers and delay the pool's other work. */
-const MAX_CONCURRENT_INFLATIONS = 4;
-
-const limitInflations = pLimit(MAX_CONCURRENT_INFLATIONS);
-const inflateAsync = promisify(inflate);
 
 export interface FileAccess {
   fetchRange: FetchRange;
@@ -34,7 +26,9 @@ export interface BlockRequest<Consumer = unknown> {
   consumers: Consumer[];
 }
 
-export interface DecodedBlock extends Pick<BlockRequest, 'extent' | 'needed'> {
+export interface DecodedBlock extends Pick<BlockRequest, 'needed'> {
+  /** The rows of `needed`, at the block's full width. */
+  extent: GridRectangle;
   /**
    * Row-major over `extent`, and valid where `rectangle` overlaps `needed`. Rows are decoded on
    * demand, so a caller that moves from north to south finds them in the CPU cache.
@@ -80,12 +74,14 @@ export function groupByBlock<Consumer>(
 export async function readBlock(
   access: FileAccess,
   layout: GeoTiffLayout,
-  { blockIndex, extent, needed }: BlockRequest,
+  { blockIndex, extent: block, needed }: BlockRequest,
 ): Promise<DecodedBlock> {
-  const rowCount = needed.row + needed.height - extent.row;
+  const extent = { ...block, row: needed.row, height: needed.height };
+  const startRow = needed.row - block.row;
+  const rowRange = { startRow, endRow: startRow + needed.height };
   try {
-    const { buffer, byteOffset } = await inflateRows(access, layout, blockIndex, rowCount);
-    const sampleCount = rowCount * extent.width;
+    const { buffer, byteOffset } = await inflateRows(access, layout, blockIndex, rowRange);
+    const sampleCount = extent.height * extent.width;
     const samples =
       layout.bytesPerSample === 1
         ? new Uint8Array(buffer, byteOffset, sampleCount)
@@ -104,14 +100,14 @@ export async function readBlock(
 }
 
 /**
- * A block is one zlib stream, so its first `rowCount` rows need only a prefix of it. For a single
+ * A block is one zlib stream, so the rows before `endRow` need only a prefix of it. For a single
  * field that halves the bytes on average. When the estimate falls short, the rest is fetched.
  */
 async function inflateRows(
   { fetchRange, borrowBuffer }: FileAccess,
   layout: GeoTiffLayout,
   blockIndex: number,
-  rowCount: number,
+  { startRow, endRow }: { startRow: number; endRow: number },
 ) {
   const { url, blockWidth, blockHeight, bytesPerSample } = layout;
   const offset = layout.blockOffsets[blockIndex];
@@ -120,27 +116,29 @@ async function inflateRows(
     throw new Error('The header has no offset or byte count for it');
   }
   const rowBytes = blockWidth * bytesPerSample;
-  const neededBytes = rowCount * rowBytes;
+  const neededBytes = (endRow - startRow) * rowBytes;
   // A sparse file omits the blocks that hold no data.
   if (byteCount === 0) return Buffer.alloc(neededBytes);
 
-  // With a spare byte zlib finishes in one output buffer, and allocates no second one.
-  const chunkSize = Math.max(blockHeight * rowBytes + 1, constants.Z_MIN_CHUNK);
-  const prefixShare = rowCount / blockHeight + PREFIX_MARGIN_SHARE;
+  const range = {
+    startByte: startRow * rowBytes,
+    endByte: endRow * rowBytes,
+    totalBytes: blockHeight * rowBytes,
+  };
+  const prefixShare = endRow / blockHeight + PREFIX_MARGIN_SHARE;
   const prefixBytes = Math.min(Math.ceil(byteCount * prefixShare) + PREFIX_MARGIN_BYTES, byteCount);
-  const inflateBytes = (compressed: Buffer, finishFlush: number) =>
-    limitInflations(() => inflateAsync(compressed, { chunkSize, finishFlush }));
 
   const rows = await borrowBuffer(byteCount, async (compressed) => {
     const prefix = await fetchRange(url, offset, compressed.subarray(0, prefixBytes));
-    if (prefixBytes === byteCount) return inflateBytes(prefix, constants.Z_FINISH);
-    const firstRows = await inflateBytes(prefix, constants.Z_SYNC_FLUSH);
+    if (prefixBytes === byteCount) return inflateRange(prefix, range, constants.Z_FINISH);
+    const firstRows = await inflateRange(prefix, range, constants.Z_SYNC_FLUSH);
     if (firstRows.length >= neededBytes) return firstRows;
     const rest = await fetchRange(url, offset + prefix.length, compressed.subarray(prefix.length));
-    return inflateBytes(compressed.subarray(0, prefix.length + rest.length), constants.Z_FINISH);
+    const wholeBlock = compressed.subarray(0, prefix.length + rest.length);
+    return inflateRange(wholeBlock, range, constants.Z_FINISH);
   });
   if (rows.length < neededBytes) {
-    throw new Error(`It inflates to ${rows.length} bytes, expected at least ${neededBytes}`);
+    throw new Error(`Its needed rows inflate to ${rows.length} bytes, expected ${neededBytes}`);
   }
   return rows;
 }
