@@ -7,7 +7,10 @@ import { forceIndexLookups } from './bounding-box';
 import { type ImageryField, selectImageryFields } from './field-grids';
 import { buildHistoryStart, getRecentHistoryStart } from './history-limits';
 
+/** Short enough for a full group to finish within `CLAIM_TIMEOUT_SECONDS`. */
 const OLDER_STEP_DAYS = 180;
+/** The rest of a 12-month history, which saves a single field a search and a zone replay. */
+const SINGLE_FIELD_STEP_DAYS = 330;
 /** About the side of a GeoTIFF block, which is 10 km. */
 const GROUP_RADIUS_DEGREES = 0.1;
 const MAX_GROUP_SIZE = 2000;
@@ -61,15 +64,18 @@ export function claimHistoryStep(
 
     const { until } = first;
     const center = sql`center(${first.bounds}::box)`;
-    const from = until === null ? getRecentHistoryStart(today) : addDays(until, -OLDER_STEP_DAYS);
+    const getStepStart = (olderDayCount: number) =>
+      until === null ? getRecentHistoryStart(today) : addDays(until, -olderDayCount);
+    const groupFrom = getStepStart(OLDER_STEP_DAYS);
     const group = await dueFields
       .select('fields.id')
       .where(sql<boolean>`bounds && box(circle(${center}, ${GROUP_RADIUS_DEGREES}))`)
-      .where((eb) => eb('historyReadFrom', 'is', null).or('historyReadFrom', '>', from))
+      .where((eb) => eb('historyReadFrom', 'is', null).or('historyReadFrom', '>', groupFrom))
       .orderBy(sql`bounds <-> ${center}`)
       .limit(MAX_GROUP_SIZE)
       .execute();
     const fieldIds = group.map((field) => field.id);
+    const from = fieldIds.length === 1 ? getStepStart(SINGLE_FIELD_STEP_DAYS) : groupFrom;
     return { fields: await claimFields(trx, fieldIds, phase, today), from, until };
   });
 }

@@ -14,6 +14,8 @@ import { startTestServer, type TestServer } from '../../../../test/support/test-
 import { claimHistoryStep } from './history-queue';
 
 const NOW = '2026-06-15T09:00:00Z';
+/** Its history takes two older steps. */
+const LONG_SEASON = { crop: 'alfalfa', sowingDate: '2025-03-01' };
 
 let server: TestServer;
 beforeAll(async () => {
@@ -80,13 +82,13 @@ describe('the depth of a history', () => {
       '2026-05-02',
       '2026-05-01',
       '2026-04-30',
-      '2025-11-03',
-      '2025-11-02',
-      '2025-11-01',
+      '2025-06-06',
+      '2025-06-05',
+      '2025-06-04',
     ];
     for (const day of days) addPass(server, day);
 
-    const field = await createWatchedField(server);
+    const field = await createWatchedField(server, LONG_SEASON);
     await server.settle();
 
     expect(await field.listSceneDays()).toEqual(days);
@@ -113,8 +115,17 @@ describe('the cost of a history', () => {
     expect(await countAssetRequestsForWaitingFields(3)).toBe(requestCountForOne);
   });
 
+  it('is two searches for the 12 months of a single field', async () => {
+    const searchCount = await countImageryRequests(server, /search/, async () => {
+      await createWatchedField(server);
+      await server.settle();
+    });
+
+    expect(searchCount).toBe(2);
+  });
+
   describe('once the daily budget is spent', () => {
-    const DAYS = ['2026-06-11', '2026-01-20', '2025-08-20'];
+    const DAYS = ['2026-06-11', '2026-01-20', '2025-04-20'];
     let firstField: Awaited<ReturnType<typeof createWatchedField>>;
 
     beforeEach(async () => {
@@ -122,7 +133,7 @@ describe('the cost of a history', () => {
         .spyOn(server.services.settings, 'IMAGERY_HISTORY_GB_PER_DAY', 'get')
         .mockReturnValue(1e-9);
       for (const day of DAYS) addPass(server, day);
-      firstField = await createWatchedField(server);
+      firstField = await createWatchedField(server, LONG_SEASON);
       await server.settle();
       return () => budget.mockRestore();
     });
