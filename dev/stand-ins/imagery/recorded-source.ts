@@ -23,6 +23,8 @@ const siteSchema = z.object({
 });
 
 const ASSET_NAMES = Object.keys(ASSETS) as AssetName[];
+/** Larger than a block, so that a block's response takes one read. */
+const READ_CHUNK_BYTES = 4 * 1024 * 1024;
 
 async function readTileGrid(path: string, epsg: number): Promise<TileGrid> {
   const file = await fromFile(path);
@@ -38,7 +40,8 @@ async function readTileGrid(path: string, epsg: number): Promise<TileGrid> {
 function openFile(path: string): AssetFile {
   return {
     byteLength: statSync(path).size,
-    readRange: (firstByte, lastByte) => createReadStream(path, { start: firstByte, end: lastByte }),
+    readRange: (firstByte, lastByte) =>
+      createReadStream(path, { start: firstByte, end: lastByte, highWaterMark: READ_CHUNK_BYTES }),
   };
 }
 
