@@ -8,7 +8,7 @@ const TEST_FILES = ['**/*.{test,spec}.{ts,tsx}', '**/test/**'];
 const UNTYPED_FILES = [...TEST_FILES, '**/*.{js,cjs,mjs}', '*.config.ts'];
 
 export default defineConfig(
-  globalIgnores(['**/dist', '**/.expo', 'test-results', 'server/src/db/tables.ts']),
+  globalIgnores(['**/dist', '**/.expo', '**/.data', 'test-results', 'server/src/db/tables.ts']),
   {
     files: REACT_FILES,
     extends: [expoConfig],
