@@ -7,7 +7,7 @@ import { getDatabaseName, readDatabaseUrl } from './database/database-url';
 import { prepareDatabase } from './database/prepare-database';
 import { readOptions } from './options';
 import { addSamples } from './samples/add-samples';
-import { startStack } from './stack';
+import { type Stack, startStack } from './stack';
 import { StartupError } from './startup-error';
 
 async function runDevelopmentStack(): Promise<void> {
@@ -22,29 +22,33 @@ async function runDevelopmentStack(): Promise<void> {
     ...source,
     environment: { LOG_LEVEL: 'warn', ...source.environment },
     databaseUrl,
-    port: options.PORT,
     now: options.now,
     onMessage: ({ channel, to, text }) => console.log(`[${channel} to ${to}] ${text}`),
     writeLogLine: (line) => process.stderr.write(line),
   });
   await addSamples(stack.services);
   const controls = await startControlServer(stack, options.PORT + 1);
-  const backOffice = await startBackOfficeHost({ apiUrl: stack.apiUrl });
+  // Last, so that a 200 from /health means that the samples and the controls are ready too.
+  const apiUrl = await stack.listen(options.PORT);
   console.log(`Database     ${getDatabaseName(databaseUrl)} (${source.name} data)`);
-  console.log(`API          ${stack.apiUrl}`);
+  console.log(`API          ${apiUrl}`);
   console.log(`Controls     ${controls.url}`);
-  console.log(`Back office  ${backOffice.url}`);
-  await printAdminInvitation(stack.services, backOffice.url);
 
-  const app = options['api-only']
-    ? undefined
-    : await startBrowserApp({ apiUrl: stack.apiUrl, controlUrl: controls.url });
-  if (app)
-    console.log(`App          ${app.url} (blank for a minute while the first bundle builds)`);
+  const clients = options['api-only'] ? [] : await startClients(stack, apiUrl, controls.url);
   console.log('Sign-in codes appear here. Ctrl-C stops everything.');
 
   await stopSignal;
-  await Promise.all([app?.stop(), backOffice.stop(), controls.stop(), stack.stop()]);
+  await Promise.all([...clients, controls, stack].map((server) => server.stop()));
+}
+
+async function startClients({ services }: Stack, apiUrl: string, controlUrl: string) {
+  const backOffice = await startBackOfficeHost({ apiUrl });
+  console.log(`Back office  ${backOffice.url}`);
+  await printAdminInvitation(services, backOffice.url);
+
+  const app = await startBrowserApp({ apiUrl, controlUrl });
+  console.log(`App          ${app.url} (blank for a minute while the first bundle builds)`);
+  return [backOffice, app];
 }
 
 function describeError(error: unknown): unknown {

@@ -26,8 +26,6 @@ export const DEVELOPMENT_KEYS: Environment = {
 interface StackOptions extends StandInData {
   /** A migrated database. */
   databaseUrl: string;
-  /** 0 lets the system choose. */
-  port: number;
   /** Starts the clock here, and switches job schedules off. */
   now?: string;
   /** Server settings that override the stand-ins' addresses and the defaults. */
@@ -40,7 +38,7 @@ interface StackOptions extends StandInData {
 
 export type Stack = Awaited<ReturnType<typeof startStack>>;
 
-/** Starts the stand-ins, the API and the worker in this process. */
+/** Starts the stand-ins and the worker in this process. The API takes requests after `listen`. */
 export async function startStack(options: StackOptions) {
   const clock = createAdjustableClock(options.now);
   const messages: CaughtMessage[] = [];
@@ -60,11 +58,11 @@ export async function startStack(options: StackOptions) {
 
   const api = await createApi(services);
   if (options.backOfficeDirectory) await serveBackOffice(api, options.backOfficeDirectory);
-  const apiUrl = await api.listen({ host: settings.HOST, port: options.port });
   const runner = await startWorker(services, options.now ? omitSchedules : undefined);
 
   return {
-    apiUrl,
+    /** Resolves to the API's URL. Port 0 lets the system choose. */
+    listen: (port: number) => api.listen({ host: settings.HOST, port }),
     clock,
     services,
     standIns,

@@ -49,7 +49,6 @@ export async function startTestServer(options: TestServerOptions = {}) {
   const logLines: string[] = [];
   const stack = await startStack({
     databaseUrl: database.url,
-    port: 0,
     now,
     environment: { FILE_STORE_DIRECTORY: fileDirectory, ...environment },
     backOfficeDirectory,
@@ -61,10 +60,11 @@ export async function startTestServer(options: TestServerOptions = {}) {
     },
   });
   const controls = await startControlServer(stack, 0);
+  const apiUrl = await stack.listen(0);
   let producerCount = 0;
 
   function createClient(token?: string) {
-    const clientOptions = { baseUrl: stack.apiUrl, fetch, token, timeoutMs: REQUEST_TIMEOUT_MS };
+    const clientOptions = { baseUrl: apiUrl, fetch, token, timeoutMs: REQUEST_TIMEOUT_MS };
     return createApiClient(producerRoutes, clientOptions);
   }
 
@@ -102,7 +102,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
     path: string,
     input: { token?: string; body?: unknown } = {},
   ) {
-    return fetch(stack.apiUrl + path, {
+    return fetch(apiUrl + path, {
       method,
       headers: {
         ...(input.token && { authorization: `Bearer ${input.token}` }),
@@ -114,6 +114,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
 
   return {
     ...stack,
+    apiUrl,
     databaseUrl: database.url,
     controlUrl: controls.url,
     scriptedImagery,
