@@ -5,7 +5,6 @@ import { statusMoveSchema } from '@farm/core/loans/staff-schemas';
 import { dailySeriesSchema } from '@farm/core/weather/daily-weather';
 import { searchApplications } from '@farm/server/features/loans/application-queue';
 import { moveApplication } from '@farm/server/features/staff/application-handlers';
-import { deleteStoredWeather } from '@farm/server/features/weather/weather-store';
 import { allowEmptyBodies } from '@farm/server/http/empty-body';
 import { sendProblem } from '@farm/server/http/send-problem';
 import Fastify from 'fastify';
@@ -14,6 +13,7 @@ import { z } from 'zod';
 
 import { runScheduledJob, waitForIdleQueue } from '../job-controls';
 import type { Stack } from '../stack';
+import { deleteStoredWeather } from '../stored-weather';
 
 const CONTROL_PAGE = new URL('control-page.html', import.meta.url);
 const DONE = { done: true };

@@ -1,3 +1,4 @@
+import { DAY_MS } from '@farm/core/calendar/durations';
 import { Logger as WorkerLogger, parseCronItems, run, type Task } from 'graphile-worker';
 import type { Logger } from 'pino';
 
@@ -25,7 +26,7 @@ const QUEUE_CONNECTION_COUNT = Object.keys(CONCURRENCY).length + 3;
 const SCHEDULED_JOB_PRIORITY = -1;
 
 // A schedule that fell due within this period while no worker ran is caught up, once.
-const SCHEDULE_BACKFILL_MS = 24 * 60 * 60_000;
+const SCHEDULE_BACKFILL_MS = DAY_MS;
 
 export interface JobRunner {
   /** Resolves when the running jobs have finished. */

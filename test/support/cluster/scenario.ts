@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
 import { addDays } from '@farm/core/calendar/calendar-date';
-import { deleteStoredWeather } from '@farm/server/features/weather/weather-store';
 import { enqueueJob } from '@farm/server/jobs/enqueue-job';
 import { range } from 'es-toolkit';
 
 import { waitForIdleQueue } from '../../../dev/job-controls';
 import type { ScriptedScene } from '../../../dev/stand-ins/imagery/scripted-source';
+import { deleteStoredWeather } from '../../../dev/stored-weather';
 import { addTestPhoto, createTestActivity } from '../test-activities';
 import { saveTestDraft } from '../test-applications';
 import { createTestCampaign } from '../test-campaigns';

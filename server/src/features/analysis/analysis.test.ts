@@ -1,11 +1,11 @@
 import { afterAll, beforeEach, describe, expect, onTestFinished, test } from 'vitest';
 
+import { deleteStoredWeather } from '../../../../dev/stored-weather';
 import { createTestActivity } from '../../../../test/support/test-activities';
 import { createRectangle, createTestField } from '../../../../test/support/test-fields';
 import { startTestServer } from '../../../../test/support/test-server';
 import { readFields } from '../fields/field-store';
 import { loadTopsoils } from '../soil/soil-store';
-import { deleteStoredWeather } from '../weather/weather-store';
 import { assessSoilMoisture } from './soil-moisture';
 
 const CLAY_LOAM = { sand: 32, silt: 35, clay: 33, phh2o: [7.2, 7.3, 7.5], wv0033: 35, wv1500: 20 };

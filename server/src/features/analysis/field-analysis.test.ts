@@ -1,9 +1,9 @@
 import { afterAll, beforeEach, describe, expect, test } from 'vitest';
 
+import { deleteStoredWeather } from '../../../../dev/stored-weather';
 import { isReferenceDataMissing, readReferenceJson } from '../../../../test/support/reference-data';
 import { createRectangle, createTestField } from '../../../../test/support/test-fields';
 import { startTestServer } from '../../../../test/support/test-server';
-import { deleteStoredWeather } from '../weather/weather-store';
 
 const LAST_THREE_DAYS = ['2026-06-12', '2026-06-13', '2026-06-14'];
 

@@ -2,10 +2,10 @@ import { gzipSync } from 'node:zlib';
 
 import { afterAll, beforeEach, describe, expect, test } from 'vitest';
 
+import { deleteStoredWeather } from '../../../../dev/stored-weather';
 import { createTestActivity } from '../../../../test/support/test-activities';
 import { createRectangle, createTestField } from '../../../../test/support/test-fields';
 import { startTestServer } from '../../../../test/support/test-server';
-import { deleteStoredWeather } from '../weather/weather-store';
 
 const server = await startTestServer();
 const { weather, soil } = server.standIns;

@@ -2,6 +2,7 @@ import { unzipSync } from 'fflate';
 import { sql } from 'kysely';
 import { afterAll, beforeEach, describe, expect, test } from 'vitest';
 
+import { deleteStoredWeather } from '../../../../dev/stored-weather';
 import { createTestActivity } from '../../../../test/support/test-activities';
 import {
   listTestApplications,
@@ -13,7 +14,6 @@ import { createTestField } from '../../../../test/support/test-fields';
 import { addPassesWithDrop } from '../../../../test/support/test-scenes';
 import { startTestServer, type TestProducer } from '../../../../test/support/test-server';
 import { signInStaff } from '../../../../test/support/test-staff';
-import { deleteStoredWeather } from '../weather/weather-store';
 
 const NOTE = 'Against the corn borer';
 

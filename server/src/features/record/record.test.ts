@@ -1,10 +1,10 @@
 import { afterAll, beforeEach, expect, test } from 'vitest';
 
+import { deleteStoredWeather } from '../../../../dev/stored-weather';
 import { createTestActivity } from '../../../../test/support/test-activities';
 import { addPass, CLOUD_CLASS, resetImagery } from '../../../../test/support/test-scenes';
 import { startTestServer } from '../../../../test/support/test-server';
 import { createFieldWithZone, createSettledField } from '../../../../test/support/test-zones';
-import { deleteStoredWeather } from '../weather/weather-store';
 
 const server = await startTestServer();
 const { weather } = server.standIns;

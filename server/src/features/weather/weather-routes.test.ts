@@ -2,8 +2,8 @@ import { HOUR_MS } from '@farm/core/calendar/durations';
 import { sql } from 'kysely';
 import { afterAll, beforeEach, describe, expect, test } from 'vitest';
 
+import { deleteStoredWeather } from '../../../../dev/stored-weather';
 import { startTestServer, type TestProducer } from '../../../../test/support/test-server';
-import { deleteStoredWeather } from './weather-store';
 
 const POSITION = { lat: 39.1, lon: 33.4 };
 const FOUR_HOURS_MS = 4 * HOUR_MS;

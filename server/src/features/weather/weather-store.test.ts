@@ -2,10 +2,11 @@ import { HOUR_MS } from '@farm/core/calendar/durations';
 import { sql } from 'kysely';
 import { afterAll, beforeEach, describe, expect, test } from 'vitest';
 
+import { deleteStoredWeather } from '../../../../dev/stored-weather';
 import { createTestField } from '../../../../test/support/test-fields';
 import { startTestServer } from '../../../../test/support/test-server';
 import { resolveWeatherLocations } from './weather-locations';
-import { deleteStoredWeather, loadWeather } from './weather-store';
+import { loadWeather } from './weather-store';
 
 const NOW = '2026-06-15T09:00:00Z';
 const KONYA = { latitude: 37.61234, longitude: 32.81789 };

@@ -3,7 +3,6 @@ import type { Coordinates } from '@farm/core/geometry/polygon';
 import type { DailyWeather } from '@farm/core/weather/daily-weather';
 import { memoize } from 'es-toolkit';
 
-import type { Database } from '../../db/database';
 import type { BankClock } from '../../services';
 import { listDueRanges } from './freshness';
 import { refreshWeather, type WeatherServices } from './refresh-weather';
@@ -58,11 +57,6 @@ export async function loadWeather(
     const days = listDays(start, end).map((date) => mergeSources(date, {}));
     return { days, fetchedAt: null, isStale: true };
   });
-}
-
-/** Keeps the locations, whose elevations do not change. */
-export async function deleteStoredWeather(db: Database): Promise<void> {
-  await db.deleteFrom('weatherDays').execute();
 }
 
 async function loadStoredDays(

@@ -1,5 +1,6 @@
 import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
 
+import { deleteStoredWeather } from '../../../../dev/stored-weather';
 import { createTestActivity } from '../../../../test/support/test-activities';
 import { addPass, resetImagery } from '../../../../test/support/test-scenes';
 import { startTestServer, type TestServer } from '../../../../test/support/test-server';
@@ -9,7 +10,6 @@ import {
   LOSS_PATCH,
 } from '../../../../test/support/test-zones';
 import { enqueueJob } from '../../jobs/enqueue-job';
-import { deleteStoredWeather } from '../weather/weather-store';
 
 /** Shallow roots: eight dry weeks use about twice the 30 mm or so that are readily available. */
 const IRRIGATED_POTATO = { crop: 'potato', irrigated: true };
