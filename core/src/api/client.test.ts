@@ -11,6 +11,12 @@ const routes = {
     access: 'producer',
     response: { kind: 'empty', status: 204 },
   },
+  getImage: {
+    method: 'GET',
+    path: '/image',
+    access: 'producer',
+    response: { kind: 'file', contentType: 'image/png' },
+  },
   listItems: {
     method: 'GET',
     path: '/items',
@@ -56,4 +62,20 @@ test('a page carries the cursor of its Link header', async () => {
   const headers = { link: '</items?limit=1&cursor=abc>; rel="next"' };
   const client = createClient(async () => Response.json(['first'], { headers }));
   expect(await client.listItems()).toEqual({ items: ['first'], nextCursor: 'abc' });
+});
+
+test('a file shorter than its Content-Length is a ConnectionError', async () => {
+  const headers = { 'content-type': 'image/png', 'content-length': '3' };
+  const client = createClient(async () => new Response(Uint8Array.of(1, 2), { headers }));
+  await expect(client.getImage()).rejects.toBeInstanceOf(ConnectionError);
+});
+
+test('a decompressed file may be shorter than its Content-Length', async () => {
+  const headers = {
+    'content-type': 'image/png',
+    'content-length': '22',
+    'content-encoding': 'gzip',
+  };
+  const client = createClient(async () => new Response(Uint8Array.of(1, 2), { headers }));
+  expect(await client.getImage()).toEqual(Uint8Array.of(1, 2));
 });

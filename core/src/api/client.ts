@@ -118,5 +118,11 @@ async function readFile(response: Response, expectedType: string): Promise<Uint8
   if (!contentType.startsWith(expectedType)) {
     throw new Error(`Expected content type ${expectedType}, received "${contentType}"`);
   }
-  return new Uint8Array(await response.arrayBuffer());
+  const bytes = new Uint8Array(await response.arrayBuffer());
+  // On Android, Expo's fetch resolves with the partial body after a disconnect or an abort.
+  const contentLength = Number(response.headers.get('content-length'));
+  if (!response.headers.has('content-encoding') && bytes.length < contentLength) {
+    throw new Error(`Expected ${contentLength} bytes, received ${bytes.length}`);
+  }
+  return bytes;
 }
