@@ -22,6 +22,14 @@ test.each([
   expect(await api.getProfile()).toEqual({ ...profile, ...body });
 });
 
+test('a region is stored in its bundled spelling', async () => {
+  const { api } = await server.signUp();
+
+  await api.updateProfile({ body: { region: 'KONYA/CUMRA' } });
+
+  expect(await api.getProfile()).toMatchObject({ region: 'Çumra, Konya' });
+});
+
 test('a region outside the bundled list is refused', async () => {
   const { api } = await server.signUp();
 
