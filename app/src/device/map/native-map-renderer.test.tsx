@@ -76,6 +76,16 @@ test('the camera jumps to a viewport that the app sets', () => {
   expect(mockJumpTo).toHaveBeenLastCalledWith(movedViewport);
 });
 
+test('a jump made before the style has loaded is repeated after it', () => {
+  render(<NativeMapRenderer {...props} />);
+  screen.rerender(<NativeMapRenderer {...props} viewport={movedViewport} />);
+  mockJumpTo.mockClear();
+
+  emitEvent('Map', 'didFinishLoadingStyle', {});
+
+  expect(mockJumpTo.mock.calls).toEqual([[movedViewport]]);
+});
+
 test('the camera does not jump to a viewport that it reported', () => {
   render(<NativeMapRenderer {...props} />);
 

@@ -35,10 +35,12 @@ export function NativeMapRenderer(props: MapRendererProps) {
   const { center, zoom, isReported } = viewport;
   const [longitude, latitude] = center;
   const [initialViewState] = useState({ center, zoom });
+  const [isStyleLoaded, setIsStyleLoaded] = useState(false);
 
+  // Android ignores a jump until the style has loaded, so the jump is repeated then.
   useEffect(() => {
     if (!isReported) cameraRef.current?.jumpTo({ center: [longitude, latitude], zoom });
-  }, [longitude, latitude, zoom, isReported]);
+  }, [longitude, latitude, zoom, isReported, isStyleLoaded]);
 
   function trackInteraction({ nativeEvent }: NativeSyntheticEvent<ViewStateChangeEvent>) {
     if (nativeEvent.userInteraction) hasInteractedRef.current = true;
@@ -68,6 +70,7 @@ export function NativeMapRenderer(props: MapRendererProps) {
       touchRotate={false}
       touchPitch={false}
       doubleTapZoom={!onPress}
+      onDidFinishLoadingStyle={() => setIsStyleLoaded(true)}
       onRegionWillChange={trackInteraction}
       onRegionDidChange={reportViewport}
       onPress={(event) => onPress?.(event.nativeEvent.lngLat)}
