@@ -18,6 +18,7 @@ jest.mock('expo-localization', () => ({
 }));
 jest.mock('expo-secure-store', () => ({
   AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'thisDeviceOnly',
+  getItemAsync: jest.fn(),
   setItemAsync: jest.fn(),
 }));
 
@@ -72,4 +73,10 @@ test('a secret is stored for this device only', async () => {
   expect(SecureStore.setItemAsync).toHaveBeenCalledWith('session', 'value', {
     keychainAccessible: 'thisDeviceOnly',
   });
+});
+
+test('a secret that cannot be decrypted is read as missing', async () => {
+  jest.mocked(SecureStore.getItemAsync).mockRejectedValue(new Error('Could not decrypt the value'));
+
+  expect(await deviceSecrets.read('session')).toBeNull();
 });

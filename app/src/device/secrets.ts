@@ -6,7 +6,8 @@ import type { Secrets } from '../services/secrets';
 const options = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
 export const deviceSecrets: Secrets = {
-  read: (key) => SecureStore.getItemAsync(key, options),
+  // Android's Keystore can fail to decrypt a value. A rejection would crash every launch.
+  read: (key) => SecureStore.getItemAsync(key, options).catch(() => null),
   write: (key, value) => SecureStore.setItemAsync(key, value, options),
   delete: (key) => SecureStore.deleteItemAsync(key, options),
 };
