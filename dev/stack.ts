@@ -57,7 +57,8 @@ export async function startStack(options: StackOptions) {
   const services = createServices(settings, clock, log, THREAD_URL);
 
   const api = await createApi(services);
-  if (options.backOfficeDirectory) await serveBackOffice(api, options.backOfficeDirectory);
+  if (options.backOfficeDirectory)
+    await serveBackOffice(api, options.backOfficeDirectory, settings);
   const runner = await startWorker(services, options.now ? omitSchedules : undefined);
 
   return {

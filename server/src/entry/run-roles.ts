@@ -24,7 +24,7 @@ interface RunningRole {
 export async function startApiRole(services: Services, registry: Registry): Promise<RunningRole> {
   const api = await createApi(services);
   recordRequestDurations(api, registry);
-  await serveBackOffice(api, BACK_OFFICE_DIRECTORY);
+  await serveBackOffice(api, BACK_OFFICE_DIRECTORY, services.settings);
   await api.listen({ host: services.settings.HOST, port: services.settings.PORT });
   return { stop: () => drainServer(api) };
 }

@@ -3,20 +3,16 @@ import { randomUUID } from 'node:crypto';
 import { MAX_JSON_BYTES } from '@farm/core/api/route';
 import { MINUTE_MS } from '@farm/core/calendar/durations';
 import compress from '@fastify/compress';
-import helmet from '@fastify/helmet';
 import swagger from '@fastify/swagger';
 import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
-import {
-  jsonSchemaTransform,
-  serializerCompiler,
-  validatorCompiler,
-} from 'fastify-type-provider-zod';
+import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
 
 import type { Settings } from '../settings';
 import { API_HEADERS } from './api-headers';
-import { type BaseMapSettings, createContentSecurityPolicy } from './content-security-policy';
+import { compileSerializer } from './compile-serializer';
 import { allowEmptyBodies } from './empty-body';
 import { ProblemError } from './problem-error';
+import { RequestLogController } from './request-log';
 import { sendProblem } from './send-problem';
 
 const REQUEST_TIMEOUT_MS = 5 * MINUTE_MS;
@@ -24,10 +20,11 @@ const REQUEST_TIMEOUT_MS = 5 * MINUTE_MS;
 /** A Fastify server with validation, limits, headers and errors set up, and no routes yet. */
 export async function createHttpServer(
   log: FastifyBaseLogger,
-  settings: Pick<Settings, 'TRUSTED_PROXIES'> & BaseMapSettings,
+  settings: Pick<Settings, 'TRUSTED_PROXIES'>,
 ): Promise<FastifyInstance> {
   const server = Fastify({
     loggerInstance: log,
+    logController: new RequestLogController(),
     trustProxy: settings.TRUSTED_PROXIES.length > 0 && settings.TRUSTED_PROXIES,
     bodyLimit: MAX_JSON_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
@@ -36,7 +33,7 @@ export async function createHttpServer(
   });
   server.decorateRequest('caller');
   server.setValidatorCompiler(validatorCompiler);
-  server.setSerializerCompiler(serializerCompiler);
+  server.setSerializerCompiler(compileSerializer);
   server.setErrorHandler(sendProblem);
   allowEmptyBodies(server);
   server.setNotFoundHandler((request) => {
@@ -47,10 +44,6 @@ export async function createHttpServer(
     done();
   });
 
-  await server.register(helmet, {
-    global: false,
-    contentSecurityPolicy: createContentSecurityPolicy(settings),
-  });
   await server.register(compress, { encodings: ['gzip'], globalDecompression: false });
   await server.register(swagger, {
     openapi: {

@@ -19,12 +19,11 @@ beforeAll(async () => {
   await mkdir(join(directory, 'dist'));
   await writeFile(join(directory, 'dist/index.html'), INDEX_HTML);
   await writeFile(join(directory, 'package.json'), '{}');
-  server = await createHttpServer(pino({ level: 'silent' }), {
-    TRUSTED_PROXIES: [],
+  server = await createHttpServer(pino({ level: 'silent' }), { TRUSTED_PROXIES: [] });
+  await serveBackOffice(server, join(directory, 'dist'), {
     MAP_STYLE_URL: 'https://maps.bank.example/style.json?key=abc',
     MAP_TILE_ORIGINS: ['https://tiles.bank.example'],
   });
-  await serveBackOffice(server, join(directory, 'dist'));
 });
 afterAll(async () => {
   await server.close();
