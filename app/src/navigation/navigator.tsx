@@ -43,8 +43,12 @@ import { Tabs } from './tabs';
 
 const Stack = createNativeStackNavigator<StackParams>();
 
-// Every screen draws its own header, through `Screen`.
-const screenOptions = { headerShown: false };
+const screenOptions = {
+  // Every screen draws its own header, through `Screen`.
+  headerShown: false,
+  // On by default from iOS 26, where a drag on a chart or a map's vertex would close the screen.
+  fullScreenGestureEnabled: false,
+};
 
 export function Navigator({ ref }: { ref?: Ref<NavigationContainerRef<StackParams>> }) {
   const { session } = useSession();

@@ -1,4 +1,5 @@
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { ScreenStackItem } from 'react-native-screens';
 
 import { profile } from '../../test/api-responses';
 import { renderApp } from '../../test/render-app';
@@ -46,7 +47,13 @@ test('an account with no name is asked for one', async () => {
   expect(await screen.findByText('What should we call you?')).toBeOnTheScreen();
 });
 
-test('a screen that throws gives way to a message', async () => {
+test('the back gesture starts only at the edge of the screen', async () => {
+  await renderApp();
+
+  expect(screen.UNSAFE_getByType(ScreenStackItem).props.fullScreenSwipeEnabled).toBe(false);
+});
+
+test('a screen that throws is replaced by an error message', async () => {
   const consoleError = jest.spyOn(console, 'error').mockImplementation(() => undefined);
   const navigation = await renderApp({ responses: { '/me': { ...profile, phone: 5 } } });
 
