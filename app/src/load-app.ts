@@ -18,6 +18,6 @@ export async function loadApp(services: Services) {
     openDatabase(services.database).catch(() => null),
     loadFonts(),
   ]);
-  const getOwnerData = database && (await trackOwnerData(database, sessionStore));
+  const getOwnerData = database && (await trackOwnerData(database, sessionStore, services.files));
   return { services, i18n, sessionStore, getOwnerData };
 }

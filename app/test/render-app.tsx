@@ -16,11 +16,11 @@ import { createMemorySecrets } from './memory-secrets';
 interface AppOptions {
   isSignedIn?: boolean;
   /**
-   * Laid over `apiResponses`. A path with no body fails like an unreachable server. A function
+   * Overrides `apiResponses`. A path with no body fails like an unreachable server. A function
    * receives the request's options and returns the `Response`.
    */
   responses?: Record<string, unknown>;
-  /** Laid over the in-memory services. */
+  /** Overrides the in-memory services. */
   services?: Partial<Services>;
 }
 
@@ -41,7 +41,7 @@ export async function renderApp({ isSignedIn = true, responses, services }: AppO
       pickFiles: async () => ({ status: 'canceled' }),
       shareFile: async () => undefined,
       shareDownload: async () => undefined,
-      deleteSharedFiles: () => undefined,
+      deleteCachedFiles: () => undefined,
     },
     ids: { createId: () => '00000000-0000-4000-8000-0000000000ff' },
     locale: { getLanguageCodes: () => ['en'] },

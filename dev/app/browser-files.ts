@@ -33,7 +33,7 @@ export const browserFiles: Files = {
   },
 
   // The page keeps no copy of a download.
-  deleteSharedFiles: () => undefined,
+  deleteCachedFiles: () => undefined,
 };
 
 function openFileInput(): Promise<File[]> {

@@ -45,13 +45,25 @@ test('a download is written to disk and then shared', async () => {
   expect(await readSharedFile()).toBe('mock:https://api.example.org/me/export');
 });
 
-test('deleting the shared files removes the cached copy', async () => {
+test('deleting the cached files removes the copy of a shared file', async () => {
   await deviceFiles.shareFile(file);
 
-  deviceFiles.deleteSharedFiles();
+  deviceFiles.deleteCachedFiles();
 
   expect(new File('file:///mock/cache/shared/history.csv').exists).toBe(false);
 });
+
+test.each(['ImagePicker', 'ImageManipulator'])(
+  "deleting the cached files removes %s's copy of a photo",
+  (directoryName) => {
+    const photo = new File(Paths.cache, directoryName, 'photo.jpg');
+    photo.create({ intermediates: true });
+
+    deviceFiles.deleteCachedFiles();
+
+    expect(photo.exists).toBe(false);
+  },
+);
 
 describe('picking files', () => {
   /** Makes the picker return a cached copy of three bytes, with no reported size. */

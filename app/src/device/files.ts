@@ -6,7 +6,9 @@ import { shareAsync } from 'expo-sharing';
 import type { Files } from '../services/files';
 
 // The receiving app may read a file after the sheet closes, so sharing does not delete it.
-const getSharedDirectory = () => new Directory(Paths.cache, 'shared');
+const SHARED_DIRECTORY_NAME = 'shared';
+/** Where expo-image-picker and expo-image-manipulator leave a copy of each photo. */
+const PHOTO_DIRECTORY_NAMES = ['ImagePicker', 'ImageManipulator'];
 
 export const deviceFiles: Files = {
   async pickFiles(maxByteCount) {
@@ -44,14 +46,16 @@ export const deviceFiles: Files = {
     await shareAsync(file.uri, { mimeType: mediaType });
   },
 
-  deleteSharedFiles() {
-    const directory = getSharedDirectory();
-    if (directory.exists) directory.delete();
+  deleteCachedFiles() {
+    for (const name of [SHARED_DIRECTORY_NAME, ...PHOTO_DIRECTORY_NAMES]) {
+      const directory = new Directory(Paths.cache, name);
+      if (directory.exists) directory.delete();
+    }
   },
 };
 
 function createSharedFile(name: string): File {
-  const file = new File(getSharedDirectory(), name);
+  const file = new File(Paths.cache, SHARED_DIRECTORY_NAME, name);
   file.create({ intermediates: true, overwrite: true });
   return file;
 }

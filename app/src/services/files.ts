@@ -26,6 +26,6 @@ export interface Files {
   shareFile: (file: SharedFile) => Promise<void>;
   /** Streams `url` to disk, and then offers that file in the share sheet. */
   shareDownload: (download: Download) => Promise<void>;
-  /** Deletes the app's own copies of the files that it has shared. */
-  deleteSharedFiles: () => void;
+  /** Deletes the app's own copies of shared files and picked photos. */
+  deleteCachedFiles: () => void;
 }

@@ -35,7 +35,9 @@ export async function launchApp(apiUrl: string, device: Device) {
     executeBatch: guardCall(device.database.executeBatch),
   };
   const sessionStore = await loadSessionStore(device.secrets);
-  const getOwnerData = await trackOwnerData(database, sessionStore);
+  const getOwnerData = await trackOwnerData(database, sessionStore, {
+    deleteCachedFiles: () => undefined,
+  });
 
   return {
     sessionStore,

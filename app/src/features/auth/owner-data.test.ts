@@ -1,4 +1,4 @@
-import { describe, expect, test } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import { z } from 'zod';
 
 import { profile } from '../../../test/api-responses';
@@ -11,12 +11,18 @@ import { loadSessionStore, type SessionStore } from './session-store';
 async function signInAndStoreData() {
   const database = await openTestDatabase();
   const sessionStore = await loadSessionStore(createMemorySecrets());
-  const getOwnerData = await trackOwnerData(database, sessionStore);
+  const files = { deleteCachedFiles: vi.fn() };
+  const getOwnerData = await trackOwnerData(database, sessionStore, files);
   await sessionStore.startSession({ token: 'first', profile });
-  getOwnerData().cache.queryClient.setQueryData(['profile'], profile);
   await createDraftStore(getOwnerData().store).write('activity', { note: 'Urea' });
-  return { database, sessionStore, getOwnerData };
+  return { database, files, sessionStore, getOwnerData };
 }
+
+test('a sign-in stores its profile for an offline restart', async () => {
+  const { getOwnerData } = await signInAndStoreData();
+
+  expect(await getOwnerData().cache.listEntries()).toMatchObject([{ queryKey: ['profile'] }]);
+});
 
 describe.each([
   ['a sign-out', (store: SessionStore) => store.endSession()],
@@ -28,6 +34,14 @@ describe.each([
     await endSession(sessionStore);
 
     expect(await database.execute('select * from cached_queries')).toEqual([]);
+  });
+
+  test('deletes the cached files', async () => {
+    const { files, sessionStore } = await signInAndStoreData();
+
+    await endSession(sessionStore);
+
+    await vi.waitFor(() => expect(files.deleteCachedFiles).toHaveBeenCalledOnce());
   });
 
   test("keeps the drafts for their owner's next sign-in", async () => {
@@ -42,9 +56,9 @@ describe.each([
 });
 
 test('a start with no session deletes the cache that an interrupted sign-out left', async () => {
-  const { database } = await signInAndStoreData();
+  const { database, files } = await signInAndStoreData();
 
-  await trackOwnerData(database, await loadSessionStore(createMemorySecrets()));
+  await trackOwnerData(database, await loadSessionStore(createMemorySecrets()), files);
 
   expect(await database.execute('select * from cached_queries')).toEqual([]);
 });

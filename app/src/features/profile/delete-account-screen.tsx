@@ -6,7 +6,6 @@ import { useApi } from '../../api/api-context';
 import { useErrorText } from '../../i18n/use-error-text';
 import type { ScreenProps } from '../../navigation/routes';
 import { deleteUnsentWork, useOwnerStore } from '../../offline/owner-store';
-import { useServices } from '../../services/services';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { ConfirmDialog } from '../../ui/confirm-dialog';
@@ -76,16 +75,14 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
 function useDeleteAccount() {
   const api = useApi();
   const ownerStore = useOwnerStore();
-  const { files } = useServices();
   const { endSession } = useSession();
 
   return async () => {
     await api.deleteAccount();
     try {
       await deleteUnsentWork(ownerStore);
-      files.deleteSharedFiles();
     } finally {
-      // This also deletes the cache.
+      // This also deletes the cached queries and files.
       await endSession('accountDeleted');
     }
   };

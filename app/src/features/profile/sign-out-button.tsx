@@ -2,7 +2,6 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useServices } from '../../services/services';
 import { Button } from '../../ui/button';
 import { ConfirmDialog } from '../../ui/confirm-dialog';
 import { useErrorToast } from '../../ui/toast';
@@ -12,16 +11,9 @@ import { useUnsentRecordCount } from './use-unsent-record-count';
 export function SignOutButton({ kind }: { kind?: 'text' }) {
   const { t } = useTranslation();
   const { endSession } = useSession();
-  const { files } = useServices();
   const unsentCount = useUnsentRecordCount();
   const [isConfirming, setIsConfirming] = useState(false);
-  const signOut = useMutation({
-    mutationFn: async () => {
-      await endSession();
-      files.deleteSharedFiles();
-    },
-    onError: useErrorToast(),
-  });
+  const signOut = useMutation({ mutationFn: () => endSession(), onError: useErrorToast() });
 
   return (
     <>

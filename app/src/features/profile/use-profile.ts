@@ -4,24 +4,17 @@ import type { z } from 'zod';
 
 import { useApi } from '../../api/api-context';
 import { useOfflineCache } from '../../offline/offline-cache';
-import { useSession } from '../auth/session-provider';
-
-const queryKey = ['profile'];
+import { PROFILE_KEY } from '../auth/owner-data';
 
 export function useProfile() {
   const api = useApi();
-  const { session } = useSession();
-  return useQuery({
-    queryKey,
-    queryFn: () => api.getProfile(),
-    initialData: session?.initialProfile,
-  });
+  return useQuery({ queryKey: PROFILE_KEY, queryFn: () => api.getProfile() });
 }
 
-/** Returns a function that stores the profile which a write has answered with. */
+/** Returns a function that stores the profile from a write's response. */
 export function useStoreProfile() {
   const cache = useOfflineCache();
-  return (profile: Profile) => cache.updateData(queryKey, () => profile, profile);
+  return (profile: Profile) => cache.updateData(PROFILE_KEY, () => profile, profile);
 }
 
 export function useUpdateProfile() {
