@@ -1,5 +1,6 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
 
 import { Button } from './button';
@@ -30,6 +31,12 @@ export function ConfirmDialog({
   onCancel,
 }: ConfirmDialogProps) {
   const { t } = useTranslation();
+
+  useEffect(() => {
+    // Paper's dialog does not avoid the keyboard, which would cover its buttons.
+    if (isVisible) Keyboard.dismiss();
+  }, [isVisible]);
+
   return (
     <Portal>
       <Dialog

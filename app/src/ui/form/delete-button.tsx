@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 
 import { ConfirmDialog } from '../confirm-dialog';
 import { IconButton } from '../icon-button';
@@ -27,11 +26,6 @@ export function DeleteButton({
   const showErrorToast = useErrorToast();
   const [isConfirming, setIsConfirming] = useState(false);
 
-  function openDialog() {
-    Keyboard.dismiss();
-    setIsConfirming(true);
-  }
-
   function reportError(error: unknown) {
     setIsConfirming(false);
     showErrorToast(error);
@@ -39,7 +33,12 @@ export function DeleteButton({
 
   return (
     <>
-      <IconButton icon="trash-can-outline" color="onFrame" label={label} onPress={openDialog} />
+      <IconButton
+        icon="trash-can-outline"
+        color="onFrame"
+        label={label}
+        onPress={() => setIsConfirming(true)}
+      />
       <ConfirmDialog
         isVisible={isConfirming}
         title={dialogTitle}
