@@ -33,3 +33,11 @@ export const apiResponses: Record<string, unknown> = {
   '/score/events': [],
   '/score/open': { points: 1, tier: 'bronze', benefits: [] },
 };
+
+export function respondEmpty() {
+  return new Response(null, { status: 204 });
+}
+
+export function respondWithProblem(status: number, code: string) {
+  return new Response(JSON.stringify({ title: code, detail: code, status, code }), { status });
+}

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { profile } from '../../../test/api-responses';
+import { profile, respondWithProblem } from '../../../test/api-responses';
 import { createMemorySecrets } from '../../../test/memory-secrets';
 import { createSessionApi } from './session-api';
 import { loadSessionStore } from './session-store';
@@ -14,7 +14,7 @@ async function createSignedInApi(fetch: () => Promise<Response>) {
 }
 
 function createProblemFetch(status: number, code: string) {
-  return async () => Response.json({ title: code, status, code, detail: code }, { status });
+  return async () => respondWithProblem(status, code);
 }
 
 test('a 401 ends the session and deletes its token', async () => {

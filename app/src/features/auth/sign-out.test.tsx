@@ -1,15 +1,9 @@
 import { onlineManager } from '@tanstack/react-query';
 import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
+import { respondEmpty, respondWithProblem } from '../../../test/api-responses';
 import { createMemorySecrets } from '../../../test/memory-secrets';
 import { renderApp } from '../../../test/render-app';
-
-const respondEmpty = () => new Response(null, { status: 204 });
-
-function respondUnauthenticated() {
-  const problem = { title: 'Unauthorized', detail: 'Ended', status: 401, code: 'unauthenticated' };
-  return new Response(JSON.stringify(problem), { status: 401 });
-}
 
 test('an offline sign-out is sent when the connection returns', async () => {
   const responses: Record<string, unknown> = {};
@@ -30,7 +24,7 @@ test('an offline sign-out is sent when the connection returns', async () => {
 
 test.each([
   [204, respondEmpty],
-  [401, respondUnauthenticated],
+  [401, () => respondWithProblem(401, 'unauthenticated')],
 ])('a stored sign-out is sent at launch, and deleted after a %i', async (_status, respond) => {
   const secrets = createMemorySecrets({ signedOutTokens: '["token"]' });
 

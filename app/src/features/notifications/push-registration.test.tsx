@@ -1,6 +1,6 @@
 import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
-import { profile } from '../../../test/api-responses';
+import { profile, respondEmpty } from '../../../test/api-responses';
 import { createFakePush } from '../../../test/fake-push';
 import { renderApp } from '../../../test/render-app';
 
@@ -15,7 +15,7 @@ beforeEach(async () => {
     '/notifications/push-token': ({ headers, body }) => {
       const authorization = new Headers(headers).get('authorization');
       registrations.push({ authorization, token: JSON.parse(body).token });
-      return new Response(null, { status: 204 });
+      return respondEmpty();
     },
   };
   push = createFakePush();

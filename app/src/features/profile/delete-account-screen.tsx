@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useApi } from '../../api/api-context';
+import { useIsOnline } from '../../api/use-is-online';
 import { useErrorText } from '../../i18n/use-error-text';
 import type { ScreenProps } from '../../navigation/routes';
 import { deleteUnsentWork, useOwnerStore } from '../../offline/owner-store';
@@ -21,6 +22,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
   const { describeError } = useErrorText();
   const { requireRecentSignIn, reauthenticationDialog } = useRecentSignIn();
   const deleteAccount = useDeleteAccount();
+  const isOnline = useIsOnline();
   const [isConfirming, setIsConfirming] = useState(false);
   const deletion = useMutation({
     mutationFn: () => requireRecentSignIn().then(deleteAccount),
@@ -34,6 +36,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
         kind="danger"
         icon="trash-can-outline"
         label={t('profile.deletion.title')}
+        isDisabled={!isOnline}
         onPress={() => setIsConfirming(true)}
       />
     </>

@@ -2,6 +2,7 @@ import { ApiError } from '@farm/core/api/client-errors';
 import { useKeepAwake } from 'expo-keep-awake';
 import { useTranslation } from 'react-i18next';
 
+import { useIsOnline } from '../../api/use-is-online';
 import { useErrorText } from '../../i18n/use-error-text';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
@@ -23,6 +24,7 @@ export function DownloadDataScreen() {
   const { requireRecentSignIn, reauthenticationDialog } = useRecentSignIn();
   const { download, byteCount } = useAccountExport(requireRecentSignIn);
   const unsentCount = useUnsentRecordCount();
+  const isOnline = useIsOnline();
   const errorText =
     download.error instanceof ApiError
       ? describeError(download.error)
@@ -37,6 +39,7 @@ export function DownloadDataScreen() {
         icon="download"
         label={t('profile.download.start')}
         isLoading={download.isPending}
+        isDisabled={!isOnline}
         onPress={download.mutate}
       />
     </>

@@ -1,15 +1,10 @@
+import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { profile } from '../../../test/api-responses';
+import { profile, respondEmpty, respondWithProblem } from '../../../test/api-responses';
 import { createMemoryDatabase } from '../../../test/memory-database';
 import { renderApp } from '../../../test/render-app';
 import { openDatabase } from '../../offline/open-database';
-
-const respondEmpty = () => new Response(null, { status: 204 });
-
-function respondWithProblem(status: number, code: string) {
-  return new Response(JSON.stringify({ title: code, detail: code, status, code }), { status });
-}
 
 /** The signed-in owner and another one each have a draft and an unsent write. */
 async function renderWithUnsentWork(responses = {}) {
@@ -89,4 +84,20 @@ test('closing the reauthentication dialog keeps what was typed in the form', asy
 
   await screen.findByText('For your security, sign in again first.');
   expect(screen.getByLabelText('New password')).toHaveDisplayValue('first password');
+});
+
+describe('offline', () => {
+  beforeEach(() => onlineManager.setOnline(false));
+  afterEach(() => act(async () => onlineManager.setOnline(true)));
+
+  test.each([
+    ['DownloadData', 'Download'],
+    ['DeleteAccount', 'Delete my account'],
+  ])('%s disables "%s"', async (routeName, name) => {
+    const navigation = await renderApp();
+
+    await act(async () => navigation.navigate(routeName));
+
+    expect(await screen.findByRole('button', { name })).toBeDisabled();
+  });
 });
