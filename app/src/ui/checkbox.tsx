@@ -1,9 +1,9 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Icon } from './icon';
 import { Text } from './text';
 import { CORNER_RADIUS, spacing, useColors } from './theme';
-import { Touchable } from './touchable';
+import { TouchableRow } from './touchable-row';
 
 interface CheckboxProps {
   label: string;
@@ -16,33 +16,23 @@ interface CheckboxProps {
 export function Checkbox({ label, description, isChecked, onChange }: CheckboxProps) {
   const colors = useColors();
   return (
-    <Touchable
+    <TouchableRow
       role="checkbox"
       aria-checked={isChecked}
       onPress={() => onChange(!isChecked)}
+      leading={<Icon name={isChecked ? 'checkbox-marked' : 'checkbox-blank-outline'} size={28} />}
       style={[styles.row, { backgroundColor: colors.surface, borderColor: colors.outline }]}
     >
-      <Icon name={isChecked ? 'checkbox-marked' : 'checkbox-blank-outline'} size={28} />
-      <View style={styles.text}>
-        <Text variant="label">{label}</Text>
-        {description !== undefined && (
-          <Text variant="caption" color="mutedText">
-            {description}
-          </Text>
-        )}
-      </View>
-    </Touchable>
+      <Text variant="label">{label}</Text>
+      {description !== undefined && (
+        <Text variant="caption" color="mutedText">
+          {description}
+        </Text>
+      )}
+    </TouchableRow>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    padding: spacing.md,
-    borderWidth: 1,
-    borderRadius: CORNER_RADIUS,
-  },
-  text: { flex: 1 },
+  row: { padding: spacing.md, borderWidth: 1, borderRadius: CORNER_RADIUS },
 });

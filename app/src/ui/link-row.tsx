@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { type ColorName, spacing, useColors } from './theme';
-import { Touchable } from './touchable';
+import { TouchableRow } from './touchable-row';
 
 export interface RowIcon {
   name: IconName;
@@ -24,31 +24,25 @@ interface LinkRowProps {
 export function LinkRow({ icon, title, detail, footer, onPress }: LinkRowProps) {
   const colors = useColors();
   return (
-    <Touchable
+    <TouchableRow
       role="link"
       onPress={() => onPress()}
+      leading={<Icon {...icon} size={28} />}
+      trailing={<Icon name="chevron-right" color="mutedText" />}
       style={[styles.row, { backgroundColor: colors.surface, borderColor: colors.divider }]}
     >
-      <Icon {...icon} size={28} />
-      <View style={styles.text}>
-        <Text variant="label">{title}</Text>
-        <Text color="mutedText">{detail}</Text>
-        {footer}
-      </View>
-      <Icon name="chevron-right" color="mutedText" />
-    </Touchable>
+      <Text variant="label">{title}</Text>
+      <Text color="mutedText">{detail}</Text>
+      {footer}
+    </TouchableRow>
   );
 }
 
 const styles = StyleSheet.create({
   row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
     paddingLeft: spacing.lg,
     paddingRight: spacing.sm,
     paddingVertical: spacing.sm,
     borderBottomWidth: 1,
   },
-  text: { flex: 1 },
 });

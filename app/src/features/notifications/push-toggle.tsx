@@ -1,12 +1,12 @@
 import type { NotificationKind } from '@farm/core/notifications/schemas';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Icon } from '../../ui/icon';
 import { Text } from '../../ui/text';
 import { spacing, useColors } from '../../ui/theme';
 import { useErrorToast } from '../../ui/toast';
-import { Touchable } from '../../ui/touchable';
+import { TouchableRow } from '../../ui/touchable-row';
 import { useSetPushToggle } from './push-queries';
 
 interface PushToggleProps {
@@ -28,35 +28,28 @@ export function PushToggle({ kind, isOn, requestPermission }: PushToggleProps) {
   }
 
   return (
-    <Touchable
+    <TouchableRow
       role="switch"
       aria-checked={isChecked}
       onPress={() => void togglePush().catch(showErrorToast)}
+      // The whole row is the control, so a native switch would be a second one nested in it.
+      trailing={
+        <Icon
+          name={isChecked ? 'toggle-switch' : 'toggle-switch-off-outline'}
+          color={isChecked ? 'text' : 'outline'}
+          size={52}
+        />
+      }
       style={[styles.row, { borderColor: colors.divider }]}
     >
-      <View style={styles.text}>
-        <Text variant="label">{t(`notifications.kinds.${kind}.name`)}</Text>
-        <Text variant="caption" color="mutedText">
-          {t(`notifications.kinds.${kind}.description`)}
-        </Text>
-      </View>
-      {/* The whole row is the control, so a native switch would be a second one nested in it. */}
-      <Icon
-        name={isChecked ? 'toggle-switch' : 'toggle-switch-off-outline'}
-        color={isChecked ? 'text' : 'outline'}
-        size={52}
-      />
-    </Touchable>
+      <Text variant="label">{t(`notifications.kinds.${kind}.name`)}</Text>
+      <Text variant="caption" color="mutedText">
+        {t(`notifications.kinds.${kind}.description`)}
+      </Text>
+    </TouchableRow>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingTop: spacing.md,
-    borderTopWidth: 1,
-  },
-  text: { flex: 1 },
+  row: { paddingTop: spacing.md, borderTopWidth: 1 },
 });

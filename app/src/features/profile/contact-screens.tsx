@@ -8,14 +8,13 @@ import { FormScreen } from '../../ui/form/form-screen';
 import { useForm } from '../../ui/form/use-form';
 import { ScrollContent } from '../../ui/scroll-content';
 import { Text } from '../../ui/text';
-import { useToast } from '../../ui/toast';
 import { CodeField } from '../auth/code-field';
 import { ContactField } from '../auth/contact-field';
 import { formatContact } from '../auth/format-contact';
 import { ResendCodeButton } from '../auth/resend-code-button';
 import { useRecentSignIn } from '../auth/use-recent-sign-in';
 import { useRequestCode } from '../auth/use-request-code';
-import { useStoreProfile } from './use-profile';
+import { useCredentialChange } from './use-credential-change';
 
 export function ChangeContactScreen({ navigation, route }: ScreenProps<'ChangeContact'>) {
   const { currentContact } = route.params;
@@ -60,21 +59,15 @@ export function ChangeContactScreen({ navigation, route }: ScreenProps<'ChangeCo
 export function VerifyContactScreen({ navigation, route }: ScreenProps<'VerifyContact'>) {
   const { contact } = route.params;
   const { t } = useTranslation();
-  const { requireRecentSignIn, reauthenticationDialog } = useRecentSignIn();
   const api = useApi();
-  const storeProfile = useStoreProfile();
-  const showToast = useToast();
+  const { changeCredential, reauthenticationDialog } = useCredentialChange(
+    t('profile.contact.changed'),
+  );
   const form = useForm({
     schema: codeProofSchema,
     initialValues: { code: '' },
-    submit: async ({ code }) => {
-      await requireRecentSignIn();
-      await storeProfile(await api.changeContact({ body: { contact, code } }));
-    },
-    onSuccess: () => {
-      showToast(t('profile.contact.changed'));
-      navigation.popToTop();
-    },
+    submit: ({ code }) => changeCredential(() => api.changeContact({ body: { contact, code } })),
+    onSuccess: () => navigation.popToTop(),
   });
 
   return (
