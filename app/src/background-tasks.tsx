@@ -8,7 +8,7 @@ import { useFieldPrefetch } from './features/overview/use-field-prefetch';
 import { useScorePrefetch } from './features/score/score-queries';
 import { useDailyOpen } from './features/score/use-daily-open';
 
-/** Work that goes on behind every screen. */
+/** Runs the prefetches and syncs that belong to no screen. */
 export function BackgroundTasks() {
   useSignOutSync();
   return useSession().session && <SignedInTasks />;

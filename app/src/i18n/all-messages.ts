@@ -1,7 +1,7 @@
 import type { ProblemCode } from '@farm/core/api/problem';
 import { cropNames } from '@farm/core/crops/crop-names';
-
 import type { Message, Translations } from '@farm/core/text/message-tree';
+
 import { activityMessages } from './messages/activities';
 import { analysisMessages } from './messages/analysis';
 import { authMessages } from './messages/auth';

@@ -1,9 +1,9 @@
 import { DEFAULT_LANGUAGE, type Language, languageSchema } from '@farm/core/text/language';
+import { selectTranslations } from '@farm/core/text/message-tree';
 import { createInstance, type i18n as I18n } from 'i18next';
 
 import type { Services } from '../services/services';
 import { allMessages } from './all-messages';
-import { selectTranslations } from '@farm/core/text/message-tree';
 
 /** Starts in the language chosen on this phone, or else in the device's first supported one. */
 export async function createI18n({

@@ -16,7 +16,7 @@ export interface MapShape {
   id?: string;
   geometry: Point | LineString | Polygon | MultiPolygon;
   color: string;
-  /** Drawn around the line or point, so that it stands out on any ground. */
+  /** Drawn around the line or point, so that it stands out on any background. */
   casingColor: string;
   /** Defaults to 0. */
   fillOpacity?: number;

@@ -13,7 +13,7 @@ interface StateMessageProps {
   action?: ReactNode;
 }
 
-/** Stands in the place of content that is empty or unavailable. */
+/** Replaces content that is empty or unavailable. */
 export function StateMessage({ icon, title, message, action }: StateMessageProps) {
   return (
     <View style={styles.container}>

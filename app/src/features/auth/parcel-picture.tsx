@@ -1,3 +1,4 @@
+import { ZONE_COLOR } from '@farm/core/look/palette';
 import { View } from 'react-native';
 import Svg, { Circle, Polygon } from 'react-native-svg';
 
@@ -45,7 +46,7 @@ export function ParcelPicture() {
         />
         <Polygon
           points="168,104 182,104 182,96 196,96 196,82 210,82 210,74 226,74 226,90 232,90 232,110 208,110 208,118 168,118"
-          fill="#E5001F"
+          fill={ZONE_COLOR}
           stroke="#FFFFFF"
           strokeWidth={2}
         />

@@ -39,7 +39,7 @@ export async function openOutbox({ ownerStore, ids, senders, onWritesSent }: Out
       const send = senders[write.kind];
       if (!send) throw new Error(`No sender for write kind "${write.kind}"`);
       await send(write, await store.readBytes(write.id));
-      // A closed cache has not stored the reply, so the next session repeats the write.
+      // A destroyed cache has not stored the response, so the next session repeats the write.
       if (!isRunning()) return;
       await store.deleteWrite(write.id);
       hasSentWrites = true;
@@ -91,7 +91,7 @@ export async function openOutbox({ ownerStore, ids, senders, onWritesSent }: Out
   };
 }
 
-/** Calls `onTrigger` on reconnect, on foreground and on a timer. Returns the function that undoes it. */
+/** Calls `onTrigger` on reconnect, on foreground and on a timer. Returns the function that unsubscribes. */
 function addTriggers(onTrigger: () => void) {
   const triggerIfActive = (isActive: boolean) => {
     if (isActive) onTrigger();

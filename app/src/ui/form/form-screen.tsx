@@ -16,7 +16,7 @@ interface FormProps<Values extends FormikValues> {
   subtitle?: string;
   /** Icon buttons at the end of the header. */
   actions?: ReactNode;
-  /** Lets the screen close with no question, as when its record is being deleted. */
+  /** Lets the screen close with no confirmation dialog, as when its record is being deleted. */
   canDiscard?: boolean;
   /** Usually a `ScrollContent` that holds the inputs. */
   children: ReactNode;

@@ -13,7 +13,7 @@ interface FormOptions<Values, Parsed, Result> {
   initialValues: Values;
   /** Gets the schema's output and the values as typed. A rejection is shown on the form. */
   submit: (parsed: Parsed, values: Values) => Promise<Result>;
-  /** Runs once the form counts as saved, so it can navigate away with no question asked. */
+  /** Runs once the form counts as saved, so it can navigate away with no confirmation dialog. */
   onSuccess?: (result: Result) => void;
   /** `submit` needs no connection, as when it writes to the outbox. */
   worksOffline?: boolean;
