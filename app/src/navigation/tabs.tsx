@@ -15,10 +15,9 @@ import { FieldListScreen } from '../features/overview/field-list-screen';
 import { ProfileScreen } from '../features/profile/profile-screen';
 import { ScoreScreen } from '../features/score/score-screen';
 import { Icon, type IconName } from '../ui/icon';
-import { typography, useColors } from '../ui/theme';
+import { BOTTOM_TABS_HEIGHT, typography, useColors } from '../ui/theme';
 import type { TabParams } from './routes';
 
-const TAB_BAR_HEIGHT = 64;
 const MAX_BADGE_COUNT = 99;
 
 const Tab = createBottomTabNavigator<TabParams>();
@@ -48,7 +47,7 @@ export function Tabs() {
         tabBarLabelStyle: styles.label,
         tabBarItemStyle: styles.item,
         tabBarStyle: {
-          height: TAB_BAR_HEIGHT + insets.bottom,
+          height: BOTTOM_TABS_HEIGHT + insets.bottom,
           backgroundColor: colors.frame,
           borderTopWidth: 0,
         },

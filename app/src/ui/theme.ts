@@ -13,6 +13,7 @@ export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const;
 export const CORNER_RADIUS = 4;
 export const MIN_TARGET_SIZE = 48;
 export const MAIN_CONTROL_HEIGHT = 56;
+export const BOTTOM_TABS_HEIGHT = 64;
 
 export type ColorName = keyof Palette;
 

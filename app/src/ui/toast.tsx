@@ -4,7 +4,8 @@ import { Portal, Snackbar } from 'react-native-paper';
 
 import { useErrorText } from '../i18n/use-error-text';
 import { createRequiredContext } from './required-context';
-import { CORNER_RADIUS, MAIN_CONTROL_HEIGHT, spacing } from './theme';
+import { BOTTOM_TABS_HEIGHT, CORNER_RADIUS, MAIN_CONTROL_HEIGHT, spacing } from './theme';
+import { useAnnouncement } from './use-announcement';
 
 const TOAST_DURATION_MS = 4000;
 
@@ -26,6 +27,7 @@ export function ToastProvider({ children }: PropsWithChildren) {
     Keyboard.dismiss();
     setMessage(newMessage);
   }, []);
+  useAnnouncement(message);
 
   return (
     <ToastContext value={showToast}>
@@ -34,9 +36,11 @@ export function ToastProvider({ children }: PropsWithChildren) {
         <Portal key={message}>
           <Snackbar
             visible
+            // Android would otherwise announce the message twice.
+            accessibilityLiveRegion="none"
             duration={TOAST_DURATION_MS}
             onDismiss={() => setMessage(undefined)}
-            wrapperStyle={styles.aboveFooter}
+            wrapperStyle={styles.wrapper}
             style={styles.toast}
           >
             {message}
@@ -48,6 +52,7 @@ export function ToastProvider({ children }: PropsWithChildren) {
 }
 
 const styles = StyleSheet.create({
-  aboveFooter: { bottom: MAIN_CONTROL_HEIGHT + spacing.xl },
+  // Above a tab's floating button, and so above a footer of two buttons too.
+  wrapper: { bottom: BOTTOM_TABS_HEIGHT + spacing.lg + MAIN_CONTROL_HEIGHT },
   toast: { marginHorizontal: spacing.lg, borderRadius: CORNER_RADIUS },
 });
