@@ -31,12 +31,13 @@ export function buildDailyOptions<Data extends object>(dailyQuery: DailyQuery<Da
 export function useDailyQuery<Data extends object>(dailyQuery: DailyQuery<Data>, isEnabled = true) {
   const query = useQuery({ ...buildDailyOptions(dailyQuery), enabled: isEnabled });
 
-  const { refetch } = query;
+  const { refetch, dataUpdatedAt } = query;
   const { version } = dailyQuery;
   const fetchedVersion = query.data?.version ?? version;
+  // Runs after every fetch, because `refetch` may join a request made for an earlier version.
   useEffect(() => {
     if (isEnabled && fetchedVersion !== version) void refetch({ cancelRefetch: false });
-  }, [isEnabled, fetchedVersion, version, refetch]);
+  }, [isEnabled, fetchedVersion, version, dataUpdatedAt, refetch]);
 
   return query;
 }

@@ -3,6 +3,13 @@ import { fireEventAsync, screen } from '@testing-library/react-native';
 import { snapshot } from '../../../test/analysis-responses';
 import { field } from '../../../test/field-responses';
 import { renderApp } from '../../../test/render-app';
+import { respondSlowlyOnce } from '../../../test/slow-response';
+
+function buildOutlook(reason: string) {
+  const irrigation = { status: 'none', reason };
+  const fields = [{ fieldId: field.id, forecastIndex: null, irrigation }];
+  return { date: '2026-06-15', forecasts: [], fields };
+}
 
 async function openAnalysis(overrides: object, responses: object = {}) {
   await renderApp({
@@ -40,16 +47,30 @@ test('a total that covers no day is not shown as zero', async () => {
 });
 
 test('an irrigated field with no advice gives the reason', async () => {
-  const irrigation = { status: 'none', reason: 'rice' };
-  const fields = [{ fieldId: field.id, forecastIndex: null, irrigation }];
-
   await openAnalysis(
     {},
     {
       '/fields': [{ ...field, irrigated: true }],
-      '/outlook': { date: '2026-06-15', forecasts: [], fields },
+      '/outlook': buildOutlook('rice'),
     },
   );
 
   expect(await screen.findByText(/^There is no advice for rice/)).toBeOnTheScreen();
+});
+
+test('advice that was in flight when its field changed is fetched again', async () => {
+  const irrigatedField = { ...field, irrigated: true };
+  const responses = { '/fields': [irrigatedField], '/outlook': buildOutlook('rice') };
+  await renderApp({ responses });
+  await fireEventAsync.press(await screen.findByText(field.name));
+  await fireEventAsync.press(await screen.findByText('Analysis'));
+  await screen.findByText(/^There is no advice for rice/);
+  Object.assign(responses, {
+    '/fields': [{ ...irrigatedField, revision: 2 }],
+    '/outlook': respondSlowlyOnce(buildOutlook('rice'), buildOutlook('betweenSeasons')),
+  });
+
+  await fireEventAsync.press(screen.getByLabelText('Refresh'));
+
+  expect(await screen.findByText(/^No crop is growing now/)).toBeOnTheScreen();
 });

@@ -40,13 +40,14 @@ export function useFieldData<Data extends object>(
 ) {
   const query = useQuery(buildFieldDataOptions(useApi(), fieldQuery, field));
 
-  const { refetch } = query;
+  const { refetch, dataUpdatedAt } = query;
   const fetchedRevision = query.data?.revision;
+  // Runs after every fetch, because `refetch` may join a request made for an earlier revision.
   useEffect(() => {
     if (fetchedRevision !== undefined && fetchedRevision < field.revision) {
       void refetch({ cancelRefetch: false });
     }
-  }, [fetchedRevision, field.revision, refetch]);
+  }, [fetchedRevision, field.revision, dataUpdatedAt, refetch]);
 
   return query;
 }
