@@ -2,8 +2,10 @@ import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { field as baseField } from '../../../test/field-responses';
+import { bringToForeground } from '../../../test/foreground';
 import { createMemoryDatabase } from '../../../test/memory-database';
 import { renderApp } from '../../../test/render-app';
+import { respondSlowlyOnce } from '../../../test/slow-response';
 
 const field = { ...baseField, id: '00000000-0000-4000-8000-00000000000a' };
 
@@ -23,13 +25,12 @@ const activity = {
   syncState: 'synced',
 };
 
+const fieldPath = `/fields/${field.id}`;
+let responses: Record<string, unknown>;
+
 /** No write has a response, so every write stays in the outbox. */
 function startApp({ activities = [activity], services = {} } = {}) {
-  const responses = {
-    '/fields': [field],
-    [`/fields/${field.id}`]: field,
-    [`/fields/${field.id}/activities`]: activities,
-  };
+  responses = { '/fields': [field], [fieldPath]: field, [`${fieldPath}/activities`]: activities };
   return renderApp({ responses, services });
 }
 
@@ -68,6 +69,36 @@ test('deleting an edited activity closes its form and removes its row', async ()
   await pressControl('Delete');
 
   expect(await screen.findByText('No activities yet')).toBeOnTheScreen();
+});
+
+test('saving a form keeps a photo that another phone added while it was open', async () => {
+  const activityWithPhoto = { ...activity, photoId: 'photo-a' };
+  await openActivities();
+  await fireEventAsync.press(await screen.findByText(activity.note));
+  Object.assign(responses, {
+    [fieldPath]: { ...field, revision: 2 },
+    [`${fieldPath}/activities`]: [activityWithPhoto],
+    [`/activities/${activity.id}`]: activityWithPhoto,
+  });
+  await act(() => jest.advanceTimersByTimeAsync(60_000));
+  await bringToForeground();
+
+  await pressControl('Save');
+
+  expect(await screen.findByText(/^Synced/)).toHaveTextContent('Synced with its photo');
+});
+
+test('a list that was in flight when the revision went up is fetched again', async () => {
+  await openActivities({ activities: [] });
+  await screen.findByText('No activities yet');
+  Object.assign(responses, {
+    [fieldPath]: { ...field, revision: 2 },
+    [`${fieldPath}/activities`]: respondSlowlyOnce([], [activity]),
+  });
+
+  await pressControl('Refresh');
+
+  expect(await screen.findByText(activity.note)).toBeOnTheScreen();
 });
 
 test('the production history shows the yield a dekar', async () => {
@@ -118,6 +149,14 @@ describe('after a restart', () => {
     expect(await screen.findByLabelText('Photo of the activity')).toHaveProp('source', {
       uri: 'data:image/jpeg;base64,/9j/',
     });
+  });
+
+  test('a form that the user chose to keep editing comes back', async () => {
+    await pressControl('Back');
+    await pressControl('Keep editing');
+    await restartApp();
+
+    expect(await screen.findByDisplayValue('Aphids')).toBeOnTheScreen();
   });
 
   test.each([

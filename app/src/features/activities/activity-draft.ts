@@ -1,5 +1,5 @@
-import { useNavigation, useRoute } from '@react-navigation/native';
-import { useEffect, useEffectEvent } from 'react';
+import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { z } from 'zod';
 
 import type { ScreenProps } from '../../navigation/routes';
@@ -44,17 +44,7 @@ export function useActivityDraft({ values, dirty, setValues }: Form<ActivityForm
   return saveDraft;
 }
 
-/** Deletes the draft when the user leaves the screen. A kill or a forced sign-out keeps it. */
-export function useDraftCleanup() {
-  const navigation = useNavigation();
-  const drafts = useDraftStore();
-  useEffect(
-    () => navigation.addListener('beforeRemove', () => void drafts.delete(DRAFT_KEY)),
-    [navigation, drafts],
-  );
-}
-
-/** Reopens, over its field's activities, a form that the user never left. */
+/** Reopens a form that the user never closed. Call it in the stack's first screen. */
 export function useDraftRecovery() {
   const navigation = useNavigation();
   const drafts = useDraftStore();
@@ -71,4 +61,20 @@ export function useDraftRecovery() {
     });
   });
   useEffect(() => void reopenForm(), []);
+  useDraftCleanup();
+}
+
+/** Deletes the draft when its form closes. A killed process or a forced sign-out keeps it. */
+function useDraftCleanup() {
+  const drafts = useDraftStore();
+  // Not `beforeRemove`, which also fires when the user then chooses to keep editing.
+  const isFormOpen = useNavigationState(({ routes }) =>
+    routes.some(({ name }) => name === 'ActivityForm'),
+  );
+  const wasFormOpenRef = useRef(false);
+
+  useEffect(() => {
+    if (wasFormOpenRef.current && !isFormOpen) void drafts.delete(DRAFT_KEY);
+    wasFormOpenRef.current = isFormOpen;
+  }, [isFormOpen, drafts]);
 }

@@ -11,7 +11,6 @@ import { QueryView } from '../../ui/query-view';
 import { Screen } from '../../ui/screen';
 import { StateMessage } from '../../ui/state-message';
 import { useField } from '../fields/field-queries';
-import { useDraftCleanup } from './activity-draft';
 import { ActivityForm } from './activity-form';
 import { type ActivityFormValues, createBlankValues, toFormValues } from './form-values';
 import { useActivities } from './sync/use-activities';
@@ -23,8 +22,7 @@ export function ActivityFormScreen({ route }: ScreenProps<'ActivityForm'>) {
   const today = useToday();
   const fieldQuery = useField(fieldId);
   const [newId] = useState(useServices().ids.createId);
-  const field = useRetainedValue(fieldQuery.data);
-  useDraftCleanup();
+  const field = useFirstDefined(fieldQuery.data);
 
   if (activityId === undefined) {
     const blankValues = createBlankValues({ id: newId, fieldId, date: today });
@@ -50,7 +48,7 @@ function SavedActivityEditor({ field, activityId }: { field: Field; activityId: 
   const { t } = useTranslation();
   const language = useLanguage();
   const { query, activities } = useActivities(field);
-  const activity = useRetainedValue(activities.find(({ id }) => id === activityId));
+  const activity = useFirstDefined(activities.find(({ id }) => id === activityId));
 
   if (activity) {
     const initialValues = toFormValues(activity, language);
@@ -67,9 +65,9 @@ function SavedActivityEditor({ field, activityId }: { field: Field; activityId: 
   );
 }
 
-/** Keeps the form, and what was typed in it, when a refresh drops its record. */
-function useRetainedValue<Value>(value: Value | undefined): Value | undefined {
+/** The record as the form opened it. A refetch must neither close the form nor change its baseline. */
+function useFirstDefined<Value>(value: Value | undefined): Value | undefined {
   const [firstValue, setFirstValue] = useState(value);
   if (firstValue === undefined && value !== undefined) setFirstValue(value);
-  return value ?? firstValue;
+  return firstValue ?? value;
 }

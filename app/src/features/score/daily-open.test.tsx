@@ -1,7 +1,7 @@
-import { focusManager } from '@tanstack/react-query';
 import { act, screen } from '@testing-library/react-native';
 
 import { apiResponses } from '../../../test/api-responses';
+import { bringToForeground } from '../../../test/foreground';
 import { createMemoryDatabase } from '../../../test/memory-database';
 import { renderApp } from '../../../test/render-app';
 
@@ -14,20 +14,10 @@ async function launchApp() {
     ),
   };
   await renderApp({ services });
-  await runPendingWork();
+  await act(() => jest.advanceTimersByTimeAsync(100));
   const countReports = () =>
     services.fetch.mock.calls.filter(([url]) => url.endsWith('/score/open')).length;
   return { services, countReports };
-}
-
-function runPendingWork() {
-  return act(() => jest.advanceTimersByTimeAsync(100));
-}
-
-async function bringToForeground() {
-  focusManager.setFocused(false);
-  focusManager.setFocused(true);
-  await runPendingWork();
 }
 
 test('the daily open is reported once a day, also across a restart', async () => {
