@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { createPolygon } from '@farm/core/geometry/polygon';
+import { onlineManager } from '@tanstack/react-query';
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
 
 import { renderApp } from '../../../test/render-app';
@@ -19,16 +20,24 @@ function createParcels(length: number, areaHa: number) {
   });
 }
 
-async function chooseFiles(boundariesResponse: unknown, fileNames = ['parsel.json']) {
+async function chooseFiles(
+  boundariesResponse: unknown,
+  { fileNames = ['parsel.json'], earlierScreens = [] } = {},
+) {
   const files = fileNames.map((name) => ({ name, bytes: new Uint8Array(1) }));
   const navigation = await renderApp({
-    responses: { '/fields': [], '/boundaries': boundariesResponse },
+    responses: {
+      '/fields/batch': () => new Response('[]', { status: 201 }),
+      '/boundaries': boundariesResponse,
+    },
     services: {
       files: { pickFiles: () => Promise.resolve({ status: 'picked', files }) },
       ids: { createId: randomUUID },
     },
   });
-  await act(async () => navigation.navigate('BoundaryImport'));
+  for (const [name, params] of [...earlierScreens, ['BoundaryImport']]) {
+    await act(async () => navigation.navigate(name, params));
+  }
   await fireEventAsync.press(await screen.findByRole('button', { name: 'Choose file' }));
 }
 
@@ -45,7 +54,9 @@ test.each([
 test('the parcels of several files are listed together', async () => {
   const parcels = createParcels(2, 1);
 
-  await chooseFiles(() => new Response(JSON.stringify([parcels.pop()])), ['a.json', 'b.kml']);
+  await chooseFiles(() => new Response(JSON.stringify([parcels.pop()])), {
+    fileNames: ['a.json', 'b.kml'],
+  });
 
   expect(await screen.findByText('2 of 2 selected')).toBeOnTheScreen();
 });
@@ -59,4 +70,28 @@ test('a failed upload is retried without choosing the file again', async () => {
   await fireEventAsync.press(await screen.findByRole('button', { name: 'Try again' }));
 
   expect(await screen.findByText('1 of 1 selected')).toBeOnTheScreen();
+});
+
+test('an import that was started from the loan form returns to it', async () => {
+  const earlierScreens = [['LoanApplication', { campaignId: null }], ['FieldEditor']];
+  await chooseFiles(createParcels(1, 1), { earlierScreens });
+
+  await fireEventAsync.press(await screen.findByLabelText('Continue'));
+  await fireEventAsync.press(screen.getByLabelText('Crop'));
+  await fireEventAsync.press(screen.getByText('Wheat'));
+  await fireEventAsync.press(screen.getByLabelText('Save 1 field'));
+
+  expect(await screen.findByRole('heading', { name: 'Loan Application' })).toBeOnTheScreen();
+});
+
+describe('offline', () => {
+  afterEach(() => act(async () => onlineManager.setOnline(true)));
+
+  test('a file cannot be chosen', async () => {
+    const navigation = await renderApp();
+    await act(async () => navigation.navigate('BoundaryImport'));
+    await act(async () => onlineManager.setOnline(false));
+
+    expect(screen.getByRole('button', { name: 'Choose file' })).toBeDisabled();
+  });
 });

@@ -1,7 +1,8 @@
-import { ApiError } from '@farm/core/api/client-errors';
 import { useTranslation } from 'react-i18next';
 
+import { useIsOnline } from '../../api/use-is-online';
 import { useErrorText } from '../../i18n/use-error-text';
+import { findRefusalCode } from '../../offline/outbox/send-rules';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { Note } from '../../ui/note';
@@ -13,6 +14,7 @@ import type { ParcelLoader } from './use-parcel-loader';
 export function FileChoice({ picking, upload, currentFileName }: ParcelLoader) {
   const { t } = useTranslation();
   const { describeError } = useErrorText();
+  const isOnline = useIsOnline();
 
   function getErrorText() {
     if (picking.isError) return t('boundaries.file.openFailed');
@@ -24,7 +26,7 @@ export function FileChoice({ picking, upload, currentFileName }: ParcelLoader) {
   const footer = (
     <>
       {errorText !== null && <Banner tone="danger" message={errorText} />}
-      {upload.isError && isRetryable(upload.error) && (
+      {upload.isError && findRefusalCode(upload.error) === null && (
         <Button
           icon="refresh"
           label={t('ui.retry')}
@@ -35,6 +37,7 @@ export function FileChoice({ picking, upload, currentFileName }: ParcelLoader) {
         kind="main"
         label={t(upload.isPending ? 'boundaries.file.reading' : 'boundaries.file.choose')}
         isLoading={picking.isPending || upload.isPending}
+        isDisabled={!isOnline}
         onPress={picking.mutate}
       />
     </>
@@ -51,12 +54,5 @@ export function FileChoice({ picking, upload, currentFileName }: ParcelLoader) {
         <Note icon="information-outline" text={t('boundaries.file.formats')} />
       </ScrollContent>
     </Screen>
-  );
-}
-
-/** False when the server has rejected the file itself. */
-function isRetryable(error: Error): boolean {
-  return (
-    !(error instanceof ApiError) || error.problem.status === 429 || error.problem.status >= 500
   );
 }

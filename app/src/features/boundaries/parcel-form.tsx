@@ -1,10 +1,11 @@
 import { createFieldFormSchema, type Field } from '@farm/core/fields/schemas';
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useToday } from '../../api/use-today';
 import { useFormats } from '../../i18n/use-formats';
+import type { ScreenProps } from '../../navigation/routes';
 import { Banner } from '../../ui/banner';
 import { FormScreen } from '../../ui/form/form-screen';
 import { useForm } from '../../ui/form/use-form';
@@ -24,7 +25,7 @@ interface ParcelFormProps {
 export function ParcelForm({ parcels, ownedFields }: ParcelFormProps) {
   const { t } = useTranslation();
   const { formatHectares } = useFormats();
-  const navigation = useNavigation();
+  const navigation = useNavigation<ScreenProps<'BoundaryImport'>['navigation']>();
   const showToast = useToast();
   const addFields = useAddFields();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -50,7 +51,8 @@ export function ParcelForm({ parcels, ownedFields }: ParcelFormProps) {
     },
     onSuccess: (count) => {
       showToast(t('boundaries.saved', { count }));
-      navigation.dispatch(StackActions.popToTop());
+      const isOpenedFromEditor = navigation.getState().routes.at(-2)?.name === 'FieldEditor';
+      navigation.pop(isOpenedFromEditor ? 2 : 1);
     },
   });
 
@@ -87,7 +89,7 @@ export function ParcelForm({ parcels, ownedFields }: ParcelFormProps) {
           }
         />
       )}
-      <FieldDetailsSheet isOpen={isSheetOpen} onToggle={() => setIsSheetOpen(!isSheetOpen)}>
+      <FieldDetailsSheet isOpen={isSheetOpen} onOpenChange={setIsSheetOpen}>
         {count > 1 && <Text color="mutedText">{t('boundaries.sharedDetails')}</Text>}
       </FieldDetailsSheet>
     </FormScreen>

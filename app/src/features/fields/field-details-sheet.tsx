@@ -1,7 +1,8 @@
 import type { Crop } from '@farm/core/crops/crop';
-import type { ReactNode } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { type ReactNode, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { BackHandler, Pressable, StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
 import { DateField } from '../../ui/form/date-field';
@@ -18,7 +19,7 @@ interface SheetHeaderProps {
   /** Shown before the crop while the sheet is closed. */
   name?: string;
   isOpen: boolean;
-  onToggle: () => void;
+  onOpenChange: (isOpen: boolean) => void;
 }
 
 interface FieldDetailsSheetProps extends SheetHeaderProps {
@@ -27,22 +28,39 @@ interface FieldDetailsSheetProps extends SheetHeaderProps {
 }
 
 /** A row under the map that opens over it, so that the map and the inputs each get the screen. */
-export function FieldDetailsSheet({ name, isOpen, onToggle, children }: FieldDetailsSheetProps) {
+export function FieldDetailsSheet({
+  name,
+  isOpen,
+  onOpenChange,
+  children,
+}: FieldDetailsSheetProps) {
   const { backdrop, surface } = useTheme().colors;
+
+  // Android's back button closes the sheet, and not the screen behind it.
+  useFocusEffect(
+    useCallback(() => {
+      if (!isOpen) return;
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        onOpenChange(false);
+        return true;
+      });
+      return () => subscription.remove();
+    }, [isOpen, onOpenChange]),
+  );
   return (
     <>
       <View aria-hidden={isOpen}>
-        <SheetHeader name={name} isOpen={false} onToggle={onToggle} />
+        <SheetHeader name={name} isOpen={false} onOpenChange={onOpenChange} />
       </View>
       {isOpen && (
         <View style={StyleSheet.absoluteFill}>
           <Pressable
             accessible={false}
-            onPress={onToggle}
+            onPress={() => onOpenChange(false)}
             style={[styles.fill, { backgroundColor: backdrop }]}
           />
           <View style={[styles.sheet, { backgroundColor: surface }]}>
-            <SheetHeader isOpen onToggle={onToggle} />
+            <SheetHeader isOpen onOpenChange={onOpenChange} />
             <DetailInputs>{children}</DetailInputs>
           </View>
         </View>
@@ -51,7 +69,7 @@ export function FieldDetailsSheet({ name, isOpen, onToggle, children }: FieldDet
   );
 }
 
-function SheetHeader({ name, isOpen, onToggle }: SheetHeaderProps) {
+function SheetHeader({ name, isOpen, onOpenChange }: SheetHeaderProps) {
   const { t } = useTranslation();
   const colors = useColors();
   const crop = useFormField<Crop | null>('crop').value;
@@ -61,7 +79,7 @@ function SheetHeader({ name, isOpen, onToggle }: SheetHeaderProps) {
     <Touchable
       aria-label={t('fields.details.title')}
       aria-expanded={isOpen}
-      onPress={onToggle}
+      onPress={() => onOpenChange(!isOpen)}
       style={[styles.header, { backgroundColor: colors.surface, borderColor: colors.divider }]}
     >
       <Text variant="panelTitle">{t('fields.details.title')}</Text>

@@ -32,7 +32,7 @@ export function FieldForm({ field }: { field?: Field }) {
       irrigated: field?.irrigated ?? false,
       polygon: field?.polygon ?? EMPTY_BOUNDARY,
     },
-    submit: useSaveField(field?.id),
+    submit: useSaveField(field),
     onSuccess: () => {
       showToast(t('fields.saved'));
       navigation.goBack();
@@ -80,11 +80,7 @@ export function FieldForm({ field }: { field?: Field }) {
       canDiscard={deletion.isPending || deletion.isSuccess}
     >
       <BoundaryMap field={field} problem={isUnfinished ? null : problem} isCovered={isSheetOpen} />
-      <FieldDetailsSheet
-        name={form.values.name}
-        isOpen={isSheetOpen}
-        onToggle={() => setIsSheetOpen(!isSheetOpen)}
-      >
+      <FieldDetailsSheet name={form.values.name} isOpen={isSheetOpen} onOpenChange={setIsSheetOpen}>
         <TextField name="name" label={t('fields.details.name')} returnKeyType="done" />
       </FieldDetailsSheet>
     </FormScreen>

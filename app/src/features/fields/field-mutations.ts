@@ -1,6 +1,7 @@
 import { ApiError } from '@farm/core/api/client-errors';
 import { type IdentifiedField, splitFieldBatch } from '@farm/core/fields/field-batch';
-import type { Field, NewField, NewSeason } from '@farm/core/fields/schemas';
+import type { Field, FieldUpdate, NewField, NewSeason } from '@farm/core/fields/schemas';
+import { isSamePolygon } from '@farm/core/geometry/polygon';
 import type { FieldOverview } from '@farm/core/overview/schemas';
 import { type QueryClient, useMutation, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
@@ -10,20 +11,32 @@ import { useServices } from '../../services/services';
 import { refreshScore } from '../score/score-queries';
 import { FIELD_LIST_KEY, getFieldKey } from './field-queries';
 
-/** Returns a function that updates the field `fieldId`, or adds a field when it is undefined. */
-export function useSaveField(fieldId: string | undefined) {
+/** Returns a function that updates `field`, or adds a field when it is undefined. */
+export function useSaveField(field: Field | undefined) {
   const api = useApi();
   const queryClient = useQueryClient();
   // Every attempt sends the same id, so a retry after a lost response adds no second field.
   const [newFieldId] = useState(useServices().ids.createId);
+  const [original] = useState(field);
 
-  return async function saveField(body: NewField) {
-    const saved =
-      fieldId === undefined
-        ? await api.createField({ body: { ...body, id: newFieldId } })
-        : await api.updateField({ params: { id: fieldId }, body });
+  return async function saveField(input: NewField) {
+    const saved = original
+      ? await api.updateField({ params: { id: original.id }, body: pickChanges(original, input) })
+      : await api.createField({ body: { ...input, id: newFieldId } });
     cacheSavedField(queryClient, saved);
-    if (fieldId === undefined) void refreshScore(queryClient);
+    if (!original) void refreshScore(queryClient);
+  };
+}
+
+/** `original` may be a stale copy, whose untouched values must not undo another phone's edits. */
+function pickChanges(original: Field, input: NewField): FieldUpdate {
+  const { name, crop, sowingDate, irrigated, polygon } = input;
+  return {
+    ...(name !== original.name && { name }),
+    ...(crop !== original.crop && { crop }),
+    ...(sowingDate !== original.sowingDate && { sowingDate }),
+    ...(irrigated !== original.irrigated && { irrigated }),
+    ...(!isSamePolygon(polygon, original.polygon) && { polygon }),
   };
 }
 
@@ -52,7 +65,7 @@ export function useStartSeason(fieldId: string) {
 }
 
 function cacheSavedField(queryClient: QueryClient, saved: Field) {
-  // The refetch may fail, and an editor opened on the old values would save them back.
+  // The refetch below may fail.
   const applySaved = (field: FieldOverview) =>
     field.id === saved.id ? { ...field, ...saved } : field;
   const fieldKey = getFieldKey(saved.id);
