@@ -4,7 +4,7 @@ import type { LoanApplication } from '@farm/core/loans/schemas';
 import { useMutation } from '@tanstack/react-query';
 
 import { useApi } from '../../api/api-context';
-import { useOfflineCache } from '../../offline/offline-cache';
+import { type OfflineCache, useOfflineCache } from '../../offline/offline-cache';
 import { refreshScore } from '../score/score-queries';
 import { APPLICATIONS_KEY } from './application-queries';
 
@@ -23,10 +23,12 @@ export function useSaveDraft(id: string) {
 
 export function useSubmitApplication(id: string) {
   const api = useApi();
+  const cache = useOfflineCache();
   return useApplicationWrite(async (body: ApplicationInput) => {
     let outcome: WriteResult['outcome'] = 'submitted';
     try {
-      await api.saveApplication({ params: { id }, body });
+      // Cached now, because the draft stays on the server if the submission fails.
+      await cacheApplication(cache, await api.saveApplication({ params: { id }, body }));
     } catch (error) {
       // The retry of a submission whose response was lost. Repeating it returns the application.
       const isRetry = error instanceof ApiError && error.problem.code === 'applicationNotDraft';
@@ -46,15 +48,14 @@ export function useWithdrawDraft() {
 }
 
 function useApplicationWrite<Input>(write: (input: Input) => Promise<WriteResult>) {
-  const { queryClient, updateData } = useOfflineCache();
+  const cache = useOfflineCache();
+  const { queryClient } = cache;
   return useMutation({
     mutationFn: write,
     // The input may hold a national ID, which must not outlive the form in the mutation cache.
     gcTime: 0,
     onSuccess: async ({ application }) => {
-      await updateData<LoanApplication[]>(APPLICATIONS_KEY, (applications) =>
-        upsertApplication(applications, application),
-      );
+      await cacheApplication(cache, application);
       void refreshScore(queryClient);
     },
     onError: (error) => {
@@ -65,8 +66,10 @@ function useApplicationWrite<Input>(write: (input: Input) => Promise<WriteResult
   });
 }
 
-function upsertApplication(applications: LoanApplication[], saved: LoanApplication) {
-  return applications.some(({ id }) => id === saved.id)
-    ? applications.map((application) => (application.id === saved.id ? saved : application))
-    : [saved, ...applications];
+function cacheApplication(cache: OfflineCache, saved: LoanApplication) {
+  return cache.updateData<LoanApplication[]>(APPLICATIONS_KEY, (applications) =>
+    applications.some(({ id }) => id === saved.id)
+      ? applications.map((application) => (application.id === saved.id ? saved : application))
+      : [saved, ...applications],
+  );
 }

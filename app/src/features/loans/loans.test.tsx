@@ -59,6 +59,29 @@ test('one of many fields is linked through the search', async () => {
   expect(screen.getByRole('checkbox', { name: /Parcel 3/ })).toBeChecked();
 });
 
+test('the draft that a failed submission left on the server is listed', async () => {
+  const responses = {
+    '/fields': [{ ...field, id: '00000000-0000-4000-8000-0000000000f1' }],
+    [`/applications/${draft.id}`]: draft,
+  };
+  const navigation = await renderApp({
+    responses,
+    services: { ids: { createId: () => draft.id } },
+  });
+  await act(async () => navigation.navigate('LoanApplication', { campaignId: null }));
+  await fireEventAsync.changeText(await screen.findByLabelText('Amount (TL)'), '100000');
+  await fireEventAsync.changeText(screen.getByLabelText('Purpose'), 'Seed');
+  await fireEventAsync.changeText(screen.getByLabelText('National ID'), '10000000146');
+  await fireEventAsync.press(screen.getByText('I have read this and I agree'));
+  responses['/applications'] = undefined;
+
+  await fireEventAsync.press(screen.getByLabelText('Submit'));
+  await screen.findByText(/^Could not reach the server/);
+  await act(async () => navigation.navigate('MyApplications'));
+
+  expect(await screen.findByText('No. 1001')).toBeOnTheScreen();
+});
+
 test('a submitted application shows the area that it was submitted with', async () => {
   const responses = { '/applications': [buildSubmittedApplication()], '/fields': [field] };
 
