@@ -13,15 +13,18 @@ const MAX_DELAY_AFTER_READING_MS = 16_000;
  */
 export function useImageryPolling({ data, refetch }: UseQueryResult, isReadingImagery: boolean) {
   const isFocused = useIsFocused();
-  const [hasReadingStarted, setHasReadingStarted] = useState(false);
-  if (isReadingImagery && !hasReadingStarted) setHasReadingStarted(true);
+  const [isPolling, setIsPolling] = useState(false);
+  if (isReadingImagery && !isPolling) setIsPolling(true);
 
   useEffect(() => {
-    if (!isFocused || !hasReadingStarted) return;
+    if (!isFocused || !isPolling) return;
     let timer: ReturnType<typeof setTimeout>;
 
     function schedulePoll(delayMs: number) {
-      if (!isReadingImagery && delayMs > MAX_DELAY_AFTER_READING_MS) return;
+      if (!isReadingImagery && delayMs > MAX_DELAY_AFTER_READING_MS) {
+        setIsPolling(false);
+        return;
+      }
       timer = setTimeout(() => {
         void refetch({ cancelRefetch: false });
         schedulePoll(Math.min(2 * delayMs, MAX_DELAY_MS));
@@ -30,5 +33,5 @@ export function useImageryPolling({ data, refetch }: UseQueryResult, isReadingIm
 
     schedulePoll(MIN_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [data, refetch, isFocused, isReadingImagery, hasReadingStarted]);
+  }, [data, refetch, isFocused, isReadingImagery, isPolling]);
 }
