@@ -1,12 +1,6 @@
-import type { CalendarDate } from '@farm/core/calendar/calendar-date';
+import type { DateRange } from '@farm/core/calendar/calendar-date';
 import type { Coordinates } from '@farm/core/geometry/polygon';
 import type { WeatherReport } from '@farm/core/weather/schemas';
-
-/** Includes both days. */
-export interface DateRange {
-  start: CalendarDate;
-  end: CalendarDate;
-}
 
 export interface WeatherSource {
   /** Today and the next six days. */

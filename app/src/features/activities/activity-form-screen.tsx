@@ -7,6 +7,7 @@ import { useToday } from '../../api/use-today';
 import { useLanguage } from '../../i18n/use-language';
 import type { ScreenProps } from '../../navigation/routes';
 import { useServices } from '../../services/services';
+import { LoadingScreen } from '../../ui/loading-screen';
 import { QueryView } from '../../ui/query-view';
 import { Screen } from '../../ui/screen';
 import { StateMessage } from '../../ui/state-message';
@@ -37,11 +38,7 @@ export function ActivityFormScreen({ route }: ScreenProps<'ActivityForm'>) {
     return <ActivityForm fieldName={field?.name} initialValues={initialValues} />;
   }
   if (field) return <SavedActivityEditor field={field} activityId={activityId} />;
-  return (
-    <Screen title={t('activities.editTitle')}>
-      <QueryView query={fieldQuery}>{() => null}</QueryView>
-    </Screen>
-  );
+  return <LoadingScreen title={t('activities.editTitle')} query={fieldQuery} />;
 }
 
 function SavedActivityEditor({ field, activityId }: { field: Field; activityId: string }) {

@@ -21,10 +21,10 @@ const KIND_ICONS: Record<Campaign['kind'], IconName> = {
 
 export function CampaignCard({ campaign }: { campaign: Campaign }) {
   const { t } = useTranslation();
-  const { formatDate } = useFormats();
+  const { formatPeriod } = useFormats();
   const { title, summary } = campaign.texts[useLanguage()];
   const isComingSoon = getPublishedPhase(campaign, useToday()) === 'comingSoon';
-  const validity = `${formatDate(campaign.validFrom)} – ${formatDate(campaign.validTo)}`;
+  const validity = formatPeriod({ start: campaign.validFrom, end: campaign.validTo });
 
   return (
     <Panel style={styles.card}>

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { ScreenProps } from '../../navigation/routes';
-import { QueryView } from '../../ui/query-view';
-import { Screen } from '../../ui/screen';
+import { LoadingScreen } from '../../ui/loading-screen';
 import { FieldForm } from './field-form';
 import { useField } from './field-queries';
 
@@ -15,9 +14,5 @@ function SavedFieldEditor({ fieldId }: { fieldId: string }) {
   const { t } = useTranslation();
   const fieldQuery = useField(fieldId);
   if (fieldQuery.data) return <FieldForm field={fieldQuery.data} />;
-  return (
-    <Screen title={t('fields.editTitle')}>
-      <QueryView query={fieldQuery}>{() => null}</QueryView>
-    </Screen>
-  );
+  return <LoadingScreen title={t('fields.editTitle')} query={fieldQuery} />;
 }

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { ScreenProps } from '../../navigation/routes';
-import { QueryView } from '../../ui/query-view';
-import { Screen } from '../../ui/screen';
+import { LoadingScreen } from '../../ui/loading-screen';
 import { useCampaign } from '../campaigns/campaign-queries';
 import { EndedCampaignMessage } from '../campaigns/ended-campaign-message';
 import { useFields } from '../fields/field-queries';
@@ -25,15 +24,12 @@ function CampaignLoader({ campaignId, draftId }: { campaignId: string; draftId?:
   if (query.data) return <FormLoader campaign={query.data} draftId={draftId} />;
 
   return (
-    <Screen title={t('loans.form.title')}>
-      <QueryView
-        query={query}
-        errorTitle={t('campaigns.unavailable')}
-        missing={<EndedCampaignMessage />}
-      >
-        {() => null}
-      </QueryView>
-    </Screen>
+    <LoadingScreen
+      title={t('loans.form.title')}
+      query={query}
+      errorTitle={t('campaigns.unavailable')}
+      missing={<EndedCampaignMessage />}
+    />
   );
 }
 
@@ -59,9 +55,5 @@ function FormLoader({
   }
 
   const unloadedQuery = [config, fields].find(({ data }) => !data) ?? applications;
-  return (
-    <Screen title={t('loans.form.title')}>
-      <QueryView<unknown> query={unloadedQuery}>{() => null}</QueryView>
-    </Screen>
-  );
+  return <LoadingScreen title={t('loans.form.title')} query={unloadedQuery} />;
 }

@@ -5,6 +5,7 @@ import { group } from 'd3-array';
 
 import type { CacheEntry, OfflineCache } from '../../offline/offline-cache';
 import { activitiesQuery } from '../activities/sync/activities-query';
+import { isPhotoKey } from '../activities/sync/use-activity-photo';
 import { buildFieldDataOptions, type FieldQuery } from '../fields/field-data';
 import { parseFieldId } from '../fields/field-queries';
 import { buildRasterOptions, isRasterKey, type RasterScene } from '../imagery/use-raster';
@@ -54,7 +55,7 @@ function listObsoleteEntries(entries: CacheEntry[], fields: FieldOverview[]) {
     const fieldId = parseFieldId(queryKey);
     return fieldId !== undefined && !fieldIds.has(fieldId);
   });
-  const photoEntries = entries.filter(({ queryKey }) => queryKey.includes('photo'));
+  const photoEntries = entries.filter(({ queryKey }) => isPhotoKey(queryKey));
   return [...deletedFieldEntries, ...photoEntries.slice(MAX_PHOTO_COUNT)];
 }
 

@@ -2,13 +2,13 @@ import type { Field } from '@farm/core/fields/schemas';
 import { findEndedSeason } from '@farm/core/record/production-history';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useToday } from '../../api/use-today';
 import { Icon } from '../../ui/icon';
 import { Text } from '../../ui/text';
 import { spacing, useColors } from '../../ui/theme';
-import { Touchable } from '../../ui/touchable';
+import { TouchableRow } from '../../ui/touchable-row';
 
 /** Asks what was sown next, once the field's season has ended. */
 export function NextSeasonPrompt({ field }: { field: Field }) {
@@ -19,29 +19,20 @@ export function NextSeasonPrompt({ field }: { field: Field }) {
   if (!season) return null;
 
   return (
-    <Touchable
+    <TouchableRow
+      leading={<Icon name="sprout-outline" />}
+      trailing={<Icon name="chevron-right" />}
       onPress={() => navigation.navigate('NewSeason', { fieldId: field.id })}
       style={[styles.prompt, { backgroundColor: colors.noticeTint }]}
     >
-      <Icon name="sprout-outline" />
-      <View style={styles.text}>
-        <Text variant="caption">
-          {t('record.newSeason.ended', { crop: t(`crops.${season.crop}`) })}
-        </Text>
-        <Text variant="label">{t('record.newSeason.question')}</Text>
-      </View>
-      <Icon name="chevron-right" />
-    </Touchable>
+      <Text variant="caption">
+        {t('record.newSeason.ended', { crop: t(`crops.${season.crop}`) })}
+      </Text>
+      <Text variant="label">{t('record.newSeason.question')}</Text>
+    </TouchableRow>
   );
 }
 
 const styles = StyleSheet.create({
-  prompt: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
-  },
-  text: { flex: 1 },
+  prompt: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
 });

@@ -16,13 +16,14 @@ export function PeriodSummary({ period, recordLink }: { period: Period; recordLi
   const { season, activities } = period;
   const { harvest, cost, unweighedHarvestCount } = period.totals;
   const { t } = useTranslation();
-  const { formatDate, formatDecimal, formatLira, formatNumber, formatTenths } = useFormats();
+  const { formatDate, formatDecimal, formatLira, formatNumber, formatPeriod, formatTenths } =
+    useFormats();
   const today = useToday();
 
   function describeDates({ start, end }: Season) {
     if (start > today) return t('record.plannedFor', { start: formatDate(start) });
     if (end > today) return t('record.runningSince', { start: formatDate(start) });
-    return `${formatDate(start)} – ${formatDate(end)}`;
+    return formatPeriod({ start, end });
   }
 
   return (

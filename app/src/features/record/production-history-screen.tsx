@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../navigation/routes';
 import { Button } from '../../ui/button';
 import { LinkPanel } from '../../ui/link-panel';
+import { LoadingScreen } from '../../ui/loading-screen';
 import { QueryView } from '../../ui/query-view';
 import { Screen } from '../../ui/screen';
 import { ActivityList } from '../activities/activity-list';
@@ -21,7 +22,9 @@ export function ProductionHistoryScreen({ route, navigation }: ScreenProps<'Prod
   const { t } = useTranslation();
   const query = useField(fieldId);
 
-  const footer = query.data && (
+  if (!query.data) return <LoadingScreen title={t('record.title')} query={query} />;
+
+  const footer = (
     <Button
       kind="main"
       label={t('record.newSeason.action')}
@@ -30,12 +33,8 @@ export function ProductionHistoryScreen({ route, navigation }: ScreenProps<'Prod
   );
 
   return (
-    <Screen title={t('record.title')} subtitle={query.data?.name} footer={footer}>
-      {query.data ? (
-        <PeriodList field={query.data} />
-      ) : (
-        <QueryView query={query}>{() => null}</QueryView>
-      )}
+    <Screen title={t('record.title')} subtitle={query.data.name} footer={footer}>
+      <PeriodList field={query.data} />
     </Screen>
   );
 }

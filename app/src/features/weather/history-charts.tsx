@@ -1,11 +1,10 @@
-import type { CalendarDate } from '@farm/core/calendar/calendar-date';
+import type { CalendarDate, DateRange } from '@farm/core/calendar/calendar-date';
 import type { DailyWeather } from '@farm/core/weather/daily-weather';
 import { sum } from 'd3-array';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormats } from '../../i18n/use-formats';
-import type { DateRange } from '../../services/weather-source';
 import { Chart } from '../../ui/chart/chart';
 import { Note } from '../../ui/note';
 import { Text } from '../../ui/text';

@@ -1,8 +1,6 @@
-import { listDays } from '@farm/core/calendar/calendar-date';
+import { type DateRange, listDays } from '@farm/core/calendar/calendar-date';
 import { type DailyWeather, listSeriesDays } from '@farm/core/weather/daily-weather';
 import type { WeatherReport } from '@farm/core/weather/schemas';
-
-import type { DateRange } from '../../services/weather-source';
 
 const UNKNOWN_VALUES = {
   maxTemperatureC: null,

@@ -1,11 +1,15 @@
-import { addDays, addMonths, type CalendarDate } from '@farm/core/calendar/calendar-date';
+import {
+  addDays,
+  addMonths,
+  type CalendarDate,
+  type DateRange,
+} from '@farm/core/calendar/calendar-date';
 import { findRangeProblem } from '@farm/core/weather/history-range';
 import type { WeatherReport } from '@farm/core/weather/schemas';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useToday } from '../../api/use-today';
-import type { DateRange } from '../../services/weather-source';
 import { Banner } from '../../ui/banner';
 import { ChoiceGroup } from '../../ui/choice-group';
 import { DateButton } from '../../ui/form/date-button';

@@ -2,13 +2,11 @@ import { type Zone, ZONE_FINDINGS } from '@farm/core/zones/schemas';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
-import { Dialog, Portal } from 'react-native-paper';
 
 import { Button } from '../../ui/button';
 import { ChoiceGroup } from '../../ui/choice-group';
+import { ScrollDialog } from '../../ui/scroll-dialog';
 import { Text } from '../../ui/text';
-import { CORNER_RADIUS, spacing } from '../../ui/theme';
 import { useErrorToast, useToast } from '../../ui/toast';
 import type { LocalZone } from './sync/local-zone';
 import { useZoneWrites } from './sync/use-zone-writes';
@@ -43,37 +41,27 @@ export function ResolveZoneDialog({ zone, onResolved, onCancel }: ResolveZoneDia
   });
 
   return (
-    <Portal>
-      <Dialog visible onDismiss={onCancel} style={styles.dialog}>
-        <Dialog.Title>{t('zones.resolve.question')}</Dialog.Title>
-        <ScrollView contentContainerStyle={styles.content}>
-          <ChoiceGroup
-            label={t('zones.resolve.question')}
-            options={ZONE_FINDINGS.map((value) => ({
-              value,
-              icon: findingIcons[value],
-              label: t(`zones.finding.${value}`),
-            }))}
-            value={finding}
-            onChange={(value) => setFinding(value === finding ? null : value)}
-          />
-          <Text variant="caption" color="mutedText">
-            {t('zones.resolve.hint')}
-          </Text>
-          <Button
-            kind="main"
-            label={t('ui.save')}
-            isLoading={resolution.isPending}
-            onPress={resolution.mutate}
-          />
-          <Button label={t('ui.cancel')} onPress={onCancel} />
-        </ScrollView>
-      </Dialog>
-    </Portal>
+    <ScrollDialog title={t('zones.resolve.question')} onClose={onCancel}>
+      <ChoiceGroup
+        label={t('zones.resolve.question')}
+        options={ZONE_FINDINGS.map((value) => ({
+          value,
+          icon: findingIcons[value],
+          label: t(`zones.finding.${value}`),
+        }))}
+        value={finding}
+        onChange={(value) => setFinding(value === finding ? null : value)}
+      />
+      <Text variant="caption" color="mutedText">
+        {t('zones.resolve.hint')}
+      </Text>
+      <Button
+        kind="main"
+        label={t('ui.save')}
+        isLoading={resolution.isPending}
+        onPress={resolution.mutate}
+      />
+      <Button label={t('ui.cancel')} onPress={onCancel} />
+    </ScrollDialog>
   );
 }
-
-const styles = StyleSheet.create({
-  dialog: { maxHeight: '90%', borderRadius: CORNER_RADIUS },
-  content: { gap: spacing.md, padding: spacing.xl, paddingTop: 0 },
-});

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useFormats } from '../../i18n/use-formats';
 import { Icon } from '../../ui/icon';
 import { Text } from '../../ui/text';
 import { spacing, useColors } from '../../ui/theme';
-import { Touchable } from '../../ui/touchable';
+import { TouchableRow } from '../../ui/touchable-row';
 import type { VisibleZone } from './visible-zones';
 import { ZoneBadges } from './zone-badges';
 import { ZoneCause } from './zone-cause';
@@ -21,22 +21,22 @@ export function ZoneRow({ visibleZone: { zone, areaHa }, onPress }: ZoneRowProps
   const colors = useColors();
 
   return (
-    <Touchable onPress={onPress} style={[styles.row, { borderColor: colors.divider }]}>
-      <View style={styles.details}>
-        <ZoneCause zone={zone}>
-          <Text>{formatArea(areaHa)}</Text>
-          <Text variant="caption" color="mutedText">
-            {t('zones.firstSeen', { date: formatDate(zone.firstSeen) })}
-          </Text>
-          {zone.state !== 'open' && <ZoneBadges zone={zone} />}
-        </ZoneCause>
-      </View>
-      <Icon name="chevron-right" />
-    </Touchable>
+    <TouchableRow
+      trailing={<Icon name="chevron-right" />}
+      onPress={onPress}
+      style={[styles.row, { borderColor: colors.divider }]}
+    >
+      <ZoneCause zone={zone}>
+        <Text>{formatArea(areaHa)}</Text>
+        <Text variant="caption" color="mutedText">
+          {t('zones.firstSeen', { date: formatDate(zone.firstSeen) })}
+        </Text>
+        {zone.state !== 'open' && <ZoneBadges zone={zone} />}
+      </ZoneCause>
+    </TouchableRow>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', paddingTop: spacing.md, borderTopWidth: 1 },
-  details: { flex: 1 },
+  row: { gap: 0, paddingTop: spacing.md, borderTopWidth: 1 },
 });

@@ -1,10 +1,16 @@
 import type { Activity } from '@farm/core/activities/schemas';
-import { skipToken, useQuery } from '@tanstack/react-query';
+import { type QueryKey, skipToken, useQuery } from '@tanstack/react-query';
 import { fromByteArray } from 'base64-js';
 
 import { useApi } from '../../../api/api-context';
 import { useOutbox } from '../../../offline/outbox/outbox-context';
 import { getFieldKey } from '../../fields/field-queries';
+
+const QUERY_NAME = 'photo';
+
+export function isPhotoKey(queryKey: QueryKey): boolean {
+  return queryKey.includes(QUERY_NAME);
+}
 
 /** The photo as a data URI, from the outbox while it is unsent. Idle if there is no photo. */
 export function useActivityPhoto({
@@ -22,7 +28,7 @@ export function useActivityPhoto({
   }
 
   return useQuery({
-    queryKey: [...getFieldKey(fieldId), 'photo', photoId],
+    queryKey: [...getFieldKey(fieldId), QUERY_NAME, photoId],
     queryFn: photoId ? () => loadPhoto({ id, photoId }) : skipToken,
     // The image behind one photo id never changes.
     staleTime: Infinity,

@@ -6,7 +6,7 @@ import { useUnsentWrites } from '../../../offline/outbox/outbox-context';
 import { Icon } from '../../../ui/icon';
 import { Text } from '../../../ui/text';
 import { spacing, useColors } from '../../../ui/theme';
-import { Touchable } from '../../../ui/touchable';
+import { TouchableRow } from '../../../ui/touchable-row';
 import { listUnsentRecords } from './unsent-records';
 
 /** Counts the refused records, or else the waiting ones, and opens their list. */
@@ -25,28 +25,20 @@ export function UnsentWorkBar() {
     : t('outbox.waitingCount', { count: records.length });
 
   return (
-    <Touchable
+    <TouchableRow
       aria-label={label}
+      leading={
+        <Icon name={hasRefusal ? 'alert-circle-outline' : 'cloud-upload-outline'} color={color} />
+      }
+      trailing={<Icon name="chevron-right" color="mutedText" />}
       onPress={() => navigation.navigate('UnsentWork')}
       style={[styles.bar, { backgroundColor: colors.surface, borderColor: colors.divider }]}
     >
-      <Icon name={hasRefusal ? 'alert-circle-outline' : 'cloud-upload-outline'} color={color} />
-      <Text color={color} style={styles.label}>
-        {label}
-      </Text>
-      <Icon name="chevron-right" color="mutedText" />
-    </Touchable>
+      <Text color={color}>{label}</Text>
+    </TouchableRow>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
-    borderBottomWidth: 1,
-  },
-  label: { flex: 1 },
+  bar: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm, borderBottomWidth: 1 },
 });

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { ScreenProps } from '../../../navigation/routes';
 import { Banner } from '../../../ui/banner';
+import { LoadingScreen } from '../../../ui/loading-screen';
 import { QueryView } from '../../../ui/query-view';
 import { Screen } from '../../../ui/screen';
 import { StateMessage } from '../../../ui/state-message';
@@ -19,11 +20,7 @@ export function SeasonRecordScreen({ route }: ScreenProps<'SeasonRecord'>) {
   const query = useField(fieldId);
   if (query.data) return <FieldSeasonScreen field={query.data} seasonStart={seasonStart} />;
 
-  return (
-    <Screen title={t('record.labels.title')}>
-      <QueryView query={query}>{() => null}</QueryView>
-    </Screen>
-  );
+  return <LoadingScreen title={t('record.labels.title')} query={query} />;
 }
 
 function FieldSeasonScreen({ field, seasonStart }: { field: Field; seasonStart: CalendarDate }) {
