@@ -53,7 +53,7 @@ export const activityMessages = {
     openSettings: { en: 'Open Settings', tr: 'Ayarları aç' },
     failed: {
       en: 'The photo could not be added. Try again, or choose another.',
-      tr: 'Fotoğraf eklenemedi. Tekrar deneyin ya da başka birini seçin.',
+      tr: 'Fotoğraf eklenemedi. Tekrar deneyin ya da başka bir fotoğraf seçin.',
     },
     unavailable: {
       en: 'The photo is saved. Connect to see it.',
@@ -82,7 +82,7 @@ export const activityMessages = {
     },
     invalidPhoto: {
       en: 'This photo cannot be read. Choose another.',
-      tr: 'Bu fotoğraf okunamıyor. Başka birini seçin.',
+      tr: 'Bu fotoğraf okunamıyor. Başka bir fotoğraf seçin.',
     },
   },
 } as const satisfies MessageTree;

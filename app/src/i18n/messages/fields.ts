@@ -12,7 +12,7 @@ export const fieldMessages = {
     clear: { en: 'Start over', tr: 'Baştan çiz' },
     startHint: {
       en: 'Find your field on the map, zoom in and tap its corners in order.',
-      tr: 'Tarlanızı haritada bulun, yakınlaşın ve köşelerine sırayla dokunun.',
+      tr: 'Tarlanızı haritada bulun, yakınlaştırın ve köşelerine sırayla dokunun.',
     },
     drawHint: {
       en: 'Tap the next corner, or drag a point.',

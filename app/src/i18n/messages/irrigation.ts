@@ -4,12 +4,12 @@ export const irrigationMessages = {
   title: { en: 'Irrigation advice', tr: 'Sulama önerisi' },
   shortNow: { en: 'Water is short. Irrigate now.', tr: 'Su yetersiz. Şimdi sulayın.' },
   shortOn: { en: 'Water runs short on {{date}}', tr: '{{date}} günü su yetersiz kalacak' },
-  enough: { en: 'Enough water through {{date}}', tr: 'Su en az {{date}} gününe kadar yeterli' },
+  enough: { en: 'Enough water through {{date}}', tr: 'Su en az {{date}} tarihine kadar yeterli' },
   percent: { en: '{{percent}}%', tr: '%{{percent}}' },
   waterLeft: { en: 'left in the root zone', tr: 'kök bölgesinde kalan su' },
   levels: {
     en: '{{remaining}} of {{capacity}} mm on {{date}}. The crop runs short below the dashed line ({{threshold}} mm).',
-    tr: '{{date}}: {{remaining}} / {{capacity}} mm. Kesik çizginin ({{threshold}} mm) altında bitki susuz kalır.',
+    tr: '{{date}}: {{remaining}} / {{capacity}} mm. Kesikli çizginin ({{threshold}} mm) altında bitki susuz kalır.',
   },
   amountTitle: { en: 'Water to give', tr: 'Verilecek su' },
   amountNote: {

@@ -62,6 +62,6 @@ export const loanErrorMessages = {
   },
   recordsTooLarge: {
     en: 'The records of these fields are too long for one application. Choose fewer fields.',
-    tr: 'Bu tarlaların kayıtları tek bir başvuru için çok uzun. Daha az tarla seçin.',
+    tr: 'Bu tarlaların kayıtları tek bir başvuru için çok fazla. Daha az tarla seçin.',
   },
 } as const satisfies MessageTree;

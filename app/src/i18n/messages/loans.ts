@@ -85,7 +85,7 @@ export const loanMessages = {
       en: 'You cannot change an application after you submit it.',
       tr: 'Başvuruyu gönderdikten sonra değiştiremezsiniz.',
     },
-    saveDraft: { en: 'Save as draft', tr: 'Taslak kaydet' },
+    saveDraft: { en: 'Save as draft', tr: 'Taslağı kaydet' },
     submit: { en: 'Submit', tr: 'Gönder' },
   },
   submission: {

@@ -11,7 +11,7 @@ export const numberMessages = {
       en: 'This can be read in two ways. Type it like 1250 or 1250.5',
       tr: 'Bu sayı iki türlü okunabilir. 1250 ya da 1250,5 gibi yazın.',
     },
-    negativeAmount: { en: 'The amount cannot be below zero', tr: 'Tutar sıfırdan küçük olamaz' },
+    negativeAmount: { en: 'The amount cannot be below zero', tr: 'Sıfırdan küçük olamaz' },
     amountTooLarge: { en: 'At most 1,000,000,000', tr: 'En fazla 1.000.000.000 olabilir' },
     fractionOfKurus: {
       en: 'Type at most two digits after the decimal point',

@@ -40,7 +40,7 @@ export const outboxMessages = {
     savePhoto: { en: 'Photo', tr: 'Fotoğraf' },
     deletePhoto: { en: 'Photo removal', tr: 'Fotoğraf kaldırma' },
     visitZone: { en: 'Zone visited', tr: 'Bölgeye gidildi' },
-    resolveZone: { en: 'Zone resolved', tr: 'Bölge çözüldü' },
+    resolveZone: { en: 'Zone resolved', tr: 'Bölgedeki sorun çözüldü' },
   },
   waiting: { en: 'Waiting', tr: 'Bekliyor' },
   refused: { en: 'Not sent', tr: 'Gönderilemedi' },

@@ -12,11 +12,11 @@ export const recordMessages = {
   total: { en: 'Total {{amount}}', tr: 'Toplam {{amount}}' },
   unweighed_one: {
     en: '{{count}} harvest has no weight, so the yield leaves it out.',
-    tr: '{{count}} hasadın ağırlığı girilmediği için verime katılmadı.',
+    tr: '{{count}} hasat, ağırlığı girilmediği için verime katılmadı.',
   },
   unweighed_other: {
     en: '{{count}} harvests have no weight, so the yield leaves them out.',
-    tr: '{{count}} hasadın ağırlığı girilmediği için verime katılmadı.',
+    tr: '{{count}} hasat, ağırlığı girilmediği için verime katılmadı.',
   },
   season: {
     summary: { en: 'Satellite, weather and PDF', tr: 'Uydu, hava ve PDF' },

@@ -54,10 +54,10 @@ export const scoreMessages = {
       reversed: { en: 'Field deleted', tr: 'Tarla silindi' },
     },
     zoneResolved: {
-      action: { en: 'Resolve a red zone', tr: 'Kırmızı bölgeyi çözün' },
+      action: { en: 'Resolve a red zone', tr: 'Kırmızı bölgedeki sorunu çözün' },
       limit: { en: 'Once for each zone', tr: 'Her bölge için bir kez' },
-      awarded: { en: 'Red zone resolved', tr: 'Kırmızı bölge çözüldü' },
-      reversed: { en: 'Resolved zone deleted', tr: 'Çözülen bölge silindi' },
+      awarded: { en: 'Red zone resolved', tr: 'Bölgedeki sorun çözüldü' },
+      reversed: { en: 'Resolved zone deleted', tr: 'Sorunu çözülen bölge silindi' },
     },
     activityLogged: {
       action: { en: 'Log an activity', tr: 'İşlem kaydedin' },

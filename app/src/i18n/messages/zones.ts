@@ -5,7 +5,7 @@ export const zoneMessages = {
   ...zoneLabels,
   explanation: {
     en: 'Red marks where plant health fell suddenly.',
-    tr: 'Bitki sağlığı aniden düşen yerler kırmızıdır.',
+    tr: 'Kırmızı yerlerde bitki sağlığı aniden bozuldu.',
   },
   count_one: { en: '{{count}} red zone', tr: '{{count}} kırmızı bölge' },
   count_other: { en: '{{count}} red zones', tr: '{{count}} kırmızı bölge' },
@@ -33,7 +33,7 @@ export const zoneMessages = {
         title: { en: 'Outside the season', tr: 'Sezon dışı' },
         message: {
           en: 'No crop was in season. Harvest, ploughing or leaf fall takes the green away.',
-          tr: 'Ürün sezonu değildi. Hasat, sürüm ya da yaprak dökümü yeşili azaltır.',
+          tr: 'Ürünün sezonu dışındaydı. Hasat, sürüm ya da yaprak dökümü yeşili azaltır.',
         },
       },
       ripening: {
@@ -121,13 +121,13 @@ export const zoneMessages = {
     },
     notRecovered: {
       title: { en: 'Not recovered', tr: 'Toparlanmadı' },
-      caption: { en: 'Latest clear image: {{date}}', tr: 'Son açık görüntü: {{date}}' },
+      caption: { en: 'Latest clear image: {{date}}', tr: 'Son net görüntü: {{date}}' },
     },
     noClearImage: {
       title: { en: 'Recovery is not known yet', tr: 'Toparlanma henüz belli değil' },
       caption: {
         en: 'No clear image of the zone has come since.',
-        tr: 'Sonrasında bölgenin açık görüntüsü gelmedi.',
+        tr: 'Sonrasında bölgenin net görüntüsü gelmedi.',
       },
     },
   },
@@ -152,9 +152,9 @@ export const zoneMessages = {
     question: { en: 'What did you find?', tr: 'Ne gördünüz?' },
     hint: {
       en: 'Choosing is optional. Saving closes the zone for good.',
-      tr: 'Seçim isteğe bağlıdır. Kaydedince bölge çözüldü sayılır ve yeniden açılmaz.',
+      tr: 'Seçim isteğe bağlıdır. Kaydedince bölge kapanır ve yeniden açılmaz.',
     },
-    done: { en: 'The zone is marked resolved', tr: 'Bölge çözüldü olarak kaydedildi' },
+    done: { en: 'The zone is marked resolved', tr: 'Sorunun çözüldüğü kaydedildi' },
   },
   navigate: { en: 'Navigate', tr: 'Yol göster' },
   location: {
@@ -192,7 +192,7 @@ export const zoneMessages = {
     accuracy: { en: 'Accuracy ±{{distance}}', tr: 'Hata payı ±{{distance}}' },
     approximate: { en: 'About {{distance}}', tr: 'Yaklaşık {{distance}}' },
     northUp: { en: 'North is up', tr: 'Kuzey yukarıda' },
-    followArrow: { en: 'Follow the arrow', tr: 'Oku izleyin' },
+    followArrow: { en: 'Follow the arrow', tr: 'Oku takip edin' },
     northLetter: { en: 'N', tr: 'K' },
     inside: { en: 'You are in the zone', tr: 'Bölgenin içindesiniz' },
     arrived: { en: 'You have reached the zone', tr: 'Bölgeye ulaştınız' },
