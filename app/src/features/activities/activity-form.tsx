@@ -50,7 +50,7 @@ export function ActivityForm({ fieldName, initialValues, activity }: ActivityFor
   const saveDraft = useActivityDraft(form);
 
   const deletion = useMutation({ mutationFn: deleteActivity });
-  // An effect runs after the render that lifts the discard guard, which `onSuccess` may precede.
+  // An effect runs after the render that disables the discard guard, which `onSuccess` may precede.
   const reportDeletion = useEffectEvent(() => closeForm(t('activities.deletion.done')));
   useEffect(() => {
     if (deletion.isSuccess) reportDeletion();

@@ -13,7 +13,7 @@ interface LogIrrigationButtonProps {
   amountMm: number | null;
 }
 
-/** Gives way to a notice while an irrigation is unsent, so that it is not logged twice. */
+/** Renders a notice instead while an irrigation is unsent, so that it is not logged twice. */
 export function LogIrrigationButton({ fieldId, amountMm }: LogIrrigationButtonProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();

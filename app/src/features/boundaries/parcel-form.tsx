@@ -59,17 +59,17 @@ export function ParcelForm({ parcels, ownedFields }: ParcelFormProps) {
   const selection = filterByIds(parcels, form.values.selectedIds);
   const count = selection.length;
   const exceededLimit = findExceededLimit([...ownedFields, ...selection]);
-  const isSheetNext = !isSheetOpen && !schema.safeParse(form.values).success;
+  const shouldOpenSheet = !isSheetOpen && !schema.safeParse(form.values).success;
 
   return (
     <FormScreen
       form={{
         ...form,
         canSubmit: form.canSubmit && count > 0 && !exceededLimit,
-        handleSubmit: isSheetNext ? () => setIsSheetOpen(true) : form.handleSubmit,
+        handleSubmit: shouldOpenSheet ? () => setIsSheetOpen(true) : form.handleSubmit,
       }}
       title={t('boundaries.title')}
-      submitLabel={isSheetNext ? t('fields.continue') : t('boundaries.save', { count })}
+      submitLabel={shouldOpenSheet ? t('fields.continue') : t('boundaries.save', { count })}
     >
       <ParcelPicker
         parcels={parcels}

@@ -13,7 +13,7 @@ interface BoundaryStatusProps {
   problem: BoundaryProblem | null;
 }
 
-/** Lies over the map, so that a change of its height never moves the map between two taps. */
+/** Overlays the map, so that a change of its height never moves the map between two taps. */
 export function BoundaryStatus({ editor, problem }: BoundaryStatusProps) {
   const { t } = useTranslation();
   const { formatHectares, formatDekar } = useFormats();

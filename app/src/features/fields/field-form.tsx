@@ -48,13 +48,13 @@ export function FieldForm({ field }: { field?: Field }) {
   const problem = findBoundaryProblem(polygon);
   // Every boundary starts with too few points, so that is an error only on saving.
   const isUnfinished = problem === 'tooFewVertices' && polygon !== rejectedBoundary;
-  const isSheetNext = problem === null && !isSheetOpen && !form.isValid;
+  const shouldOpenSheet = problem === null && !isSheetOpen && !form.isValid;
 
   function handleSubmit() {
     if (problem) {
       setRejectedBoundary(polygon);
       setIsSheetOpen(false);
-    } else if (isSheetNext) {
+    } else if (shouldOpenSheet) {
       setIsSheetOpen(true);
     } else {
       form.handleSubmit();
@@ -75,7 +75,7 @@ export function FieldForm({ field }: { field?: Field }) {
     <FormScreen
       form={{ ...form, handleSubmit }}
       title={t(field ? 'fields.editTitle' : 'fields.newTitle')}
-      submitLabel={t(isSheetNext ? 'fields.continue' : 'ui.save')}
+      submitLabel={t(shouldOpenSheet ? 'fields.continue' : 'ui.save')}
       actions={deleteButton}
       canDiscard={deletion.isPending || deletion.isSuccess}
     >

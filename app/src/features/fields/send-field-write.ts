@@ -7,9 +7,9 @@ const UNKNOWN_REVISION = 0;
 interface FieldWrite<Data extends object> {
   fieldId: string;
   fieldQuery: FieldQuery<Data>;
-  /** Sends the write, and resolves to the function that applies its reply to the cached data. */
+  /** Sends the write, and resolves to the function that applies its response to the cached data. */
   send: () => Promise<(data: Data) => Data>;
-  /** What the reply is applied to when nothing is cached. Without it, the cache stays empty. */
+  /** What the response is applied to when nothing is cached. Without it, the cache stays empty. */
   emptyData?: Data;
 }
 
@@ -19,9 +19,13 @@ export async function sendFieldWrite<Data extends object>(
   { fieldId, fieldQuery, send, emptyData }: FieldWrite<Data>,
 ): Promise<void> {
   const queryKey = getFieldDataKey(fieldQuery, fieldId);
-  // A slow reply can be older than data fetched meanwhile. The earlier revision has it refetched.
+  // A slow response can predate data fetched meanwhile, so the old revision forces a refetch.
   const { revision = UNKNOWN_REVISION } =
     cache.queryClient.getQueryData<{ revision: number }>(queryKey) ?? {};
-  const applyReply = await send();
-  await cache.updateData<Data>(queryKey, (data) => ({ ...applyReply(data), revision }), emptyData);
+  const applyResponse = await send();
+  await cache.updateData<Data>(
+    queryKey,
+    (data) => ({ ...applyResponse(data), revision }),
+    emptyData,
+  );
 }

@@ -19,7 +19,7 @@ export function useBoundaryEditor() {
   const [undoStack, setUndoStack] = useState<Polygon[]>([]);
   const [selectedIndex, setSelectedIndex] = useState<number>();
 
-  // A boundary begun from nothing gets its points in order. A saved one gets them on its edges.
+  // Vertices are appended to a boundary that started empty, and inserted into a saved one's edges.
   const isDrawing = [...undoStack, boundary].some((step) => getOuterVertices(step).length === 0);
 
   function applyEdit(editedBoundary: Polygon) {

@@ -30,7 +30,7 @@ export function IndexCurve({ field, scenes, mapDate, onShowOnMap }: IndexCurvePr
   const { formatNumber } = useFormats();
   const today = useToday();
   const [isSeasonSelected, setIsSeasonSelected] = useState(true);
-  // Reading the curve leaves the map alone: a new date resizes the panels above the finger.
+  // A touch does not change `mapDate`, which would resize the panels above it in mid-gesture.
   const [touch, setTouch] = useState<{ date: CalendarDate; mapDate: CalendarDate }>();
 
   const { start, end } = field.season;

@@ -25,7 +25,7 @@ interface ApplicationFormValues {
   repaymentPlan: RepaymentPlan;
   purpose: string;
   fieldIds: string[];
-  /** In clear. Left blank, it keeps that of the draft. */
+  /** Plain text. An empty string keeps the draft's stored ID. */
   nationalId: string;
   consent: boolean;
 }

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormats } from '../../i18n/use-formats';
 import { Chart } from '../../ui/chart/chart';
 
-/** Bridges a holiday and a weekly bulletin's missed week, but not a season without trading. */
+/** Spans a holiday and a weekly bulletin's missed week, but not a season without trading. */
 const MAX_GAP_DAYS = 14;
 
 export function PriceChart({ history: { period, prices } }: { history: PriceHistory }) {

@@ -15,7 +15,7 @@ interface CoordinatesPanelProps {
   reason: 'denied' | 'disabled' | 'failed';
 }
 
-/** The way to a zone when the app cannot read the user's position. */
+/** The fallback for the route view when the app cannot read the user's position. */
 export function CoordinatesPanel({ coordinates, reason }: CoordinatesPanelProps) {
   const { t } = useTranslation();
   const { location } = useServices();

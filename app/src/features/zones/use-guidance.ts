@@ -22,7 +22,7 @@ interface FixSample {
 export type LiveGuidance = Guidance & FixSample;
 
 /**
- * The way to `polygon`, undefined until the first fix. Watches the position only while the screen
+ * Distance and bearing to `polygon`, from the first fix. Watches the position only while the screen
  * is focused and the app is in the foreground, and never asks for permission.
  */
 export function useGuidance(polygon: Polygon): { guidance?: LiveGuidance; hasFailed: boolean } {

@@ -7,7 +7,7 @@ import { sendFieldWrite } from '../../fields/send-field-write';
 import { activitiesQuery } from './activities-query';
 import { type ActivityChange, activityWriteKind } from './activity-writes';
 
-/** Maps the cached activity to its new value. Undefined stands for no activity. */
+/** Maps the cached activity to its new value. Undefined means no activity. */
 type ActivityUpdate = (cached: Activity | undefined) => Activity | undefined;
 
 export function createActivitySenders(api: ProducerApi, cache: OfflineCache) {
@@ -26,7 +26,7 @@ export function createActivitySenders(api: ProducerApi, cache: OfflineCache) {
   );
 }
 
-// Text and photo are sent in parallel, so each reply updates only its own part of the activity.
+// Text and photo are sent in parallel, so each response updates only its own part of the activity.
 async function sendChange(
   api: ProducerApi,
   { id: writeId, payload }: Write<ActivityChange>,

@@ -16,7 +16,7 @@ export type ActivityChange = Action & { fieldId: string; activityId: string };
 interface ActivityEdit {
   id: string;
   input: ActivityInput;
-  /** The activity as the form found it. Absent for a new one. */
+  /** The activity when the form opened. Absent for a new one. */
   original?: Activity;
   /** Null removes the photo of `original`, and undefined keeps it. */
   photo?: Uint8Array | null;

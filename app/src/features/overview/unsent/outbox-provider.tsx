@@ -37,6 +37,6 @@ function OwnerOutboxProvider({ fallback, children }: OutboxProviderProps) {
   }, [outbox]);
 
   if (hasFailed) return fallback;
-  // No screen may show cached data before the unsent writes are laid over it.
+  // No screen may show cached data before the unsent writes are applied to it.
   return outbox && <OutboxContext value={outbox}>{children}</OutboxContext>;
 }

@@ -14,7 +14,7 @@ import { spacing } from '../../../ui/theme';
 import { useErrorToast } from '../../../ui/toast';
 import type { UnsentRecord } from './unsent-records';
 
-/** No edit can get a write past these. */
+/** The record or its field was deleted, so an edited write would be refused too. */
 const DELETION_CODES = ['fieldDeleted', 'activityDeleted', 'notFound'];
 
 /** Why the server refused `write`, and what its owner can do about it. */

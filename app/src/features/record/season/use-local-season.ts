@@ -6,7 +6,7 @@ import { useProductionHistory } from '../use-production-history';
 import { useUnsentChangeCount } from '../use-unsent-change-count';
 import { overlayLocalPeriod } from './overlay-local-period';
 
-/** The stored record of one season, with the phone's own activities laid over it. */
+/** The stored record of one season, overlaid with the local activities. */
 export function useLocalSeason(field: Field, seasonStart: CalendarDate) {
   const query = useFieldRecord(field);
   const history = useProductionHistory(field);

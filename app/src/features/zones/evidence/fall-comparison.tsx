@@ -7,7 +7,7 @@ import { Fact } from '../../../ui/fact';
 import { Note } from '../../../ui/note';
 import { type ColorName, CORNER_RADIUS, spacing, useColors } from '../../../ui/theme';
 
-/** The fall that fills a bar. A fixed scale lets a slight loss look slight. */
+/** The index fall at a bar's full width. A fixed scale keeps a small fall's bar short. */
 const FULL_BAR_FALL = 0.6;
 
 /** How far the index fell in the zone and in the rest of the field, on one scale. */

@@ -9,7 +9,7 @@ import { Panel } from '../../../ui/panel';
 import { Text } from '../../../ui/text';
 import { DropExplanation } from './drop-explanation';
 
-/** One row for each explanation, so that a hazy scene's many patches read as one remark. */
+/** One row for each explanation, because a hazy scene can have many drops with the same one. */
 export function ExplainedDropList({ drops }: { drops: ExplainedDrop[] }) {
   const { t } = useTranslation();
 

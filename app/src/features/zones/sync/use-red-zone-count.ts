@@ -12,7 +12,7 @@ import { zoneWriteKind } from './zone-writes';
 export function useRedZoneCount(field: FieldOverview): number {
   const writes = zoneWriteKind.selectWrites(useUnsentWrites());
   const hasUnsentWrite = writes.some(({ payload }) => payload.fieldId === field.id);
-  // Subtracting would count a resolution twice when the server has it and only its reply was lost.
+  // Subtracting would count a resolution twice when only its response was lost.
   const options = buildFieldDataOptions(useApi(), scenesAndZonesQuery, field);
   const { data } = useQuery({ ...options, enabled: hasUnsentWrite });
   return hasUnsentWrite && data
