@@ -47,26 +47,30 @@ export function AccumulationCard({ metric, snapshot }: AccumulationCardProps) {
     >
       {endDate !== undefined && (
         <>
-          <Chart
-            series={[
-              {
-                label: t('analysis.lastYear'),
-                color: 'outline',
-                shape: 'dashedLine',
-                points: listPoints(lastYear),
-              },
-              {
-                label: t('analysis.thisYear'),
-                color: metric === 'precipMm' ? 'water' : 'text',
-                points: listPoints(thisYear),
-              },
-            ]}
-            period={{ start: seasonStart, end: endDate }}
-            includedValues={[0, MIN_AXIS_VALUE]}
-            formatValue={formatTenths}
-            selectedDate={selectedDate}
-            onSelectDate={setSelectedDate}
-          />
+          {total === 0 && lastYear.total === 0 ? (
+            <Note icon="history" text={t('analysis.noneLastYear')} />
+          ) : (
+            <Chart
+              series={[
+                {
+                  label: t('analysis.lastYear'),
+                  color: 'outline',
+                  shape: 'dashedLine',
+                  points: listPoints(lastYear),
+                },
+                {
+                  label: t('analysis.thisYear'),
+                  color: metric === 'precipMm' ? 'water' : 'text',
+                  points: listPoints(thisYear),
+                },
+              ]}
+              period={{ start: seasonStart, end: endDate }}
+              includedValues={[0, MIN_AXIS_VALUE]}
+              formatValue={formatTenths}
+              selectedDate={selectedDate}
+              onSelectDate={setSelectedDate}
+            />
+          )}
           <Note
             icon={thisYear.coveredDayCount < dayCount ? 'calendar-alert' : 'calendar-check-outline'}
             text={t('analysis.coverage', { covered: thisYear.coveredDayCount, count: dayCount })}

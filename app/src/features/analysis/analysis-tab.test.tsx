@@ -46,6 +46,14 @@ test('a total that covers no day is not shown as zero', async () => {
   expect(screen.getByText('Covers 0 of 61 days')).toBeOnTheScreen();
 });
 
+test('a total of zero in both years has a note instead of an empty chart', async () => {
+  const zero = { total: 0, coveredDayCount: 61, curve: [0, 0] };
+  const frostDays = { thisYear: zero, lastYear: zero };
+  await openAnalysis({ accumulations: { ...snapshot.accumulations, frostDays } });
+
+  expect(await screen.findByText('None in the same period last year either')).toBeOnTheScreen();
+});
+
 test('an irrigated field with no advice gives the reason', async () => {
   await openAnalysis(
     {},

@@ -11,7 +11,7 @@ import { isDrawable, type ParcelOption } from './parcel-options';
 import { type SelectionProps, SelectionSummary } from './selection-summary';
 
 /** Keeps every parcel clear of the map's buttons, in dp. */
-const FIT_PADDING = 60;
+const FIT_PADDING = 68;
 
 interface ParcelPickerProps extends SelectionProps {
   /** Hides the map and the list from screen readers. */

@@ -25,6 +25,10 @@ export const analysisMessages = {
   },
   thisYear: { en: 'This year', tr: 'Bu yıl' },
   lastYear: { en: 'Last year', tr: 'Geçen yıl' },
+  noneLastYear: {
+    en: 'None in the same period last year either',
+    tr: 'Geçen yıl da aynı dönemde olmadı',
+  },
   coverage_one: {
     en: 'Covers {{covered}} of {{count}} day',
     tr: 'Verisi olan gün: {{covered}} / {{count}}',

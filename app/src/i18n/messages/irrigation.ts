@@ -3,7 +3,7 @@ import type { MessageTree } from '@farm/core/text/message-tree';
 export const irrigationMessages = {
   title: { en: 'Irrigation advice', tr: 'Sulama önerisi' },
   shortNow: { en: 'Water is short. Irrigate now.', tr: 'Su yetersiz. Şimdi sulayın.' },
-  shortOn: { en: 'Water runs short on {{date}}', tr: '{{date}} günü su yetersiz kalacak' },
+  shortOn: { en: 'Water will run short on {{date}}', tr: '{{date}} günü su yetersiz kalacak' },
   enough: { en: 'Enough water through {{date}}', tr: 'Su en az {{date}} tarihine kadar yeterli' },
   percent: { en: '{{percent}}%', tr: '%{{percent}}' },
   waterLeft: { en: 'left in the root zone', tr: 'kök bölgesinde kalan su' },
@@ -30,7 +30,7 @@ export const irrigationMessages = {
     tr: 'Bazı hava veya toprak verileri güncellenemedi. Sonuç değişebilir.',
   },
   basis: {
-    title: { en: 'What this rests on', tr: 'Neye göre hesaplandı?' },
+    title: { en: 'How this is worked out', tr: 'Neye göre hesaplandı?' },
     weather: {
       en: 'From {{date}} through today: {{rain}} mm of rain and {{et0}} mm of evapotranspiration. Later days follow the forecast.',
       tr: '{{date}} tarihinden beri, bugün dahil {{rain}} mm yağış, {{et0}} mm buharlaşma. Sonraki günler hava tahminine göre.',

@@ -5,7 +5,7 @@ export const zoneMessages = {
   ...zoneLabels,
   explanation: {
     en: 'Red marks where plant health fell suddenly.',
-    tr: 'Kırmızı yerlerde bitki sağlığı aniden bozuldu.',
+    tr: 'Kırmızı: bitki sağlığı aniden bozulan yerler.',
   },
   count_one: { en: '{{count}} red zone', tr: '{{count}} kırmızı bölge' },
   count_other: { en: '{{count}} red zones', tr: '{{count}} kırmızı bölge' },
@@ -174,7 +174,7 @@ export const zoneMessages = {
     noMapsApp: { en: 'No maps app could be opened', tr: 'Harita uygulaması açılamadı' },
   },
   route: {
-    title: { en: 'Way to the zone', tr: 'Yol tarifi' },
+    title: { en: 'Route to the zone', tr: 'Yol tarifi' },
     offline: { en: 'Directions work offline.', tr: 'Yön bulma internetsiz de çalışır.' },
     waiting: { en: 'Finding your position', tr: 'Konumunuz aranıyor' },
     waitingHint: {

@@ -12,7 +12,7 @@ export const REASONS = {
     verdict: 'seen',
     sentence: {
       en: 'The field turned green and stayed green at the time expected for this crop and sowing date.',
-      tr: 'Tarla, bu üründen ve ekim tarihinden beklenen dönemde yeşerdi ve yeşil kaldı.',
+      tr: 'Tarla, bu ürün ve ekim tarihi için beklenen dönemde yeşerdi ve yeşil kaldı.',
     },
   },
   inLeafAllSummer: {
