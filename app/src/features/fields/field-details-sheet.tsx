@@ -2,7 +2,7 @@ import type { Crop } from '@farm/core/crops/crop';
 import { useFocusEffect } from '@react-navigation/native';
 import { type ReactNode, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Pressable, StyleSheet, View } from 'react-native';
+import { BackHandler, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
 import { DateField } from '../../ui/form/date-field';
@@ -39,7 +39,7 @@ export function FieldDetailsSheet({
   // Android's back button closes the sheet, and not the screen behind it.
   useFocusEffect(
     useCallback(() => {
-      if (!isOpen) return;
+      if (!isOpen || Platform.OS !== 'android') return;
       const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
         onOpenChange(false);
         return true;

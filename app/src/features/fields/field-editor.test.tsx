@@ -1,5 +1,5 @@
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
-import { BackHandler } from 'react-native';
+import { BackHandler, Platform } from 'react-native';
 
 import { field } from '../../../test/field-responses';
 import { renderApp } from '../../../test/render-app';
@@ -13,15 +13,17 @@ async function openFieldDetails(responses: object = {}) {
   await fireEventAsync.press(await screen.findByLabelText('Field details'));
 }
 
-test("Android's back button closes only the details sheet", async () => {
-  const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
-  await openFieldDetails();
-  const [, handleBackPress] = addBackListener.mock.lastCall;
+if (Platform.OS === 'android') {
+  test('the back button closes only the details sheet', async () => {
+    const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
+    await openFieldDetails();
+    const [, handleBackPress] = addBackListener.mock.lastCall;
 
-  await act(async () => handleBackPress());
+    await act(async () => handleBackPress());
 
-  expect(screen.getByLabelText('Field details')).toBeCollapsed();
-});
+    expect(screen.getByLabelText('Field details')).toBeCollapsed();
+  });
+}
 
 test('an edit sends only the values that the user changed', async () => {
   const sendResponse = jest.fn(() => new Response(JSON.stringify(field)));
