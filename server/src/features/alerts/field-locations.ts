@@ -6,22 +6,24 @@ import type { Database } from '../../db/database';
 import type { WeatherServices } from '../weather/refresh-weather';
 import { resolveWeatherLocations, type WeatherLocation } from '../weather/weather-locations';
 
-/** The join condition between `fields` and `weather_squares`. */
+/** The join condition between `weather_squares` and `fields` or `new_field_centers`. */
 export const FIELD_IN_SQUARE = sql`
   latitude_index = to_weather_square_index(center_latitude)
   and longitude_index = to_weather_square_index(center_longitude)`;
 
 /** Gives a weather location to each field that lacks one. Returns false if the provider failed. */
 export async function locateFields(services: WeatherServices): Promise<boolean> {
+  const isLocated = sql`exists (select from weather_squares where ${FIELD_IN_SQUARE})`;
   const { rows: squares } = await sql<Coordinates>`
     select distinct
       to_weather_square_center(center_latitude) as latitude,
       to_weather_square_center(center_longitude) as longitude
-    from fields
-    where not exists (select from weather_squares where ${FIELD_IN_SQUARE})
+    from new_field_centers
+    where not ${isLocated}
     order by latitude, longitude
   `.execute(services.db);
   const locations = await resolveWeatherLocations(services, squares);
+  await sql`delete from new_field_centers where ${isLocated}`.execute(services.db);
   return !locations.includes(null);
 }
 
@@ -30,14 +32,20 @@ export async function listUncheckedLocations(
   db: Database,
   day: CalendarDate,
 ): Promise<WeatherLocation[]> {
+  // With `exists` instead of the lateral limit, the planner could choose to read every field.
   const { rows } = await sql<WeatherLocation>`
     select id, latitude, longitude, elevation_m
     from (
-      select location_id from fields join weather_squares on ${FIELD_IN_SQUARE}
+      select id from weather_locations
       except
       select location_id from checked_locations where day = ${day}
     ) as unchecked
-    join weather_locations on id = location_id
+    join weather_locations using (id)
+    cross join lateral (
+      select from weather_squares, lateral (select from fields where ${FIELD_IN_SQUARE} limit 1) as field
+      where location_id = unchecked.id
+      limit 1
+    ) as occupied_square
     order by id
   `.execute(db);
   return rows;

@@ -2,7 +2,7 @@ import { MINUTE_MS } from '@farm/core/calendar/durations';
 import { afterAll, afterEach, beforeAll, beforeEach, describe, expect, it, vi } from 'vitest';
 
 import { insertFieldsInPlaces } from '../../../../bench/alerts/insert-fields';
-import { createTestField } from '../../../../test/support/test-fields';
+import { createRectangle, createTestField } from '../../../../test/support/test-fields';
 import { listInbox, putWeather } from '../../../../test/support/test-notifications';
 import { resetImagery } from '../../../../test/support/test-scenes';
 import {
@@ -124,6 +124,20 @@ describe('the scheduled check of one field', () => {
   });
 });
 
+it('alerts a field that was redrawn in a new place after an earlier check', async () => {
+  const field = await createTestField(producer);
+  await putWeather(server, { time: [] });
+  await runSweep();
+  const polygon = createRectangle({ longitude: 35, latitude: 39 });
+  await producer.api.updateField({ params: field, body: { polygon } });
+  server.clock.set('2026-06-16T06:00:00+03:00');
+  await putWeather(server, FROST);
+
+  await runSweep();
+
+  expect(await listTitles()).toEqual(['Frost alert']);
+});
+
 describe('the scheduled check of 500 fields in 250 places', () => {
   beforeEach(() => insertFieldsInPlaces(server.services.db, { placeCount: 250, fieldCount: 500 }));
 
@@ -152,6 +166,16 @@ describe('the scheduled check of 500 fields in 250 places', () => {
 
     expect(countForecastRequests()).toBe(1);
     expect(await countAllAlerts()).toBe(500);
+  });
+
+  it('leaves no located field for a retry to read', async () => {
+    server.standIns.weather.setFault({ kind: 'status', status: 429, urlPattern: /forecast/ });
+
+    await runSweep();
+
+    expect(await server.services.db.selectFrom('newFieldCenters').selectAll().execute()).toEqual(
+      [],
+    );
   });
 
   it('stops asking a provider that fails three times in a row', async () => {

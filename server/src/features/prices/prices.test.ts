@@ -1,7 +1,9 @@
+import { listDays } from '@farm/core/calendar/calendar-date';
 import type { PriceInput, StaffPrice } from '@farm/core/prices/schemas';
-import { afterAll, beforeEach, expect, test } from 'vitest';
+import { afterAll, beforeEach, describe, expect, test } from 'vitest';
 
 import { startTestServer } from '../../../../test/support/test-server';
+import { buildCsv, importSheet } from '../../../../test/support/test-sheets';
 import { signInStaff } from '../../../../test/support/test-staff';
 
 const PRICE: PriceInput = {
@@ -153,19 +155,36 @@ test("the staff's search holds across pages", async () => {
   expect([...first.items, ...second.items]).toEqual([prices[2], prices[0]]);
 });
 
-test("the staff's crop filter merges more series than a page holds, newest first", async () => {
-  const marketsOldestFirst = ['A', 'B', 'C', 'D', 'B', 'A', 'A', 'A'];
-  for (const [index, market] of marketsOldestFirst.entries()) {
-    await createPrice({ market, date: `2026-06-0${index + 1}` });
+describe.each([
+  ['among the newest prices', '2026-06-15'],
+  ['behind many newer prices', '2026-01-01'],
+])('a crop %s', (_name, firstMaizeDate) => {
+  const marketsOldestFirst = ['Afyon', 'Bolu', 'Bursa', 'Konya', 'Bolu', 'Afyon', 'Afyon', 'Afyon'];
+
+  beforeEach(async () => {
+    for (const [index, market] of marketsOldestFirst.entries()) {
+      await createPrice({ market, date: `2025-06-0${index + 1}` });
+    }
+    const maizeLines = listDays(firstMaizeDate, '2026-06-15').map((date) => `${date};Mısır;kg;9`);
+    await importSheet(editor.api, buildCsv(...maizeLines));
+  });
+
+  async function listPagedMarkets(filter: object) {
+    const markets = [];
+    let cursor: string | undefined;
+    do {
+      const page = await editor.api.listAllPrices({ query: { ...filter, limit: 2, cursor } });
+      markets.push(...page.items.map(({ market }) => market));
+      cursor = page.nextCursor ?? undefined;
+    } while (cursor);
+    return markets;
   }
 
-  const markets = [];
-  let cursor: string | undefined;
-  do {
-    const page = await editor.api.listAllPrices({ query: { crop: 'wheat', limit: 2, cursor } });
-    markets.push(...page.items.map(({ market }) => market));
-    cursor = page.nextCursor ?? undefined;
-  } while (cursor);
+  test('is listed newest first, from more series than a page holds', async () => {
+    expect(await listPagedMarkets({ crop: 'wheat' })).toEqual(marketsOldestFirst.toReversed());
+  });
 
-  expect(markets).toEqual(marketsOldestFirst.toReversed());
+  test("is found by the middle of its market's name", async () => {
+    expect(await listPagedMarkets({ search: 'OL' })).toEqual(['Bolu', 'Bolu']);
+  });
 });

@@ -68,9 +68,9 @@ async function removeFieldsFromJobs(trx: DatabaseTransaction, fieldIds: string[]
   const { rows } = await sql<{ id: number; isEmpty: boolean }>`
     update graphile_worker._private_jobs
     set payload = jsonb_set(
-      payload::jsonb, '{fieldIds}', (payload -> 'fieldIds')::jsonb - ${fieldIds}::text[]
+      payload::jsonb, '{fieldIds}', get_job_field_ids(payload) - ${fieldIds}::text[]
     )
-    where (payload -> 'fieldIds')::jsonb ?| ${fieldIds}::text[]
+    where get_job_field_ids(payload) ?| ${fieldIds}::text[]
     returning id, json_array_length(payload -> 'fieldIds') = 0 as is_empty
   `.execute(trx);
   const emptyJobIds = rows.filter(({ isEmpty }) => isEmpty).map(({ id }) => id);

@@ -4,8 +4,9 @@ import { omit } from 'es-toolkit';
 
 import type { Handlers } from '../../http/handlers';
 import type { SheetServices } from '../prices/import/read-sheet';
-import { listAllPrices, readPrice } from '../prices/price-store';
+import { readPrice } from '../prices/price-store';
 import { createPrice, deletePrice, updatePrice } from '../prices/price-writes';
+import { listAllPrices } from '../prices/staff-price-list';
 import { createAuditedWriter } from './audited-write';
 import { createPriceImportHandlers } from './price-import-handlers';
 

@@ -1,0 +1,59 @@
+-- PL/pgSQL, because an inlined SQL function would lose its cost. Without that cost the planner
+-- prefers to parse every payload, as it does not count the size of TOASTed values.
+create function get_job_field_ids(payload json) returns jsonb
+language plpgsql immutable parallel safe cost 10000 as $$
+begin
+  return payload -> 'fieldIds';
+end
+$$;
+
+-- Account deletion finds the jobs that hold its fields.
+create index jobs_field_ids_idx on graphile_worker._private_jobs
+  using gin (get_job_field_ids(payload));
+
+-- The climate check goes from a weather location to its squares, and from those to their fields.
+create index on weather_squares (location_id);
+create index fields_weather_square_idx on fields (
+  to_weather_square_index(center_latitude), to_weather_square_index(center_longitude)
+);
+
+-- Each center that a field was given, until the climate check has found its weather location.
+create table new_field_centers (
+  field_id uuid not null references fields on delete cascade,
+  center_latitude double precision not null,
+  center_longitude double precision not null
+);
+create index on new_field_centers (field_id);
+
+create function record_field_center() returns trigger language plpgsql as $$
+begin
+  insert into new_field_centers values (new.id, new.center_latitude, new.center_longitude);
+  return null;
+end
+$$;
+
+create trigger record_field_center after insert or update of center_latitude, center_longitude
+  on fields for each row execute function record_field_center();
+
+insert into new_field_centers
+select id, center_latitude, center_longitude from fields
+where not exists (
+  select from weather_squares
+  where latitude_index = to_weather_square_index(center_latitude)
+    and longitude_index = to_weather_square_index(center_longitude)
+);
+
+-- Every substring of one to three characters. A text has all the n-grams of any part of it.
+create function list_ngrams(value text) returns text[]
+  language sql immutable parallel safe
+  return array(
+    select distinct substr(value, start_index, ngram_length)
+    from generate_series(1, length(value)) as start_index, generate_series(1, 3) as ngram_length
+  );
+
+alter table price_series add column name_ngrams text[] not null
+  generated always as (list_ngrams(market_key || ' ' || grade_key)) stored;
+create index on price_series using gin (name_ngrams);
+
+-- An import locks the series of its market.
+create index on price_series (market_key);
