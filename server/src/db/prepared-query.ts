@@ -1,4 +1,4 @@
-import { camelCase, mapKeys, memoize } from 'es-toolkit';
+import { camelCase, memoize, zipObject } from 'es-toolkit';
 import { type Compilable, type RawBuilder, sql } from 'kysely';
 import type { Pool } from 'pg';
 
@@ -24,7 +24,13 @@ export function createPreparedQuery<Values extends unknown[], Row>(
   }
 
   return async (...values) => {
-    const { rows } = await pool.query<Record<string, unknown>, unknown[]>({ name, text, values });
-    return rows.map((row) => mapKeys(row, (_value, column) => toPropertyName(column)) as Row);
+    const { fields, rows } = await pool.query<unknown[], unknown[]>({
+      name,
+      text,
+      values,
+      rowMode: 'array',
+    });
+    const propertyNames = fields.map((field) => toPropertyName(field.name));
+    return rows.map((row) => zipObject(propertyNames, row) as Row);
   };
 }

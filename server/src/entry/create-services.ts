@@ -1,4 +1,3 @@
-import { toCalendarDate } from '@farm/core/calendar/calendar-date';
 import type { Clock } from '@farm/core/calendar/clock';
 import type { Logger } from 'pino';
 
@@ -15,6 +14,7 @@ import type { Services } from '../services';
 import type { Settings } from '../settings';
 import { threadTasks } from '../thread-tasks';
 import { createThreadPools } from '../threads/thread-pools';
+import { createBankClock } from './create-bank-clock';
 
 /** Connects nothing yet. End `pool` to release the database connections. */
 export function createServices(
@@ -27,7 +27,7 @@ export function createServices(
   return {
     settings,
     log,
-    clock: { now: clock.now, getToday: () => toCalendarDate(clock.now(), settings.TIME_ZONE) },
+    clock: createBankClock(clock, settings.TIME_ZONE),
     pool,
     db: createDatabase(pool),
     fileStore: settings.FILE_STORE_BUCKET

@@ -2,6 +2,7 @@ import { DAY_MS } from '@farm/core/calendar/durations';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 
 import { startTestServer, type TestServer } from '../../../../test/support/test-server';
+import { createSessionResumer } from './sessions';
 
 let server: TestServer;
 
@@ -26,6 +27,36 @@ test('signing out ends only that session', async () => {
   expect([await getProfileStatus(first.token), await getProfileStatus(second.token)]).toEqual([
     401, 200,
   ]);
+});
+
+test('tokens that are looked up together each resolve to their own session', async () => {
+  const [first, signedOut, last] = [
+    await server.signUp(),
+    await server.signUp(),
+    await server.signUp(),
+  ];
+  await signedOut.api.logOut();
+  const resumeSession = createSessionResumer(server.services);
+
+  const sessions = await Promise.all(
+    [last, signedOut, first, last].map(({ token }) => resumeSession(token, server.clock.now())),
+  );
+
+  expect(sessions.map((session) => session?.ownerId)).toEqual([
+    last.profile.id,
+    undefined,
+    first.profile.id,
+    last.profile.id,
+  ]);
+});
+
+test('a token in use fails as soon as another process revokes it', async () => {
+  const { api, profile, token } = await server.signUp();
+  await api.getProfile();
+
+  await server.services.db.deleteFrom('sessions').where('ownerId', '=', profile.id).execute();
+
+  expect(await getProfileStatus(token)).toBe(401);
 });
 
 test('setting a password ends the other sessions', async () => {

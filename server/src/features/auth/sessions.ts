@@ -1,11 +1,10 @@
 import { DAY_MS, HOUR_MS } from '@farm/core/calendar/durations';
-import type { RawBuilder } from 'kysely';
 
 import type { Database, DatabaseTransaction } from '../../db/database';
-import { createPreparedQuery } from '../../db/prepared-query';
 import type { ProducerCaller } from '../../http/handlers';
 import type { Services } from '../../services';
 import { lockAccount } from './account-lock';
+import { createSessionLoader } from './session-loader';
 import { generateToken, hashToken } from './tokens';
 
 const IDLE_TIMEOUT_MS = 90 * DAY_MS;
@@ -26,15 +25,10 @@ export async function createSession(db: Database, ownerId: string, now: Date): P
 
 /** The returned function finds a token's unexpired session, and restarts its idle timeout. */
 export function createSessionResumer({ db, pool }: Pick<Services, 'db' | 'pool'>) {
-  const findSessions = createPreparedQuery(pool, 'findSessions', (tokenHash: RawBuilder<Buffer>) =>
-    db
-      .selectFrom('sessions')
-      .select(['id', 'ownerId', 'signedInAt', 'reauthenticatedAt', 'lastUsedAt'])
-      .where('tokenHash', '=', tokenHash),
-  );
+  const sessionLoader = createSessionLoader({ db, pool });
 
   return async (token: string, now: Date) => {
-    const [session] = await findSessions(hashToken(token));
+    const session = await sessionLoader.load(hashToken(token));
     const { lastUseCutoff, signInCutoff } = getExpiryCutoffs(now);
     if (!session || session.lastUsedAt <= lastUseCutoff || session.signedInAt <= signInCutoff) {
       return undefined;
