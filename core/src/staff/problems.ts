@@ -6,6 +6,7 @@ export const staffProblems = {
   lastAdmin: 409,
   editConflict: 409,
   duplicatePrice: 409,
+  sheetTooLong: 413,
   campaignWasPublished: 409,
 } as const;
 

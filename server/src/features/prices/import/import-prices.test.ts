@@ -172,3 +172,15 @@ test('an upload deletes the expired ones', async () => {
   const upload = await api.uploadPriceSheet({ body: buildWheatSheet([9]) });
   expect(await db.selectFrom('priceSheets').select('id').execute()).toEqual([upload]);
 });
+
+test('a CSV far beyond the row limit is refused at its upload', async () => {
+  const body = buildCsv('1;"Wheat"\r\n'.repeat(201_000));
+  await expect(api.uploadPriceSheet({ body })).rejects.toThrow('413 sheetTooLong');
+});
+
+test.each([
+  ['empty rows', ' ;;;\n'.repeat(201_000)],
+  ['lines inside quoted cells', '1;"2\n3"\n'.repeat(101_000)],
+])('%s do not count towards the row limit of an upload', async (_name, text) => {
+  expect(await api.uploadPriceSheet({ body: buildCsv(text) })).toHaveProperty('id');
+});

@@ -1,4 +1,4 @@
-import { buffer } from 'node:stream/consumers';
+import { Readable } from 'node:stream';
 
 import { MAX_SHEET_ROW_COUNT, MAX_UNPACKED_SHEET_SIZE_MB } from '@farm/core/prices/sheet-limits';
 import readXlsxFile, { type Row } from 'read-excel-file/node';
@@ -29,7 +29,7 @@ export async function readXlsx(bytes: Uint8Array) {
 }
 
 /** read-excel-file inflates without a limit, so it receives only bytes that were counted. */
-async function repackWithinLimits(bytes: Uint8Array): Promise<Buffer> {
+async function repackWithinLimits(bytes: Uint8Array): Promise<Readable> {
   const files = await unpackZip(Buffer.from(bytes), MAX_UNPACKED_BYTES);
   if (!files) throw new SheetError({ cause: 'unpackedTooLarge' });
 
@@ -40,7 +40,7 @@ async function repackWithinLimits(bytes: Uint8Array): Promise<Buffer> {
     zip.addBuffer(retypeCellsAsText(content), path, { compress: false });
   }
   zip.end();
-  return buffer(zip.outputStream);
+  return Readable.from(zip.outputStream);
 }
 
 /** A lower bound of the row count, which refuses a long sheet before its XML is parsed. */

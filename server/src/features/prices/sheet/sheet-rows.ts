@@ -1,13 +1,13 @@
-import {
-  MAX_CELL_LENGTH,
-  MAX_SHEET_COLUMN_COUNT,
-  MAX_SHEET_ROW_COUNT,
-} from '@farm/core/prices/sheet-limits';
+import { ROW_LIMIT_FAULT } from '@farm/core/prices/sheet-fault';
+import { MAX_CELL_LENGTH, MAX_SHEET_COLUMN_COUNT } from '@farm/core/prices/sheet-limits';
 
 import { SheetError } from './sheet-error';
 
 /** The header is among this many first rows that are not empty. */
 export const HEADER_SEARCH_ROW_COUNT = 50;
+
+/** Text without a match, as most cells are, has nothing to normalize but its ends. */
+const IRREGULAR_TEXT = /[^ -~çğıöşüÇĞİÖŞÜ]| {2}/;
 
 /** Only XLSX has number cells. An empty cell is the empty string. */
 export type SheetCell = string | number;
@@ -33,7 +33,7 @@ function countFilledColumns(cells: SheetCell[]): number {
 }
 
 export function createRowLimitError(): SheetError {
-  return new SheetError({ cause: 'tooManyRows', limit: MAX_SHEET_ROW_COUNT });
+  return new SheetError(ROW_LIMIT_FAULT);
 }
 
 /** True for a number, and for a date that is written in digits. */
@@ -42,10 +42,13 @@ export function isNumericCell(cell: SheetCell): boolean {
 }
 
 function normalizeText(text: string): string {
+  const regularText = IRREGULAR_TEXT.test(text) ? normalizeCharacters(text) : text;
+  return regularText.trim().slice(0, MAX_CELL_LENGTH);
+}
+
+function normalizeCharacters(text: string): string {
   return text
     .normalize('NFKC')
     .replace(/\p{Format}/gu, '')
-    .replace(/[\s\p{Control}]+/gu, ' ')
-    .trim()
-    .slice(0, MAX_CELL_LENGTH);
+    .replace(/[\s\p{Control}]+/gu, ' ');
 }
