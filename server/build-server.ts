@@ -1,26 +1,25 @@
-import { cp, rm } from 'node:fs/promises';
+import { cp } from 'node:fs/promises';
 import { join } from 'node:path';
 
-import { build } from 'esbuild';
+// esbuild turns a module's `const` into `var`, which V8 does not fold into the pixel loops.
+import { build } from 'rolldown';
 
-import packageJson from './package.json';
+const SERVER_ENTRY_PATHS = ['./src/entry/main.ts', './src/entry/thread.ts'];
+/** The workspaces are TypeScript source, so they are compiled in. Other packages are not. */
+const EXTERNAL_PACKAGE_PATTERN = /^(?!@farm\/)@?[\w-]+(?:[./]|$)/;
 
 /** Replaces `outputDirectory`, an absolute path, with the bundles and the migrations. */
-export async function buildServer(outputDirectory: string): Promise<void> {
-  await rm(outputDirectory, { recursive: true, force: true });
+export async function buildServer(
+  outputDirectory: string,
+  entryPaths = SERVER_ENTRY_PATHS,
+): Promise<void> {
   await build({
-    absWorkingDir: import.meta.dirname,
-    entryPoints: ['src/entry/main.ts', 'src/entry/thread.ts'],
-    outdir: outputDirectory,
-    bundle: true,
-    // Each thread task becomes a chunk, which only its own threads load.
-    splitting: true,
+    cwd: import.meta.dirname,
+    input: entryPaths,
     platform: 'node',
-    target: 'node20',
-    format: 'esm',
-    sourcemap: true,
-    // `core` is TypeScript source, so it is compiled in. Every other package loads from node_modules.
-    external: Object.keys(packageJson.dependencies).filter((name) => name !== '@farm/core'),
+    transform: { target: 'node20' },
+    external: EXTERNAL_PACKAGE_PATTERN,
+    output: { dir: outputDirectory, cleanDir: true, format: 'esm', sourcemap: true },
   });
   const migrationsDirectory = join(import.meta.dirname, 'src/db/migrations');
   await cp(migrationsDirectory, join(outputDirectory, 'migrations'), { recursive: true });
