@@ -5,7 +5,7 @@ import { SQUARE_METERS_PER_HECTARE } from '@farm/core/numbers/hectare';
 import { groupConnectedPixels } from './connected-pixels';
 import { type Footprint, type FootprintPixel, selectPixels } from './footprint';
 import { PIXEL_SIZE_M } from './pixel-window';
-import type { SceneGrid } from './scene-grid';
+import type { NdviGrid } from './scene-grid';
 import { getNdviDenominator, getNdviNumerator } from './vegetation-index';
 
 const MIN_DROP_HUNDREDTHS = 15;
@@ -20,7 +20,7 @@ export interface Patch {
 }
 
 /** Every patch of 0.05 ha or more, usable in both grids, whose NDVI fell by 0.15 or more. */
-export function findDropPatches(previous: SceneGrid, current: SceneGrid): Patch[] {
+export function findDropPatches(previous: NdviGrid, current: NdviGrid): Patch[] {
   if (!isSameFootprint(previous.footprint, current.footprint)) {
     throw new Error('The previous and current scene grids have different footprints');
   }
@@ -35,7 +35,7 @@ export function findPatches(pixels: FootprintPixel[]): Patch[] {
     .map((group) => ({ pixels: group, areaHa: group.length / PIXELS_PER_HA }));
 }
 
-function createDropTest(previous: SceneGrid, current: SceneGrid) {
+function createDropTest(previous: NdviGrid, current: NdviGrid) {
   const { red: previousRed, nir: previousNir, usable: previousUsable } = previous;
   const { red, nir, usable } = current;
   return (index: number) =>

@@ -37,18 +37,17 @@ export function computeFootprint(boundary: Polygon, epsg: number): Footprint {
   const rings = boundary.coordinates.map((ring) =>
     ring.map(([longitude, latitude]) => projectToPixelGrid(epsg, longitude, latitude)),
   );
-  const window = encloseRing(rings[0] ?? [], epsg);
+  const window = encloseRings(rings, epsg);
+  const crossings = listCrossings(rings, window);
   const spans = [];
-  const columns: number[] = [];
-
-  for (let row = window.row; row < window.row + window.height; row++) {
-    const crossingCount = writeCrossingColumns(columns, rings, row);
-    // Even-odd rule: crossings alternate between entering and leaving, which also cuts out holes.
-    for (let index = 0; index < crossingCount; index += 2) {
-      const startColumn = columns[index] ?? 0;
-      const endColumn = columns[index + 1] ?? 0;
-      if (startColumn < endColumn) spans.push({ row, startColumn, endColumn });
-    }
+  // Even-odd rule: crossings alternate between entering and leaving, which also cuts out holes.
+  for (let index = 0; index < crossings.length; index += 2) {
+    const start = crossings[index] ?? 0;
+    const end = crossings[index + 1] ?? 0;
+    if (start === end) continue;
+    const row = window.row + Math.floor(start / (window.width + 1));
+    const startColumn = window.column + (start % (window.width + 1));
+    spans.push({ row, startColumn, endColumn: startColumn + end - start });
   }
   return createFootprint(window, spans);
 }
@@ -97,16 +96,18 @@ export function selectPixels(footprint: Footprint, isSelected: (index: number) =
   return pixels;
 }
 
-function encloseRing(ring: GridPoint[], epsg: number): PixelWindow {
+function encloseRings(rings: GridPoint[][], epsg: number): PixelWindow {
   let west = Infinity;
   let east = -Infinity;
   let north = Infinity;
   let south = -Infinity;
-  for (const point of ring) {
-    west = Math.min(west, point.column);
-    east = Math.max(east, point.column);
-    north = Math.min(north, point.row);
-    south = Math.max(south, point.row);
+  for (const ring of rings) {
+    for (const point of ring) {
+      west = Math.min(west, point.column);
+      east = Math.max(east, point.column);
+      north = Math.min(north, point.row);
+      south = Math.max(south, point.row);
+    }
   }
   const column = Math.floor(west);
   const row = Math.floor(north);
@@ -114,31 +115,25 @@ function encloseRing(ring: GridPoint[], epsg: number): PixelWindow {
 }
 
 /**
- * For each edge that crosses the centres of `row`, writes the first column with its centre east of
- * it to the start of `columns`, in ascending order. Returns their count.
+ * Where an edge crosses the centres of a row, the first pixel with its centre east of it. Each is an
+ * index into `window` widened by one column, and they are in ascending order.
  */
-function writeCrossingColumns(columns: number[], rings: GridPoint[][], row: number) {
-  const scanRow = row + 0.5;
-  let count = 0;
+function listCrossings(rings: GridPoint[][], window: PixelWindow) {
+  const crossings = [];
   for (const ring of rings) {
     let from: GridPoint | undefined;
     for (const to of ring) {
-      if (from && from.row <= scanRow !== to.row <= scanRow) {
-        const fraction = (scanRow - from.row) / (to.row - from.row);
+      from ??= to;
+      const endRow = Math.ceil(Math.max(from.row, to.row) - 0.5);
+      for (let row = Math.ceil(Math.min(from.row, to.row) - 0.5); row < endRow; row++) {
+        const fraction = (row + 0.5 - from.row) / (to.row - from.row);
         const column = Math.ceil(from.column + fraction * (to.column - from.column) - 0.5);
-        insertSorted(columns, count++, column);
+        crossings.push((row - window.row) * (window.width + 1) + column - window.column);
       }
       from = to;
     }
   }
-  return count;
-}
-
-/** A row usually has two crossings, for which `Array.sort`'s setup dominates the scan. */
-function insertSorted(values: number[], sortedCount: number, value: number) {
-  let index = sortedCount;
-  for (; index > 0 && (values[index - 1] ?? 0) > value; index--) {
-    values[index] = values[index - 1] ?? 0;
-  }
-  values[index] = value;
+  const sorted = allocateArray(Int32Array, crossings.length);
+  sorted.set(crossings);
+  return sorted.sort();
 }

@@ -26,6 +26,14 @@ export interface PixelWindow extends GridRectangle {
   epsg: number;
 }
 
+/** The values must be integers. One that is held as a double would make V8 box all windows' values. */
+export function createPixelWindow(
+  epsg: number,
+  { column, row, width, height }: GridRectangle,
+): PixelWindow {
+  return { epsg, column: column | 0, row: row | 0, width: width | 0, height: height | 0 };
+}
+
 export function projectToPixelGrid(epsg: number, longitude: number, latitude: number): GridPoint {
   const { eastingM, northingM } = projectToUtm(epsg, longitude, latitude);
   return { column: eastingM / PIXEL_SIZE_M, row: -northingM / PIXEL_SIZE_M };
@@ -57,9 +65,13 @@ export function intersectRectangles(a: GridRectangle, b: GridRectangle): GridRec
   return width > 0 && height > 0 ? { column, row, width, height } : undefined;
 }
 
-export function containsRectangle(outer: GridRectangle, inner: GridRectangle) {
-  const overlap = intersectRectangles(outer, inner);
-  return overlap?.width === inner.width && overlap.height === inner.height;
+/** The smallest rectangle that holds both. */
+export function encloseRectangles(a: GridRectangle, b: GridRectangle): GridRectangle {
+  const column = Math.min(a.column, b.column);
+  const row = Math.min(a.row, b.row);
+  const width = Math.max(a.column + a.width, b.column + b.width) - column;
+  const height = Math.max(a.row + a.height, b.row + b.height) - row;
+  return { column, row, width, height };
 }
 
 /** The index of a cell in a row-major array over `rectangle`. */

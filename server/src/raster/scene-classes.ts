@@ -26,18 +26,18 @@ export function getClassWindow(pixels: GridRectangle): GridRectangle {
   return { column, row, width: lastColumn - column + 1, height: lastRow - row + 1 };
 }
 
-/** Copies the cells of `classWindow` from `sources`. A cell that none of them holds is 0. */
-export function cropClasses(sources: ClassRaster[], classWindow: GridRectangle): ClassRaster {
+/** Every cell is 0. */
+export function createClassRaster(classWindow: GridRectangle): ClassRaster {
   const sceneClasses = allocateArray(Uint8Array, classWindow.width * classWindow.height);
-  for (const { classWindow: sourceWindow, sceneClasses: sourceClasses } of sources) {
-    const overlap = intersectRectangles(classWindow, sourceWindow);
-    if (!overlap) continue;
-    const { column, width } = overlap;
-    for (let row = overlap.row; row < overlap.row + overlap.height; row++) {
-      const start = getCellIndex(sourceWindow, column, row);
-      const rowClasses = sourceClasses.subarray(start, start + width);
-      sceneClasses.set(rowClasses, getCellIndex(classWindow, column, row));
-    }
-  }
   return { classWindow, sceneClasses };
+}
+
+/** `cells` must lie within both rasters. */
+export function copyClasses(source: ClassRaster, target: ClassRaster, cells: GridRectangle) {
+  const { column, width } = cells;
+  for (let row = cells.row; row < cells.row + cells.height; row++) {
+    const start = getCellIndex(source.classWindow, column, row);
+    const rowClasses = source.sceneClasses.subarray(start, start + width);
+    target.sceneClasses.set(rowClasses, getCellIndex(target.classWindow, column, row));
+  }
 }

@@ -2,9 +2,35 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
 import { createPixel, createTestGrid } from '../../../test/support/test-grids';
-import { decodeSceneGrid, encodeSceneGrid } from './scene-grid-codec';
+import { decodeNdviGrid, decodeSceneGrid, encodeSceneGrid } from './scene-grid-codec';
 
-const STORED_GRID = encodeSceneGrid(createTestGrid([[createPixel(0.5)]]));
+const GRID = createTestGrid([
+  [
+    { red: 410, nir: 3900, blue: 250 },
+    { red: -12, nir: 4100, blue: 260 },
+    { red: -32_768, nir: 32_767, blue: 270 },
+  ],
+  [
+    { red: 520, nir: 3500, blue: 280 },
+    { red: 530, nir: 3600, blue: 290 },
+    { red: 540, nir: 3700, blue: 300 },
+  ],
+]);
+/** `GRID` as databases hold it in format version 1. These bytes must never change. */
+const STORED_GRID = Buffer.from(
+  'AXx/AACAuwAA/6b5/wQAAAADAAAAAgAAAAEAAAADAAIAAAADAACAEJqB9H8AAAiC' +
+    'EoIcgqwND5ABLMGUHABABkAGAPoABoBCeagMAQIAAQEDBP8E5Q==',
+  'base64',
+);
+
+test('a grid stored in format version 1 decodes whole', () => {
+  expect(decodeSceneGrid(STORED_GRID)).toEqual(GRID);
+});
+
+test('the partial decoding gives the footprint, red, near-infrared and mask', () => {
+  const { footprint, red, nir, usable } = GRID;
+  expect(decodeNdviGrid(STORED_GRID)).toEqual({ footprint, red, nir, usable });
+});
 
 test('a decoded grid equals the encoded one', () => {
   const values = fc.integer({ min: -32_768, max: 32_767 });

@@ -1,8 +1,9 @@
-import { packValues, unpackValues } from './bit-packing';
-import { createFootprint, type Footprint, listSpans } from './footprint';
-import { decodeRuns, encodeRuns } from './run-length';
-import { cropClasses, getClassWindow } from './scene-classes';
-import { BAND_NAMES, createSceneGrid, type SceneGrid } from './scene-grid';
+import { getMaxPackedBytes, packValues, skipValues, unpackValues } from './bit-packing';
+import { createFootprint, type Footprint, getSpan } from './footprint';
+import { BYTES_PER_RUN, decodeRuns, encodeRuns } from './run-length';
+import { copyClasses, createClassRaster, getClassWindow } from './scene-classes';
+import { BAND_NAMES, createSceneGrid, type NdviGrid, type SceneGrid } from './scene-grid';
+import { allocateArray } from './slab';
 
 /**
  * The layout of version 1:
@@ -21,64 +22,92 @@ const HEADER_BYTES = 25;
 const SPAN_BYTES = 6;
 
 /** The result includes the footprint, so decoding needs no boundary. */
-export function encodeSceneGrid(grid: SceneGrid): Buffer {
-  const { sceneClasses } = cropClasses([grid], getClassWindow(grid.footprint.window));
-  return Buffer.concat([
-    encodeHeaderAndSpans(grid.footprint),
-    ...BAND_NAMES.map((name) => packValues(grid[name])),
-    encodeRuns(grid.usable),
-    encodeRuns(sceneClasses),
-  ]);
+export function encodeSceneGrid(grid: SceneGrid): Uint8Array {
+  const { window, spanCount, pixelCount } = grid.footprint;
+  const classes = createClassRaster(getClassWindow(window));
+  copyClasses(grid, classes, classes.classWindow);
+  const maxByteCount =
+    getSpanOffset(spanCount) +
+    BAND_NAMES.length * getMaxPackedBytes(pixelCount) +
+    BYTES_PER_RUN * (pixelCount + classes.sceneClasses.length);
+  const bytes = allocateArray(Uint8Array, maxByteCount);
+
+  const view = toDataView(bytes);
+  let offset = encodeHeaderAndSpans(view, grid.footprint);
+  for (const name of BAND_NAMES) offset = packValues(view, offset, grid[name]);
+  offset = encodeRuns(view, offset, grid.usable);
+  return bytes.subarray(0, encodeRuns(view, offset, classes.sceneClasses));
 }
 
-export function decodeSceneGrid(stored: Buffer): SceneGrid {
-  if (stored[0] !== FORMAT_VERSION) {
-    throw new Error(`Unsupported scene grid format version ${String(stored[0])}`);
-  }
-  const grid = createSceneGrid(decodeFootprint(stored));
-  let offset = getBandsOffset(grid.footprint.spanCount);
-  for (const name of BAND_NAMES) offset = unpackValues(stored, offset, grid[name]);
-  offset = decodeRuns(stored, offset, grid.usable);
-  decodeRuns(stored, offset, grid.sceneClasses);
+export function decodeSceneGrid(stored: Uint8Array): SceneGrid {
+  const view = toDataView(stored);
+  const grid = createSceneGrid(decodeHeaderAndSpans(view));
+  let offset = getSpanOffset(grid.footprint.spanCount);
+  for (const name of BAND_NAMES) offset = unpackValues(view, offset, grid[name]);
+  offset = decodeRuns(view, offset, grid.usable);
+  decodeRuns(view, offset, grid.sceneClasses);
   return grid;
 }
 
-function encodeHeaderAndSpans(footprint: Footprint) {
-  const { epsg, column, row, width, height } = footprint.window;
-  const { spanCount } = footprint;
-  const bytes = Buffer.allocUnsafe(getBandsOffset(spanCount));
-  let offset = bytes.writeUInt8(FORMAT_VERSION);
-  for (const value of [epsg, column, row, width, height, spanCount]) {
-    offset = bytes.writeInt32LE(value, offset);
-  }
-  for (const span of listSpans(footprint)) {
-    offset = bytes.writeUInt16LE(span.row - row, offset);
-    offset = bytes.writeUInt16LE(span.startColumn - column, offset);
-    offset = bytes.writeUInt16LE(span.endColumn - column, offset);
-  }
-  return bytes;
+/** Half the work of `decodeSceneGrid`, and enough to tell whether a field has a drop. */
+export function decodeNdviGrid(stored: Uint8Array): NdviGrid {
+  const view = toDataView(stored);
+  const footprint = decodeHeaderAndSpans(view);
+  const { spanCount, pixelCount } = footprint;
+  const red = allocateArray(Int16Array, pixelCount);
+  const nir = allocateArray(Int16Array, pixelCount);
+  const usable = allocateArray(Uint8Array, pixelCount);
+  const nirOffset = unpackValues(view, getSpanOffset(spanCount), red);
+  const blueOffset = unpackValues(view, nirOffset, nir);
+  decodeRuns(view, skipValues(view, blueOffset, pixelCount), usable);
+  return { footprint, red, nir, usable };
 }
 
-function decodeFootprint(stored: Buffer): Footprint {
+/** Returns the offset after the spans. */
+function encodeHeaderAndSpans(view: DataView, footprint: Footprint): number {
+  const { epsg, column, row, width, height } = footprint.window;
+  const { spanCount } = footprint;
+  view.setUint8(0, FORMAT_VERSION);
+  for (const [index, value] of [epsg, column, row, width, height, spanCount].entries()) {
+    view.setInt32(1 + 4 * index, value, true);
+  }
+  for (let spanIndex = 0; spanIndex < spanCount; spanIndex++) {
+    const span = getSpan(footprint, spanIndex);
+    const offset = getSpanOffset(spanIndex);
+    view.setUint16(offset, span.row - row, true);
+    view.setUint16(offset + 2, span.startColumn - column, true);
+    view.setUint16(offset + 4, span.endColumn - column, true);
+  }
+  return getSpanOffset(spanCount);
+}
+
+function decodeHeaderAndSpans(view: DataView): Footprint {
+  if (view.getUint8(0) !== FORMAT_VERSION) {
+    throw new Error(`Unsupported scene grid format version ${view.getUint8(0)}`);
+  }
   const window = {
-    epsg: stored.readInt32LE(1),
-    column: stored.readInt32LE(5),
-    row: stored.readInt32LE(9),
-    width: stored.readInt32LE(13),
-    height: stored.readInt32LE(17),
+    epsg: view.getInt32(1, true),
+    column: view.getInt32(5, true),
+    row: view.getInt32(9, true),
+    width: view.getInt32(13, true),
+    height: view.getInt32(17, true),
   };
-  const endOffset = getBandsOffset(stored.readInt32LE(21));
+  const endOffset = getSpanOffset(view.getInt32(21, true));
   const spans = [];
   for (let offset = HEADER_BYTES; offset < endOffset; offset += SPAN_BYTES) {
     spans.push({
-      row: window.row + stored.readUInt16LE(offset),
-      startColumn: window.column + stored.readUInt16LE(offset + 2),
-      endColumn: window.column + stored.readUInt16LE(offset + 4),
+      row: window.row + view.getUint16(offset, true),
+      startColumn: window.column + view.getUint16(offset + 2, true),
+      endColumn: window.column + view.getUint16(offset + 4, true),
     });
   }
   return createFootprint(window, spans);
 }
 
-function getBandsOffset(spanCount: number) {
-  return HEADER_BYTES + spanCount * SPAN_BYTES;
+function getSpanOffset(spanIndex: number) {
+  return HEADER_BYTES + spanIndex * SPAN_BYTES;
+}
+
+function toDataView({ buffer, byteOffset, byteLength }: Uint8Array) {
+  return new DataView(buffer, byteOffset, byteLength);
 }

@@ -1,5 +1,5 @@
 import type { Footprint } from './footprint';
-import { type ClassRaster, cropClasses, getClassWindow } from './scene-classes';
+import { type ClassRaster, createClassRaster, getClassWindow } from './scene-classes';
 import { allocateArray } from './slab';
 
 export const BAND_NAMES = ['red', 'nir', 'blue'] as const;
@@ -23,10 +23,13 @@ export interface SceneGrid extends ClassRaster {
   usable: Uint8Array;
 }
 
+/** What the drop rule needs of a grid. */
+export type NdviGrid = Pick<SceneGrid, 'footprint' | 'red' | 'nir' | 'usable'>;
+
 /** The bands and `usable` are zero-filled, and so are the classes by default. */
 export function createSceneGrid(
   footprint: Footprint,
-  { classWindow, sceneClasses } = cropClasses([], getClassWindow(footprint.window)),
+  { classWindow, sceneClasses } = createClassRaster(getClassWindow(footprint.window)),
 ): SceneGrid {
   const { pixelCount } = footprint;
   return {

@@ -36,23 +36,22 @@ export function isUtmEpsg(epsg: number) {
 export function projectToUtm(epsg: number, longitude: number, latitude: number): UtmPoint {
   const centralMeridian = (epsg % 100) * 6 - 183;
   const lambda = ((longitude - centralMeridian) * Math.PI) / 180;
-  const sinLatitude = Math.sin((latitude * Math.PI) / 180);
-  const tanConformalLatitude = Math.sinh(
-    Math.atanh(sinLatitude) - ECCENTRICITY * Math.atanh(ECCENTRICITY * sinLatitude),
-  );
-  const xi = Math.atan2(tanConformalLatitude, Math.cos(lambda));
-  const eta = Math.atanh(
-    Math.sin(lambda) / Math.sqrt(1 + tanConformalLatitude * tanConformalLatitude),
-  );
+  const sinLambda = Math.sin(lambda);
+  const cosLambda = Math.cos(lambda);
+  const tau = computeConformalTangent(latitude);
+  const tanhEta = sinLambda / Math.sqrt(1 + tau * tau);
+  const xi = Math.atan2(tau, cosLambda);
+  const eta = Math.atanh(tanhEta);
 
-  // The functions of 4ξ, 6ξ, 4η and 6η follow from those of 2ξ and 2η by the addition formulas.
-  const sin2 = Math.sin(2 * xi);
-  const cos2 = Math.cos(2 * xi);
+  // The functions of the multiples of ξ and η follow from the double-angle and addition formulas.
+  const squaredHypotenuse = tau * tau + cosLambda * cosLambda;
+  const sin2 = (2 * tau * cosLambda) / squaredHypotenuse;
+  const cos2 = (2 * cosLambda * cosLambda) / squaredHypotenuse - 1;
   const sin4 = 2 * sin2 * cos2;
   const cos4 = 2 * cos2 * cos2 - 1;
   const sin6 = sin4 * cos2 + cos4 * sin2;
   const cos6 = cos4 * cos2 - sin4 * sin2;
-  const sinh2 = Math.sinh(2 * eta);
+  const sinh2 = (2 * tanhEta) / (1 - tanhEta * tanhEta);
   const cosh2 = Math.sqrt(1 + sinh2 * sinh2);
   const sinh4 = 2 * sinh2 * cosh2;
   const cosh4 = 2 * cosh2 * cosh2 - 1;
@@ -65,6 +64,15 @@ export function projectToUtm(epsg: number, longitude: number, latitude: number):
     eastingM: FALSE_EASTING_M + SCALED_RADIUS_M * east,
     northingM: (epsg > SOUTH_EPSG_BASE ? SOUTH_FALSE_NORTHING_M : 0) + SCALED_RADIUS_M * north,
   };
+}
+
+/** The tangent of the conformal latitude. */
+function computeConformalTangent(latitude: number) {
+  const sinLatitude = Math.sin((latitude * Math.PI) / 180);
+  const sigma = Math.sinh(ECCENTRICITY * Math.atanh(ECCENTRICITY * sinLatitude));
+  return (
+    (sinLatitude * Math.sqrt(1 + sigma * sigma) - sigma) / Math.sqrt(1 - sinLatitude * sinLatitude)
+  );
 }
 
 export function unprojectFromUtm(epsg: number, { eastingM, northingM }: UtmPoint) {

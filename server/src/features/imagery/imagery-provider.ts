@@ -48,8 +48,8 @@ export interface ImageryProvider {
   /** Every readable item that matches, newest first. Unreadable items are logged and left out. */
   searchItems: (query: ItemQuery) => Promise<ImageryItem[]>;
   /**
-   * Yields one reading for each target, in one batch for each row of blocks, so that a whole tile's
-   * grids are never in memory together. A failure throws; a yielded reading is always complete.
+   * Yields one reading for each target that overlaps the tile, in one batch for each block, so that a
+   * whole tile's grids are never in memory together. A failure throws; a yielded reading is complete.
    */
   readItem: <Target extends ReadTarget>(
     item: ImageryItem,

@@ -6,7 +6,7 @@ import { meanBy, round } from 'es-toolkit';
 
 import { findDropPatches } from '../../raster/drop-patches';
 import { traceOutline } from '../../raster/outline';
-import type { SceneGrid } from '../../raster/scene-grid';
+import type { NdviGrid, SceneGrid } from '../../raster/scene-grid';
 import { computeNdvi } from '../../raster/vegetation-index';
 import { getCropPhase } from './explanations/crop-phase';
 import { explainDrops, EXPLANATION_BY_DETAIL } from './explanations/explain-drops';
@@ -51,11 +51,11 @@ export function compareScenes(scenes: ReadyScene[], seasons: SeasonRecord[]): Co
   });
 }
 
-/** Whether `compareScenes` would find a drop, which does not depend on the seasons. */
-export function hasAnyDrop(scenes: ReadyScene[]): boolean {
-  return scenes.some((baseline, index) => {
-    const scene = scenes[index + 1];
-    return scene !== undefined && findDropPatches(baseline.grid, scene.grid).length > 0;
+/** Whether `compareScenes` would find a drop in `grids`, which does not depend on the seasons. */
+export function hasAnyDrop(grids: NdviGrid[]): boolean {
+  return grids.some((baseline, index) => {
+    const grid = grids[index + 1];
+    return grid !== undefined && findDropPatches(baseline, grid).length > 0;
   });
 }
 

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import pLimit from 'p-limit';
 
 import type { Database, DatabaseTransaction } from '../../db/database';
-import { decodeSceneGrid } from '../../raster/scene-grid-codec';
+import { decodeNdviGrid, decodeSceneGrid } from '../../raster/scene-grid-codec';
 import type { BankClock, Services } from '../../services';
 import { bumpLockedFieldRevisions, lockFields } from '../fields/field-revisions';
 import { announceNewZones } from './announce-zones';
@@ -75,7 +75,9 @@ async function replayFields(
   // Most fields come through a pass with no drop and no zone, and their seasons need not be read.
   const inputs = (await readReplayInputs(trx, fields)).filter(
     ({ stored, scenes }) =>
-      stored.zones.length > 0 || stored.drops.length > 0 || hasAnyDrop(decodeScenes(scenes)),
+      stored.zones.length > 0 ||
+      stored.drops.length > 0 ||
+      hasAnyDrop(scenes.map(({ grid }) => decodeNdviGrid(grid))),
   );
   const seasonsByFieldId = await readSeasonsByFieldId(
     trx,

@@ -1,3 +1,4 @@
+import { range } from 'es-toolkit';
 import { expect, test } from 'vitest';
 
 import { encodeGeoTiff } from '../../../../dev/stand-ins/imagery/generated-geotiff';
@@ -14,20 +15,27 @@ const ITEM = {
   bands: [{ name: 'red', url: 'red.tif', offset: 0 }],
 };
 
+const CLASS_FILE = createFile(20, 8, () => VEGETATION_CLASS);
+
+type GetValue = (xM: number, yM: number) => number;
+
 /** One column of two blocks, each 640 m a side. */
-function createFile(pixelSizeM: number, bitsPerSample: number, getValue: (xM: number) => number) {
+function createFile(pixelSizeM: number, bitsPerSample: number, getValue: GetValue) {
   const blockSizePx = 640 / pixelSizeM;
   const size = { widthPx: blockSizePx, heightPx: 2 * blockSizePx, blockSizePx };
   return encodeGeoTiff({ ...TEST_TILE, ...size, pixelSizeM, bitsPerSample }, () => getValue);
 }
 
-function readFields(redFile: Uint8Array) {
-  const files = { 'red.tif': redFile, 'scl.tif': createFile(20, 8, () => VEGETATION_CLASS) };
-  const fetchRange = (url: keyof typeof files, offset: number, destination: Buffer) => {
+function createAccess(files: Record<string, Uint8Array>) {
+  const fetchRange = (url: string, offset: number, destination: Buffer) => {
     const byteCount = Buffer.from(files[url]).copy(destination, 0, offset);
     return Promise.resolve(destination.subarray(0, byteCount));
   };
-  const access = { fetchRange, borrowBuffer: createBufferPool(2) };
+  return { fetchRange, borrowBuffer: createBufferPool(2) };
+}
+
+function readFields(redFile: Uint8Array) {
+  const access = createAccess({ 'red.tif': redFile, 'scl.tif': CLASS_FILE });
   return readItem(access, ITEM, [NORTH_FIELD, SOUTH_FIELD]);
 }
 
@@ -37,8 +45,43 @@ test('a pixel of a clear class is unusable where a band has no data', async () =
   expect(batch.readings).toMatchObject([{ reading: { cloudPct: 20, coveredPixelCount: 80 } }]);
 });
 
-test('a row of blocks is yielded although the next row fails', async () => {
+test('a block’s fields are yielded although the next block fails', async () => {
   const batches = readFields(createFile(10, 16, () => 500).subarray(0, -20));
   expect((await batches.next()).value.readings).toMatchObject([{ target: NORTH_FIELD }]);
   await expect(batches.next()).rejects.toThrow('Block 1 of red.tif is unreadable');
+});
+
+test('a field across several inflated chunks of one block gets every row', async () => {
+  const createBlockFile = (pixelSizeM: number, bitsPerSample: number, getValue: GetValue) => {
+    const sizePx = 10_240 / pixelSizeM;
+    const size = { widthPx: sizePx, heightPx: sizePx, blockSizePx: sizePx };
+    return encodeGeoTiff({ ...TEST_TILE, ...size, pixelSizeM, bitsPerSample }, () => getValue);
+  };
+  const getRowNumber = (_xM: number, yM: number) => Math.ceil((TEST_TILE.originYM - yM) / 10);
+  const files = {
+    'red.tif': createBlockFile(10, 16, getRowNumber),
+    'scl.tif': createBlockFile(20, 8, () => VEGETATION_CLASS),
+  };
+  const column = { footprint: createRectangleFootprint(700, 100, 1, 300) };
+
+  const { value: batch } = await readItem(createAccess(files), ITEM, [column]).next();
+
+  expect([...batch.readings[0].reading.grid.red]).toEqual(range(101, 401));
+});
+
+test('an item whose bands differ in block size is refused', async () => {
+  const size = { widthPx: 64, heightPx: 128, blockSizePx: 32 };
+  const files = {
+    'red.tif': createFile(10, 16, () => 500),
+    'nir.tif': encodeGeoTiff(
+      { ...TEST_TILE, ...size, pixelSizeM: 10, bitsPerSample: 16 },
+      () => () => 500,
+    ),
+    'scl.tif': CLASS_FILE,
+  };
+  const item = { ...ITEM, bands: [...ITEM.bands, { name: 'nir', url: 'nir.tif', offset: 0 }] };
+
+  await expect(readItem(createAccess(files), item, [NORTH_FIELD]).next()).rejects.toThrow(
+    'differ in extent or block size',
+  );
 });

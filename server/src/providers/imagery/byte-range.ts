@@ -1,6 +1,4 @@
-import { finished } from 'node:stream/promises';
-
-import { type Dispatcher, request } from 'undici';
+import type { Dispatcher } from 'undici';
 
 const PARTIAL_CONTENT = 206;
 
@@ -10,42 +8,60 @@ const PARTIAL_CONTENT = 206;
  */
 export type FetchRange = (url: string, offset: number, destination: Buffer) => Promise<Buffer>;
 
+interface RangeResponse {
+  contentRange: string;
+  byteCount: number;
+}
+
 export function createRangeFetcher(dispatcher: Dispatcher): FetchRange {
   return async (url, offset, destination) => {
     const range = `bytes=${offset}-${offset + destination.length - 1}`;
     try {
-      const response = await request(url, { dispatcher, headers: { range } });
-      return await readRangeResponse(response, offset, destination);
+      const response = await requestRange(dispatcher, new URL(url), range, destination);
+      assertComplete(response, offset, destination.length);
+      return destination.subarray(0, response.byteCount);
     } catch (error) {
       throw new Error(`Reading ${range} of ${url} failed: ${String(error)}`, { cause: error });
     }
   };
 }
 
-async function readRangeResponse(
-  response: Dispatcher.ResponseData,
-  offset: number,
-  destination: Buffer,
-) {
-  const { statusCode, headers, body } = response;
-  if (statusCode !== PARTIAL_CONTENT) {
-    // Closes the connection on a large body, such as the whole file of a server that ignores Range.
-    await body.dump();
-    throw new Error(`Expected HTTP ${PARTIAL_CONTENT} for a Range request, got HTTP ${statusCode}`);
-  }
-  let byteCount = 0;
-  body.on('data', (chunk: Buffer) => {
-    chunk.copy(destination, byteCount);
-    byteCount += chunk.length;
+/** `dispatch` hands over each chunk as it arrives, without the stream that `request` puts between. */
+function requestRange(dispatcher: Dispatcher, url: URL, range: string, destination: Buffer) {
+  return new Promise<RangeResponse>((resolve, reject) => {
+    const response = { contentRange: '', byteCount: 0 };
+    dispatcher.dispatch(
+      { origin: url.origin, path: url.pathname + url.search, method: 'GET', headers: { range } },
+      {
+        // undici recognizes its current handler interface by this method.
+        onRequestStart: () => undefined,
+        onResponseStart: (controller, statusCode, headers) => {
+          response.contentRange = String(headers['content-range']);
+          if (statusCode === PARTIAL_CONTENT) return;
+          // Closes the connection, since a server that ignores Range would send the whole file.
+          const message = `Expected HTTP ${PARTIAL_CONTENT} for a Range request, got HTTP ${statusCode}`;
+          controller.abort(new Error(message));
+        },
+        onResponseData: (_controller, chunk) => {
+          chunk.copy(destination, response.byteCount);
+          response.byteCount += chunk.length;
+        },
+        onResponseEnd: () => resolve(response),
+        onResponseError: (_controller, error) => reject(error),
+      },
+    );
   });
-  await finished(body);
+}
 
-  const contentRange = String(headers['content-range']);
+function assertComplete(
+  { contentRange, byteCount }: RangeResponse,
+  offset: number,
+  length: number,
+) {
   const [, firstByte, fileSize] = /^bytes (\d+)-\d+\/(\d+)$/.exec(contentRange) ?? [];
   if (Number(firstByte) !== offset) throw new Error(`Unexpected Content-Range ${contentRange}`);
-  const expectedCount = Math.min(destination.length, Number(fileSize) - offset);
+  const expectedCount = Math.min(length, Number(fileSize) - offset);
   if (byteCount !== expectedCount) {
     throw new Error(`Expected ${expectedCount} bytes, got ${byteCount}`);
   }
-  return destination.subarray(0, byteCount);
 }

@@ -9,8 +9,9 @@ import { getRandom } from '../../../../dev/stand-ins/imagery/landscape/noise';
 import { getReferencePath, isReferenceDataMissing } from '../../../../test/support/reference-data';
 import { TEST_TILE } from '../../../../test/support/test-grids';
 import { getCellIndex } from '../../raster/pixel-window';
+import { groupByBlock } from './block-requests';
 import { createBufferPool } from './buffer-pool';
-import { groupByBlock, readBlock } from './geotiff-block';
+import { readBlock } from './geotiff-block';
 import { readGeoTiffLayout } from './geotiff-layout';
 
 const SIZE_PX = 256;
@@ -39,12 +40,12 @@ async function readRow(file: Uint8Array, y: number, width: number, format = BAND
   const needed = { column: layout.extent.column, row: layout.extent.row + y, width, height: 1 };
   const [request] = groupByBlock(layout, [needed], (rectangle) => rectangle);
   const access = { fetchRange, borrowBuffer: createBufferPool(1) };
-  const block = await readBlock(access, layout, request);
-  const start = getCellIndex(block.extent, needed.column, needed.row);
-  return {
-    samples: block.getSamples(needed).slice(start, start + width),
-    blockFetchLengths: fetchedLengths.slice(1),
-  };
+  let samples;
+  await readBlock(access, layout, request, (rows) => {
+    const start = getCellIndex(rows.extent, needed.column, needed.row);
+    samples = rows.samples.slice(start, start + width);
+  });
+  return { samples, blockFetchLengths: fetchedLengths.slice(1) };
 }
 
 async function readRowWithLibrary(file: Uint8Array, y: number, width: number) {

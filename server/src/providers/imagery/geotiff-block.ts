@@ -1,11 +1,12 @@
 import { constants } from 'node:zlib';
 
 import { type GridRectangle, intersectRectangles } from '../../raster/pixel-window';
+import type { BlockRequest } from './block-requests';
 import type { BorrowBuffer } from './buffer-pool';
 import type { FetchRange } from './byte-range';
 import type { GeoTiffLayout } from './geotiff-layout';
-import { createRowRestorer } from './geotiff-predictor';
-import { inflateRange } from './inflate-range';
+import { undoPredictor } from './geotiff-predictor';
+import { type ChunkListener, inflateRows } from './inflate-rows';
 
 // Rows compress unevenly, so a prefix is fetched longer than its rows' share of the block.
 const PREFIX_MARGIN_SHARE = 0.05;
@@ -17,97 +18,45 @@ export interface FileAccess {
   borrowBuffer: BorrowBuffer;
 }
 
-export interface BlockRequest<Consumer = unknown> {
-  blockIndex: number;
-  /** The whole block. At the east and south of the image it includes padding. */
+/** Consecutive rows of one block. */
+export interface DecodedRows {
+  /** At the block's full width. */
   extent: GridRectangle;
-  /** Encloses every cell that the consumers need. It lies inside the image. */
+  /** Row-major over `extent`, and valid within `needed`. */
+  samples: Uint8Array | Uint16Array;
+  /** The requested cells that lie in these rows. */
   needed: GridRectangle;
-  consumers: Consumer[];
 }
 
-export interface DecodedBlock extends Pick<BlockRequest, 'needed'> {
-  /** The rows of `needed`, at the block's full width. */
-  extent: GridRectangle;
-  /**
-   * Row-major over `extent`, and valid where `rectangle` overlaps `needed`. Rows are decoded on
-   * demand, so a caller that moves from north to south finds them in the CPU cache.
-   */
-  getSamples: (rectangle: GridRectangle) => Uint8Array | Uint16Array;
-}
+export type RowListener = (rows: DecodedRows) => void;
 
-/** One request for each block that some consumer's rectangle touches. */
-export function groupByBlock<Consumer>(
-  { extent: image, blockWidth: width, blockHeight: height }: GeoTiffLayout,
-  consumers: readonly Consumer[],
-  getRectangle: (consumer: Consumer) => GridRectangle | undefined,
-) {
-  const blocksPerRow = Math.ceil(image.width / width);
-  const requests = new Map<number, BlockRequest<Consumer>>();
-
-  const addConsumer = (x: number, y: number, consumer: Consumer, rectangle: GridRectangle) => {
-    const blockIndex = y * blocksPerRow + x;
-    const extent = { column: image.column + x * width, row: image.row + y * height, width, height };
-    const needed = intersectRectangles(rectangle, extent);
-    if (!needed) return;
-    const request = requests.get(blockIndex) ?? { blockIndex, extent, needed, consumers: [] };
-    request.needed = encloseRectangles(request.needed, needed);
-    request.consumers.push(consumer);
-    requests.set(blockIndex, request);
-  };
-
-  for (const consumer of consumers) {
-    const rectangle = getRectangle(consumer);
-    const clipped = rectangle && intersectRectangles(rectangle, image);
-    if (!clipped) continue;
-    const left = clipped.column - image.column;
-    const top = clipped.row - image.row;
-    for (let y = Math.floor(top / height); y * height < top + clipped.height; y++) {
-      for (let x = Math.floor(left / width); x * width < left + clipped.width; x++) {
-        addConsumer(x, y, consumer, clipped);
-      }
-    }
-  }
-  return [...requests.values()];
-}
-
+/** Passes every needed row to `onRows`, at least once. */
 export async function readBlock(
   access: FileAccess,
   layout: GeoTiffLayout,
-  { blockIndex, extent: block, needed }: BlockRequest,
-): Promise<DecodedBlock> {
-  const extent = { ...block, row: needed.row, height: needed.height };
-  const startRow = needed.row - block.row;
-  const rowRange = { startRow, endRow: startRow + needed.height };
+  request: BlockRequest,
+  onRows: RowListener,
+): Promise<void> {
   try {
-    const { buffer, byteOffset } = await inflateRows(access, layout, blockIndex, rowRange);
-    const sampleCount = extent.height * extent.width;
-    const samples =
-      layout.bytesPerSample === 1
-        ? new Uint8Array(buffer, byteOffset, sampleCount)
-        : new Uint16Array(buffer, byteOffset, sampleCount);
-    const restoreRows = createRowRestorer(samples, extent, needed);
-    const getSamples = ({ row, height }: GridRectangle) => {
-      if (layout.hasPredictor) restoreRows(row + height);
-      return samples;
-    };
-    return { extent, needed, getSamples };
-  } catch (error) {
-    throw new Error(`Block ${blockIndex} of ${layout.url} is unreadable: ${String(error)}`, {
-      cause: error,
+    await inflateBlock(access, layout, request, (bytes, firstRowIndex) => {
+      const rows = decodeRows(layout, request, bytes, firstRowIndex);
+      if (rows) onRows(rows);
     });
+  } catch (error) {
+    const message = `Block ${request.blockIndex} of ${layout.url} is unreadable: ${String(error)}`;
+    throw new Error(message, { cause: error });
   }
 }
 
 /**
- * A block is one zlib stream, so the rows before `endRow` need only a prefix of it. For a single
- * field that halves the bytes on average. When the estimate falls short, the rest is fetched.
+ * A block is one zlib stream, so its first rows need only a prefix of it. For a single field that
+ * halves the bytes on average. When the prefix falls short, the whole block is inflated again.
  */
-async function inflateRows(
+async function inflateBlock(
   { fetchRange, borrowBuffer }: FileAccess,
   layout: GeoTiffLayout,
-  blockIndex: number,
-  { startRow, endRow }: { startRow: number; endRow: number },
+  { blockIndex, extent, needed }: BlockRequest,
+  onChunk: ChunkListener,
 ) {
   const { url, blockWidth, blockHeight, bytesPerSample } = layout;
   const offset = layout.blockOffsets[blockIndex];
@@ -116,37 +65,48 @@ async function inflateRows(
     throw new Error('The header has no offset or byte count for it');
   }
   const rowBytes = blockWidth * bytesPerSample;
-  const neededBytes = (endRow - startRow) * rowBytes;
+  const neededRowCount = needed.row + needed.height - extent.row;
   // A sparse file omits the blocks that hold no data.
-  if (byteCount === 0) return Buffer.alloc(neededBytes);
-
-  const range = {
-    startByte: startRow * rowBytes,
-    endByte: endRow * rowBytes,
-    totalBytes: blockHeight * rowBytes,
-  };
-  const prefixShare = endRow / blockHeight + PREFIX_MARGIN_SHARE;
-  const prefixBytes = Math.min(Math.ceil(byteCount * prefixShare) + PREFIX_MARGIN_BYTES, byteCount);
-
-  const rows = await borrowBuffer(byteCount, async (compressed) => {
-    const prefix = await fetchRange(url, offset, compressed.subarray(0, prefixBytes));
-    if (prefixBytes === byteCount) return inflateRange(prefix, range, constants.Z_FINISH);
-    const firstRows = await inflateRange(prefix, range, constants.Z_SYNC_FLUSH);
-    if (firstRows.length >= neededBytes) return firstRows;
-    const rest = await fetchRange(url, offset + prefix.length, compressed.subarray(prefix.length));
-    const wholeBlock = compressed.subarray(0, prefix.length + rest.length);
-    return inflateRange(wholeBlock, range, constants.Z_FINISH);
-  });
-  if (rows.length < neededBytes) {
-    throw new Error(`Its needed rows inflate to ${rows.length} bytes, expected ${neededBytes}`);
+  if (byteCount === 0) {
+    onChunk(Buffer.alloc(neededRowCount * rowBytes), 0);
+    return;
   }
-  return rows;
+
+  const prefixShare = neededRowCount / blockHeight + PREFIX_MARGIN_SHARE;
+  const prefixBytes = Math.min(Math.ceil(byteCount * prefixShare) + PREFIX_MARGIN_BYTES, byteCount);
+  const inflate = (compressed: Buffer, finishFlush: number) =>
+    inflateRows(compressed, { rowBytes, finishFlush }, onChunk);
+
+  const rowCount = await borrowBuffer(byteCount, async (buffer) => {
+    const prefix = await fetchRange(url, offset, buffer.subarray(0, prefixBytes));
+    if (prefixBytes === byteCount) return inflate(prefix, constants.Z_FINISH);
+    const prefixRowCount = await inflate(prefix, constants.Z_SYNC_FLUSH);
+    if (prefixRowCount >= neededRowCount) return prefixRowCount;
+    const rest = await fetchRange(url, offset + prefix.length, buffer.subarray(prefix.length));
+    return inflate(buffer.subarray(0, prefix.length + rest.length), constants.Z_FINISH);
+  });
+  if (rowCount < neededRowCount) {
+    throw new Error(`It inflates to ${rowCount} rows, expected at least ${neededRowCount}`);
+  }
 }
 
-function encloseRectangles(a: GridRectangle, b: GridRectangle): GridRectangle {
-  const column = Math.min(a.column, b.column);
-  const row = Math.min(a.row, b.row);
-  const width = Math.max(a.column + a.width, b.column + b.width) - column;
-  const height = Math.max(a.row + a.height, b.row + b.height) - row;
-  return { column, row, width, height };
+/** Undefined when the request needs none of the rows in `bytes`. */
+function decodeRows(
+  { bytesPerSample, hasPredictor }: GeoTiffLayout,
+  request: BlockRequest,
+  { buffer, byteOffset, length }: Buffer,
+  firstRowIndex: number,
+): DecodedRows | undefined {
+  const { column, row, width } = request.extent;
+  const sampleCount = length / bytesPerSample;
+  const extent = { column, row: row + firstRowIndex, width, height: sampleCount / width };
+  const needed = intersectRectangles(extent, request.needed);
+  if (!needed) return undefined;
+
+  const samples =
+    bytesPerSample === 1
+      ? new Uint8Array(buffer, byteOffset, sampleCount)
+      : new Uint16Array(buffer, byteOffset, sampleCount);
+  if (hasPredictor) undoPredictor(samples, extent, needed);
+  return { extent, samples, needed };
 }

@@ -1,10 +1,13 @@
 import { isDeepStrictEqual } from 'node:util';
 
+import { pick } from 'es-toolkit';
+
 import type { ImageryItem } from '../../features/imagery/imagery-provider';
 import { type GridRectangle, PIXEL_SIZE_M } from '../../raster/pixel-window';
 import { CLASS_CELL_SIZE_M } from '../../raster/scene-classes';
+import type { BlockGrid, BlockRequest } from './block-requests';
 import type { FetchRange } from './byte-range';
-import { type BlockRequest, type FileAccess, readBlock } from './geotiff-block';
+import { type FileAccess, readBlock, type RowListener } from './geotiff-block';
 import { type GeoTiffLayout, readGeoTiffLayout } from './geotiff-layout';
 
 export type ItemFiles = Awaited<ReturnType<typeof openItemFiles>>;
@@ -32,20 +35,17 @@ export async function openItemFiles({ fetchRange, borrowBuffer }: FileAccess, it
     })),
   ]);
 
-  const pixelExtent = toPixelRectangle(classLayout.extent);
-  const misaligned = bands.find(({ layout }) => !isDeepStrictEqual(layout.extent, pixelExtent));
-  if (misaligned) {
-    throw new Error(`${misaligned.asset.url} and ${item.sceneClassUrl} have different extents`);
-  }
-
   return {
-    pixelExtent,
     classLayout,
     bands,
+    bandBlockGrid: getSharedBlockGrid(
+      bands.map(({ layout }) => layout),
+      classLayout,
+    ),
     /** After one block fails, the blocks that are still queued fail without a request. */
-    readBlock: async (layout: GeoTiffLayout, request: BlockRequest) => {
+    readBlock: async (layout: GeoTiffLayout, request: BlockRequest, onRows: RowListener) => {
       try {
-        return await readBlock({ fetchRange: fetchCountedRange, borrowBuffer }, layout, request);
+        await readBlock({ fetchRange: fetchCountedRange, borrowBuffer }, layout, request, onRows);
       } catch (error) {
         failure.abort(error);
         throw error;
@@ -58,6 +58,20 @@ export async function openItemFiles({ fetchRange, borrowBuffer }: FileAccess, it
       return byteCount;
     },
   };
+}
+
+/** Throws unless the bands have the same blocks, and cover the same ground as the scene classes. */
+function getSharedBlockGrid(bandLayouts: GeoTiffLayout[], classLayout: GeoTiffLayout): BlockGrid {
+  const [blockGrid, ...otherGrids] = bandLayouts.map((layout) =>
+    pick(layout, ['extent', 'blockWidth', 'blockHeight']),
+  );
+  if (!blockGrid || !isDeepStrictEqual(blockGrid.extent, toPixelRectangle(classLayout.extent))) {
+    throw new Error(`${classLayout.url} and its bands have different extents`);
+  }
+  if (otherGrids.some((otherGrid) => !isDeepStrictEqual(otherGrid, blockGrid))) {
+    throw new Error(`The bands of ${classLayout.url} differ in extent or block size`);
+  }
+  return blockGrid;
 }
 
 function toPixelRectangle({ column, row, width, height }: GridRectangle): GridRectangle {

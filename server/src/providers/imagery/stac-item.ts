@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import type { ImageryItem } from '../../features/imagery/imagery-provider';
-import { PIXEL_SIZE_M } from '../../raster/pixel-window';
+import { createPixelWindow, PIXEL_SIZE_M } from '../../raster/pixel-window';
 import { BAND_NAMES } from '../../raster/scene-grid';
 import { isUtmEpsg } from '../../raster/utm';
 
@@ -86,13 +86,12 @@ export const stacItemSchema = z
         properties['processing:datetime'] ??
         properties.datetime,
       bbox,
-      window: {
-        epsg,
+      window: createPixelWindow(epsg, {
         column: eastingM / PIXEL_SIZE_M,
         row: -northingM / PIXEL_SIZE_M,
         width,
         height,
-      },
+      }),
       sceneClassUrl: assets.scl.href,
       bands: BAND_NAMES.map((name) => ({
         name,

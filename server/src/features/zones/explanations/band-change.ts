@@ -1,4 +1,5 @@
 import { meanBy } from 'es-toolkit';
+import quickselect from 'quickselect';
 
 import type { FootprintPixel } from '../../../raster/footprint';
 import type { BandName, SceneGrid } from '../../../raster/scene-grid';
@@ -38,12 +39,13 @@ export function listComparableIndexes({ before, after }: GridPair): number[] {
  * values it takes the greener one, so that the bands never mix lost and healthy pixels.
  */
 export function measureMedianChange({ before, after }: GridPair, indexes: number[]): BandChange {
-  const values = new Int16Array(indexes.length);
   const computeMedian = (grid: SceneGrid, name: BandName) => {
     const band = grid[name];
-    for (let rank = 0; rank < values.length; rank++) values[rank] = band[indexes[rank] ?? 0] ?? 0;
+    const values = indexes.map((index) => band[index] ?? 0);
     const middleRank = (values.length - 1) / 2;
-    return values.sort()[name === 'nir' ? Math.ceil(middleRank) : Math.floor(middleRank)] ?? 0;
+    const rank = name === 'nir' ? Math.ceil(middleRank) : Math.floor(middleRank);
+    quickselect(values, rank);
+    return values[rank] ?? 0;
   };
   return {
     before: mapBands((name) => computeMedian(before, name)),
