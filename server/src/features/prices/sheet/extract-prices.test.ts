@@ -168,6 +168,12 @@ test("an ISO date cell keeps its day in the server's time zone", async () => {
   expect(await readOutcome(buildXlsx({ Prices: rows }))).toEqual(['wheat 2024-02-01 9.35']);
 });
 
+test('a worksheet of several hundred kilobytes is read to its last row', async () => {
+  const ignoredRows = Array.from({ length: 2000 }, () => ['2024-02-01', 'Lettuce', 'kg', 20]);
+  const rows = [SHEET_HEADER, ...ignoredRows, ['2024-02-01', 'Mısır', 'kg', 7.25]];
+  expect(await readOutcome(buildXlsx({ Prices: rows }))).toEqual(['maize 2024-02-01 7.25']);
+});
+
 test.each([
   ['tooManyRows', `${HEADER}${'\n1'.repeat(200_001)}`],
   ['tooManyColumns', ';'.repeat(1_000_000)],

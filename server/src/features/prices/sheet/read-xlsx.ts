@@ -14,6 +14,7 @@ import {
 } from './sheet-rows';
 
 const MAX_UNPACKED_BYTES = MAX_UNPACKED_SHEET_SIZE_MB * 1024 * 1024;
+const MAX_CHUNK_BYTES = 64 * 1024;
 const FILLED_ROW_END = '</c></row>';
 
 export async function readXlsx(bytes: Uint8Array) {
@@ -40,7 +41,16 @@ async function repackWithinLimits(bytes: Uint8Array): Promise<Readable> {
     zip.addBuffer(retypeCellsAsText(content), path, { compress: false });
   }
   zip.end();
-  return Readable.from(zip.outputStream);
+  return Readable.from(splitChunks(Readable.from(zip.outputStream)));
+}
+
+/** yazl emits each file as one chunk, which read-excel-file would copy several times over. */
+async function* splitChunks(chunks: AsyncIterable<Buffer>): AsyncGenerator<Buffer> {
+  for await (const chunk of chunks) {
+    for (let offset = 0; offset < chunk.length; offset += MAX_CHUNK_BYTES) {
+      yield chunk.subarray(offset, offset + MAX_CHUNK_BYTES);
+    }
+  }
 }
 
 /** A lower bound of the row count, which refuses a long sheet before its XML is parsed. */
