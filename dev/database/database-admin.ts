@@ -43,7 +43,20 @@ export async function createTemporaryDatabase(
   const name = `farm_temporary_${randomBytes(6).toString('hex')}`;
   const url = withDatabaseName(serverUrl, name);
   await createDatabase(url, templateName);
-  return { url, drop: () => runMaintenanceStatement(url, `drop database ${name} with (force)`) };
+  return { url, drop: () => dropDatabase(url) };
+}
+
+/** Not `with (force)`, which needs a superuser whenever autovacuum is working in the database. */
+async function dropDatabase(url: string): Promise<void> {
+  const name = getDatabaseName(url);
+  const identifier = pg.escapeIdentifier(name);
+  await runMaintenanceStatement(url, `alter database ${identifier} allow_connections false`);
+  await runMaintenanceStatement(
+    url,
+    `select pg_terminate_backend(pid) from pg_stat_activity
+     where datname = ${pg.escapeLiteral(name)} and usename = current_user`,
+  );
+  await runMaintenanceStatement(url, `drop database ${identifier}`);
 }
 
 function createDatabase(url: string, templateName: string): Promise<void> {
