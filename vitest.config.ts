@@ -6,7 +6,7 @@ export default defineConfig({
     globalSetup: 'test/support/template-database.ts',
     // The server's modules then load once a worker, not once a file.
     isolate: false,
-    // A test server holds about 20 connections, and PostgreSQL allows 100 by default.
+    // A test server opens up to 29 connections and the cluster 58. PostgreSQL allows 100 by default.
     maxWorkers: 2,
     testTimeout: 60_000,
     hookTimeout: 120_000,

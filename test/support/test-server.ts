@@ -7,8 +7,12 @@ import { producerRoutes } from '@farm/core/api/route-table';
 import type { JobName } from '@farm/server/jobs/job-payloads';
 
 import { startControlServer } from '../../dev/controls/control-server';
-import { createTemporaryDatabase, migrateDatabaseAt } from '../../dev/database/database-admin';
-import { readDatabaseUrl } from '../../dev/database/database-url';
+import {
+  createTemporaryDatabase,
+  migrateDatabaseAt,
+  runStatement,
+} from '../../dev/database/database-admin';
+import { getDatabaseName, readDatabaseUrl } from '../../dev/database/database-url';
 import type { Environment } from '../../dev/environment';
 import { runScheduledJob, waitForIdleQueue } from '../../dev/job-controls';
 import { startStack } from '../../dev/stack';
@@ -32,10 +36,16 @@ interface TestServerOptions {
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 export type TestProducer = Awaited<ReturnType<TestServer['signUp']>>;
 
+/** A benchmark has no template. A test's commits need not wait for the disk. */
 async function createTestDatabase() {
   const templateName = process.env.TEMPLATE_DATABASE_NAME;
   const database = await createTemporaryDatabase(readDatabaseUrl(), templateName);
-  if (!templateName) await migrateDatabaseAt(database.url);
+  if (templateName) {
+    const name = getDatabaseName(database.url);
+    await runStatement(database.url, `alter database ${name} set synchronous_commit = off`);
+  } else {
+    await migrateDatabaseAt(database.url);
+  }
   return database;
 }
 
@@ -50,7 +60,11 @@ export async function startTestServer(options: TestServerOptions = {}) {
   const stack = await startStack({
     databaseUrl: database.url,
     now,
-    environment: { FILE_STORE_DIRECTORY: fileDirectory, ...environment },
+    environment: {
+      DATABASE_POOL_SIZE: process.env.DATABASE_POOL_SIZE,
+      FILE_STORE_DIRECTORY: fileDirectory,
+      ...environment,
+    },
     backOfficeDirectory,
     siteDirectory: site,
     imagerySource: site ? await loadRecordedSource(site) : scriptedImagery,
