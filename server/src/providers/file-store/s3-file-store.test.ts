@@ -4,6 +4,7 @@ import { startHttpStandIn } from '../../../../dev/stand-ins/http-stand-in';
 import { createS3FileStore } from './s3-file-store';
 
 const BYTES = Buffer.from('photo');
+const BYTES_MD5 = 'WuDByKUmC8e2ZI9vvRFcNQ==';
 const uploads: unknown[] = [];
 
 const standIn = await startHttpStandIn((server) => {
@@ -14,6 +15,9 @@ const standIn = await startHttpStandIn((server) => {
     uploads.push({ url, authorization: headers.authorization, body });
     return reply.send();
   });
+  server.put('/locked/*', ({ headers }, reply) =>
+    reply.status(headers['content-md5'] === BYTES_MD5 ? 200 : 400).send(),
+  );
   server.get('/photos/stalled.jpg', (_request, reply) => {
     reply.hijack().raw.writeHead(200, { 'content-length': 100 }).write(BYTES);
   });
@@ -45,6 +49,12 @@ test('an upload goes to the configured endpoint, signed with the configured key'
       body: BYTES,
     },
   ]);
+});
+
+test('an upload has the Content-MD5 that a bucket with Object Lock requires', async () => {
+  const lockedStore = createS3FileStore(settings, 'locked');
+
+  await expect(lockedStore.putFile('a.zip', BYTES)).resolves.toBeUndefined();
 });
 
 test.each(['S3_ENDPOINT', 'S3_ACCESS_KEY_ID', 'S3_SECRET_ACCESS_KEY'])(

@@ -1,3 +1,5 @@
+import { createHash } from 'node:crypto';
+
 import { NoSuchKey, S3 } from '@aws-sdk/client-s3';
 
 import type { FileStore } from '../../features/activities/file-store';
@@ -12,7 +14,10 @@ export function createS3FileStore(settings: S3Settings, bucket: string): FileSto
 
   return {
     putFile: async (key, bytes) => {
-      await client.putObject({ Bucket: bucket, Key: key, Body: bytes }, startTimeout());
+      // A bucket with an Object Lock retention period refuses an upload without a checksum.
+      const md5 = createHash('md5').update(bytes).digest('base64');
+      const request = { Bucket: bucket, Key: key, Body: bytes, ContentMD5: md5 };
+      await client.putObject(request, startTimeout());
     },
     getFile: async (key) => {
       try {
