@@ -16,6 +16,8 @@ export interface RateLimit {
 export type RateLimitServices = Pick<Services, 'pool' | 'settings'>;
 
 const SECONDS_PER_HOUR = 3600;
+// Some proxies write the client's port into X-Forwarded-For.
+const ADDRESS_WITH_PORT = /^(?:(?<ipv4>[\d.]+)|\[(?<ipv6>.+)\]):\d+$/;
 
 /** Counts `useCount` uses by `subject`, and throws the limit's problem if they exceed the limit. */
 export async function consumeRateLimit(
@@ -46,7 +48,9 @@ export async function resetRateLimit(
 
 /** The subject of a limit by address. One IPv6 subscriber holds a whole /64. */
 export function getClientNetwork(clientAddress: string): string {
-  const address = ipaddr.process(clientAddress);
+  const host = clientAddress.replace(ADDRESS_WITH_PORT, '$<ipv4>$<ipv6>');
+  if (!ipaddr.isValid(host)) return 'unknown';
+  const address = ipaddr.process(host);
   return address instanceof ipaddr.IPv6 ? address.parts.slice(0, 4).join(':') : address.toString();
 }
 

@@ -4,12 +4,14 @@ import type { z } from 'zod';
 
 import type { Database } from '../../db/database';
 import { ProblemError } from '../../http/problem-error';
+import { resetRateLimit } from '../../http/rate-limits';
 import type { Services } from '../../services';
 import { hashPassword } from '../auth/passwords';
 import { hashToken } from '../auth/tokens';
 import { recordAuditEntry } from './audit-log';
 import { MEMBER_COLUMNS } from './members';
 import { createStaffSession } from './staff-sessions';
+import { LOGINS_PER_EMAIL } from './staff-sign-in';
 import { createTotp, findUnusedTotpStep } from './totp';
 
 export async function readInvitation(
@@ -25,11 +27,11 @@ export async function readInvitation(
   };
 }
 
-export function acceptInvitation(
-  { db, clock, settings }: Pick<Services, 'db' | 'clock' | 'settings'>,
+export async function acceptInvitation(
+  { db, pool, clock, settings }: Pick<Services, 'db' | 'pool' | 'clock' | 'settings'>,
   { token, password, code }: z.output<typeof invitationAcceptanceSchema>,
 ): Promise<StaffSignIn> {
-  return db.transaction().execute(async (trx) => {
+  const signIn = await db.transaction().execute(async (trx) => {
     const row = await lockInvitedMember(trx, token);
     const lastTotpStep = findUnusedTotpStep(settings, row, code);
     if (lastTotpStep === undefined) throw new ProblemError('invalidCode', 'The TOTP code is wrong');
@@ -49,6 +51,9 @@ export function acceptInvitation(
     );
     return { token: await createStaffSession(trx, id), member };
   });
+  // Failed attempts at a forgotten password must not lock out its replacement.
+  await resetRateLimit({ pool, settings }, LOGINS_PER_EMAIL, signIn.member.email);
+  return signIn;
 }
 
 /** In a transaction, the lock lets only one of several concurrent requests use the token. */

@@ -17,7 +17,7 @@ let server: TestServer;
 let client: StaffApi;
 
 beforeAll(async () => {
-  server = await startTestServer();
+  server = await startTestServer({ environment: { TRUSTED_PROXIES: '127.0.0.1' } });
   client = createStaffClient(server);
 });
 afterAll(() => server.stop());
@@ -136,6 +136,29 @@ describe('sign-in', () => {
       await expectProblem(client.logInStaff({ body: wrongBody }), 'invalidCredentials');
     }
     await expectProblem(client.logInStaff({ body }), 'rateLimited');
+  });
+
+  test('accepts the credentials of a new invitation after 10 failures with the old ones', async () => {
+    const admin = await signInStaff(server);
+    const { member, getCredentials } = await signInStaff(server, 'editor');
+    const wrongBody = { ...getCredentials(), password: 'a forgotten password' };
+    for (let attempt = 0; attempt < 10; attempt += 1) {
+      await expectProblem(client.logInStaff({ body: wrongBody }), 'invalidCredentials');
+    }
+
+    const { token } = await admin.api.reinviteStaffMember({ params: member });
+    const body = (await acceptStaffInvitation(server, token)).getCredentials();
+
+    expect(await client.logInStaff({ body })).toMatchObject({ member });
+  });
+
+  test('succeeds behind a proxy that adds the port to X-Forwarded-For', async () => {
+    const { status } = await fetch(`${server.apiUrl}/staff/api/login`, {
+      method: 'POST',
+      headers: { 'content-type': 'application/json', 'x-forwarded-for': '192.0.2.1:51234' },
+      body: JSON.stringify((await signInStaff(server)).getCredentials()),
+    });
+    expect(status).toBe(200);
   });
 });
 

@@ -15,7 +15,7 @@ import { MEMBER_COLUMNS } from './members';
 import { createStaffSession } from './staff-sessions';
 import { findUnusedTotpStep } from './totp';
 
-const LOGINS_PER_EMAIL: RateLimit = {
+export const LOGINS_PER_EMAIL: RateLimit = {
   name: 'staffLoginsPerEmail',
   maxPerHour: 10,
   problemCode: 'rateLimited',
