@@ -38,7 +38,7 @@ function OverlapsPanel({ overlaps }: ReviewedField) {
   return (
     <Panel title={t('review.overlaps')}>
       {overlaps.map(({ overlapPct, ownFieldName }, index) => {
-        const share = formatPercent(Math.round(overlapPct));
+        const share = formatPercent(overlapPct);
         return (
           <Typography key={index} variant="body2">
             {ownFieldName === null

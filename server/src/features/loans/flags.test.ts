@@ -46,11 +46,19 @@ describe('a frozen boundary that is 200 m wide', () => {
     async ({ widthM, expected }) => {
       const application = await submitTestApplication(applicant);
 
-      await createTestField(neighbor, { polygon: createRectangle({ widthM }) });
+      await createTestField(neighbor, { polygon: createRectangle({ widthM, heightM: 600 }) });
 
       expect(await listOverlaps(application)).toMatchObject(expected);
     },
   );
+
+  test("is flagged for enclosing another account's field of a tenth of its area", async () => {
+    await createTestField(neighbor, { polygon: createRectangle({ widthM: 40, heightM: 50 }) });
+
+    expect(await listOverlaps(await submitTestApplication(applicant))).toMatchObject([
+      { overlapPct: 10, ownFieldName: null },
+    ]);
+  });
 
   test('has no flag inside the hole of another field', async () => {
     const outerRing = createRectangle({ widthM: 400, heightM: 300 }).coordinates[0];

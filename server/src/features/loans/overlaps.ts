@@ -11,6 +11,7 @@ import { sql } from 'kysely';
 import type { Database } from '../../db/database';
 import { buildOverlapCondition } from '../imagery/bounding-box';
 
+/** Of the smaller field, so that a boundary drawn around many small fields is flagged too. */
 const MAX_UNFLAGGED_OVERLAP_PCT = 20;
 /** Keeps the clipping linear when one boundary was drawn hundreds of times. */
 const MAX_OVERLAPS_PER_FIELD = 5;
@@ -43,13 +44,14 @@ export async function findOverlaps(
   return overlapsByFieldId;
 }
 
-/** Other accounts' fields come first, so that the owner's own cannot use up the limit. */
+/** Other accounts' fields come first, largest first, so that lesser ones cannot use up the limit. */
 async function listNeighbors(db: Database, { ownerId, bounds }: Boundary): Promise<Boundary[]> {
   const fields = await db
     .selectFrom('fields')
     .select(['id', 'ownerId', 'name', 'areaHa', sql<Polygon>`polygon`.as('polygon')])
     .where(buildOverlapCondition('bounds', bounds))
     .orderBy((eb) => eb('ownerId', '=', ownerId))
+    .orderBy('areaHa', 'desc')
     .orderBy('sequenceNumber')
     .execute();
   return fields.map(addBounds);
@@ -60,22 +62,28 @@ function addBounds(field: Omit<Boundary, 'bounds'>): Boundary {
 }
 
 function measureOverlaps(boundary: Boundary, candidates: Boundary[]): Overlap[] {
-  const toPct = (areaHa: number) => roundNumber((100 * areaHa) / boundary.areaHa, 1);
   const overlapsById = new Map<string, Overlap>();
   for (const other of candidates) {
     const isOwnField = other.ownerId === boundary.ownerId;
     if ((isOwnField && other.id === boundary.id) || overlapsById.has(other.id)) continue;
-    const upperBoundPct = toPct(computeSharedBoundsAreaHa(boundary.bounds, other.bounds));
-    if (upperBoundPct <= MAX_UNFLAGGED_OVERLAP_PCT) continue;
+    const smallerAreaHa = Math.min(boundary.areaHa, other.areaHa);
+    const upperBoundHa = computeSharedBoundsAreaHa(boundary.bounds, other.bounds);
+    if (computeSharePct(upperBoundHa, smallerAreaHa) <= MAX_UNFLAGGED_OVERLAP_PCT) continue;
 
     const sharedPolygons = intersectPolygons([boundary.polygon, other.polygon]);
-    const overlapPct = toPct(sumBy(sharedPolygons, computeAreaHa));
-    if (overlapPct <= MAX_UNFLAGGED_OVERLAP_PCT) continue;
+    const sharedAreaHa = sumBy(sharedPolygons, computeAreaHa);
+    if (computeSharePct(sharedAreaHa, smallerAreaHa) <= MAX_UNFLAGGED_OVERLAP_PCT) continue;
+
+    const overlapPct = computeSharePct(sharedAreaHa, boundary.areaHa);
     const ownFieldName = isOwnField ? other.name : null;
     overlapsById.set(other.id, { overlapPct, ownFieldName, sharedPolygons });
     if (overlapsById.size === MAX_OVERLAPS_PER_FIELD) break;
   }
   return [...overlapsById.values()];
+}
+
+function computeSharePct(partHa: number, wholeHa: number): number {
+  return roundNumber((100 * partHa) / wholeHa, 1);
 }
 
 function computeSharedBoundsAreaHa(first: Bounds, second: Bounds): number {
