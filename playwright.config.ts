@@ -6,23 +6,21 @@ import { CHROMIUM_ARGS, findChromium } from './test/support/browser/chromium';
 // Workers load this file again, and inherit the variable.
 process.env.TEST_RUN_ID ??= String(process.pid);
 
-const BACK_OFFICE_SPECS = 'back-office*.spec.ts';
-
 export default defineConfig({
   testDir: 'test',
   testMatch: '**/*.spec.ts',
   outputDir: `test-results/${process.env.TEST_RUN_ID}`,
-  globalSetup: ['./test/support/template-database.ts', './test/support/browser/web-export.ts'],
-  projects: [
-    { name: 'back-office-build', testMatch: 'back-office-build.ts' },
-    { name: 'app', testIgnore: BACK_OFFICE_SPECS },
-    { name: 'back-office', testMatch: BACK_OFFICE_SPECS, dependencies: ['back-office-build'] },
+  globalSetup: [
+    './test/support/template-database.ts',
+    './test/support/browser/web-export.ts',
+    './test/support/browser/back-office-build.ts',
   ],
   forbidOnly: true,
   fullyParallel: true,
-  workers: 2,
+  // Each worker's server opens up to 29 of the 100 connections that PostgreSQL allows by default.
+  workers: 3,
   reporter: 'list',
-  timeout: 120_000,
+  timeout: 180_000,
   expect: { timeout: 30_000 },
   use: {
     viewport: { width: 360, height: 740 },
