@@ -1,4 +1,4 @@
-import { addMonths, countDaysBetween, type CalendarDate } from '../calendar/calendar-date';
+import { addDays, addMonths, countDaysBetween, type CalendarDate } from '../calendar/calendar-date';
 import { getLatestUsualStart, isPerennial } from '../crops/crop-figures';
 import { getCurrentRecord, getCurrentSeason, type SeasonRecord } from './season';
 
@@ -40,16 +40,29 @@ export function planSeasonEdit(
   }
 
   const previous = records[records.length - 2];
-  if (previous && startDate <= previous.startDate) {
-    return sowingDate === null
-      ? {
-          action: 'correct',
-          record: { ...record, startDate: current.startDate, endDate: current.endDate },
-        }
-      : { action: 'reject', problem: 'beforePreviousSeason' };
+  const isBeforePrevious = previous !== undefined && startDate <= previous.startDate;
+  const isSamePlanting =
+    isPerennial(crop) && isPerennial(current.crop) && start > current.startDate;
+  if (sowingDate === null && (isBeforePrevious || isSamePlanting)) {
+    return { action: 'correct', record: { ...record, startDate: current.startDate } };
   }
-  const endDate = current.endDate !== null && current.endDate >= startDate ? current.endDate : null;
-  return { action: 'correct', record: { ...record, endDate } };
+  if (isBeforePrevious) return { action: 'reject', problem: 'beforePreviousSeason' };
+  return planCorrection(current, start, record);
+}
+
+/** Replaces the season of `current` that starts on `seasonStart`, and keeps its earlier years. */
+function planCorrection(
+  current: SeasonRecord,
+  seasonStart: CalendarDate,
+  record: SeasonColumns,
+): SeasonEdit {
+  const shiftDays = countDaysBetween(seasonStart, record.startDate);
+  // The planting date of an earlier year corrects every year since then.
+  const isPastPlanting =
+    isPerennial(record.crop) && record.sowingDate !== null && shiftDays < -MAX_CORRECTION_DAYS;
+  const latestKeptStart = addDays(seasonStart, Math.min(shiftDays - MAX_CORRECTION_DAYS, 0) - 1);
+  if (isPastPlanting || latestKeptStart < current.startDate) return { action: 'correct', record };
+  return { action: 'open', record, previousEndDate: getUsualEndOn(current, latestKeptStart) };
 }
 
 /** Opens a season after the newest of `records`, however soon after it that is. */
@@ -67,7 +80,10 @@ export function planNewSeason(
   const record = { crop, sowingDate, startDate: sowingDate, endDate: null };
   if (current.sowingDate !== null || isPerennial(current.crop)) return { action: 'open', record };
   // Without an end date, an undated annual could recur before a planned season starts.
-  // Harvests are left out of that date, because they can still be edited.
-  const { end } = getCurrentSeason([{ ...current, finalHarvestDates: [] }], today);
-  return { action: 'open', record, previousEndDate: end };
+  return { action: 'open', record, previousEndDate: getUsualEndOn(current, today) };
+}
+
+/** The end of the latest season of `record` by `date`. It omits harvests, which can still be edited. */
+function getUsualEndOn(record: SeasonRecord, date: CalendarDate): CalendarDate {
+  return getCurrentSeason([{ ...record, finalHarvestDates: [] }], date).end;
 }

@@ -11,7 +11,7 @@ export const seasonRecordSchema = z.object({
   sowingDate: z.string().nullable(),
   /** `sowingDate`, or else the crop's latest usual start when the record was written. */
   startDate: z.string(),
-  /** Set only when the owner ended the season. */
+  /** Stops a record that a later one follows from recurring. */
   endDate: z.string().nullable(),
   /** The days of the field's final harvests after `startDate`, oldest first. */
   finalHarvestDates: z.array(z.string()).optional(),
