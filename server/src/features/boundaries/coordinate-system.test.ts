@@ -64,6 +64,16 @@ test.each([
     'coordinateSystemMismatch',
     buildNamedCrsFile(TUREF_CORNER.toReversed(), 'EPSG:5255'),
   ],
+  [
+    'swapped axes in a UTM zone',
+    'coordinateSystemMismatch',
+    buildNamedCrsFile(TUREF_CORNER.toReversed(), 'EPSG:32636'),
+  ],
+  [
+    'swapped axes in a shapefile',
+    'coordinateSystemMismatch',
+    buildShapefile(TUREF_CORNER.toReversed(), 'D_ITRF_1996', GRS80),
+  ],
   ['an unknown datum', 'datumShiftUnknown', buildShapefile(ED50_CORNER, 'D_Local', INTERNATIONAL)],
   [
     'a datum that needs a grid file',
@@ -72,4 +82,10 @@ test.each([
   ],
 ])('refuses %s with %s', async (name, code, bytes) => {
   await expect(readParcels({ name, bytes })).rejects.toMatchObject({ code });
+});
+
+test('lists a polygon whose easting overflows a number as invalid', async () => {
+  const ring = createRing(TUREF_CORNER).with(1, ['9'.repeat(400), 0]);
+  const bytes = buildGeoJson([[ring]], {}, 'EPSG:5255');
+  expect(await readParcels({ name: '', bytes })).toMatchObject([{ problem: 'invalidPolygon' }]);
 });

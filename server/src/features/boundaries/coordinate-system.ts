@@ -12,9 +12,13 @@ const WGS84_NAME = /(CRS:?84h?|\D4326|^WGS ?84)$/i;
 const EPSG_NAME = /EPSG\W(?:.*\D)?(\d+)$/i;
 const DATUM_NAME = /(?:DATUM|ENSEMBLE)\s*\[\s*"([^"]{1,100})/i;
 const PROJECTED_WKT = /PROJC(R)?S/i;
+const TRANSVERSE_MERCATOR_WKT = /transverse.mercator|gauss.kruger/i;
+const FALSE_EASTING = /"false.easting"\s*,\s*(-?\d+)/i;
 const MAX_NAME_LENGTH = 100;
 /** A grid is often used somewhat outside its official area. Swapped axes land much further away. */
 const AREA_OF_USE_MARGIN_DEG = 5;
+/** From the central meridian. All of Türkiye fits any of its zones, but a northing does not. */
+const MAX_EASTING_OFFSET_M = 2_000_000;
 
 interface EpsgEntry {
   kind: string;
@@ -64,9 +68,11 @@ export function parseProjectionFile(wkt: string): CoordinateSystem {
 function createSystem(definition: string, wkt: string): CoordinateSystem {
   const selectConverter = parseDefinition(definition, DATUM_NAME.exec(wkt)?.[1] ?? 'unnamed');
   const isProjected = PROJECTED_WKT.test(wkt);
+  const falseEasting = TRANSVERSE_MERCATOR_WKT.test(wkt) && FALSE_EASTING.exec(wkt)?.[1];
   return {
     convertToWgs84: (rings) => {
       if (isProjected === isInDegreeRange(rings)) return null;
+      if (falseEasting && !isNearCentralMeridian(rings, Number(falseEasting))) return null;
       const converter = selectConverter(rings[0]?.[0] ?? [0, 0]);
       const convertedRings = rings.map((ring) =>
         ring.map((position) => converter.forward(position)),
@@ -90,4 +96,10 @@ function parseDefinition(definition: string, datumName: string) {
 
 function isInDegreeRange(rings: Ring[]): boolean {
   return rings.every((ring) => ring.every(([x, y]) => Math.abs(x) <= 180 && Math.abs(y) <= 90));
+}
+
+function isNearCentralMeridian(rings: Ring[], falseEasting: number): boolean {
+  return rings.every((ring) =>
+    ring.every(([x]) => Math.abs(x - falseEasting) <= MAX_EASTING_OFFSET_M),
+  );
 }

@@ -36,6 +36,10 @@ test.each([
   ['a feature', JSON.stringify({ type: 'Feature', properties: null, geometry: POLYGON })],
   ['a geometry collection', JSON.stringify({ type: 'GeometryCollection', geometries: [POLYGON] })],
   ['a closed line', JSON.stringify({ type: 'LineString', coordinates: RING })],
+  [
+    'a closed line whose ends differ in altitude',
+    JSON.stringify({ type: 'LineString', coordinates: RING.map((xy, index) => [...xy, index]) }),
+  ],
   ['positions with altitudes', buildGeoJson([[RING.map((position) => [...position, 1010])]])],
   ['numbers written as text', buildGeoJson([[RING.map((position) => position.map(String))]])],
   ['GeoJSON in UTF-16', Buffer.from(`\uFEFF${JSON.stringify(POLYGON)}`, 'utf16le')],
@@ -101,6 +105,7 @@ describe('KML', () => {
   test.each([
     ['a corner that is not a number', 'invalidPolygon', RING.with(2, [NaN, NaN])],
     ['two corners in one tuple', 'invalidPolygon', RING.toSpliced(1, 2, [...RING[1], ...RING[2]])],
+    ['no corners', 'invalidPolygon', []],
     ['only two corners', 'tooFewVertices', RING.slice(0, 2)],
   ])('a polygon with %s is listed as %s', async (_fault, problem, ring) => {
     const parcels = await readContent(buildKml([ring, OTHER_RING]));
@@ -150,6 +155,12 @@ describe('attributes', () => {
   test("follows an XML declaration's encoding", async () => {
     const kml = `<?xml version="1.0" encoding="windows-1254"?>${buildKml([RING], LEGACY_NAME)}`;
     expect(await readContent(Buffer.from(kml, 'latin1'))).toMatchObject([{ name: 'Aşağı' }]);
+  });
+
+  test('ignores the charset of the HTML in a description', async () => {
+    const description = '<description><![CDATA[<meta charset="windows-1254">]]></description>';
+    const kml = buildKml([RING], 'Aşağı').replace('</name>', `</name>${description}`);
+    expect(await readContent(kml)).toMatchObject([{ name: 'Aşağı' }]);
   });
 
   test("uses the file's name in place of a name in an undeclared encoding", async () => {

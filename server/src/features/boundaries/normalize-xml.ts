@@ -3,6 +3,7 @@
  * It keeps this value, for which the polygon is later listed as `invalidPolygon`.
  */
 const INVALID_ORDINATE = 'Infinity';
+const INVALID_TUPLE = `${INVALID_ORDINATE},${INVALID_ORDINATE}`;
 const MAX_TUPLE_LENGTH = 3;
 /** togeojson drops a shorter ring, whose polygon would then not be listed. */
 const MIN_RING_POSITIONS = 4;
@@ -46,13 +47,13 @@ function normalizeTuple(tuple: string): string {
   const [longitude = '', latitude = ''] = ordinates;
   const isValid =
     ordinates.length <= MAX_TUPLE_LENGTH && isNumeral(longitude) && isNumeral(latitude);
-  return isValid ? `${longitude},${latitude}` : `${INVALID_ORDINATE},${INVALID_ORDINATE}`;
+  return isValid ? `${longitude},${latitude}` : INVALID_TUPLE;
 }
 
 function padRing(tuples: string[]): string[] {
-  const [first] = tuples;
+  const [first = INVALID_TUPLE] = tuples;
   const missingCount = Math.max(0, MIN_RING_POSITIONS - tuples.length);
-  return first ? [...tuples, ...Array<string>(missingCount).fill(first)] : [];
+  return [...tuples, ...Array<string>(missingCount).fill(first)];
 }
 
 function isNumeral(text: string): boolean {

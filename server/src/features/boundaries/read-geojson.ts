@@ -86,5 +86,13 @@ function listPolygons(type: string, coordinates: unknown[]): unknown[] {
 }
 
 function isClosedLine(line: unknown): boolean {
-  return Array.isArray(line) && line.length > 1 && isEqual(line[0], line.at(-1));
+  return (
+    Array.isArray(line) &&
+    line.length > 1 &&
+    isEqual(dropAltitude(line[0]), dropAltitude(line.at(-1)))
+  );
+}
+
+function dropAltitude(position: unknown): unknown[] {
+  return arraySchema.parse(position).slice(0, 2);
 }

@@ -23,7 +23,10 @@ const INVALID_BOUNDARY: FittedBoundary = {
 };
 
 /** Some exporters write numbers as text. */
-const ordinateSchema = z.union([z.number(), z.string().regex(z.regexes.number).transform(Number)]);
+const ordinateSchema = z.union([
+  z.number(),
+  z.string().regex(z.regexes.number).transform(Number).pipe(z.number()),
+]);
 
 /** Drops the altitude, and anything after it. */
 const filePositionSchema = z

@@ -13,6 +13,8 @@ const SHP_SIGNATURE = Buffer.from([0, 0, 0x27, 0x0a]);
 const XML_PATH = /\.(kml|gpx)$/;
 const JSON_PATH = /\.(geo)?json$/;
 const MAX_CAUSE_LENGTH = 200;
+/** Covers an XML declaration. The sniffer would also follow a `meta` tag in a description's HTML. */
+const MAX_SNIFFED_BYTES = 80;
 
 /** The content decides the format, because phones and chat apps rename files. */
 export async function readShapes(bytes: Buffer): Promise<Shape[]> {
@@ -58,7 +60,7 @@ function readText(text: string): Shape[] | null {
 }
 
 function decodeText(bytes: Buffer): string {
-  return decodeBuffer(bytes, { defaultEncoding: 'utf-8' }).trim();
+  return decodeBuffer(bytes, { defaultEncoding: 'utf-8', maxBytes: MAX_SNIFFED_BYTES }).trim();
 }
 
 function hasSignature(bytes: Buffer, signature: Buffer): boolean {
