@@ -249,7 +249,7 @@ export const SPRING_OVERRIDES: Partial<Record<Crop, Partial<CropFigures>>> = {
     kc: { initial: 0.3, mid: 1.15, end: 0.25 },
     rootDepthM: { min: 1, max: 1.5 },
   },
-  barley: { stageDays: { initial: 20, development: 25, mid: 60, late: 30 } },
+  barley: { stageDays: { initial: 20, development: 25, mid: 60, late: 30 }, borrowedFrom: {} },
   lentil: { stageDays: { initial: 20, development: 30, mid: 60, late: 40 } },
   rapeseed: { stageDays: { initial: 20, development: 25, mid: 60, late: 30 } },
 };

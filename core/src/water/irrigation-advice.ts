@@ -1,5 +1,6 @@
 import type { CalendarDate } from '../calendar/calendar-date';
 import { isSpecificCrop } from '../crops/crop';
+import { isPerennial } from '../crops/crop-figures';
 import { getCropStage } from '../fields/crop-stage';
 import { findSeasonOn, type Season, type SeasonRecord } from '../fields/season';
 import { roundNumber } from '../numbers/round-number';
@@ -23,7 +24,9 @@ export function findAdviceSeason(
 ): { season: Season } | { reason: NoAdviceReason } {
   if (!field.irrigated) return { reason: 'notIrrigated' };
   const season = findSeasonOn(field.seasons, today);
-  if (!season) return { reason: 'betweenSeasons' };
+  // An annual season includes the day of its final harvest.
+  const isHarvested = season?.end === today && !isPerennial(season.crop);
+  if (!season || isHarvested) return { reason: 'betweenSeasons' };
   // A flooded field does not fit a root-zone balance.
   if (season.crop === 'rice') return { reason: 'rice' };
   if (!isSpecificCrop(season.crop)) return { reason: 'noSpecificCrop' };

@@ -169,6 +169,21 @@ describe('irrigation advice', () => {
     });
   });
 
+  test("names no other crop for spring barley, whose figures are FAO-56's own", async () => {
+    expect(await getAdvice({ crop: 'barley' })).toMatchObject({ basis: { borrowedFrom: [] } });
+  });
+
+  test('is withheld on the day of the final harvest', async () => {
+    const producer = await server.signUp();
+    const { id } = await createTestField(producer, { irrigated: true });
+    const harvest = { type: 'harvest', date: '2026-06-15', isFinalHarvest: true };
+    await createTestActivity(producer, id, harvest);
+
+    const { fields } = await producer.api.getOutlook();
+
+    expect(fields[0].irrigation).toEqual({ status: 'none', reason: 'betweenSeasons' });
+  });
+
   test.each([
     [{ irrigated: false }, 'notIrrigated'],
     [{ crop: 'rice' }, 'rice'],
