@@ -34,7 +34,7 @@ export function createWriteRunner({ db, clock }: Pick<Services, 'db' | 'clock'>)
     try {
       return await queue(() => runLockedWrite(ownerId, write));
     } finally {
-      if (queue.pendingCount === 0) queuesByOwnerId.delete(ownerId);
+      if (queue.activeCount === 0) queuesByOwnerId.delete(ownerId);
     }
   };
 }
