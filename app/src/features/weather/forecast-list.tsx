@@ -1,4 +1,4 @@
-import { addDays } from '@farm/core/calendar/calendar-date';
+import { getForecastRange } from '@farm/core/weather/forecast-range';
 import type { WeatherReport } from '@farm/core/weather/schemas';
 import { scaleLinear } from 'd3-scale';
 import { View } from 'react-native';
@@ -7,11 +7,9 @@ import { useToday } from '../../api/use-today';
 import { ForecastRow } from './forecast-row';
 import { listReportDays } from './report-days';
 
-const ROW_COUNT = 7;
-
 export function ForecastList({ report }: { report: WeatherReport }) {
   const today = useToday();
-  const days = listReportDays(report, { start: today, end: addDays(today, ROW_COUNT - 1) });
+  const days = listReportDays(report, getForecastRange(today));
   const temperaturesC = days
     .flatMap((day) => [day.minTemperatureC, day.maxTemperatureC])
     .filter((temperatureC) => temperatureC !== null);

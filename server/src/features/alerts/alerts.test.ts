@@ -1,5 +1,6 @@
 import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
 
+import { waitForBlockedQuery } from '../../../../test/support/database-locks';
 import { createRectangle, createTestField } from '../../../../test/support/test-fields';
 import {
   enablePushes,
@@ -95,6 +96,24 @@ describe('37 °C tomorrow', () => {
 
     const text = 'Heat alert\nLower field: up to 37 °C forecast for 16 June.';
     expect(server.messages[0]).toEqual({ channel: 'push', to: token, text });
+  });
+
+  it("does not deadlock with the deletion of the field's account", async () => {
+    const { db } = server.services;
+    await runAlerts(server);
+    await db.deleteFrom('checkedLocations').execute();
+    // This lock pauses the deletion's cascade between the profile and its fields.
+    const blocker = await db.startTransaction().execute();
+    await blocker.selectFrom('sessions').select('id').forKeyShare().execute();
+    const deletion = server.sendRequest('DELETE', '/me', { token: producer.token });
+    await waitForBlockedQuery(server);
+    const check = checkClimate(server.services);
+    await waitForBlockedQuery(server, 2);
+
+    await blocker.commit().execute();
+
+    const [response] = await Promise.all([deletion, check]);
+    expect(response.status).toBe(204);
   });
 
   it('leaves the inbox when its field is deleted', async () => {

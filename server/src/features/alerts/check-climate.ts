@@ -1,5 +1,6 @@
 import type { CalendarDate } from '@farm/core/calendar/calendar-date';
 import type { DailyWeather } from '@farm/core/weather/daily-weather';
+import { FORECAST_DAY_COUNT } from '@farm/core/weather/forecast-range';
 import {
   getHazardValue,
   hasHazard,
@@ -10,7 +11,6 @@ import {
 import type { ClimateContent } from '../notifications/notification-content';
 import { loadCurrentForecasts, type LocationForecast } from '../weather/current-forecasts';
 import type { WeatherServices } from '../weather/refresh-weather';
-import { FORECAST_DAY_COUNT } from '../weather/weather-provider';
 import { listUncheckedLocations, locateFields, markLocationsChecked } from './field-locations';
 import { storeAlerts } from './store-alerts';
 

@@ -1,13 +1,13 @@
 import type { Outlook } from '@farm/core/analysis/schemas';
 import { adviseIrrigation, findAdviceSeason } from '@farm/core/water/irrigation-advice';
 import type { IrrigationAdvice } from '@farm/core/water/schemas';
+import { getForecastRange } from '@farm/core/weather/forecast-range';
 import { uniqBy } from 'es-toolkit';
 
 import type { Services } from '../../services';
 import { readIrrigations } from '../activities/irrigations';
 import { getFieldCenter, selectFields } from '../fields/field-store';
 import { loadReadyTopsoils } from '../soil/ready-topsoils';
-import { getForecastRange } from '../weather/forecast-range';
 import {
   createMeteredWeather,
   type MeteredWeatherServices,

@@ -1,8 +1,8 @@
 import { type CalendarDate, listDays } from '@farm/core/calendar/calendar-date';
 import type { DailyWeather } from '@farm/core/weather/daily-weather';
+import { getForecastRange } from '@farm/core/weather/forecast-range';
 import { chunk } from 'es-toolkit';
 
-import { getForecastRange } from './forecast-range';
 import { isForecastCurrent } from './freshness';
 import { refreshWeather, type WeatherServices } from './refresh-weather';
 import { readStoredDays } from './stored-days';

@@ -1,5 +1,6 @@
 import { countDaysBetween, listDays } from '@farm/core/calendar/calendar-date';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@farm/core/calendar/durations';
+import { FORECAST_DAY_COUNT } from '@farm/core/weather/forecast-range';
 import { hasUnknownHazard } from '@farm/core/weather/hazards';
 
 import type { BankClock } from '../../services';
@@ -10,10 +11,9 @@ import type {
   StoredDayLookup,
   StoredSources,
 } from './stored-days';
-import { FORECAST_DAY_COUNT } from './weather-provider';
 
 const FORECAST_MAX_AGE_MS = 3 * HOUR_MS;
-/** Shorter than the interval between the climate check's retries, so that each one asks again. */
+/** The climate check of a location cannot finish until the provider is asked again. */
 const INCOMPLETE_FORECAST_MAX_AGE_MS = 10 * MINUTE_MS;
 /** The archive's newest days are null or preliminary for up to a week. */
 const ARCHIVE_DELAY_MS = 7 * DAY_MS;

@@ -1,11 +1,11 @@
 import type { DateRange } from '@farm/core/calendar/calendar-date';
+import { getForecastRange } from '@farm/core/weather/forecast-range';
 import { findRangeProblem } from '@farm/core/weather/history-range';
 import type { weatherRoutes } from '@farm/core/weather/routes';
 import type { WeatherReport } from '@farm/core/weather/schemas';
 
 import type { Handlers } from '../../http/handlers';
 import { ProblemError } from '../../http/problem-error';
-import { getForecastRange } from './forecast-range';
 import { createMeteredWeather, type MeteredWeatherServices } from './metered-weather';
 
 const RANGE_PROBLEM_DETAILS = {

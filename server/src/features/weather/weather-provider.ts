@@ -2,7 +2,6 @@ import type { CalendarDate } from '@farm/core/calendar/calendar-date';
 import type { Coordinates } from '@farm/core/geometry/polygon';
 import type { DailyWeather } from '@farm/core/weather/daily-weather';
 
-export const FORECAST_DAY_COUNT = 7;
 export const MAX_LOCATIONS_PER_REQUEST = 50;
 
 export interface WeatherPosition extends Coordinates {

@@ -1,14 +1,11 @@
 import type { Coordinates } from '@farm/core/geometry/polygon';
 import { dailySeriesSchema, listSeriesDays } from '@farm/core/weather/daily-weather';
+import { FORECAST_DAY_COUNT } from '@farm/core/weather/forecast-range';
 import pLimit from 'p-limit';
 import { request } from 'undici';
 import { z } from 'zod';
 
-import {
-  FORECAST_DAY_COUNT,
-  type WeatherPosition,
-  type WeatherProvider,
-} from '../../features/weather/weather-provider';
+import type { WeatherPosition, WeatherProvider } from '../../features/weather/weather-provider';
 import type { Settings } from '../../settings';
 
 const DEFAULT_TIMEOUT_MS = 15_000;
