@@ -39,3 +39,14 @@ test('moving the clock forwards by an hour ends the hourly limit on codes', asyn
 
   expect((await requestCode()).status).toBe(202);
 });
+
+test('setting the weather ends the hourly limit on provider calls', async () => {
+  const { token, api } = await server.signUp();
+  await api.getWeatherForecast({ query: { lat: 39, lon: 33 } });
+  await server.services.db.updateTable('rateLimits').set({ points: 10_000 }).execute();
+
+  await sendControlRequest('PUT', '/weather', { daily: { time: [] } });
+
+  const response = await server.sendRequest('GET', '/weather/forecast?lat=39&lon=33', { token });
+  expect(response.status).toBe(200);
+});

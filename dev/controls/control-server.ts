@@ -53,6 +53,8 @@ export async function startControlServer(stack: Stack, port: number) {
     // A running job could otherwise store the previous weather after the deletion.
     await waitForIdleQueue(services.db);
     await deleteStoredWeather(services.db);
+    // Fetching the same days again would otherwise use up an account's provider calls.
+    await services.db.deleteFrom('rateLimits').where('key', 'like', 'weather%').execute();
     return DONE;
   });
   server.get('/applications', async () => {
