@@ -1,9 +1,9 @@
-import { QueryClient } from '@tanstack/react-query';
 import { Admin, CustomRoutes, Resource } from 'react-admin';
 import { Route } from 'react-router';
 
 import { createAuthProvider } from './api/auth-provider';
 import { createDataProvider } from './api/data-provider';
+import { createQueryClient } from './api/query-client';
 import type { Session } from './api/session';
 import { SessionContext } from './api/session-context';
 import { InvitationPage } from './features/auth/invitation-page';
@@ -15,12 +15,6 @@ import { DeskLayout } from './ui/desk-layout';
 import { darkTheme, lightTheme } from './ui/theme';
 
 export function createBackOffice(session: Session, languageTags: readonly string[]) {
-  // A failure is shown at once. By default it is retried, or paused silently while offline.
-  const requestOptions = { retry: false, networkMode: 'always' } as const;
-  const queryClient = new QueryClient({
-    defaultOptions: { queries: requestOptions, mutations: requestOptions },
-  });
-
   return (
     <SessionContext value={session}>
       <Admin
@@ -29,7 +23,7 @@ export function createBackOffice(session: Session, languageTags: readonly string
         authProvider={createAuthProvider(session, resources)}
         dataProvider={createDataProvider(session, resources)}
         i18nProvider={createI18nProvider(languageTags)}
-        queryClient={queryClient}
+        queryClient={createQueryClient(session)}
         store={createPreferenceStore()}
         lightTheme={lightTheme}
         darkTheme={darkTheme}

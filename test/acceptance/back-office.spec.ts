@@ -108,6 +108,35 @@ test('an officer whose decision comes second is told so and sees the first', asy
   await expect(getPanel(staffPage, 'History')).toContainText('The lease has ended.');
 });
 
+test('a failed refresh of an open application is shown', async ({ producer, openBackOffice }) => {
+  await submitTestApplication(producer);
+  const staffPage = await openBackOffice('creditOfficer');
+  await staffPage.getByRole('cell', { name: producer.profile.displayName }).click();
+  await expect(getButton(staffPage, 'Approve')).toBeVisible();
+
+  await staffPage.route('**/staff/api/applications/*', (route) => route.abort());
+  await getButton(staffPage, 'Refresh').click();
+
+  await expect(staffPage.getByRole('alert')).toContainText('The server did not answer');
+});
+
+test('a save after the session has ended leads to sign-in, which says why', async ({
+  server,
+  openBackOffice,
+}) => {
+  const staffPage = await openBackOffice('editor');
+  await staffPage.getByRole('menuitem', { name: 'Tier benefits' }).click();
+  await staffPage.getByRole('link', { name: 'New benefit' }).click();
+  await getTextbox(staffPage, 'Benefit in Turkish').fill('Dosya masrafı yok');
+  await getTextbox(staffPage, 'Benefit in English').fill('No filing fee');
+
+  await server.services.db.deleteFrom('staffSessions').execute();
+  await getButton(staffPage, 'Save').click();
+
+  await expect(getHeading(staffPage, 'Staff sign-in')).toBeVisible();
+  await expect(staffPage.getByRole('main')).toContainText('Your session has ended');
+});
+
 test('a national ID that was searched for and revealed is not kept in the browser', async ({
   server,
   producer,

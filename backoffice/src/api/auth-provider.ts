@@ -7,11 +7,6 @@ import type { Session } from './session';
 import type { StaffResource } from './staff-resource';
 
 export function createAuthProvider(session: Session, resources: StaffResource[]): AuthProvider {
-  /** A rejection signs out, so a timeout or a server error must not cause one. */
-  function checkError(error: unknown): Promise<void> {
-    return hasProblemCode(error, 'unauthenticated') ? Promise.reject(error) : Promise.resolve();
-  }
-
   /** An admin can change a role during its session. */
   async function refreshMember(): Promise<void> {
     const { timeZone, ...member } = await session.callApi((api) => api.getCurrentStaffMember());
@@ -40,9 +35,13 @@ export function createAuthProvider(session: Session, resources: StaffResource[])
     },
     checkAuth: async () => {
       requireMember();
-      await refreshMember().catch(checkError);
+      await refreshMember().catch((error: unknown) => {
+        // A rejection signs out, so a timeout or a server error must not cause one.
+        if (hasProblemCode(error, 'unauthenticated')) throw error;
+      });
     },
-    checkError,
+    // After a rejection, react-admin resolves the failed call. `createQueryClient` handles a 401.
+    checkError: () => Promise.resolve(),
     getIdentity: () => {
       const { id, email } = requireMember();
       return Promise.resolve({ id, fullName: email });

@@ -19,6 +19,8 @@ interface SessionOptions extends Pick<ApiClientOptions, 'baseUrl' | 'fetch'> {
 export type Session = ReturnType<typeof createSession>;
 
 export function createSession({ storage, ...clientOptions }: SessionOptions) {
+  let hasExpired = false;
+
   function getAccount(): Account | undefined {
     return accountSchema.safeParse(JSON.parse(storage.getItem(STORAGE_KEY) ?? 'null')).data;
   }
@@ -35,8 +37,17 @@ export function createSession({ storage, ...clientOptions }: SessionOptions) {
 
   return {
     getAccount,
-    saveAccount: (account: Account) => storage.setItem(STORAGE_KEY, JSON.stringify(account)),
+    saveAccount: (account: Account) => {
+      hasExpired = false;
+      storage.setItem(STORAGE_KEY, JSON.stringify(account));
+    },
     removeAccount: () => storage.removeItem(STORAGE_KEY),
+    /** Removes an account whose token the server refused. */
+    expireAccount: () => {
+      hasExpired = true;
+      storage.removeItem(STORAGE_KEY);
+    },
+    hasExpired: () => hasExpired,
     callApi,
   };
 }

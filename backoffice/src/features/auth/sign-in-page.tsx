@@ -1,8 +1,9 @@
 import { staffLoginSchema } from '@farm/core/staff/schemas';
-import { Typography } from '@mui/material';
+import { Alert, Typography } from '@mui/material';
 import { useMutation } from '@tanstack/react-query';
 import { PasswordInput, TextInput, useLogin } from 'react-admin';
 
+import { useSession } from '../../api/session-context';
 import { useText } from '../../i18n/use-text';
 import { SchemaForm } from '../../ui/schema-form';
 import { CodeStep } from './code-step';
@@ -10,6 +11,7 @@ import { EntryPage } from './entry-page';
 
 export function SignInPage() {
   const t = useText();
+  const session = useSession();
   const logIn = useLogin();
   const signIn = useMutation({
     mutationFn: (credentials: object) => logIn(credentials),
@@ -18,6 +20,7 @@ export function SignInPage() {
 
   return (
     <EntryPage title={t('auth.signInTitle')}>
+      {session.hasExpired() && <Alert severity="warning">{t('unauthenticated')}</Alert>}
       <SchemaForm schema={staffLoginSchema} onSubmit={signIn.mutate}>
         <TextInput
           source="email"

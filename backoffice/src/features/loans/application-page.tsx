@@ -27,12 +27,13 @@ export function ApplicationPage() {
   const { record, error, refetch } = useShowController<StaffApplication | QueueEntry>({
     queryOptions: SILENT_QUERY_OPTIONS,
   });
-  if (record && 'submission' in record)
-    return <ApplicationDetail key={record.id} application={record} />;
-  return error ? (
-    <ErrorAlert error={error} onRetry={refetch} />
-  ) : (
-    <LinearProgress aria-label={t('ui.loading')} />
+  const isLoaded = record !== undefined && 'submission' in record;
+  return (
+    <>
+      <ErrorAlert error={error} onRetry={refetch} />
+      {isLoaded && <ApplicationDetail key={record.id} application={record} />}
+      {!isLoaded && !error && <LinearProgress aria-label={t('ui.loading')} />}
+    </>
   );
 }
 
