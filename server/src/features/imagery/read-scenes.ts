@@ -8,7 +8,8 @@ import type { RasterizedField } from './field-grids';
 import type { ImageryItem } from './imagery-provider';
 import { createSceneWriter } from './scene-store';
 
-const MAX_CONCURRENT_ITEMS = 48;
+/** A year of one tile's passes, so that a new field waits for their round trips only once. */
+const MAX_CONCURRENT_ITEMS = 73;
 /** An item that is being read holds up to one grid for each field. */
 const MAX_GRIDS_IN_MEMORY = 32_000;
 

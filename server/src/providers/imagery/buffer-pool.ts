@@ -6,6 +6,9 @@ export type BorrowBuffer = <Result>(
   task: (buffer: Buffer) => Promise<Result>,
 ) => Promise<Result>;
 
+/** A block of scene classes is this small, and should not wait behind the bands of other items. */
+const MAX_UNPOOLED_BYTES = 65_536;
+
 const idleBuffers: Buffer[] = [];
 
 /**
@@ -15,8 +18,9 @@ const idleBuffers: Buffer[] = [];
 export function createBufferPool(bufferCount: number): BorrowBuffer {
   const limitTasks = pLimit(bufferCount);
 
-  return (byteLength, task) =>
-    limitTasks(async () => {
+  return (byteLength, task) => {
+    if (byteLength <= MAX_UNPOOLED_BYTES) return task(Buffer.allocUnsafe(byteLength));
+    return limitTasks(async () => {
       let buffer = idleBuffers.pop();
       if (!buffer || buffer.length < byteLength) {
         buffer = Buffer.allocUnsafeSlow(roundUpToPowerOfTwo(byteLength));
@@ -26,6 +30,7 @@ export function createBufferPool(bufferCount: number): BorrowBuffer {
       idleBuffers.push(buffer);
       return result;
     });
+  };
 }
 
 function roundUpToPowerOfTwo(value: number) {
