@@ -62,11 +62,11 @@ test('a field across several inflated chunks of one block gets every row', async
     'red.tif': createBlockFile(10, 16, getRowNumber),
     'scl.tif': createBlockFile(20, 8, () => VEGETATION_CLASS),
   };
-  const column = { footprint: createRectangleFootprint(700, 100, 1, 300) };
+  const column = { footprint: createRectangleFootprint(700, 100, 1, 600) };
 
   const { value: batch } = await readItem(createAccess(files), ITEM, [column]).next();
 
-  expect([...batch.readings[0].reading.grid.red]).toEqual(range(101, 401));
+  expect([...batch.readings[0].reading.grid.red]).toEqual(range(101, 701));
 });
 
 test('an item whose bands differ in block size is refused', async () => {

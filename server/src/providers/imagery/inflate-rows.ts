@@ -5,7 +5,7 @@ import pLimit from 'p-limit';
 /** Twice Node's thread pool, so that a thread has work while the main thread takes a chunk. */
 const MAX_CONCURRENT_INFLATIONS = 8;
 /** A chunk fits in the CPU cache, and is garbage before V8 moves it to the old generation. */
-const CHUNK_BYTES = 256 * 1024;
+const CHUNK_BYTES = 512 * 1024;
 
 const limitInflations = pLimit(MAX_CONCURRENT_INFLATIONS);
 
