@@ -5,6 +5,7 @@ import { range } from 'es-toolkit';
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
 
 import { createRadialRing } from '../../../../test/support/boundary-files';
+import { waitForBlockedQuery } from '../../../../test/support/database-locks';
 import {
   buildFieldInput,
   createRectangle,
@@ -15,6 +16,7 @@ import {
   type TestProducer,
   type TestServer,
 } from '../../../../test/support/test-server';
+import { lockFields } from './field-revisions';
 
 let server: TestServer;
 let producer: TestProducer;
@@ -48,6 +50,23 @@ test('a repeated batch changes nothing', async () => {
     firstReply.map(({ createdAt }) => createdAt),
   );
   expect(await countFields()).toBe(3);
+});
+
+test('an edited repeat of a batch does not deadlock with a job that locks its fields', async () => {
+  const [lowerId, higherId] = [randomUUID(), randomUUID()].sort();
+  const fields = [higherId, lowerId].map((id) => buildFieldInput({ id }));
+  await saveFields(fields);
+  await server.settle();
+
+  const { repeat } = await server.services.db.transaction().execute(async (trx) => {
+    await lockFields(trx, [lowerId]);
+    const repeat = saveFields(fields.map((field) => ({ ...field, irrigated: true })));
+    await waitForBlockedQuery(server);
+    await lockFields(trx, [higherId]);
+    return { repeat };
+  });
+
+  expect(await repeat).toMatchObject([{ irrigated: true }, { irrigated: true }]);
 });
 
 test('a batch earns the points of fields added one by one', async () => {

@@ -10,7 +10,7 @@ import { createNotFoundError, ProblemError } from '../../http/problem-error';
 import { enqueueJob } from '../../jobs/enqueue-job';
 import { reversePoints } from '../score/ledger';
 import { buildBoundaryColumns } from './boundary-columns';
-import { bumpFieldRevisions } from './field-revisions';
+import { bumpFieldRevisions, lockFields } from './field-revisions';
 import { readOwnedFields, type StoredField } from './field-store';
 import { assertHoldingLimits, awardFieldPoints } from './holdings';
 import { savePastArea } from './past-areas';
@@ -22,6 +22,8 @@ export async function saveFields(context: WriteContext, fields: IdentifiedField[
   const ids = fields.map(({ id }) => id);
   const storedFields = await readOwnedFields(context.trx, context.ownerId, ids);
   const storedFieldsById = new Map(storedFields.map((field) => [field.id, field]));
+  // The updates below would lock in the request's order, and deadlock with an imagery batch.
+  await lockFields(context.trx, [...storedFieldsById.keys()]);
   for (const field of fields) {
     const storedField = storedFieldsById.get(field.id);
     // After a lost reply, the form may have been edited before it is saved again.
