@@ -10,6 +10,7 @@ import { createNotFoundError, ProblemError } from '../../http/problem-error';
 import { enqueueJob } from '../../jobs/enqueue-job';
 import { reversePoints } from '../score/ledger';
 import { buildBoundaryColumns } from './boundary-columns';
+import { enqueueFieldJob } from './field-jobs';
 import { bumpFieldRevisions, lockFields } from './field-revisions';
 import { readOwnedFields, type StoredField } from './field-store';
 import { assertHoldingLimits, awardFieldPoints } from './holdings';
@@ -106,7 +107,7 @@ export async function updateField(
     const edit = planSeasonEdit(field.seasons, { crop, sowingDate }, clock.getToday());
     await saveSeason(trx, field, edit);
   }
-  if (areZonesAffected) await enqueueJob(trx, 'updateZones', { fieldIds: [field.id] });
+  if (areZonesAffected) await enqueueFieldJob(trx, 'updateZones', [field.id]);
   if (isRedrawn || isSownEarlier) await enqueueHistoryRead(trx);
 }
 
@@ -122,7 +123,7 @@ export async function startSeason(
   if (isRepeat) return;
   await bumpFieldRevisions(trx, [field.id]);
   await saveSeason(trx, field, planNewSeason(field.seasons, season, clock.getToday()));
-  await enqueueJob(trx, 'updateZones', { fieldIds: [field.id] });
+  await enqueueFieldJob(trx, 'updateZones', [field.id]);
 }
 
 export async function deleteField(
