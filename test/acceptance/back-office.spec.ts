@@ -151,6 +151,9 @@ test('a national ID that was searched for and revealed is not kept in the browse
   await searchBox.fill(NATIONAL_ID);
   await expect(applicantCell).toBeVisible();
   expect(staffPage.url()).not.toContain(NATIONAL_ID);
+  await getButton(staffPage, 'Add filter').click();
+  await expect(staffPage.getByRole('menu').getByRole('menuitem')).toHaveText('Remove all filters');
+  await staffPage.keyboard.press('Escape');
 
   for (let visitCount = 0; visitCount < 2; visitCount++) {
     await applicantCell.click();

@@ -1,5 +1,5 @@
 import type { QueueEntry } from '@farm/core/loans/staff-schemas';
-import { DataTable } from 'react-admin';
+import { DataTable, FilterButton, TopToolbar } from 'react-admin';
 
 import { useFormats } from '../../i18n/use-formats';
 import { useLanguage } from '../../i18n/use-language';
@@ -16,11 +16,18 @@ export function ApplicationQueue() {
   const language = useLanguage();
   const { formatDateTime, formatLira } = useFormats();
   const filters = useQueueFilters();
+  const actions = (
+    <TopToolbar>
+      {/* react-admin opens a saved query through the URL. */}
+      <FilterButton disableSaveQuery />
+    </TopToolbar>
+  );
 
   return (
     // The search can be a national ID, which must stay out of the URL and the browser's history.
     <PagedTable
       filters={filters}
+      actions={actions}
       disableSyncWithLocation
       storeKey="applicationQueue"
       rowClick="show"
