@@ -31,7 +31,7 @@ export function CampaignPreview() {
         <ToggleButtonGroup exclusive size="small" value={language}>
           {languageSchema.options.map((option) => (
             <ToggleButton key={option} value={option} onClick={() => setLanguage(option)}>
-              {t(`editing.languages.${option}`)}
+              {t(`ui.languages.${option}`)}
             </ToggleButton>
           ))}
         </ToggleButtonGroup>

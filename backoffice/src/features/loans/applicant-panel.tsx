@@ -19,7 +19,7 @@ export function ApplicantPanel({ application }: { application: StaffApplication 
         )}
         {phone && <Fact label={t('loans.phone')}>{phone}</Fact>}
         {email && <Fact label={t('auth.email')}>{email}</Fact>}
-        <Fact label={t('loans.language')}>{t(`loans.languages.${language}`)}</Fact>
+        <Fact label={t('loans.language')}>{t(`ui.languages.${language}`)}</Fact>
       </Facts>
       <Divider />
       <Typography component="h3" sx={{ fontWeight: 'fontWeightBold' }}>

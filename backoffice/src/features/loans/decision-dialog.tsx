@@ -66,7 +66,7 @@ export function DecisionDialog({ application, status, onClose }: DecisionDialogP
       <TextInput
         source="reason"
         label={t(isReasonRequired(status) ? 'loans.reason' : 'loans.optionalReason')}
-        helperText={t('loans.reasonHint', { language: t(`loans.languages.${applicant.language}`) })}
+        helperText={t('loans.reasonHint', { language: t(`ui.languages.${applicant.language}`) })}
         defaultValue=""
         parse={String}
         multiline

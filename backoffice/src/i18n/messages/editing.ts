@@ -1,5 +1,4 @@
 export const editingMessages = {
-  languages: { tr: { en: 'Turkish', tr: 'Türkçe' }, en: { en: 'English', tr: 'İngilizce' } },
   inLanguage: {
     tr: { en: '%{label} in Turkish', tr: '%{label} (Türkçe)' },
     en: { en: '%{label} in English', tr: '%{label} (İngilizce)' },

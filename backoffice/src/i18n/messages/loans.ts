@@ -37,7 +37,6 @@ export const loanMessages = {
   currentName: { en: 'Name changed since to', tr: 'Profildeki yeni adı' },
   phone: { en: 'Phone', tr: 'Telefon' },
   language: { en: 'Language', tr: 'Dil' },
-  languages: { tr: { en: 'Turkish', tr: 'Türkçe' }, en: { en: 'English', tr: 'İngilizce' } },
   declared: {
     en: 'Declared by the applicant, not verified',
     tr: 'Başvuranın beyanı, doğrulanmadı',

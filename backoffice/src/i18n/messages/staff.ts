@@ -1,8 +1,9 @@
+import { cropNames } from '@farm/core/crops/crop-names';
 import { tierLabels } from '@farm/core/score/tier-labels';
 
-import { cropNames } from '@farm/core/crops/crop-names';
-
+import { campaignMessages } from './campaigns';
 import { loanMessages } from './loans';
+import { priceMessages } from './prices';
 import { uiMessages } from './ui';
 
 export const staffMessages = {
@@ -104,14 +105,15 @@ export const auditMessages = {
     status: loanMessages.status,
     tier: loanMessages.tier,
     crop: loanMessages.crop,
-    title: { en: 'Title', tr: 'Başlık' },
+    title: campaignMessages.title,
+    ...uiMessages.languages,
     validFrom: uiMessages.fromDate,
     validTo: uiMessages.toDate,
     monthlyRatePct: { en: 'Monthly rate (%)', tr: 'Aylık faiz (%)' },
     publishAt: { en: 'Publication', tr: 'Yayın zamanı' },
-    market: { en: 'Market', tr: 'Piyasa' },
-    grade: { en: 'Grade', tr: 'Sınıf' },
-    date: { en: 'Date', tr: 'Tarih' },
+    market: priceMessages.market,
+    grade: priceMessages.grade,
+    date: priceMessages.date,
     pricePerKg: { en: 'Price (TL/kg)', tr: 'Fiyat (TL/kg)' },
     addedCount: { en: 'Added', tr: 'Eklenen' },
     changedCount: { en: 'Changed', tr: 'Değişen' },

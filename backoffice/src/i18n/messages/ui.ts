@@ -13,6 +13,7 @@ export const uiMessages = {
   previousPage: { en: 'Previous page', tr: 'Önceki sayfa' },
   nextPage: { en: 'Next page', tr: 'Sonraki sayfa' },
   all: { en: 'All', tr: 'Tümü' },
+  languages: { tr: { en: 'Turkish', tr: 'Türkçe' }, en: { en: 'English', tr: 'İngilizce' } },
   fromDate: { en: 'From', tr: 'İlk gün' },
   toDate: { en: 'To', tr: 'Son gün' },
 };
