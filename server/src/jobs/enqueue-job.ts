@@ -6,7 +6,7 @@ import type { JobName, JobPayloads } from './job-payloads';
 // The backoff is exponential, so the last attempt comes about 3.5 hours after the first.
 const MAX_ATTEMPTS = 10;
 
-interface EnqueueOptions {
+export interface EnqueueOptions {
   /** A waiting job with the same key is replaced instead of doubled. */
   key?: string;
   /** Lower runs first. The default is 0. */

@@ -1,5 +1,10 @@
 type NoPayload = Record<string, never>;
 
+/** Refers to a row of `field_batches`. Queue such a job with `enqueueFieldJob`. */
+export interface FieldBatchPayload {
+  batchId: string;
+}
+
 /** Every job by name. A feature reaches one that it may not import by queueing that one's job. */
 export interface JobPayloads {
   /** Makes the jobs of dead workers available to the living ones. */
@@ -17,9 +22,9 @@ export interface JobPayloads {
   /** Reads one catalogue item for all the fields that it covers. */
   readImageryItem: { itemId: string };
   /** Brings zones up to date after the fields' scenes, boundary or seasons changed. */
-  updateZones: { fieldIds: string[] };
+  updateZones: FieldBatchPayload;
   /** Works out the likely cause of the fields' zones from the water balance. */
-  updateZoneCauses: { fieldIds: string[] };
+  updateZoneCauses: FieldBatchPayload;
   /** Queues unfinished zone work, and closes zones that are out of date. */
   sweepZones: NoPayload;
   /** Queues `checkClimate` from the bank's morning until the day's check is complete. */

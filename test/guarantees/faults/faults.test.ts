@@ -1,4 +1,4 @@
-import { enqueueJob } from '@farm/server/jobs/enqueue-job';
+import { enqueueFieldJob } from '@farm/server/features/fields/field-jobs';
 import { createWorkerJobs } from '@farm/server/worker';
 import { countBy, difference } from 'es-toolkit';
 import { sql } from 'kysely';
@@ -60,7 +60,7 @@ async function runBehindBacklog({ producers }: Scenario, action: () => Promise<v
     );
     await waitForBlockedQueries(cluster, DATABASE_POOL_SIZE);
     for (let count = 0; count < BACKLOG_JOB_COUNT; count++) {
-      await enqueueJob(db, 'updateZones', { fieldIds });
+      await db.transaction().execute((trx) => enqueueFieldJob(trx, 'updateZones', fieldIds));
     }
     await waitForBlockedQueries(cluster, 2 * DATABASE_POOL_SIZE);
     await action();

@@ -1,5 +1,5 @@
 import { computeKeyedHash } from '@farm/server/db/keyed-hash';
-import { enqueueJob } from '@farm/server/jobs/enqueue-job';
+import { enqueueFieldJob } from '@farm/server/features/fields/field-jobs';
 import { afterAll, afterEach, beforeAll, describe, expect, test, vi } from 'vitest';
 
 import { waitForBlockedQuery } from '../../support/database-locks';
@@ -34,7 +34,9 @@ describe('an account with every kind of record', () => {
     otherAccount = await createCompleteAccount(server);
     account = await createCompleteAccount(server);
     for (const fieldIds of [[account.field.id], [account.field.id, otherAccount.field.id]]) {
-      await enqueueJob(server.services.db, 'updateZones', { fieldIds }, { delaySeconds: 3600 });
+      await server.services.db
+        .transaction()
+        .execute((trx) => enqueueFieldJob(trx, 'updateZones', fieldIds, { delaySeconds: 3600 }));
     }
     ownedRows = await readOwnedRows(server, account.profile.id);
     otherRows = await readOwnedRows(server, otherAccount.profile.id);
@@ -65,7 +67,7 @@ describe('an account with every kind of record', () => {
     expect(matches.map(({ location }) => location)).toEqual(
       expect.arrayContaining([
         'fileStore',
-        'graphile_worker._private_jobs',
+        'public.field_batches',
         'public.push_tickets',
         'public.rate_limits',
         'public.sign_in_codes',
@@ -90,7 +92,7 @@ describe('an account with every kind of record', () => {
   test("is deleted without another account's part of a shared job", async () => {
     const dump = await dumpStorage(server);
 
-    expect(dump['graphile_worker._private_jobs']).toContain(otherAccount.field.id);
+    expect(dump['public.field_batches']).toContain(otherAccount.field.id);
   });
 });
 

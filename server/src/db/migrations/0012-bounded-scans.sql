@@ -1,15 +1,11 @@
--- PL/pgSQL, because an inlined SQL function would lose its cost. Without that cost the planner
--- prefers to parse every payload, as it does not count the size of TOASTed values.
-create function get_job_field_ids(payload json) returns jsonb
-language plpgsql immutable parallel safe cost 10000 as $$
-begin
-  return payload -> 'fieldIds';
-end
-$$;
-
--- Account deletion finds the jobs that hold its fields.
-create index jobs_field_ids_idx on graphile_worker._private_jobs
-  using gin (get_job_field_ids(payload));
+-- The fields of one waiting or running job.
+create table field_batches (
+  id uuid primary key default gen_random_uuid(),
+  job_key text unique,
+  field_ids uuid[] not null
+);
+-- With a pending list, an account deletion would compare each of its fields with megabytes of entries.
+create index on field_batches using gin (field_ids) with (fastupdate = off);
 
 -- The climate check goes from a weather location to its squares, and from those to their fields.
 create index on weather_squares (location_id);

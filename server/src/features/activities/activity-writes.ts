@@ -11,6 +11,7 @@ import {
   ProblemError,
 } from '../../http/problem-error';
 import { enqueueJob } from '../../jobs/enqueue-job';
+import { enqueueFieldJob } from '../fields/field-jobs';
 import { bumpFieldRevisions } from '../fields/field-revisions';
 import { selectOwnedField } from '../fields/field-store';
 import type { WriteContext } from '../fields/write-runner';
@@ -152,9 +153,9 @@ async function enqueueZoneJobs(
   versions: StoredActivity[],
 ) {
   if (versions.some(({ isFinalHarvest }) => isFinalHarvest)) {
-    await enqueueJob(trx, 'updateZones', { fieldIds: [fieldId] });
+    await enqueueFieldJob(trx, 'updateZones', [fieldId]);
   }
   if (versions.some(({ type }) => type === 'irrigation')) {
-    await enqueueJob(trx, 'updateZoneCauses', { fieldIds: [fieldId] });
+    await enqueueFieldJob(trx, 'updateZoneCauses', [fieldId]);
   }
 }

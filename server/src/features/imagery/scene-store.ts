@@ -5,7 +5,7 @@ import { chunk, sortBy, uniq } from 'es-toolkit';
 import pLimit from 'p-limit';
 
 import type { Database, DatabaseTransaction } from '../../db/database';
-import { enqueueJob } from '../../jobs/enqueue-job';
+import { enqueueFieldJob } from '../fields/field-jobs';
 import {
   bumpFieldRevisions,
   bumpLockedFieldRevisions,
@@ -100,5 +100,5 @@ export async function enqueueZoneUpdate(
   fieldIds: string[],
 ): Promise<void> {
   const digest = createHash('sha256').update(fieldIds.join()).digest('base64url');
-  await enqueueJob(trx, 'updateZones', { fieldIds }, { key: `updateZones:${digest}` });
+  await enqueueFieldJob(trx, 'updateZones', fieldIds, { key: `updateZones:${digest}` });
 }

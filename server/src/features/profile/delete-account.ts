@@ -7,6 +7,7 @@ import type { ProducerCaller } from '../../http/handlers';
 import { enqueueJob } from '../../jobs/enqueue-job';
 import type { Services } from '../../services';
 import { lockAccount } from '../auth/account-lock';
+import { removeFieldsFromJobs } from '../fields/field-jobs';
 import { lockFields } from '../fields/field-revisions';
 import {
   archiveOwnerApplications,
@@ -60,19 +61,4 @@ async function listPresentAndDeletedFieldIds(trx: DatabaseTransaction, ownerId: 
     )
     .execute();
   return rows.map(({ id }) => id);
-}
-
-/** A job can hold several owners' fields, so it is deleted only if it has none left. */
-async function removeFieldsFromJobs(trx: DatabaseTransaction, fieldIds: string[]): Promise<void> {
-  // The queue's public view has no payload column.
-  const { rows } = await sql<{ id: number; isEmpty: boolean }>`
-    update graphile_worker._private_jobs
-    set payload = jsonb_set(
-      payload::jsonb, '{fieldIds}', get_job_field_ids(payload) - ${fieldIds}::text[]
-    )
-    where get_job_field_ids(payload) ?| ${fieldIds}::text[]
-    returning id, json_array_length(payload -> 'fieldIds') = 0 as is_empty
-  `.execute(trx);
-  const emptyJobIds = rows.filter(({ isEmpty }) => isEmpty).map(({ id }) => id);
-  await sql`select from graphile_worker.complete_jobs(${emptyJobIds})`.execute(trx);
 }

@@ -1,9 +1,9 @@
 import { chunk } from 'es-toolkit';
 
 import type { Database } from '../../db/database';
-import { enqueueJob } from '../../jobs/enqueue-job';
 import type { Jobs } from '../../jobs/job';
 import type { Services } from '../../services';
+import { enqueueFieldJob, type FieldJobName, runFieldJob } from '../fields/field-jobs';
 import { findFieldsAwaitingCause, findFieldsAwaitingUpdate } from './outdated-fields';
 import { type CauseServices, updateZoneCauses } from './update-causes';
 import { updateZones } from './update-zones';
@@ -13,14 +13,17 @@ const FIELDS_PER_JOB = 1000;
 /** Behind the jobs for scenes that have just arrived. */
 const SWEPT_JOB_PRIORITY = 1;
 
-type FieldJobName = 'updateZones' | 'updateZoneCauses';
-
 export function createZoneJobs(services: CauseServices): Jobs<FieldJobName | 'sweepZones'> {
+  const { db } = services;
   return {
-    updateZones: { pool: 'zones', run: ({ fieldIds }) => updateZones(services, fieldIds) },
+    updateZones: {
+      pool: 'zones',
+      run: (payload) => runFieldJob(db, payload, (fieldIds) => updateZones(services, fieldIds)),
+    },
     updateZoneCauses: {
       pool: 'weather',
-      run: ({ fieldIds }) => updateZoneCauses(services, fieldIds),
+      run: (payload) =>
+        runFieldJob(db, payload, (fieldIds) => updateZoneCauses(services, fieldIds)),
     },
     sweepZones: { pool: 'general', schedule: '*/5 * * * *', run: () => sweepZones(services) },
   };
@@ -44,6 +47,6 @@ async function sweepZones({ db, clock }: Pick<Services, 'db' | 'clock'>) {
 async function enqueueInChunks(db: Database, name: FieldJobName, fieldIds: string[]) {
   for (const [index, chunkIds] of chunk(fieldIds, FIELDS_PER_JOB).entries()) {
     const options = { key: `sweepZones:${name}:${index}`, priority: SWEPT_JOB_PRIORITY };
-    await enqueueJob(db, name, { fieldIds: chunkIds }, options);
+    await db.transaction().execute((trx) => enqueueFieldJob(trx, name, chunkIds, options));
   }
 }

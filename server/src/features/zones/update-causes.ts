@@ -2,9 +2,9 @@ import { keyBy } from 'es-toolkit';
 import { sql } from 'kysely';
 
 import type { Database, DatabaseTransaction } from '../../db/database';
-import { enqueueJob } from '../../jobs/enqueue-job';
 import type { Services } from '../../services';
 import { assessSoilMoisture, type SoilMoisture } from '../analysis/soil-moisture';
+import { enqueueFieldJob } from '../fields/field-jobs';
 import { bumpLockedFieldRevisions, lockFields } from '../fields/field-revisions';
 import { readFields } from '../fields/field-store';
 
@@ -32,7 +32,8 @@ export async function enqueueDueCauses(
 ): Promise<void> {
   const rows = await selectDueZones(trx, fieldIds).select('fieldId').distinct().execute();
   if (rows.length === 0) return;
-  await enqueueJob(trx, 'updateZoneCauses', { fieldIds: rows.map(({ fieldId }) => fieldId) });
+  const dueFieldIds = rows.map(({ fieldId }) => fieldId);
+  await enqueueFieldJob(trx, 'updateZoneCauses', dueFieldIds);
 }
 
 /** A zone whose weather is missing stays due, and the sweep queues it again. */
