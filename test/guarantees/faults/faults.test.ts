@@ -81,7 +81,7 @@ test('with no fault, one API process and one worker do each piece of work once',
   });
   expect(pushTitles.flat()).toHaveLength(3 * PRODUCER_COUNT);
   expect(expectedResults).toMatchObject({
-    archiveFileNames: ['submitted.zip'],
+    archivedStatuses: ['submitted'],
     leakedPhotoKeys: [],
   });
 });

@@ -51,7 +51,7 @@ export async function readResults({ cluster, producers }: Scenario) {
         .map(({ title }) => title)
         .sort(),
     ),
-    archiveFileNames: listObjectKeys(cluster, 'archive').map((key) => basename(key)),
+    archivedStatuses: listObjectKeys(cluster, 'archive').map((key) => basename(key).split('-')[0]),
     leakedPhotoKeys: await listLeakedPhotoKeys(cluster),
   };
 }

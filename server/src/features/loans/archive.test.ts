@@ -4,6 +4,7 @@ import { join } from 'node:path';
 
 import type { LoanApplication } from '@farm/core/loans/schemas';
 import { unzipSync } from 'fflate';
+import { sql } from 'kysely';
 import {
   afterAll,
   beforeAll,
@@ -49,8 +50,13 @@ afterAll(async () => {
   await rm(archiveDirectory, { recursive: true });
 });
 
+async function listExportedStatuses(directory = exportDirectory) {
+  return (await readdir(directory)).map((fileName) => fileName.split('-')[0]).sort();
+}
+
 async function readExportFiles(status: string) {
-  return unzipSync(await readFile(join(exportDirectory, `${status}.zip`)));
+  const fileName = (await readdir(exportDirectory)).find((name) => name.startsWith(status));
+  return unzipSync(await readFile(join(exportDirectory, fileName)));
 }
 
 async function readExport(status: string) {
@@ -76,7 +82,26 @@ test('the consent text names the archive in both languages', () => {
 test('the submission and the decision each write an export', async () => {
   await submitAndApprove();
 
-  expect((await readdir(exportDirectory)).sort()).toEqual(['approved.zip', 'submitted.zip']);
+  expect(await listExportedStatuses()).toEqual(['approved', 'submitted']);
+});
+
+test('a reference number that a restored database gives out again overwrites no export', async () => {
+  server.clock.set(new Date('2026-06-16T10:00:00Z'));
+  await producer.api.submitApplication({ params: draft });
+  await server.settle();
+  await sql`
+    delete from applications;
+    alter table applications alter reference_number restart with ${sql.lit(draft.referenceNumber)}
+  `.execute(server.services.db);
+
+  server.clock.set(new Date('2026-06-17T10:00:00Z'));
+  await submitTestApplication(await server.signUp());
+  await server.settle();
+
+  expect((await readdir(exportDirectory)).sort()).toEqual([
+    expect.stringMatching(/^submitted-20260616T10\d{4}Z\.zip$/),
+    expect.stringMatching(/^submitted-20260617T10\d{4}Z\.zip$/),
+  ]);
 });
 
 test('an export holds the application and the PDF of its records', async () => {
@@ -141,8 +166,8 @@ describe('when the store fails during the submission and the decision', () => {
     const { referenceNumber } = await submitTestApplication(await server.signUp());
     await server.settle();
 
-    expect(await readdir(join(archiveDirectory, String(referenceNumber)))).toEqual([
-      'submitted.zip',
+    expect(await listExportedStatuses(join(archiveDirectory, String(referenceNumber)))).toEqual([
+      'submitted',
     ]);
   });
 
@@ -150,7 +175,7 @@ describe('when the store fails during the submission and the decision', () => {
     await repairStore();
     await server.sendRequest('DELETE', '/me', producer);
 
-    expect((await readdir(exportDirectory)).sort()).toEqual(['approved.zip', 'submitted.zip']);
+    expect(await listExportedStatuses()).toEqual(['approved', 'submitted']);
   });
 
   test('the account is not deleted while the store still fails', async () => {

@@ -69,6 +69,7 @@ async function writeExport(services: ArchiveServices, pending: PendingExport): P
   }
   // Another job or an account deletion can write the same export at any time.
   const stillPending = await selectPendingExports(db)
+    .select('at')
     .where((eb) => eb.and(pending))
     .executeTakeFirst();
   if (!stillPending) return;
@@ -77,8 +78,9 @@ async function writeExport(services: ArchiveServices, pending: PendingExport): P
   const application = await readOwnedApplication(db, ownerId, applicationId);
   const options = { status, language: DEFAULT_LANGUAGE };
   const zip = await buildApplicationExport(services, db, application, options);
-  // Not the id, which a client could use again after a deletion to overwrite the bank's copy.
-  const key = `${application.referenceNumber}/${status}.zip`;
+  // Not the id, which a client could use again after a deletion to overwrite the bank's copy. A
+  // restored database gives out reference numbers again, so the name also holds the event's time.
+  const key = `${application.referenceNumber}/${status}-${formatBasicInstant(stillPending.at)}.zip`;
 
   // The update locks the row, so only one writer reaches the store. A failed write rolls it back.
   await db.transaction().execute(async (trx) => {
@@ -94,4 +96,9 @@ async function writeExport(services: ArchiveServices, pending: PendingExport): P
       throw new ProblemError('serviceUnavailable', 'The archive store refused a write', { cause });
     }
   });
+}
+
+/** ISO 8601's basic format, such as 20260615T090000Z, since some file systems refuse a colon. */
+function formatBasicInstant(instant: Date): string {
+  return instant.toISOString().replace(/[-:]|\.\d+/g, '');
 }
