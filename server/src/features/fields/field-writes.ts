@@ -11,7 +11,7 @@ import { enqueueJob } from '../../jobs/enqueue-job';
 import { reversePoints } from '../score/ledger';
 import { buildBoundaryColumns } from './boundary-columns';
 import { enqueueFieldJob } from './field-jobs';
-import { bumpFieldRevisions, lockFields } from './field-revisions';
+import { lockFields } from './field-revisions';
 import { readOwnedFields, type StoredField } from './field-store';
 import { assertHoldingLimits, awardFieldPoints } from './holdings';
 import { savePastArea } from './past-areas';
@@ -113,7 +113,7 @@ export async function updateField(
 
 /** Writes nothing when the field already has `season`. */
 export async function startSeason(
-  { trx, clock }: WriteContext,
+  { trx, ownerId, clock }: WriteContext,
   field: StoredField,
   season: NewSeason,
 ): Promise<void> {
@@ -121,7 +121,12 @@ export async function startSeason(
     ({ crop, sowingDate }) => crop === season.crop && sowingDate === season.sowingDate,
   );
   if (isRepeat) return;
-  await bumpFieldRevisions(trx, [field.id]);
+  await trx
+    .updateTable('fields')
+    .set((eb) => ({ revision: eb('revision', '+', 1), updatedAt: clock.now() }))
+    .where('ownerId', '=', ownerId)
+    .where('id', '=', field.id)
+    .execute();
   await saveSeason(trx, field, planNewSeason(field.seasons, season, clock.getToday()));
   await enqueueFieldJob(trx, 'updateZones', [field.id]);
 }

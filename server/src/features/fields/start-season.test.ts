@@ -21,6 +21,15 @@ test('a new season ends the previous one, also within 90 days of its start', asy
   ]);
 });
 
+test('a new season counts as an update of the field', async () => {
+  const params = await createTestField(producer);
+  server.clock.set(new Date('2026-06-15T12:00:00Z'));
+
+  const { updatedAt } = await producer.api.startSeason({ params, body: RESOWING });
+
+  expect(updatedAt).toMatch(/^2026-06-15T12:/);
+});
+
 test('a repeated start changes nothing', async () => {
   const params = await createTestField(producer);
   const { seasonRecords } = await producer.api.startSeason({ params, body: RESOWING });

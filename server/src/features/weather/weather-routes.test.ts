@@ -30,6 +30,12 @@ test('the forecast has 7 days from today', async () => {
   expect(daily.time).toEqual([15, 16, 17, 18, 19, 20, 21].map((day) => `2026-06-${day}`));
 });
 
+test('the highest valid latitude has a forecast', async () => {
+  const { daily } = await api.getWeatherForecast({ query: { lat: 90, lon: 0 } });
+
+  expect(daily.time).toHaveLength(7);
+});
+
 test("history has the provider's values, with nulls kept", async () => {
   const daily = {
     time: ['2024-03-01', '2024-03-02'],
