@@ -1,4 +1,4 @@
-import { getCellIndex, type GridRectangle, intersectRectangles } from './pixel-window';
+import { getCellIndex, type GridRectangle } from './pixel-window';
 import { allocateArray } from './slab';
 
 export const CLASS_CELL_SIZE_M = 20;

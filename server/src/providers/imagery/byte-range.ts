@@ -1,5 +1,6 @@
 import type { Dispatcher } from 'undici';
 
+const MAX_INFORMATIONAL_STATUS = 199;
 const PARTIAL_CONTENT = 206;
 
 /**
@@ -37,14 +38,16 @@ function requestRange(dispatcher: Dispatcher, url: URL, range: string, destinati
         onRequestStart: () => undefined,
         onResponseStart: (controller, statusCode, headers) => {
           response.contentRange = String(headers['content-range']);
-          if (statusCode === PARTIAL_CONTENT) return;
+          if (statusCode === PARTIAL_CONTENT || statusCode <= MAX_INFORMATIONAL_STATUS) return;
           // Closes the connection, since a server that ignores Range would send the whole file.
           const message = `Expected HTTP ${PARTIAL_CONTENT} for a Range request, got HTTP ${statusCode}`;
           controller.abort(new Error(message));
         },
-        onResponseData: (_controller, chunk) => {
+        onResponseData: (controller, chunk) => {
           chunk.copy(destination, response.byteCount);
           response.byteCount += chunk.length;
+          if (response.byteCount <= destination.length) return;
+          controller.abort(new Error(`Got more than the ${destination.length} requested bytes`));
         },
         onResponseEnd: () => resolve(response),
         onResponseError: (_controller, error) => reject(error),
