@@ -23,7 +23,11 @@ export async function locateFields(services: WeatherServices): Promise<boolean> 
     order by latitude, longitude
   `.execute(services.db);
   const locations = await resolveWeatherLocations(services, squares);
-  await sql`delete from new_field_centers where ${isLocated}`.execute(services.db);
+  // An account's deletion locks these rows in another order, so waiting for one could deadlock.
+  await sql`
+    delete from new_field_centers
+    where ctid = any(array(select ctid from new_field_centers where ${isLocated} for update skip locked))
+  `.execute(services.db);
   return !locations.includes(null);
 }
 

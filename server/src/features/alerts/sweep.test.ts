@@ -1,4 +1,5 @@
 import { MINUTE_MS } from '@farm/core/calendar/durations';
+import { withTimeout } from 'es-toolkit';
 import { afterAll, afterEach, beforeAll, beforeEach, describe, expect, it, vi } from 'vitest';
 
 import { insertFieldsInPlaces } from '../../../../bench/alerts/insert-fields';
@@ -10,8 +11,10 @@ import {
   type TestProducer,
   type TestServer,
 } from '../../../../test/support/test-server';
+import { locateFields } from './field-locations';
 
 const SWEEP_INTERVAL_MS = 15 * MINUTE_MS;
+const LOCK_TIMEOUT_MS = 10_000;
 const FROST = { time: ['2026-06-18'], temperature_2m_min: [-2] };
 
 let server: TestServer;
@@ -136,6 +139,18 @@ it('alerts a field that was redrawn in a new place after an earlier check', asyn
   await runSweep();
 
   expect(await listTitles()).toEqual(['Frost alert']);
+});
+
+it('locates fields without waiting for a deletion, with which it could deadlock', async () => {
+  const { id } = await createTestField(producer);
+  await server.settle();
+
+  const isComplete = await server.services.db.transaction().execute(async (trx) => {
+    await trx.deleteFrom('fields').where('id', '=', id).execute();
+    return withTimeout(() => locateFields(server.services), LOCK_TIMEOUT_MS);
+  });
+
+  expect(isComplete).toBe(true);
 });
 
 describe('the scheduled check of 500 fields in 250 places', () => {
