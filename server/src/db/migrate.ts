@@ -11,12 +11,15 @@ const MIGRATIONS_DIRECTORY = new URL('migrations/', import.meta.url);
 /** Brings the job queue's schema and the product's up to date. Safe to run from several processes. */
 export async function migrateDatabase(pool: Pool): Promise<void> {
   await runMigrations({ pgPool: pool });
-  const migrator = new Migrator({ db: createDatabase(pool), provider: { getMigrations } });
-  const { error, results } = await migrator.migrateToLatest();
+  const { error, results } = await createMigrator(pool).migrateToLatest();
   if (error) {
     const failed = results?.find((result) => result.status === 'Error');
     throw new Error(`Migration ${failed?.migrationName ?? 'setup'} failed`, { cause: error });
   }
+}
+
+export function createMigrator(pool: Pool): Migrator {
+  return new Migrator({ db: createDatabase(pool), provider: { getMigrations } });
 }
 
 async function getMigrations(): Promise<Record<string, Migration>> {

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { DAY_MS } from '@farm/core/calendar/durations';
 import { afterAll, beforeAll, beforeEach, expect, test, vi } from 'vitest';
 
 import { startTestServer, type TestServer } from '../../../../test/support/test-server';
@@ -32,6 +33,11 @@ function listBatches() {
   return server.services.db.selectFrom('fieldBatches').select(['id', 'fieldIds']).execute();
 }
 
+function backdateBatches() {
+  const queuedAt = new Date(Date.now() - 2 * DAY_MS);
+  return server.services.db.updateTable('fieldBatches').set({ queuedAt }).execute();
+}
+
 test('a finished job leaves no batch', async () => {
   const payload = await enqueueDelayedJob(FIRST_FIELD_IDS);
 
@@ -56,6 +62,25 @@ test('a job that is replaced while it runs leaves the batch of its replacement',
   await runFieldJob(server.services.db, payload, async () => {
     await enqueueDelayedJob(SECOND_FIELD_IDS);
   });
+
+  expect(await listBatches()).toMatchObject([{ fieldIds: SECOND_FIELD_IDS }]);
+});
+
+test('the sweep deletes a batch whose job has not succeeded in two days', async () => {
+  await enqueueDelayedJob(FIRST_FIELD_IDS);
+  await backdateBatches();
+
+  await server.runJob('sweepZones');
+
+  expect(await listBatches()).toEqual([]);
+});
+
+test('the sweep keeps a batch that has just replaced an abandoned one', async () => {
+  await enqueueDelayedJob(FIRST_FIELD_IDS);
+  await backdateBatches();
+  await enqueueDelayedJob(SECOND_FIELD_IDS);
+
+  await server.runJob('sweepZones');
 
   expect(await listBatches()).toMatchObject([{ fieldIds: SECOND_FIELD_IDS }]);
 });

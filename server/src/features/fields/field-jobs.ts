@@ -7,6 +7,9 @@ import type { FieldBatchPayload } from '../../jobs/job-payloads';
 // A job's field ids are kept in `field_batches`, because an account's deletion must remove them and
 // the queue has no supported way to search or edit payloads.
 
+/** Far longer than a job's retries, which end after about 3.5 hours. */
+const BATCH_RETENTION_HOURS = 24;
+
 export type FieldJobName = 'updateZones' | 'updateZoneCauses';
 
 export async function enqueueFieldJob(
@@ -23,6 +26,7 @@ export async function enqueueFieldJob(
       conflict.column('jobKey').doUpdateSet((eb) => ({
         id: eb.ref('excluded.id'),
         fieldIds: eb.ref('excluded.fieldIds'),
+        queuedAt: eb.ref('excluded.queuedAt'),
       })),
     )
     .returning('id')
@@ -44,6 +48,18 @@ export async function runFieldJob(
   if (!batch) return;
   await processFields(batch.fieldIds);
   await db.deleteFrom('fieldBatches').where('id', '=', batchId).execute();
+}
+
+/** Deletes the batches of jobs that never succeeded. It skips locked rows, so it cannot deadlock. */
+export async function purgeAbandonedBatches(db: Database): Promise<void> {
+  await sql`
+    delete from field_batches
+    where id in (
+      select id from field_batches
+      where queued_at < now() - make_interval(hours => ${BATCH_RETENTION_HOURS})
+      for update skip locked
+    )
+  `.execute(db);
 }
 
 export async function removeFieldsFromJobs(

@@ -3,7 +3,12 @@ import { chunk } from 'es-toolkit';
 import type { Database } from '../../db/database';
 import type { Jobs } from '../../jobs/job';
 import type { Services } from '../../services';
-import { enqueueFieldJob, type FieldJobName, runFieldJob } from '../fields/field-jobs';
+import {
+  enqueueFieldJob,
+  type FieldJobName,
+  purgeAbandonedBatches,
+  runFieldJob,
+} from '../fields/field-jobs';
 import { findFieldsAwaitingCause, findFieldsAwaitingUpdate } from './outdated-fields';
 import { type CauseServices, updateZoneCauses } from './update-causes';
 import { updateZones } from './update-zones';
@@ -30,6 +35,7 @@ export function createZoneJobs(services: CauseServices): Jobs<FieldJobName | 'sw
 }
 
 async function sweepZones({ db, clock }: Pick<Services, 'db' | 'clock'>) {
+  await purgeAbandonedBatches(db);
   const outdatedFieldIds = await findFieldsAwaitingUpdate(
     db,
     clock.getToday(),
