@@ -12,6 +12,7 @@ export default defineConfig({
   outputDir: `test-results/${process.env.TEST_RUN_ID}`,
   globalSetup: [
     './test/support/template-database.ts',
+    './test/support/server-build.ts',
     './test/support/browser/web-export.ts',
     './test/support/browser/back-office-build.ts',
   ],

@@ -32,6 +32,8 @@ interface StackOptions extends StandInData {
   environment?: Environment;
   /** A build of the back office, which the API then serves as it does in production. */
   backOfficeDirectory?: string;
+  /** A built entry point for the threads. Without it, each thread compiles the source. */
+  threadUrl?: string;
   onMessage?: MessageListener;
   writeLogLine: (line: string) => void;
 }
@@ -54,7 +56,7 @@ export async function startStack(options: StackOptions) {
     DATABASE_URL: options.databaseUrl,
   });
   const log = createLogger(settings.LOG_LEVEL, { write: options.writeLogLine });
-  const services = createServices(settings, clock, log, THREAD_URL);
+  const services = createServices(settings, clock, log, new URL(options.threadUrl ?? THREAD_URL));
 
   const api = await createApi(services);
   if (options.backOfficeDirectory)

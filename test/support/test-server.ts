@@ -66,6 +66,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
       ...environment,
     },
     backOfficeDirectory,
+    threadUrl: process.env.BUILT_THREAD_URL,
     siteDirectory: site,
     imagerySource: site ? await loadRecordedSource(site) : scriptedImagery,
     writeLogLine: (line) => {

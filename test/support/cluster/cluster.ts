@@ -1,7 +1,3 @@
-import { randomUUID } from 'node:crypto';
-import { rm } from 'node:fs/promises';
-import { fileURLToPath } from 'node:url';
-
 import { createApiClient } from '@farm/core/api/client';
 import { producerRoutes } from '@farm/core/api/route-table';
 import { createLogger } from '@farm/server/entry/create-logger';
@@ -19,7 +15,7 @@ import {
   stopStandIns,
 } from '../../../dev/stand-ins/stand-ins';
 import { THREAD_URL } from '../../../dev/thread-url';
-import { buildServer } from '../../../server/build-server';
+import { createServerBuild } from '../server-build';
 import { REQUEST_TIMEOUT_MS } from '../test-server';
 import { startS3StandIn } from './s3-stand-in';
 import { type Role, type ServerProcess, startServerProcess } from './server-process';
@@ -35,10 +31,7 @@ const SYSTEM_CLOCK = { now: () => new Date() };
 
 /** One API process and one worker of the production build, on their own database and stand-ins. */
 export async function startCluster() {
-  // Under server/, where the bundle finds its packages.
-  const buildUrl = new URL(`../../../server/.data/${randomUUID()}`, import.meta.url);
-  const buildDirectory = fileURLToPath(buildUrl);
-  await buildServer(buildDirectory);
+  const build = await createServerBuild();
   const database = await createTemporaryDatabase(readDatabaseUrl());
   await migrateDatabaseAt(database.url);
 
@@ -71,7 +64,7 @@ export async function startCluster() {
   let requestCount = 0;
 
   async function addProcess(role: Role) {
-    processes[role].push(await startServerProcess(buildDirectory, role, environment));
+    processes[role].push(await startServerProcess(build.directory, role, environment));
   }
 
   function fetchRoundRobin(path: string, init: RequestInit) {
@@ -102,7 +95,7 @@ export async function startCluster() {
       await stopStandIns(standIns);
       await services.pool.end();
       await database.drop();
-      await rm(buildDirectory, { recursive: true });
+      await build.remove();
     },
   };
 }
