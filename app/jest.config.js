@@ -14,6 +14,8 @@ const UNTRANSPILED_PACKAGE_PREFIXES = [
 module.exports = {
   // With a cold cache, a first render waits for Babel to transform React Native's lazy modules.
   testTimeout: 120_000,
+  // The default leaves one core unused, which is half of a two-core machine.
+  maxWorkers: '100%',
   projects: ['android', 'ios'].map((platform) => {
     const { transform } = require(`jest-expo/${platform}/jest-preset`);
     return {
