@@ -1,5 +1,6 @@
 import { computeKeyedHash } from '@farm/server/db/keyed-hash';
 import { enqueueFieldJob } from '@farm/server/features/fields/field-jobs';
+import { lockFields } from '@farm/server/features/fields/field-revisions';
 import { afterAll, afterEach, beforeAll, describe, expect, test, vi } from 'vitest';
 
 import { waitForBlockedQuery } from '../../support/database-locks';
@@ -128,6 +129,26 @@ test.each([
   await deletion.commit().execute();
 
   expect(await (await response).json()).toMatchObject({ status: 401, code: 'unauthenticated' });
+});
+
+test('a sign-in by code during the deletion does not deadlock with it', async () => {
+  const producer = await server.signUp();
+  const { contact } = producer;
+  const field = await createTestField(producer);
+  await producer.api.requestCode({ body: { contact } });
+  const imageryBatch = await server.services.db.startTransaction().execute();
+  await lockFields(imageryBatch, [field.id]);
+
+  const deletion = server.sendRequest('DELETE', '/me', producer);
+  await waitForBlockedQuery(server);
+  const signIn = producer.api.verifyCode({ body: { contact, code: server.readCode(contact) } });
+  await waitForBlockedQuery(server, 2);
+  await imageryBatch.commit().execute();
+
+  expect(await Promise.all([deletion, signIn])).toMatchObject([
+    { status: 204 },
+    { token: expect.any(String) },
+  ]);
 });
 
 test('the contact of a deleted account can sign up as a new account', async () => {

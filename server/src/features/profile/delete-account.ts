@@ -35,7 +35,7 @@ export async function deleteAccount(
     await trx.deleteFrom('profiles').where('id', '=', ownerId).execute();
 
     const contactHash = computeKeyedHash(settings, getProfileContact(profile).address);
-    await trx.deleteFrom('signInCodes').where('contactHash', '=', contactHash).execute();
+    await deleteSignInCode(trx, contactHash);
     await trx
       .deleteFrom('rateLimits')
       .where(sql`split_part(key, ':', 2)`, 'in', [contactHash, computeKeyedHash(settings, ownerId)])
@@ -61,4 +61,15 @@ async function listPresentAndDeletedFieldIds(trx: DatabaseTransaction, ownerId: 
     )
     .execute();
   return rows.map(({ id }) => id);
+}
+
+/** A locked code is being consumed by a sign-in that waits for the profile, which `trx` has locked. */
+async function deleteSignInCode(trx: DatabaseTransaction, contactHash: string) {
+  const unlockedCode = trx
+    .selectFrom('signInCodes')
+    .select('contactHash')
+    .where('contactHash', '=', contactHash)
+    .forUpdate()
+    .skipLocked();
+  await trx.deleteFrom('signInCodes').where('contactHash', 'in', unlockedCode).execute();
 }
