@@ -1,12 +1,3 @@
--- The fields of one waiting or running job.
-create table field_batches (
-  id uuid primary key default gen_random_uuid(),
-  job_key text unique,
-  field_ids uuid[] not null
-);
--- With a pending list, an account deletion would compare each of its fields with megabytes of entries.
-create index on field_batches using gin (field_ids) with (fastupdate = off);
-
 -- The climate check goes from a weather location to its squares, and from those to their fields.
 create index on weather_squares (location_id);
 create index fields_weather_square_idx on fields (
@@ -38,18 +29,3 @@ where not exists (
   where latitude_index = to_weather_square_index(center_latitude)
     and longitude_index = to_weather_square_index(center_longitude)
 );
-
--- Every substring of one to three characters. A text has all the n-grams of any part of it.
-create function list_ngrams(value text) returns text[]
-  language sql immutable parallel safe
-  return array(
-    select distinct substr(value, start_index, ngram_length)
-    from generate_series(1, length(value)) as start_index, generate_series(1, 3) as ngram_length
-  );
-
-alter table price_series add column name_ngrams text[] not null
-  generated always as (list_ngrams(market_key || ' ' || grade_key)) stored;
-create index on price_series using gin (name_ngrams);
-
--- An import locks the series of its market.
-create index on price_series (market_key);
