@@ -10,7 +10,8 @@ import { searchCatalog } from './stac-search';
 
 /** Each has a pooled buffer of about 2 MB. */
 const MAX_CONCURRENT_BLOCKS = 32;
-const MAX_CONNECTIONS_PER_HOST = 128;
+/** Enough to fetch the four headers of a year's passes in one round trip. */
+const MAX_CONNECTIONS_PER_HOST = 300;
 const DEFAULT_TIMEOUT_MS = 30_000;
 
 /** `timeoutMs` limits the wait for a response's headers, and for each chunk of its body. */
