@@ -5,10 +5,11 @@ import { fileURLToPath, pathToFileURL } from 'node:url';
 
 import { buildServer } from '../../server/build-server';
 
-export async function createServerBuild() {
+/** Without `entryPaths`, it builds the server's own entry points. */
+export async function createServerBuild(entryPaths?: string[]) {
   // Under server/, where the bundle finds its packages.
   const directory = fileURLToPath(new URL(`../../server/.data/${randomUUID()}`, import.meta.url));
-  await buildServer(directory);
+  await buildServer(directory, entryPaths);
   return { directory, remove: () => rm(directory, { recursive: true }) };
 }
 
