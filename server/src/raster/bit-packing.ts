@@ -11,9 +11,10 @@ export function getMaxPackedBytes(valueCount: number): number {
 
 /** Writes `values` at `startOffset`, and returns the offset after them. */
 export function packValues(view: DataView, startOffset: number, values: Int16Array): number {
+  const valueCount = values.length;
   let minimum = values[0] ?? 0;
   let maximum = minimum;
-  for (let index = 1; index < values.length; index++) {
+  for (let index = 1; index < valueCount; index++) {
     const value = values[index] ?? 0;
     minimum = Math.min(minimum, value);
     maximum = Math.max(maximum, value);
@@ -25,7 +26,7 @@ export function packValues(view: DataView, startOffset: number, values: Int16Arr
   let offset = startOffset + HEADER_BYTES;
   let pendingBits = 0;
   let pendingBitCount = 0;
-  for (let index = 0; index < values.length; index++) {
+  for (let index = 0; index < valueCount; index++) {
     pendingBits |= ((values[index] ?? 0) - minimum) << pendingBitCount;
     pendingBitCount += bitsPerValue;
     if (pendingBitCount < 16) continue;
@@ -35,21 +36,22 @@ export function packValues(view: DataView, startOffset: number, values: Int16Arr
     pendingBitCount -= 16;
   }
   view.setUint16(offset, pendingBits, true);
-  return skipValues(view, startOffset, values.length);
+  return skipValues(view, startOffset, valueCount);
 }
 
 /** Fills `values` from the packed values at `startOffset`, and returns the offset after them. */
 export function unpackValues(view: DataView, startOffset: number, values: Int16Array): number {
+  const valueCount = values.length;
   const minimum = view.getInt16(startOffset, true);
   const bitsPerValue = view.getUint8(startOffset + 2);
   const valueMask = (1 << bitsPerValue) - 1;
 
   let bitOffset = 8 * (startOffset + HEADER_BYTES);
-  for (let index = 0; index < values.length; index++, bitOffset += bitsPerValue) {
+  for (let index = 0; index < valueCount; index++, bitOffset += bitsPerValue) {
     const word = view.getInt32(bitOffset >> 3, true);
     values[index] = minimum + ((word >> (bitOffset & 7)) & valueMask);
   }
-  return skipValues(view, startOffset, values.length);
+  return skipValues(view, startOffset, valueCount);
 }
 
 /** The offset after the `valueCount` packed values at `startOffset`. */

@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit';
+import { range, sumBy } from 'es-toolkit';
 
 import { getSpan } from './footprint';
 import { getCellIndex, type GridPoint } from './pixel-window';
@@ -10,9 +10,8 @@ const DEFECTIVE_CLASS = 1;
 /** Cloud shadow, cloud (8, 9), cirrus, and snow, as cloud is often classed so. */
 const CLOUD_CLASSES = [3, 8, 9, 10, 11];
 const UNUSABLE_CLASSES = [NO_DATA_CLASS, DEFECTIVE_CLASS, ...CLOUD_CLASSES];
-const USABLE_BY_CLASS = Uint8Array.from({ length: 256 }, (_, sceneClass) =>
-  UNUSABLE_CLASSES.includes(sceneClass) ? 0 : 1,
-);
+/** A set of bits, which is faster to test than an array. */
+const UNUSABLE_CLASS_BITS = sumBy(UNUSABLE_CLASSES, (sceneClass) => 1 << sceneClass);
 
 export interface MaskCounts {
   usablePixelCount: number;
@@ -57,16 +56,31 @@ function maskPixels(grid: SceneGrid, { checksBands }: { checksBands: boolean }):
   for (let spanIndex = 0; spanIndex < footprint.spanCount; spanIndex++) {
     const { row, startColumn, endColumn, firstIndex } = getSpan(footprint, spanIndex);
     const rowOffset = getCellIndex(classWindow, 0, toClassCell(row));
+    const firstCell = rowOffset + toClassCell(startColumn);
+    const lastCell = rowOffset + toClassCell(endColumn - 1);
+    if (!checksBands && areCellsUsable(sceneClasses, firstCell, lastCell)) continue;
+
     for (let column = startColumn, index = firstIndex; column < endColumn; column++, index++) {
       const cellClass = sceneClasses[rowOffset + toClassCell(column)] ?? 0;
       const sceneClass = checksBands && lacksBandData(grid, index) ? NO_DATA_CLASS : cellClass;
-      if (USABLE_BY_CLASS[sceneClass] === 1) continue;
+      if (isUsableClass(sceneClass)) continue;
       usable[index] = 0;
       usablePixelCount--;
       if (sceneClass === NO_DATA_CLASS) coveredPixelCount--;
     }
   }
   return { usablePixelCount, coveredPixelCount };
+}
+
+function areCellsUsable(sceneClasses: Uint8Array, firstIndex: number, lastIndex: number) {
+  for (let index = firstIndex; index <= lastIndex; index++) {
+    if (!isUsableClass(sceneClasses[index] ?? NO_DATA_CLASS)) return false;
+  }
+  return true;
+}
+
+function isUsableClass(sceneClass: number) {
+  return (UNUSABLE_CLASS_BITS & (1 << sceneClass)) === 0;
 }
 
 function lacksBandData({ red, nir, blue }: SceneGrid, index: number) {

@@ -26,14 +26,6 @@ export interface PixelWindow extends GridRectangle {
   epsg: number;
 }
 
-/** The values must be integers. One that is held as a double would make V8 box all windows' values. */
-export function createPixelWindow(
-  epsg: number,
-  { column, row, width, height }: GridRectangle,
-): PixelWindow {
-  return { epsg, column: column | 0, row: row | 0, width: width | 0, height: height | 0 };
-}
-
 export function projectToPixelGrid(epsg: number, longitude: number, latitude: number): GridPoint {
   const { eastingM, northingM } = projectToUtm(epsg, longitude, latitude);
   return { column: eastingM / PIXEL_SIZE_M, row: -northingM / PIXEL_SIZE_M };

@@ -30,11 +30,10 @@ export function measureScene(
   return { status: 'ready', cloudPct, usablePixelCount, coveredPixelCount, meanIndex, grid };
 }
 
-function sumUsableNdvi({ red, nir, usable }: SceneGrid) {
+function sumUsableNdvi({ footprint: { pixelCount }, red, nir, usable }: SceneGrid) {
   let sum = 0;
-  for (let index = 0; index < usable.length; index++) {
-    const ndvi = computeBandNdvi({ red: red[index] ?? 0, nir: nir[index] ?? 0 });
-    if (usable[index] === 1) sum += ndvi;
+  for (let index = 0; index < pixelCount; index++) {
+    if (usable[index] === 1) sum += computeBandNdvi({ red: red[index] ?? 0, nir: nir[index] ?? 0 });
   }
   return sum;
 }

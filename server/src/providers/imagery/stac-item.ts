@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import type { ImageryItem } from '../../features/imagery/imagery-provider';
-import { createPixelWindow, PIXEL_SIZE_M } from '../../raster/pixel-window';
+import { PIXEL_SIZE_M } from '../../raster/pixel-window';
 import { BAND_NAMES } from '../../raster/scene-grid';
 import { isUtmEpsg } from '../../raster/utm';
 
@@ -86,12 +86,13 @@ export const stacItemSchema = z
         properties['processing:datetime'] ??
         properties.datetime,
       bbox,
-      window: createPixelWindow(epsg, {
-        column: eastingM / PIXEL_SIZE_M,
-        row: -northingM / PIXEL_SIZE_M,
-        width,
-        height,
-      }),
+      window: {
+        epsg,
+        column: toSmallInteger(eastingM / PIXEL_SIZE_M),
+        row: toSmallInteger(-northingM / PIXEL_SIZE_M),
+        width: toSmallInteger(width),
+        height: toSmallInteger(height),
+      },
       sceneClassUrl: assets.scl.href,
       bands: BAND_NAMES.map((name) => ({
         name,
@@ -104,4 +105,9 @@ export const stacItemSchema = z
 function getDeclaredOffset(band: z.infer<typeof bandSchema>) {
   const offset = 'raster:bands' in band ? band['raster:bands'][0].offset : band['raster:offset'];
   return Math.round(offset / REFLECTANCE_SCALE);
+}
+
+/** One whole number that is held as a double makes V8 use floating point for every window. */
+function toSmallInteger(wholeNumber: number) {
+  return wholeNumber | 0;
 }
