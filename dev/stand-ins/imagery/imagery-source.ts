@@ -1,5 +1,3 @@
-import type { Readable } from 'node:stream';
-
 import { type Bounds, getTileName, PIXEL_SIZE_M, type TileGrid } from './tile-grid';
 
 /** Sentinel-2's band and pixel size behind each of the catalogue's asset names. */
@@ -17,7 +15,7 @@ export type AssetName = keyof typeof ASSETS;
 export interface AssetFile {
   byteLength: number;
   /** Both ends are inclusive, as in an HTTP Range header. */
-  readRange: (firstByte: number, lastByte: number) => Buffer | Readable;
+  readRange: (firstByte: number, lastByte: number) => Buffer;
 }
 
 export interface SourceScene {

@@ -1,7 +1,8 @@
-import { createReadStream, existsSync, statSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
+import { memoize } from 'es-toolkit';
 import { fromFile } from 'geotiff';
 import { z } from 'zod';
 
@@ -23,8 +24,6 @@ const siteSchema = z.object({
 });
 
 const ASSET_NAMES = Object.keys(ASSETS) as AssetName[];
-/** Larger than a block, so that a block's response takes one read. */
-const READ_CHUNK_BYTES = 4 * 1024 * 1024;
 
 async function readTileGrid(path: string, epsg: number): Promise<TileGrid> {
   const file = await fromFile(path);
@@ -37,19 +36,23 @@ async function readTileGrid(path: string, epsg: number): Promise<TileGrid> {
   }
 }
 
-function openFile(path: string): AssetFile {
+function loadFile(path: string): AssetFile {
+  const bytes = readFileSync(path);
   return {
-    byteLength: statSync(path).size,
-    readRange: (firstByte, lastByte) =>
-      createReadStream(path, { start: firstByte, end: lastByte, highWaterMark: READ_CHUNK_BYTES }),
+    byteLength: bytes.length,
+    readRange: (firstByte, lastByte) => bytes.subarray(firstByte, lastByte + 1),
   };
 }
 
-/** Replays a site: a `site.json` that lists scenes, and a directory of GeoTIFFs for each. */
+/**
+ * Replays a site: a `site.json` that lists scenes, and a directory of GeoTIFFs for each. A file stays
+ * in memory from its first request, so serving it takes little CPU time from the reader.
+ */
 export async function loadRecordedSource(siteDirectory: string): Promise<ImagerySource> {
   const siteJson = await readFile(join(siteDirectory, 'site.json'), 'utf8');
   const site = siteSchema.parse(JSON.parse(siteJson));
 
+  const openFile = memoize(loadFile);
   const scenes: SourceScene[] = [];
   for (const { datetime: capturedAt, folder: sceneDirectory } of site.scenes) {
     const getAssetPath = (name: AssetName) => join(siteDirectory, sceneDirectory, `${name}.tif`);
