@@ -76,8 +76,7 @@ function resolveStart(record: SeasonRecord, date: CalendarDate): CalendarDate {
 }
 
 function computeUsualEnd(crop: Crop, start: CalendarDate): CalendarDate {
-  const dayAfterEnd = isPerennial(crop)
-    ? addMonths(getLatestUsualStart(crop, start), 12)
-    : addDays(start, getUsualLengthDays(crop, start) + DAYS_AFTER_USUAL_LENGTH);
-  return addDays(dayAfterEnd, -1);
+  return isPerennial(crop)
+    ? addDays(addMonths(getLatestUsualStart(crop, start), 12), -1)
+    : addDays(start, getUsualLengthDays(crop, start) + DAYS_AFTER_USUAL_LENGTH - 1);
 }

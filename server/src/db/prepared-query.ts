@@ -1,10 +1,10 @@
-import { camelCase, memoize, zipObject } from 'es-toolkit';
+import { camelCase } from 'es-toolkit';
 import { type Compilable, type RawBuilder, sql } from 'kysely';
-import type { Pool } from 'pg';
+import type { FieldDef, Pool } from 'pg';
+
+type RowMapper<Row> = (columnValues: unknown[]) => Row;
 
 type Placeholders<Values> = { [Index in keyof Values]: RawBuilder<Values[Index]> };
-
-const toPropertyName = memoize(camelCase);
 
 /**
  * Compiles a query once, and runs it as a prepared statement that PostgreSQL need not plan again.
@@ -23,6 +23,8 @@ export function createPreparedQuery<Values extends unknown[], Row>(
     throw new Error(`Prepared query ${name} has a value that is neither a placeholder nor sql.lit`);
   }
 
+  let mapRow: RowMapper<Row> | undefined;
+
   return async (...values) => {
     const { fields, rows } = await pool.query<unknown[], unknown[]>({
       name,
@@ -30,7 +32,20 @@ export function createPreparedQuery<Values extends unknown[], Row>(
       values,
       rowMode: 'array',
     });
-    const propertyNames = fields.map((field) => toPropertyName(field.name));
-    return rows.map((row) => zipObject(propertyNames, row) as Row);
+    mapRow ??= createRowMapper(fields);
+    return rows.map(mapRow);
+  };
+}
+
+function createRowMapper<Row>(fields: FieldDef[]): RowMapper<Row> {
+  const propertyNames = fields.map(({ name }) => camelCase(name));
+  // V8 turns an object that gains this many properties one by one into a slow dictionary.
+  const emptyRow = { ...Object.fromEntries<unknown>(propertyNames.map((name) => [name, null])) };
+  return (columnValues) => {
+    const row = { ...emptyRow };
+    propertyNames.forEach((name, index) => {
+      row[name] = columnValues[index];
+    });
+    return row as Row;
   };
 }
