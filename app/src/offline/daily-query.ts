@@ -1,6 +1,7 @@
 import { HOUR_MS } from '@farm/core/calendar/durations';
 import { type QueryKey, type QueryMeta, queryOptions, useQuery } from '@tanstack/react-query';
-import { useEffect } from 'react';
+
+import { useRefetchIfOutdated } from './use-refetch-if-outdated';
 
 const STALE_TIME_MS = HOUR_MS;
 
@@ -31,13 +32,10 @@ export function buildDailyOptions<Data extends object>(dailyQuery: DailyQuery<Da
 export function useDailyQuery<Data extends object>(dailyQuery: DailyQuery<Data>, isEnabled = true) {
   const query = useQuery({ ...buildDailyOptions(dailyQuery), enabled: isEnabled });
 
-  const { refetch, dataUpdatedAt } = query;
   const { version } = dailyQuery;
   const fetchedVersion = query.data?.version ?? version;
-  // Runs after every fetch, because `refetch` may join a request made for an earlier version.
-  useEffect(() => {
-    if (isEnabled && fetchedVersion !== version) void refetch({ cancelRefetch: false });
-  }, [isEnabled, fetchedVersion, version, dataUpdatedAt, refetch]);
+  const isOutdated = isEnabled && fetchedVersion !== version;
+  useRefetchIfOutdated(query, { isOutdated, currentVersion: version });
 
   return query;
 }

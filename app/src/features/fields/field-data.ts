@@ -1,9 +1,9 @@
 import type { ProducerApi } from '@farm/core/api/route-table';
 import type { Field } from '@farm/core/fields/schemas';
 import { queryOptions, useQuery } from '@tanstack/react-query';
-import { useEffect } from 'react';
 
 import { useApi } from '../../api/api-context';
+import { useRefetchIfOutdated } from '../../offline/use-refetch-if-outdated';
 import { getFieldKey } from './field-queries';
 
 /** A query on one field, whose data changes only when the field's revision goes up. */
@@ -40,14 +40,9 @@ export function useFieldData<Data extends object>(
 ) {
   const query = useQuery(buildFieldDataOptions(useApi(), fieldQuery, field));
 
-  const { refetch, dataUpdatedAt } = query;
   const fetchedRevision = query.data?.revision;
-  // Runs after every fetch, because `refetch` may join a request made for an earlier revision.
-  useEffect(() => {
-    if (fetchedRevision !== undefined && fetchedRevision < field.revision) {
-      void refetch({ cancelRefetch: false });
-    }
-  }, [fetchedRevision, field.revision, dataUpdatedAt, refetch]);
+  const isOutdated = fetchedRevision !== undefined && fetchedRevision < field.revision;
+  useRefetchIfOutdated(query, { isOutdated, currentVersion: field.revision });
 
   return query;
 }
