@@ -3,9 +3,10 @@ import type { FieldUpdate, NewSeason } from '@farm/core/fields/schemas';
 import { getCurrentRecord } from '@farm/core/fields/season';
 import { planNewSeason, planSeasonEdit } from '@farm/core/fields/season-edit';
 import { isSamePolygon } from '@farm/core/geometry/polygon';
-import { sql } from 'kysely';
+import { sql, type UpdateObject } from 'kysely';
 
 import type { DatabaseTransaction } from '../../db/database';
+import type { DB } from '../../db/tables';
 import { createNotFoundError, ProblemError } from '../../http/problem-error';
 import { enqueueJob } from '../../jobs/enqueue-job';
 import { reversePoints } from '../score/ledger';
@@ -84,21 +85,14 @@ export async function updateField(
   const areZonesAffected = isRedrawn || isSeasonChanged || irrigated !== field.irrigated;
   if (!areZonesAffected && name === field.name) return;
 
-  await trx
-    .updateTable('fields')
-    .set((eb) => ({
-      name,
-      irrigated,
-      revision: eb('revision', '+', 1),
-      updatedAt: clock.now(),
-      ...(isRedrawn && {
-        ...buildBoundaryColumns(polygon),
-        boundaryVersion: field.boundaryVersion + 1,
-      }),
-    }))
-    .where('ownerId', '=', ownerId)
-    .where('id', '=', field.id)
-    .execute();
+  await updateFieldRow({ trx, ownerId, clock }, field.id, {
+    name,
+    irrigated,
+    ...(isRedrawn && {
+      ...buildBoundaryColumns(polygon),
+      boundaryVersion: field.boundaryVersion + 1,
+    }),
+  });
   if (isRedrawn) {
     await assertHoldingLimits(trx, ownerId);
     await savePastArea(trx, field, clock.getToday());
@@ -121,12 +115,7 @@ export async function startSeason(
     ({ crop, sowingDate }) => crop === season.crop && sowingDate === season.sowingDate,
   );
   if (isRepeat) return;
-  await trx
-    .updateTable('fields')
-    .set((eb) => ({ revision: eb('revision', '+', 1), updatedAt: clock.now() }))
-    .where('ownerId', '=', ownerId)
-    .where('id', '=', field.id)
-    .execute();
+  await updateFieldRow({ trx, ownerId, clock }, field.id);
   await saveSeason(trx, field, planNewSeason(field.seasons, season, clock.getToday()));
   await enqueueFieldJob(trx, 'updateZones', [field.id]);
 }
@@ -159,4 +148,18 @@ export async function deleteField(
 // All owners share this job's row and lock it until they commit, so it is a transaction's last write.
 function enqueueHistoryRead(trx: DatabaseTransaction): Promise<void> {
   return enqueueJob(trx, 'readFieldHistories', {}, { key: 'readFieldHistories' });
+}
+
+/** Sets `columns`, and records the edit in `revision` and `updatedAt`. */
+async function updateFieldRow(
+  { trx, ownerId, clock }: WriteContext,
+  fieldId: string,
+  columns: UpdateObject<DB, 'fields'> = {},
+) {
+  await trx
+    .updateTable('fields')
+    .set((eb) => ({ ...columns, revision: eb('revision', '+', 1), updatedAt: clock.now() }))
+    .where('ownerId', '=', ownerId)
+    .where('id', '=', fieldId)
+    .execute();
 }
