@@ -2,7 +2,7 @@ import { createPrice } from '@farm/server/features/prices/price-writes';
 import type { Locator, Page } from '@playwright/test';
 
 import { listAxeViolations } from '../support/browser/axe-violations';
-import { getButton, getTab, getTextbox } from '../support/browser/controls';
+import { getButton, getLink, getTab, getTextbox, goBack } from '../support/browser/controls';
 import { expect, test } from '../support/browser/fixtures';
 import { createTestActivity } from '../support/test-activities';
 import { submitTestApplication } from '../support/test-applications';
@@ -12,14 +12,6 @@ import { addPassesWithDrop } from '../support/test-scenes';
 
 // Each test runs axe on a dozen screens.
 test.slow();
-
-function getLink(page: Page, name: string) {
-  return page.getByRole('link', { name });
-}
-
-async function goBack(page: Page, screenCount = 1) {
-  for (let index = 0; index < screenCount; index++) await getButton(page, 'Back').click();
-}
 
 /** Waits until the screen shows `expectedText`, then runs axe on it. */
 async function checkScreen(page: Page, expectedText: string) {

@@ -1,6 +1,4 @@
-import type { Page } from '@playwright/test';
-
-import { getButton, getHeading, getTab } from '../support/browser/controls';
+import { getButton, getHeading, getLink, getTab } from '../support/browser/controls';
 import { expect, test } from '../support/browser/fixtures';
 import { restartOffline } from '../support/browser/restart-offline';
 import { createTestField } from '../support/test-fields';
@@ -14,10 +12,6 @@ function forecastHeatTomorrow(server: TestServer) {
 async function runDailyCheck(server: TestServer) {
   const response = await fetch(`${server.controlUrl}/run/alerts`, { method: 'POST' });
   expect(response.status).toBe(200);
-}
-
-function getLink(page: Page, name: string) {
-  return page.getByRole('link', { name });
 }
 
 test('37 °C tomorrow gives one heat alert, whether the checks run at once or in turn', async ({

@@ -2,16 +2,12 @@ import { readFile } from 'node:fs/promises';
 
 import type { Page } from '@playwright/test';
 
-import { getButton, getHeading, getTab, getTextbox } from '../support/browser/controls';
+import { getButton, getHeading, getTab, getTextbox, goBack } from '../support/browser/controls';
 import { expect, test } from '../support/browser/fixtures';
 import { createTestActivity } from '../support/test-activities';
 import { NATIONAL_ID } from '../support/test-applications';
 import { createTestField } from '../support/test-fields';
 import { addPassesWithDrop } from '../support/test-scenes';
-
-async function goBack(page: Page, screenCount: number) {
-  for (let index = 0; index < screenCount; index++) await getButton(page, 'Back').click();
-}
 
 async function expectSeasonRecord(page: Page) {
   await expect(getHeading(page, 'Crop check')).toBeVisible();

@@ -21,3 +21,12 @@ export function getTab(page: Page, name: string) {
 export function getPanel(page: Page, name: string) {
   return page.getByRole('region', { name, exact: true });
 }
+
+/** A link's name includes its detail line, so `name` need only be a part of it. */
+export function getLink(page: Page, name: string) {
+  return page.getByRole('link', { name });
+}
+
+export async function goBack(page: Page, screenCount = 1) {
+  for (let index = 0; index < screenCount; index++) await getButton(page, 'Back').click();
+}

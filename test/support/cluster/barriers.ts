@@ -2,6 +2,7 @@ import type { JobName } from '@farm/server/jobs/job-payloads';
 import { isSubset } from 'es-toolkit';
 import { type RawBuilder, sql } from 'kysely';
 
+import { countBlockedQueries } from '../blocked-queries';
 import type { Cluster } from './cluster';
 import { waitUntil } from './wait-until';
 
@@ -18,11 +19,9 @@ export function holdLocks(
 }
 
 export function waitForBlockedQueries({ services }: Cluster, minCount: number) {
-  const blockedQueries = sql`
-    select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
   return waitUntil(
     `${minCount} queries wait for a lock`,
-    async () => (await blockedQueries.execute(services.db)).rows.length >= minCount,
+    async () => (await countBlockedQueries(services.db)) >= minCount,
   );
 }
 

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { afterAll, beforeAll, beforeEach, describe, expect, it, vi } from 'vitest';
 
+import { waitForBlockedQuery } from '../../../../test/support/database-locks';
 import { createRectangle } from '../../../../test/support/test-fields';
 import { addPass, resetImagery } from '../../../../test/support/test-scenes';
 import { startTestServer, type TestServer } from '../../../../test/support/test-server';
@@ -32,13 +33,6 @@ async function createFieldWithLostJob() {
   await db.deleteFrom('zones').execute();
   await markScenesChanged();
   return field;
-}
-
-function waitForBlockedQuery() {
-  const blockedQueries = sql`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
-  return vi.waitUntil(async () => (await blockedQueries.execute(db)).rows.length > 0, {
-    timeout: 20_000,
-  });
 }
 
 describe('updateZones', () => {
@@ -90,7 +84,7 @@ describe('updateZones', () => {
     await statement.execute(transaction);
 
     const job = updateZones(server.services, [field.id]);
-    await waitForBlockedQuery();
+    await waitForBlockedQuery(server);
     await transaction.commit().execute();
     await job;
 
