@@ -7,6 +7,7 @@ import { createTemporaryDatabase, type TemporaryDatabase } from '../../dev/datab
 import { readDatabaseUrl } from '../../dev/database/database-url';
 import { createRectangle } from '../../test/support/test-fields';
 import { listInbox, putWeather } from '../../test/support/test-notifications';
+import { addPass } from '../../test/support/test-scenes';
 import { startTestServer, type TestServer } from '../../test/support/test-server';
 import { createPool } from './db/database';
 import { createMigrator, migrateDatabase } from './db/migrate';
@@ -18,7 +19,7 @@ const CONTACT = 'producer@example.com';
 const FIELD_ID = randomUUID();
 const OLD_PAYLOAD = JSON.stringify({ fieldIds: [FIELD_ID] });
 
-/** A field that awaits its zones, a price, a waiting job, and a job with no attempt left. */
+/** A field that awaits its zones and has a gap in its history, a price, and two zone jobs. */
 const INSERT_OLD_ROWS = `
   insert into profiles (email, language, created_at) values ('${CONTACT}', 'en', now());
   insert into fields (
@@ -31,7 +32,13 @@ const INSERT_OLD_ROWS = `
   from profiles;
   insert into seasons (owner_id, field_id, crop, start_date)
   select owner_id, id, 'maize', '2026-04-15' from fields;
-  update field_imagery set scenes_changed_from = '2026-06-11';
+  update field_imagery
+  set scenes_changed_from = '2026-06-11', history_read_from = '2025-06-15', history_due_at = null;
+  insert into scenes (
+    field_id, owner_id, captured_at, origin, item_id, item_generated_at, usable_pixel_count,
+    status, cloud_pct
+  )
+  select id, owner_id, '2026-06-11', 'history', 'item', now(), 0, 'cloudy', 100 from fields;
 
   insert into price_series (crop, market, grade, market_key, grade_key)
   values ('wheat', 'Konya', '', 'konya', '');
@@ -81,6 +88,16 @@ test('the sweep does the work of a zone job from before the upgrade', async () =
 
   const query = server.services.db.selectFrom('fieldImagery').select('scenesChangedFrom');
   expect(await query.execute()).toEqual([{ scenesChangedFrom: null }]);
+});
+
+test('the sweep reads the gap in a history from before the upgrade', async () => {
+  addPass(server, '2026-01-20');
+
+  await server.runJob('sweepImagery');
+
+  const { api } = await server.signUp({ contact: CONTACT });
+  const { items } = await api.listScenes({ params: { id: FIELD_ID }, query: {} });
+  expect(items).toMatchObject([{ capturedAt: '2026-06-11' }, { capturedAt: '2026-01-20' }]);
 });
 
 test('no job from before the upgrade keeps a field id in the queue', async () => {

@@ -1,4 +1,5 @@
 import { addDays, type CalendarDate } from '@farm/core/calendar/calendar-date';
+import { sortBy } from 'es-toolkit';
 import { type RawBuilder, sql } from 'kysely';
 
 import type { Database, DatabaseTransaction } from '../../db/database';
@@ -55,17 +56,18 @@ export function claimHistoryStep(
       .where('historyDueAt', '<=', sql<Date>`now()`)
       .where(PHASE_CONDITIONS[phase]);
     const first = await dueFields
-      .select(['historyReadFrom as until', 'bounds'])
+      .select(['historyReadFrom', 'bounds'])
       .orderBy('historyReadFrom', 'desc')
       .orderBy('historyDueAt')
       .limit(1)
       .executeTakeFirst();
     if (!first) return undefined;
 
-    const { until } = first;
     const center = sql`center(${first.bounds}::box)`;
     const getStepStart = (olderDayCount: number) =>
-      until === null ? getRecentHistoryStart(today) : addDays(until, -olderDayCount);
+      first.historyReadFrom === null
+        ? getRecentHistoryStart(today)
+        : addDays(first.historyReadFrom, -olderDayCount);
     const groupFrom = getStepStart(OLDER_STEP_DAYS);
     const group = await dueFields
       .select('fields.id')
@@ -76,7 +78,10 @@ export function claimHistoryStep(
       .execute();
     const fieldIds = group.map((field) => field.id);
     const from = fieldIds.length === 1 ? getStepStart(SINGLE_FIELD_STEP_DAYS) : groupFrom;
-    return { fields: await claimFields(trx, fieldIds, phase, today), from, until };
+    const fields = await claimFields(trx, fieldIds, phase, today);
+    // Not taken from `first`: a field with newer unread days may have become due since that query.
+    const until = sortBy(fields, ['historyReadFrom']).at(-1)?.historyReadFrom ?? null;
+    return { fields, from, until };
   });
 }
 

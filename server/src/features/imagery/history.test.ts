@@ -11,6 +11,8 @@ import {
   resetImagery,
 } from '../../../../test/support/test-scenes';
 import { startTestServer, type TestServer } from '../../../../test/support/test-server';
+import type { DatabaseTransaction } from '../../db/database';
+import { lockFields } from '../fields/field-revisions';
 import { claimHistoryStep } from './history-queue';
 
 const NOW = '2026-06-15T09:00:00Z';
@@ -218,21 +220,39 @@ describe('a redrawn boundary', () => {
   });
 });
 
-it('an older step does not claim a field that was redrawn while it waited for the lock', async () => {
-  const { db, clock } = server.services;
-  const { id } = await createWatchedField(server);
-  await server.settle();
-  await db
-    .updateTable('fieldImagery')
-    .set({ historyDueAt: new Date(0) })
-    .where('fieldId', '=', id)
-    .execute();
-  const redraw = await db.startTransaction().execute();
-  await redraw.updateTable('fields').set({ boundaryVersion: 2 }).where('id', '=', id).execute();
+describe('the claim of an older step', () => {
+  /** Claims a field that is read back to 1 January, while `change` commits on it. */
+  async function claimDuring(change: (trx: DatabaseTransaction) => Promise<unknown>) {
+    const { db, clock } = server.services;
+    const { id } = await createWatchedField(server);
+    await server.settle();
+    await db
+      .updateTable('fieldImagery')
+      .set({ historyReadFrom: '2026-01-01', historyDueAt: new Date(0) })
+      .execute();
+    const trx = await db.startTransaction().execute();
+    await lockFields(trx, [id]);
+    await change(trx);
 
-  const step = claimHistoryStep(db, 'older', clock.getToday());
-  await waitForBlockedQuery(server);
-  await redraw.commit().execute();
+    const step = claimHistoryStep(db, 'older', clock.getToday());
+    await waitForBlockedQuery(server);
+    await trx.commit().execute();
+    return step;
+  }
 
-  expect(await step).toMatchObject({ fields: [] });
+  it('leaves out a field that was redrawn meanwhile', async () => {
+    const step = await claimDuring((trx) =>
+      trx.updateTable('fields').set({ boundaryVersion: 2 }).execute(),
+    );
+
+    expect(step).toMatchObject({ fields: [] });
+  });
+
+  it('reaches the newest unread day of the fields that it locked', async () => {
+    const step = await claimDuring((trx) =>
+      trx.updateTable('fieldImagery').set({ historyReadFrom: '2026-05-01' }).execute(),
+    );
+
+    expect(step).toMatchObject({ until: '2026-05-01' });
+  });
 });
