@@ -1,10 +1,15 @@
-import { vi } from 'vitest';
+import { sql } from 'kysely';
 
-import { countBlockedQueries } from './blocked-queries';
 import type { TestServer } from './test-server';
+import { waitUntil } from './wait-until';
 
-/** Resolves once `queryCount` queries on the server's database are waiting for a lock. */
-export async function waitForBlockedQuery({ services: { db } }: TestServer, queryCount = 1) {
-  const isReached = async () => (await countBlockedQueries(db)) >= queryCount;
-  await vi.waitUntil(isReached, { timeout: 20_000 });
+const BLOCKED_QUERIES = sql`
+  select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
+
+/** Resolves once `minCount` queries on the server's database are waiting for a lock. */
+export function waitForBlockedQuery({ services }: Pick<TestServer, 'services'>, minCount = 1) {
+  return waitUntil(
+    `${minCount} queries wait for a lock`,
+    async () => (await BLOCKED_QUERIES.execute(services.db)).rows.length >= minCount,
+  );
 }

@@ -5,7 +5,7 @@ import { sql } from 'kysely';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 
 import { waitForIdleQueue } from '../../../dev/job-controls';
-import { holdLocks, waitForBlockedQueries } from '../../support/cluster/barriers';
+import { holdLocks } from '../../support/cluster/barriers';
 import { type Cluster, DATABASE_POOL_SIZE, startCluster } from '../../support/cluster/cluster';
 import {
   cutConnections,
@@ -22,8 +22,9 @@ import {
   signUp,
   startClimateCheck,
 } from '../../support/cluster/scenario';
-import { waitUntil } from '../../support/cluster/wait-until';
+import { waitForBlockedQuery } from '../../support/database-locks';
 import { createTestActivity } from '../../support/test-activities';
+import { waitUntil } from '../../support/wait-until';
 import { endRunningJobs, finishWork } from './finish-work';
 import { loseJobs } from './lose-jobs';
 
@@ -58,11 +59,11 @@ async function runBehindBacklog({ producers }: Scenario, action: () => Promise<v
     writes = producers.map((producer) =>
       createTestActivity(producer, producer.fieldId, { date: clock.getToday() }),
     );
-    await waitForBlockedQueries(cluster, DATABASE_POOL_SIZE);
+    await waitForBlockedQuery(cluster, DATABASE_POOL_SIZE);
     for (let count = 0; count < BACKLOG_JOB_COUNT; count++) {
       await db.transaction().execute((trx) => enqueueFieldJob(trx, 'updateZones', fieldIds));
     }
-    await waitForBlockedQueries(cluster, 2 * DATABASE_POOL_SIZE);
+    await waitForBlockedQuery(cluster, 2 * DATABASE_POOL_SIZE);
     await action();
   });
   await Promise.all(writes);

@@ -7,7 +7,7 @@ import { waitForIdleQueue } from '../../../dev/job-controls';
 import { listLockedJobs } from '../../support/cluster/barriers';
 import type { Cluster } from '../../support/cluster/cluster';
 import { listUnfinishedWork } from '../../support/cluster/results';
-import { waitUntil } from '../../support/cluster/wait-until';
+import { waitUntil } from '../../support/wait-until';
 
 /** Every 1 to 10 minutes. */
 const FREQUENT_SCHEDULE_PATTERN = /^\*(\/([2-9]|10))? \* \* \* \*$/;

@@ -2,9 +2,8 @@ import type { JobName } from '@farm/server/jobs/job-payloads';
 import { isSubset } from 'es-toolkit';
 import { type RawBuilder, sql } from 'kysely';
 
-import { countBlockedQueries } from '../blocked-queries';
+import { waitUntil } from '../wait-until';
 import type { Cluster } from './cluster';
-import { waitUntil } from './wait-until';
 
 /** Holds the locks that `statement` takes until `action` ends. */
 export function holdLocks(
@@ -16,13 +15,6 @@ export function holdLocks(
     await statement.execute(trx);
     await action();
   });
-}
-
-export function waitForBlockedQueries({ services }: Cluster, minCount: number) {
-  return waitUntil(
-    `${minCount} queries wait for a lock`,
-    async () => (await countBlockedQueries(services.db)) >= minCount,
-  );
 }
 
 export async function listLockedJobs({ services }: Cluster) {

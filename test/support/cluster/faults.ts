@@ -3,11 +3,12 @@ import { rejects } from 'node:assert/strict';
 import type { JobName } from '@farm/server/jobs/job-payloads';
 import { sql } from 'kysely';
 
+import { waitForBlockedQuery } from '../database-locks';
 import { createTestActivity } from '../test-activities';
-import { holdLocks, waitForBlockedQueries, waitForRunningJobs } from './barriers';
+import { waitUntil } from '../wait-until';
+import { holdLocks, waitForRunningJobs } from './barriers';
 import { type Cluster, DATABASE_POOL_SIZE, HARNESS_APPLICATION_NAME } from './cluster';
 import type { Scenario } from './scenario';
-import { waitUntil } from './wait-until';
 import { startWriteLoad } from './write-load';
 
 /**
@@ -50,7 +51,7 @@ export function killApi({ cluster }: Scenario, startWork: () => void) {
   // A write inserts into this table after it has inserted its activity and its points.
   return holdLocks(cluster, sql`lock table activity_writes in share mode`, async () => {
     startWork();
-    await waitForBlockedQueries(cluster, DATABASE_POOL_SIZE);
+    await waitForBlockedQuery(cluster, DATABASE_POOL_SIZE);
     await cluster.addProcess('api');
     await cluster.killOldestProcess('api');
   });
@@ -106,7 +107,7 @@ function interruptJobs(cluster: Cluster, startWork: () => void, interrupt: () =>
   return holdLocks(cluster, sql`lock table scenes, notifications in share mode`, async () => {
     startWork();
     await waitForRunningJobs(cluster, names);
-    await waitForBlockedQueries(cluster, names.length);
+    await waitForBlockedQuery(cluster, names.length);
     await interrupt();
   });
 }
