@@ -15,15 +15,16 @@ import { DeskLayout } from './ui/desk-layout';
 import { darkTheme, lightTheme } from './ui/theme';
 
 export function createBackOffice(session: Session, languageTags: readonly string[]) {
+  const queryClient = createQueryClient(session);
   return (
     <SessionContext value={session}>
       <Admin
         disableTelemetry
         requireAuth
         authProvider={createAuthProvider(session, resources)}
-        dataProvider={createDataProvider(session, resources)}
+        dataProvider={createDataProvider(session, resources, queryClient)}
         i18nProvider={createI18nProvider(languageTags)}
-        queryClient={createQueryClient(session)}
+        queryClient={queryClient}
         store={createPreferenceStore()}
         lightTheme={lightTheme}
         darkTheme={darkTheme}

@@ -18,6 +18,8 @@ const session = createSession({
   fetch: (url, init) => fetch(url, { ...init, cache: 'no-store' }),
   storage: sessionStorage,
 });
+// Writing a long text sends no request, so the server would count it as idle time.
+document.addEventListener('input', () => void session.sendKeepAlive());
 
 createRoot(container).render(
   <StrictMode>{createBackOffice(session, navigator.languages)}</StrictMode>,

@@ -24,7 +24,12 @@ export function createAuthProvider(session: Session, resources: StaffResource[])
   return {
     login: async (credentials) => {
       const body = staffLoginSchema.parse(credentials);
-      session.saveAccount(await session.callApi((api) => api.logInStaff({ body })));
+      const account = await session.callApi((api) => api.logInStaff({ body }));
+      const expiredMemberId = session.getExpiredMemberId();
+      session.saveAccount(account);
+      // By default react-admin returns to the last page, whoever had it open.
+      const isOtherMember = expiredMemberId !== undefined && expiredMemberId !== account.member.id;
+      return isOtherMember ? { redirectTo: '/' } : undefined;
     },
     logout: async () => {
       if (!session.getAccount()) return;
@@ -40,7 +45,7 @@ export function createAuthProvider(session: Session, resources: StaffResource[])
         if (hasProblemCode(error, 'unauthenticated')) throw error;
       });
     },
-    // After a rejection, react-admin resolves the failed call. `createQueryClient` handles a 401.
+    // After a rejection, react-admin resolves the failed call. `session` handles a 401.
     checkError: () => Promise.resolve(),
     getIdentity: () => {
       const { id, email } = requireMember();

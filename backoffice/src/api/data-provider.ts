@@ -1,4 +1,5 @@
 import type { StaffApi } from '@farm/core/api/staff-route-table';
+import type { QueryClient } from '@tanstack/react-query';
 import type { DataProvider, RaRecord } from 'react-admin';
 
 import { createPageLoader } from './page-loader';
@@ -7,8 +8,12 @@ import type { StaffResource } from './staff-resource';
 
 const DEFAULT_PAGINATION = { page: 1, perPage: 25 };
 
-export function createDataProvider(session: Session, resources: StaffResource[]): DataProvider {
-  const loadPage = createPageLoader();
+export function createDataProvider(
+  session: Session,
+  resources: StaffResource[],
+  queryClient: QueryClient,
+): DataProvider {
+  const loadPage = createPageLoader(queryClient);
 
   /** `sendRequest` returns undefined when the resource lacks the call. */
   function callResource<Result>(

@@ -1,3 +1,4 @@
+import { QueryClient } from '@tanstack/react-query';
 import { expect, test, vi } from 'vitest';
 
 import { createPageLoader } from './page-loader';
@@ -11,7 +12,7 @@ function createPageFetcher(items: string[]) {
 }
 
 test('paging forward and back costs one request a page', async () => {
-  const loadPage = createPageLoader();
+  const loadPage = createPageLoader(new QueryClient());
   const fetchPage = createPageFetcher(['a', 'b', 'c']);
 
   for (const pageNumber of [1, 2, 3, 2]) await loadPage('list', pageNumber, fetchPage);
@@ -20,19 +21,23 @@ test('paging forward and back costs one request a page', async () => {
 });
 
 test('a page with no known cursor is reached from the first page', async () => {
-  const page = await createPageLoader()('list', 3, createPageFetcher(['a', 'b', 'c', 'd']));
+  const page = await createPageLoader(new QueryClient())(
+    'list',
+    3,
+    createPageFetcher(['a', 'b', 'c', 'd']),
+  );
 
   expect(page).toEqual({ items: ['c'], nextCursor: 'd' });
 });
 
 test('a page beyond the last is empty', async () => {
-  const page = await createPageLoader()('list', 5, createPageFetcher(['a', 'b']));
+  const page = await createPageLoader(new QueryClient())('list', 5, createPageFetcher(['a', 'b']));
 
   expect(page).toEqual({ items: [], nextCursor: null });
 });
 
 test("a list never uses another list's cursor", async () => {
-  const loadPage = createPageLoader();
+  const loadPage = createPageLoader(new QueryClient());
   await loadPage('unfiltered', 1, createPageFetcher(['a', 'b']));
 
   const page = await loadPage('filtered', 2, createPageFetcher(['x', 'y']));

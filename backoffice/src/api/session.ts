@@ -1,11 +1,15 @@
 import { type ApiClientOptions, createApiClient } from '@farm/core/api/client';
 import { type StaffApi, staffRoutes } from '@farm/core/api/staff-route-table';
+import { MINUTE_MS } from '@farm/core/calendar/durations';
+import { STAFF_IDLE_TIMEOUT_MS } from '@farm/core/staff/idle-timeout';
 import { staffSignInSchema } from '@farm/core/staff/schemas';
+import { debounce } from 'es-toolkit';
 import { z } from 'zod';
 
-import { RequestError } from './request-error';
+import { hasProblemCode, RequestError } from './request-error';
 
 const STORAGE_KEY = 'staffSession';
+const KEEP_ALIVE_INTERVAL_MS = MINUTE_MS;
 
 /** `timeZone` arrives with the first check of the session, before any page is shown. */
 const accountSchema = staffSignInSchema.extend({ timeZone: z.string().optional() });
@@ -18,36 +22,68 @@ interface SessionOptions extends Pick<ApiClientOptions, 'baseUrl' | 'fetch'> {
 
 export type Session = ReturnType<typeof createSession>;
 
+/** The account expires at a 401, and at the idle timeout, which clears an unattended screen. */
 export function createSession({ storage, ...clientOptions }: SessionOptions) {
-  let hasExpired = false;
+  const drafts = new Map<string, object>();
+  const expiryListeners = new Set<() => void>();
+  const restartIdleTimer = debounce(expireAccount, STAFF_IDLE_TIMEOUT_MS);
+  let expiredMemberId: string | undefined;
+  let lastRequestMs = 0;
 
   function getAccount(): Account | undefined {
     return accountSchema.safeParse(JSON.parse(storage.getItem(STORAGE_KEY) ?? 'null')).data;
   }
 
+  function saveAccount(account: Account): void {
+    if (account.member.id !== (expiredMemberId ?? getAccount()?.member.id)) drafts.clear();
+    expiredMemberId = undefined;
+    storage.setItem(STORAGE_KEY, JSON.stringify(account));
+  }
+
+  function expireAccount(): void {
+    const account = getAccount();
+    if (!account) return;
+    expiredMemberId = account.member.id;
+    storage.removeItem(STORAGE_KEY);
+    for (const listener of expiryListeners) listener();
+  }
+
   /** Rejects only with a `RequestError`. */
   async function callApi<Result>(sendRequest: (api: StaffApi) => Promise<Result>) {
-    const api = createApiClient(staffRoutes, { ...clientOptions, token: getAccount()?.token });
+    const token = getAccount()?.token;
+    lastRequestMs = Date.now();
     try {
-      return await sendRequest(api);
-    } catch (error) {
-      throw new RequestError(error);
+      return await sendRequest(createApiClient(staffRoutes, { ...clientOptions, token }));
+    } catch (cause) {
+      const error = new RequestError(cause);
+      // A late response can concern the token of an earlier sign-in.
+      if (hasProblemCode(error, 'unauthenticated') && token === getAccount()?.token) {
+        expireAccount();
+      }
+      throw error;
+    } finally {
+      restartIdleTimer();
     }
   }
 
+  async function sendKeepAlive(): Promise<void> {
+    if (Date.now() - lastRequestMs < KEEP_ALIVE_INTERVAL_MS || !getAccount()) return;
+    await Promise.allSettled([callApi((api) => api.getCurrentStaffMember())]);
+  }
+
   return {
+    /** Unsaved input from before an expiry. It is cleared when another member signs in. */
+    drafts,
     getAccount,
-    saveAccount: (account: Account) => {
-      hasExpired = false;
-      storage.setItem(STORAGE_KEY, JSON.stringify(account));
-    },
-    removeAccount: () => storage.removeItem(STORAGE_KEY),
-    /** Removes an account whose token the server refused. */
-    expireAccount: () => {
-      hasExpired = true;
+    saveAccount,
+    removeAccount: () => {
+      drafts.clear();
       storage.removeItem(STORAGE_KEY);
     },
-    hasExpired: () => hasExpired,
+    /** Defined from an expiry until the next sign-in. */
+    getExpiredMemberId: () => expiredMemberId,
+    addExpiryListener: (listener: () => void) => void expiryListeners.add(listener),
     callApi,
+    sendKeepAlive,
   };
 }

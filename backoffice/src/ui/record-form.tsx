@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { DeleteButton, SaveButton, SimpleForm, Toolbar } from 'react-admin';
 
 import { useText } from '../i18n/use-text';
+import { FormDraft } from './form-draft';
 import { createFormResolver } from './form-resolver';
 
 // After an edit conflict, a refresh loads the other editor's changes and keeps the typed ones.
@@ -43,6 +44,7 @@ export function RecordForm({
       noValidate
       toolbar={toolbar}
     >
+      <FormDraft name="record" />
       {children}
     </SimpleForm>
   );

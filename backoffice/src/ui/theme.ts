@@ -47,6 +47,7 @@ function createTheme(mode: 'light' | 'dark', colors: Palette): RaThemeOptions {
       caption: { fontSize: '0.875rem', lineHeight: 1.35 },
       button: { fontSize: '1rem', textTransform: 'none' },
     },
+    motion: { reducedMotion: 'system' },
     sidebar: { width: 220, closedWidth: 56 },
     components: {
       MuiTextField: { defaultProps: INPUT_PROPS },

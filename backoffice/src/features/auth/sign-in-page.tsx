@@ -2,6 +2,7 @@ import { staffLoginSchema } from '@farm/core/staff/schemas';
 import { Alert, Typography } from '@mui/material';
 import { useMutation } from '@tanstack/react-query';
 import { PasswordInput, TextInput, useLogin } from 'react-admin';
+import { useBeforeUnload } from 'react-router';
 
 import { useSession } from '../../api/session-context';
 import { useText } from '../../i18n/use-text';
@@ -17,10 +18,16 @@ export function SignInPage() {
     mutationFn: (credentials: object) => logIn(credentials),
     gcTime: 0,
   });
+  const hasDrafts = session.drafts.size > 0;
+  useBeforeUnload((event) => {
+    if (hasDrafts) event.preventDefault();
+  });
 
   return (
     <EntryPage title={t('auth.signInTitle')}>
-      {session.hasExpired() && <Alert severity="warning">{t('unauthenticated')}</Alert>}
+      {session.getExpiredMemberId() && (
+        <Alert severity="warning">{t(hasDrafts ? 'auth.draftKept' : 'unauthenticated')}</Alert>
+      )}
       <SchemaForm schema={staffLoginSchema} onSubmit={signIn.mutate}>
         <TextInput
           source="email"

@@ -12,6 +12,7 @@ import { useApiMutation } from '../../api/use-api-mutation';
 import { useFormats } from '../../i18n/use-formats';
 import { useText } from '../../i18n/use-text';
 import { FormDialog } from '../../ui/form-dialog';
+import { FormDraft } from '../../ui/form-draft';
 
 /** In the order of their buttons. */
 export const DECISIONS = ['approved', 'rejected', 'underReview', 'withdrawn'] as const;
@@ -63,6 +64,7 @@ export function DecisionDialog({ application, status, onClose }: DecisionDialogP
       onSubmit={submitDecision}
       onCancel={() => onClose({ hasConflict: false })}
     >
+      <FormDraft name={`decision/${status}`} />
       <TextInput
         source="reason"
         label={t(isReasonRequired(status) ? 'loans.reason' : 'loans.optionalReason')}

@@ -6,12 +6,13 @@ import { useRefresh } from 'react-admin';
 
 import { useText } from '../../i18n/use-text';
 import { Panel } from '../../ui/panel';
+import { useDraftState } from '../../ui/use-draft';
 import { type Decision, DecisionDialog, DECISIONS } from './decision-dialog';
 
 export function DecisionPanel({ application }: { application: StaffApplication }) {
   const t = useText();
   const refresh = useRefresh();
-  const [openDecision, setOpenDecision] = useState<Decision | null>(null);
+  const [openDecision, setOpenDecision] = useDraftState<Decision | null>('openDecision', null);
   const [hasConflict, setHasConflict] = useState(false);
   const nextStatuses = listNextStatuses('staff', application.status);
   const decisions = DECISIONS.filter((decision) => nextStatuses.includes(decision));

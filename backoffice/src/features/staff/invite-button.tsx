@@ -1,19 +1,20 @@
 import { invitationRequestSchema } from '@farm/core/staff/schemas';
 import { Button } from '@mui/material';
-import { useState } from 'react';
 import { TextInput, useRefresh } from 'react-admin';
 import type { z } from 'zod';
 
 import { useApiMutation } from '../../api/use-api-mutation';
 import { useText } from '../../i18n/use-text';
 import { FormDialog } from '../../ui/form-dialog';
+import { FormDraft } from '../../ui/form-draft';
+import { useDraftState } from '../../ui/use-draft';
 import { InvitationLinkDialog } from './invitation-link-dialog';
 import { RoleInput } from './role-input';
 
 export function InviteButton() {
   const t = useText();
   const refresh = useRefresh();
-  const [isOpen, setIsOpen] = useState(false);
+  const [isOpen, setIsOpen] = useDraftState('isInvitationOpen', false);
 
   function closeDialog() {
     setIsOpen(false);
@@ -48,6 +49,7 @@ function InviteDialog({ onClose }: { onClose: () => void }) {
       onSubmit={invitation.mutate}
       onCancel={onClose}
     >
+      <FormDraft name="invitation" />
       <TextInput source="email" type="email" label={t('auth.email')} autoComplete="off" autoFocus />
       <RoleInput />
     </FormDialog>

@@ -1,10 +1,10 @@
 import type { StaffMember } from '@farm/core/staff/schemas';
 import { Button, Stack } from '@mui/material';
-import { useState } from 'react';
 import { useRefresh } from 'react-admin';
 
 import { useSession } from '../../api/session-context';
 import { useText } from '../../i18n/use-text';
+import { useDraftState } from '../../ui/use-draft';
 import { DeactivationDialog, ReinvitationDialog, RoleDialog } from './member-dialogs';
 
 type Action = 'changeRole' | 'reinvite' | 'deactivate';
@@ -13,7 +13,7 @@ export function MemberActions({ member }: { member: StaffMember }) {
   const t = useText();
   const refresh = useRefresh();
   const session = useSession();
-  const [openAction, setOpenAction] = useState<Action | null>(null);
+  const [openAction, setOpenAction] = useDraftState<Action | null>(`openAction/${member.id}`, null);
   // Each action on the admin's own account would take this page away from them.
   if (member.id === session.getAccount()?.member.id) return t('staff.ownAccount');
 

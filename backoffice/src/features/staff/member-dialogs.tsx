@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { useApiMutation } from '../../api/use-api-mutation';
 import { useText } from '../../i18n/use-text';
 import { FormDialog } from '../../ui/form-dialog';
+import { FormDraft } from '../../ui/form-draft';
 import { InvitationLinkDialog } from './invitation-link-dialog';
 import { RoleInput } from './role-input';
 
@@ -30,6 +31,7 @@ export function RoleDialog({ member: { id, email, role }, onClose }: MemberDialo
       onSubmit={(body) => change.mutate(body, { onSuccess: onClose })}
       onCancel={onClose}
     >
+      <FormDraft name={`role/${id}`} />
       <RoleInput />
     </FormDialog>
   );

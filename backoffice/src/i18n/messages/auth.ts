@@ -12,6 +12,10 @@ export const authMessages = {
     en: 'Lost your password or your phone? Ask an admin to invite you again.',
     tr: 'Şifrenizi unuttuysanız veya telefonunuzu kaybettiyseniz bir yöneticiden yeni davet isteyin.',
   },
+  draftKept: {
+    en: 'Your session has ended. Sign in with the same account in this tab to continue with what you entered.',
+    tr: 'Oturumunuz sona erdi. Girdiğiniz bilgilerle devam etmek için bu sekmede aynı hesapla giriş yapın.',
+  },
   invitationTitle: { en: 'Set up your account', tr: 'Hesabınızı kurun' },
   scanStep: {
     en: '1. Scan this with your authenticator app',

@@ -9,6 +9,10 @@ export const editingMessages = {
   leaveWarning: { en: 'What you entered will be lost.', tr: 'Girdiğiniz bilgiler kaybolur.' },
   leave: { en: 'Leave', tr: 'Çık' },
   stay: { en: 'Stay', tr: 'Sayfada kal' },
+  changedWhileSignedOut: {
+    en: 'Another editor changed this record in the meantime. It now shows their changes together with yours: check it before you save.',
+    tr: 'Bu arada başka bir editör bu kaydı değiştirdi. Onun değişiklikleri sizinkilerle birlikte gösteriliyor; kaydetmeden önce kontrol edin.',
+  },
   saved: { en: 'Saved', tr: 'Kaydedildi' },
   deleted: { en: 'Deleted', tr: 'Silindi' },
 };

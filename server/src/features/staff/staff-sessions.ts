@@ -1,10 +1,10 @@
-import { HOUR_MS, MINUTE_MS } from '@farm/core/calendar/durations';
+import { HOUR_MS } from '@farm/core/calendar/durations';
+import { STAFF_IDLE_TIMEOUT_MS } from '@farm/core/staff/idle-timeout';
 
 import type { Database } from '../../db/database';
 import type { StaffCaller } from '../../http/handlers';
 import { generateToken, hashToken } from '../auth/tokens';
 
-const IDLE_TIMEOUT_MS = 30 * MINUTE_MS;
 const MAX_LIFETIME_MS = 10 * HOUR_MS;
 
 /** Returns the bearer token, of which only the hash is stored. Purges the member's old sessions. */
@@ -33,7 +33,7 @@ export function resumeStaffSession(db: Database, token: string): Promise<StaffCa
     .set({ lastUsedAt: now })
     .whereRef('staffMembers.id', '=', 'staffId')
     .where('tokenHash', '=', hashToken(token))
-    .where('lastUsedAt', '>', new Date(now.getTime() - IDLE_TIMEOUT_MS))
+    .where('lastUsedAt', '>', new Date(now.getTime() - STAFF_IDLE_TIMEOUT_MS))
     .where('signedInAt', '>', new Date(now.getTime() - MAX_LIFETIME_MS))
     .returning(['staffSessions.id as sessionId', 'staffId', 'role'])
     .executeTakeFirst();

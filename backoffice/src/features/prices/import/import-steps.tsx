@@ -7,6 +7,7 @@ import { Navigate } from 'react-router';
 import { useFormats } from '../../../i18n/use-formats';
 import { useText } from '../../../i18n/use-text';
 import { UnsavedChangesGuard } from '../../../ui/unsaved-changes-guard';
+import { useDraftState } from '../../../ui/use-draft';
 import { createMappingDraft, type MappingDraft } from './mapping-draft';
 import { MappingStep } from './mapping-step';
 import { PreviewStep } from './preview-step';
@@ -19,11 +20,14 @@ export function ImportSteps({ sheet }: { sheet: UploadedSheet }) {
   const t = useText();
   const notify = useNotify();
   const { formatNumber } = useFormats();
-  const [editedDraft, setEditedDraft] = useState<MappingDraft>();
+  const [editedDraft, setEditedDraft] = useDraftState<MappingDraft | undefined>(
+    'editedMapping',
+    undefined,
+  );
   // Undefined while the mapping is being edited.
-  const [mapping, setMapping] = useState(sheet.savedMapping);
-  const [typedDate, setTypedDate] = useState<string>();
-  const [decisions, setDecisions] = useState<PriceDecisions>({});
+  const [mapping, setMapping] = useDraftState('mapping', sheet.savedMapping);
+  const [typedDate, setTypedDate] = useDraftState<string | undefined>('typedDate', undefined);
+  const [decisions, setDecisions] = useDraftState<PriceDecisions>('decisions', {});
   const [isImported, setIsImported] = useState(false);
 
   if (isImported) return <Navigate to="/prices" />;

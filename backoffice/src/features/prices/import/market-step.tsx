@@ -8,7 +8,6 @@ import {
   TextField,
   Typography,
 } from '@mui/material';
-import { useState } from 'react';
 import { useTranslate } from 'react-admin';
 
 import { useApiQuery } from '../../../api/use-api-query';
@@ -17,6 +16,7 @@ import { useLanguage } from '../../../i18n/use-language';
 import { useText } from '../../../i18n/use-text';
 import { ErrorAlert } from '../../../ui/error-alert';
 import { Panel } from '../../../ui/panel';
+import { useDraftState } from '../../../ui/use-draft';
 import { SheetFileButton } from './sheet-file-button';
 
 interface MarketStepProps {
@@ -76,7 +76,7 @@ function SavedMarketsPanel({ onChoose }: MarketStepProps) {
 function NewMarketPanel({ onChoose }: MarketStepProps) {
   const t = useText();
   const translate = useTranslate();
-  const [name, setName] = useState('');
+  const [name, setName] = useDraftState('marketName', '');
   const errorCode = priceInputSchema.shape.market.safeParse(name).error?.issues[0]?.message;
   const errorText = errorCode && name !== '' ? translate(errorCode) : undefined;
 

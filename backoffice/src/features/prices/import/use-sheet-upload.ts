@@ -4,6 +4,7 @@ import { foldText } from '@farm/core/text/fold-text';
 import { useState } from 'react';
 
 import { useApiMutation } from '../../../api/use-api-mutation';
+import { useDraftState } from '../../../ui/use-draft';
 
 export interface UploadedSheet {
   id: string;
@@ -15,7 +16,7 @@ export interface UploadedSheet {
 
 /** `sheet` is the last successful upload, so a failed replacement leaves it in place. */
 export function useSheetUpload() {
-  const [sheet, setSheet] = useState<UploadedSheet>();
+  const [sheet, setSheet] = useDraftState<UploadedSheet | null>('sheet', null);
   const [isTooLarge, setIsTooLarge] = useState(false);
   const upload = useApiMutation(async (api, { market, file }: { market: string; file: File }) => {
     const { id } = await api.uploadPriceSheet({ body: new Uint8Array(await file.arrayBuffer()) });
