@@ -9,9 +9,10 @@ const POLL_INTERVAL_MS = 20;
 
 /** Resolves when no job is due or running. A failed job that waits for its retry is neither. */
 export async function waitForIdleQueue(db: Database): Promise<void> {
+  // `now()` precedes the query's snapshot, in which a finished job's follow-up would not be due yet.
   const activeJobs = sql`
     select from graphile_worker.jobs
-    where locked_at is not null or (run_at <= now() and attempts < max_attempts)
+    where locked_at is not null or (run_at <= clock_timestamp() and attempts < max_attempts)
     limit 1`;
   while ((await activeJobs.execute(db)).rows.length > 0) await sleep(POLL_INTERVAL_MS);
 }
