@@ -1,3 +1,5 @@
+import { sql } from 'kysely';
+
 import type { ScriptedScene } from '../../dev/stand-ins/imagery/scripted-source';
 import { createRectangle, createTestField } from './test-fields';
 import type { TestServer } from './test-server';
@@ -33,6 +35,7 @@ export async function createWatchedField(
     producer,
     listScenes,
     listSceneDays: async () => (await listScenes()).map((scene) => scene.capturedAt),
+    listZones: async () => (await producer.api.listZones({ params, query: {} })).items,
     getOverview: () => producer.api.getField({ params }),
     updateField: (body: Record<string, unknown>) => producer.api.updateField({ params, body }),
     deleteField: () => producer.api.deleteField({ params }),
@@ -42,6 +45,10 @@ export async function createWatchedField(
 /** Removes every field, catalogue item and fault, so that one server can serve many tests. */
 export async function resetImagery(server: TestServer, now: string) {
   await server.settle();
+  // A delayed retry would otherwise run in the middle of a later test.
+  await sql`select graphile_worker.complete_jobs(array(select id from graphile_worker.jobs))`.execute(
+    server.services.db,
+  );
   for (const table of ['fields', 'imageryAreas', 'imageryItems', 'historyDownloads'] as const) {
     await server.services.db.deleteFrom(table).execute();
   }

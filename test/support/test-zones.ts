@@ -11,9 +11,7 @@ export async function createSettledField(
 ) {
   const field = await createWatchedField(server, overrides);
   await server.settle();
-  const listZones = async () =>
-    (await field.producer.api.listZones({ params: { id: field.id }, query: {} })).items;
-  return { ...field, listZones };
+  return field;
 }
 
 /** A field that is healthy on 1 June 2026, and shows `LOSS_PATCH` on 11 June. */

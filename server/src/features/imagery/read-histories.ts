@@ -55,7 +55,7 @@ export async function readNextHistoryStep(
         failures.map(({ item }) => item),
         clock.now(),
       );
-      if (phase === 'older') await enqueueZoneUpdate(trx, fieldIds);
+      await enqueueZoneUpdate(trx, fieldIds);
       await enqueueHistoryJob(trx, 'older');
     });
   } catch (error) {
@@ -84,8 +84,8 @@ async function readStepScenes(services: ImageryServices, { fields, from, until }
       items.map((item) => item.window),
     ),
     origin: 'history',
-    // Each older scene would otherwise replay all the later ones.
-    isZoneUpdateDeferred: until !== null,
+    // A step's scenes are compared only when it is complete.
+    isZoneUpdateDeferred: true,
     needsDay: ({ historyStart, historyReadFrom }, day) =>
       day >= from && day >= historyStart && (historyReadFrom === null || day < historyReadFrom),
   });

@@ -14,6 +14,13 @@ export interface OutdatedField {
 }
 
 /**
+ * A history step stores its scenes in any order. Comparing them across a gap would delete true zones
+ * and extend visited ones for good, so they stay marked and uncompared until the step is complete.
+ */
+const HAS_PARTIAL_STEP = sql`
+  history_due_at is not null and scenes_changed_from < coalesce(history_read_from, 'infinity')`;
+
+/**
  * Those of the locked fields that need a replay. Their marks are cleared in `trx`, so a failed
  * job leaves them in place, and a concurrent one waits and then finds nothing to do.
  */
@@ -25,21 +32,31 @@ export async function claimOutdatedFields(
   // An edited field starts after its oldest grid, as the baseline of that scene may be purged.
   const { rows } = await sql<OutdatedField>`
     with cleared as (
-      update field_imagery set scenes_changed_from = null, compared_through = (
-        select max(captured_at) from scenes
-        where field_id = field_imagery.field_id and status = 'ready'
-      )
+      update field_imagery set
+        scenes_changed_from = case when ${HAS_PARTIAL_STEP} then scenes_changed_from end,
+        compared_through = (
+          select max(captured_at) from scenes
+          where field_id = field_imagery.field_id and status = 'ready'
+        )
       where field_id = any(${fieldIds}) and scenes_changed_from is not null
     ), edits as (
       select field_id, min(captured_at) + 1 as start_date
       from scenes
       where field_id = any(${editedFieldIds}) and grid is not null
       group by field_id
+    ), replays as (
+      select field_id, owner_id, epsg, compared_through, case
+        when ${HAS_PARTIAL_STEP} then (
+          select min(captured_at) + 1 from scenes
+          where field_id = field_imagery.field_id
+            and captured_at >= history_read_from and grid is not null
+        )
+        else least(scenes_changed_from, start_date)
+      end as start_date
+      from field_imagery left join edits using (field_id)
+      where field_id = any(${fieldIds})
     )
-    select field_id, owner_id, epsg, compared_through,
-      least(scenes_changed_from, start_date) as start_date
-    from field_imagery left join edits using (field_id)
-    where field_id = any(${fieldIds}) and least(scenes_changed_from, start_date) is not null
+    select * from replays where start_date is not null
   `.execute(trx);
   return rows;
 }
