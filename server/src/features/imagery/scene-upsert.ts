@@ -23,7 +23,8 @@ export interface NewScene {
  * Stores scenes of one source, and marks and returns the fields whose scenes changed.
  *
  * The join drops the readings of a field that was redrawn or deleted while it was read. The
- * conflict clause orders items totally, so the result does not depend on the order of arrival.
+ * conflict clause orders items totally, so the result does not depend on the order of arrival. For the
+ * same reason, a pass that overtakes the first step of a field's history counts as history.
  */
 export function buildSceneUpsert({ item, day, origin }: SceneSource, batch: NewScene[]) {
   const readings = batch.map(({ reading }) => reading);
@@ -39,8 +40,9 @@ export function buildSceneUpsert({ item, day, origin }: SceneSource, batch: NewS
         usable_pixel_count, status, cloud_pct, mean_index, grid
       )
       select
-        field_id, owner_id, ${day}, ${origin}, ${item.id}, ${item.generatedAt},
-        usable_pixel_count, status, cloud_pct, mean_index,
+        field_id, owner_id, ${day},
+        case when history_read_from is null then 'history' else ${origin}::scene_origin end,
+        ${item.id}, ${item.generatedAt}, usable_pixel_count, status, cloud_pct, mean_index,
         substring(${joinedGrids}::bytea from grid_offset + 1 for grid_length)
       from unnest(
         ${batch.map(({ target }) => target.id)}::uuid[],

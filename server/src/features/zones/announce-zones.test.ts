@@ -1,14 +1,16 @@
 import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
 
+import { pauseNextRead } from '../../../../test/support/paused-read';
 import { createRectangle } from '../../../../test/support/test-fields';
 import { enablePushes, listInbox } from '../../../../test/support/test-notifications';
-import { addPass, resetImagery } from '../../../../test/support/test-scenes';
+import { addPass, createWatchedField, resetImagery } from '../../../../test/support/test-scenes';
 import { startTestServer, type TestServer } from '../../../../test/support/test-server';
 import {
   createFieldWithZone,
   createSettledField,
   LOSS_PATCH,
 } from '../../../../test/support/test-zones';
+import { enqueueJob } from '../../jobs/enqueue-job';
 
 const LOSS = { patches: [LOSS_PATCH] };
 
@@ -31,6 +33,21 @@ it("a zone in a new field's history does not notify, even when the sweep finds i
   await server.runJob('sweepImagery');
 
   expect(await listInbox(producer)).toEqual([]);
+});
+
+it("a zone in a new field's history does not notify when the sweep stores its pass first", async () => {
+  addPass(server, '2026-06-01');
+  const { paused, resumeRead } = pauseNextRead(server, addPass(server, '2026-06-11', LOSS));
+  const field = await createWatchedField(server);
+  await paused;
+  await expect.poll(field.listSceneDays, { timeout: 60_000 }).toHaveLength(1);
+
+  await enqueueJob(server.services.db, 'sweepImagery', {});
+  await expect.poll(field.listSceneDays, { timeout: 60_000 }).toHaveLength(2);
+  resumeRead();
+  await server.settle();
+
+  expect(await listInbox(field.producer)).toEqual([]);
 });
 
 describe('on a field that was healthy on 4 June', () => {
@@ -74,6 +91,14 @@ describe('on a field that was healthy on 4 June', () => {
     expect(server.standIns.push.listMessages(token)).toMatchObject([
       { title: '2 new red zones', data: { target: { type: 'satellite', fieldId: field.id } } },
     ]);
+  });
+
+  it('a zone that only the second, better item of a pass shows notifies', async () => {
+    await sweepPass('2026-06-14', { id: 'tile-a' });
+
+    await sweepPass('2026-06-14', { id: 'tile-b', ...LOSS });
+
+    expect(await listInbox(field.producer)).toMatchObject([{ kind: 'zone' }]);
   });
 
   it('a zone that a late scene reveals does not notify', async () => {

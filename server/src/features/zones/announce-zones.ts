@@ -12,16 +12,18 @@ const MAX_FRESH_SCENE_AGE_DAYS = 14;
 
 /**
  * Notifies once for each field and fresh scene that raised open zones. A scene is fresh when it
- * comes from a recent pass and is later than every scene that was compared before.
+ * comes from a recent pass and is later than every scene that was compared before, or replaces the
+ * latest: the tiles of one pass arrive in any order.
  */
 export async function announceNewZones(
   trx: DatabaseTransaction,
   replacements: Replacement[],
   clock: BankClock,
 ): Promise<void> {
-  const newZones = replacements.flatMap(({ stored, recomputed, comparedThrough }) =>
+  const newZones = replacements.flatMap(({ stored, recomputed, startDate, comparedThrough }) =>
     differenceBy(recomputed.zones, stored.zones, ({ id }) => id).filter(
-      ({ firstSeen }) => comparedThrough === null || firstSeen > comparedThrough,
+      ({ firstSeen }) =>
+        comparedThrough === null || firstSeen > comparedThrough || startDate === comparedThrough,
     ),
   );
   const oldestFreshDay = addDays(clock.getToday(), -MAX_FRESH_SCENE_AGE_DAYS);
