@@ -14,13 +14,13 @@ export function enqueueAnnouncements(db: Database): Promise<void> {
 
 /** One batch of notices commits together with its campaign's progress and the next batch's job. */
 export async function announceNextBatch(trx: DatabaseTransaction, clock: BankClock): Promise<void> {
-  // A locked announcement can be skipped, because the worker that holds it queues the next job.
+  // A locked campaign can be skipped, because the worker or edit that holds it queues the next job.
   const row = await selectCurrentCampaigns(trx, clock)
     .innerJoin('pendingAnnouncements', 'campaignId', 'campaigns.id')
     .selectAll()
     .orderBy('publishAt')
     .limit(1)
-    .forUpdate('pendingAnnouncements')
+    .forNoKeyUpdate()
     .skipLocked()
     .executeTakeFirst();
   if (!row) return;

@@ -182,6 +182,19 @@ describe('the notice', () => {
     expect(await listNotices()).toHaveLength(1);
   });
 
+  test('is not sent when publishAt passes during the deletion of its campaign', async () => {
+    const { id } = await createCampaign({ publishAt: TOMORROW });
+
+    await db.transaction().execute(async (trx) => {
+      await sql`select from campaigns where id = ${id} for no key update`.execute(trx);
+      server.clock.set(TOMORROW);
+      await server.runJob('announceCampaigns');
+      await trx.deleteFrom('campaigns').where('id', '=', id).execute();
+    });
+
+    expect(await listNotices()).toEqual([]);
+  });
+
   test('is not repeated by publishing again, even after it was purged', async () => {
     const campaign = await createCampaign();
     await server.settle();
