@@ -15,7 +15,8 @@ export async function addNotifications(
   now: Date,
 ): Promise<void> {
   // The locks skip a profile or token that is being deleted, which would violate a foreign key.
-  // The profile's is in a subquery, as a plain join is planned as a scan of every profile.
+  // Tokens are deleted in another order, so waiting for one could deadlock.
+  // The profile's lock is in a subquery, as a plain join is planned as a scan of every profile.
   const { numAffectedRows: pushCount } = await sql`
     with added as (
       insert into notifications (owner_id, field_id, event_key, content, kind, at)
@@ -31,7 +32,7 @@ export async function addNotifications(
     select token, owner_id, kind, notification_ids
     from summaries join push_toggles using (owner_id, kind) join push_tokens using (owner_id)
     where is_enabled
-    for key share of push_tokens
+    for key share of push_tokens skip locked
   `.execute(trx);
   if (pushCount) await enqueuePushJob(trx);
 }

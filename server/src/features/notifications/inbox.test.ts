@@ -1,12 +1,14 @@
 import { DAY_MS } from '@farm/core/calendar/durations';
 import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
 
+import { waitForBlockedQuery } from '../../../../test/support/database-locks';
 import { APPROVAL, listInbox, sendBankNotice } from '../../../../test/support/test-notifications';
 import {
   startTestServer,
   type TestProducer,
   type TestServer,
 } from '../../../../test/support/test-server';
+import { selectLockedProfile } from '../auth/account-lock';
 
 let server: TestServer;
 let producer: TestProducer;
@@ -104,6 +106,19 @@ describe('an inbox of three', () => {
     expect(await producer.api.markNotificationsRead({ body: getBody() })).toEqual({ unreadCount });
 
     expect((await listInbox(producer)).map((notification) => notification.read)).toEqual(read);
+  });
+
+  it("is marked without a deadlock during its owner's deletion of rows in another order", async () => {
+    const trx = await server.services.db.startTransaction().execute();
+    await selectLockedProfile(trx, producer.profile.id).execute();
+    await trx.deleteFrom('notifications').where('id', '=', ids[0]).execute();
+
+    const reply = producer.api.markNotificationsRead({ body: { all: true } });
+    await waitForBlockedQuery(server);
+    await trx.deleteFrom('notifications').where('id', 'in', ids).execute();
+    await trx.commit().execute();
+
+    expect(await reply).toEqual({ unreadCount: 0 });
   });
 
   it('cannot be marked as read by another person', async () => {

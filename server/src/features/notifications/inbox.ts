@@ -7,6 +7,7 @@ import { z } from 'zod';
 
 import type { Database } from '../../db/database';
 import { createPage, cursorInstantSchema, parseCursor } from '../../http/pagination';
+import { selectLockedProfile } from '../auth/account-lock';
 import { composeInboxText } from './inbox-text';
 import { getTarget, type NotificationContent } from './notification-content';
 
@@ -72,13 +73,17 @@ export async function markRead(
   ownerId: string,
   selection: { ids: string[] } | { all: true },
 ): Promise<void> {
-  let query = db
-    .updateTable('notifications')
-    .set({ isRead: true })
-    .where('ownerId', '=', ownerId)
-    .where('isRead', '=', false);
-  if ('ids' in selection) query = query.where('id', 'in', selection.ids);
-  await query.execute();
+  await db.transaction().execute(async (trx) => {
+    // The deletion of a field or an account locks these rows in another order.
+    await selectLockedProfile(trx, ownerId).execute();
+    let query = trx
+      .updateTable('notifications')
+      .set({ isRead: true })
+      .where('ownerId', '=', ownerId)
+      .where('isRead', '=', false);
+    if ('ids' in selection) query = query.where('id', 'in', selection.ids);
+    await query.execute();
+  });
 }
 
 export async function purgeNotifications(db: Database, now: Date): Promise<void> {

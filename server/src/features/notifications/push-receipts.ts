@@ -24,7 +24,7 @@ export async function saveTickets(
   const tickets = results.flatMap(({ token, outcome }) =>
     outcome.status === 'accepted' ? [{ id: outcome.id, token }] : [],
   );
-  // The join omits a token whose session ended during the request.
+  // The join omits a token whose session ended during the request, or is ending.
   await sql`
     insert into push_tickets (id, token, sent_at)
     select id, token, ${sentAt}
@@ -33,7 +33,7 @@ export async function saveTickets(
       ${tickets.map(({ token }) => token)}::text[]
     ) as ticket (id, token)
     join push_tokens using (token)
-    for key share of push_tokens`.execute(db);
+    for key share of push_tokens skip locked`.execute(db);
 }
 
 /** A ticket whose receipt is not ready stays for the next run. */

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { DAY_MS, MINUTE_MS } from '@farm/core/calendar/durations';
-import { range } from 'es-toolkit';
+import { range, withTimeout } from 'es-toolkit';
 import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
 
 import {
@@ -17,6 +17,8 @@ import {
   type TestServer,
 } from '../../../../test/support/test-server';
 import { createSession } from '../auth/sessions';
+
+const LOCK_TIMEOUT_MS = 20_000;
 
 let server: TestServer;
 let standIn: TestServer['standIns']['push'];
@@ -99,6 +101,17 @@ describe('a push', () => {
 
     expect(tokens.map((pushToken) => countPushes(pushToken))).toEqual(Array(101).fill(1));
     expect(countRequests('send')).toBe(2);
+  });
+
+  it("does not wait for another phone's sign-out, with which it could deadlock", async () => {
+    const endingToken = await registerAnotherPhone();
+
+    await server.services.db.transaction().execute(async (trx) => {
+      await trx.deleteFrom('pushTokens').where('token', '=', endingToken).execute();
+      await withTimeout(notifyProducer, LOCK_TIMEOUT_MS);
+    });
+
+    expect([countPushes(), countPushes(endingToken)]).toEqual([1, 0]);
   });
 
   it('is sent again only to the phone whose ticket was refused for its rate', async () => {
