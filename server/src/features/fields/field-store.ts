@@ -19,7 +19,6 @@ export function selectFields(db: Database) {
     'fields.areaHa',
     'fields.centerLatitude',
     'fields.centerLongitude',
-    'fields.boundaryVersion',
     'fields.revision',
     'fields.createdAt',
     'fields.updatedAt',

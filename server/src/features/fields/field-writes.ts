@@ -90,7 +90,7 @@ export async function updateField(
     irrigated,
     ...(isRedrawn && {
       ...buildBoundaryColumns(polygon),
-      boundaryVersion: field.boundaryVersion + 1,
+      boundaryVersion: sql<number>`default`,
     }),
   });
   if (isRedrawn) {

@@ -41,6 +41,11 @@ function readStoredField(id: string) {
   return readOwnedField(server.services.db, producer.profile.id, id);
 }
 
+async function readBoundaryVersion(id: string) {
+  const query = server.services.db.selectFrom('fields').select('boundaryVersion');
+  return (await query.where('id', '=', id).executeTakeFirstOrThrow()).boundaryVersion;
+}
+
 /** Sends the requests concurrently, and returns the problem codes of those that fail. */
 async function createFields(fieldCount: number, overrides = {}) {
   const requests = Array.from({ length: fieldCount }, () => createTestField(producer, overrides));
@@ -167,11 +172,13 @@ describe('holding limits', () => {
     await createFields(20, { polygon: polygonOf990Ha });
     const polygon = createRectangle({ widthM: 1990, heightM: 1000 });
     const { id } = await createTestField(producer, { polygon });
+    const boundaryVersion = await readBoundaryVersion(id);
 
     const redraw = updateField(id, { polygon: createRectangle({ widthM: 2010, heightM: 1000 }) });
 
     await expect(redraw).rejects.toMatchObject({ problem: { code: 'totalAreaTooLarge' } });
-    expect(await readStoredField(id)).toMatchObject({ polygon, boundaryVersion: 1 });
+    expect(await readStoredField(id)).toMatchObject({ polygon });
+    expect(await readBoundaryVersion(id)).toBe(boundaryVersion);
   });
 });
 
@@ -190,17 +197,17 @@ describe('updating a field', () => {
 
   test('a redraw changes the area and the boundary version', async () => {
     const { id } = await createTestField(producer);
+    const boundaryVersion = await readBoundaryVersion(id);
     await updateField(id, { polygon: createRectangle({ widthM: 300 }) });
-    expect(await readStoredField(id)).toMatchObject({
-      areaHa: expect.closeTo(3, 3),
-      boundaryVersion: 2,
-    });
+    expect(await readStoredField(id)).toMatchObject({ areaHa: expect.closeTo(3, 3) });
+    expect(await readBoundaryVersion(id)).toBeGreaterThan(boundaryVersion);
   });
 
   test('saving the same polygon is not a redraw', async () => {
     const { id } = await createTestField(producer);
+    const boundaryVersion = await readBoundaryVersion(id);
     await updateField(id, buildFieldInput({ name: 'Upper field' }));
-    expect(await readStoredField(id)).toMatchObject({ boundaryVersion: 1 });
+    expect(await readBoundaryVersion(id)).toBe(boundaryVersion);
   });
 
   test('a sowing date 90 days later corrects the current season', async () => {

@@ -1,8 +1,8 @@
-import { EventEmitter, once } from 'node:events';
-
-import { afterAll, beforeAll, beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
+import { sql } from 'kysely';
+import { afterAll, beforeAll, beforeEach, describe, expect, it, vi } from 'vitest';
 
 import { waitForBlockedQuery } from '../../../../test/support/database-locks';
+import { pauseNextRead } from '../../../../test/support/paused-read';
 import { createRectangle } from '../../../../test/support/test-fields';
 import {
   addPass,
@@ -25,23 +25,6 @@ beforeAll(async () => {
 });
 beforeEach(() => resetImagery(server, NOW));
 afterAll(() => server.stop());
-
-/** Pauses the next item's reading after its pixels are fetched and before they are stored. */
-function pauseNextRead() {
-  const { imagery } = server.services;
-  const { readItem } = imagery;
-  const events = new EventEmitter();
-  const spy = vi.spyOn(imagery, 'readItem').mockImplementationOnce(async function* (item, targets) {
-    for await (const batch of readItem(item, targets)) {
-      const resumed = once(events, 'resume');
-      events.emit('pause');
-      await resumed;
-      yield batch;
-    }
-  });
-  onTestFinished(() => spy.mockRestore());
-  return { paused: once(events, 'pause'), resumeRead: () => events.emit('resume') };
-}
 
 describe('the depth of a history', () => {
   const DAYS = [
@@ -162,9 +145,7 @@ describe('the cost of a history', () => {
 describe('a history in progress', () => {
   it('commits each scene without waiting for a slower one', async () => {
     addPass(server, '2026-06-06');
-    addPass(server, '2026-06-11');
-    const { resumeRead } = pauseNextRead();
-    onTestFinished(() => void resumeRead());
+    pauseNextRead(server, addPass(server, '2026-06-11'));
 
     const field = await createWatchedField(server);
 
@@ -173,9 +154,8 @@ describe('a history in progress', () => {
 
   it('stores nothing of the old boundary after a redraw', async () => {
     const newPolygon = createRectangle({ longitude: 32.9 });
-    addPass(server, '2026-06-11');
     addPass(server, '2026-06-06', { polygon: newPolygon });
-    const { paused, resumeRead } = pauseNextRead();
+    const { paused, resumeRead } = pauseNextRead(server, addPass(server, '2026-06-11'));
     const field = await createWatchedField(server);
     await paused;
 
@@ -186,9 +166,23 @@ describe('a history in progress', () => {
     expect(await field.listSceneDays()).toEqual(['2026-06-06']);
   });
 
+  it('stores nothing of a deleted field in a new field with the same id', async () => {
+    const newPolygon = createRectangle({ longitude: 32.9 });
+    addPass(server, '2026-06-06', { polygon: newPolygon });
+    const { paused, resumeRead } = pauseNextRead(server, addPass(server, '2026-06-11'));
+    const { id, deleteField } = await createWatchedField(server);
+    await paused;
+
+    await deleteField();
+    const newField = await createWatchedField(server, { id, polygon: newPolygon });
+    resumeRead();
+    await server.settle();
+
+    expect(await newField.listSceneDays()).toEqual(['2026-06-06']);
+  });
+
   it('ends without a scene or an error after a deletion', async () => {
-    addPass(server, '2026-06-11');
-    const { paused, resumeRead } = pauseNextRead();
+    const { paused, resumeRead } = pauseNextRead(server, addPass(server, '2026-06-11'));
     const field = await createWatchedField(server);
     await paused;
     const firstLogIndex = server.logLines.length;
@@ -242,7 +236,7 @@ describe('the claim of an older step', () => {
 
   it('leaves out a field that was redrawn meanwhile', async () => {
     const step = await claimDuring((trx) =>
-      trx.updateTable('fields').set({ boundaryVersion: 2 }).execute(),
+      sql`update fields set boundary_version = boundary_version + 1`.execute(trx),
     );
 
     expect(step).toMatchObject({ fields: [] });
