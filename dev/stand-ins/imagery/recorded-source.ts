@@ -1,11 +1,10 @@
 import { existsSync, readFileSync } from 'node:fs';
-import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import { memoize } from 'es-toolkit';
 import { fromFile } from 'geotiff';
-import { z } from 'zod';
 
+import { readSiteManifest } from '../site-manifest';
 import {
   type AssetFile,
   type AssetName,
@@ -15,13 +14,6 @@ import {
   type SourceScene,
 } from './imagery-source';
 import type { Point, TileGrid } from './tile-grid';
-
-const siteSchema = z.object({
-  epsg: z.int(),
-  scale: z.number(),
-  offset: z.number(),
-  scenes: z.array(z.object({ datetime: z.coerce.date(), folder: z.string() })),
-});
 
 const ASSET_NAMES = Object.keys(ASSETS) as AssetName[];
 
@@ -49,8 +41,7 @@ function loadFile(path: string): AssetFile {
  * in memory from its first request, so serving it takes little CPU time from the reader.
  */
 export async function loadRecordedSource(siteDirectory: string): Promise<ImagerySource> {
-  const siteJson = await readFile(join(siteDirectory, 'site.json'), 'utf8');
-  const site = siteSchema.parse(JSON.parse(siteJson));
+  const site = await readSiteManifest(siteDirectory);
 
   const openFile = memoize(loadFile);
   const scenes: SourceScene[] = [];
