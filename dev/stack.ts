@@ -8,7 +8,6 @@ import { startWorker } from '@farm/server/worker';
 
 import { createAdjustableClock } from './adjustable-clock';
 import type { Environment } from './environment';
-import { THREAD_URL } from './thread-url';
 import type { CaughtMessage, MessageListener } from './stand-ins/caught-message';
 import {
   getStandInEnvironment,
@@ -16,6 +15,7 @@ import {
   startStandIns,
   stopStandIns,
 } from './stand-ins/stand-ins';
+import { THREAD_URL } from './thread-url';
 
 /** Keys that protect nothing but development data. */
 export const DEVELOPMENT_KEYS: Environment = {

@@ -1,2 +1,2 @@
-/** A mistake in the setup. Its message says how to mend it, and is printed without a stack. */
+/** A configuration error. Its message gives the fix, and is printed without a stack trace. */
 export class StartupError extends Error {}

@@ -1,6 +1,7 @@
 import { MINUTE_MS } from '@farm/core/calendar/durations';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 
+import { sendControlRequest } from '../../test/support/control-request';
 import { startTestServer, type TestServer } from '../../test/support/test-server';
 import { createFieldWithZone } from '../../test/support/test-zones';
 
@@ -11,20 +12,15 @@ beforeAll(async () => {
 });
 afterAll(() => server.stop());
 
-function sendControlRequest(method: string, path: string, body?: unknown) {
-  const headers = { 'content-type': 'application/json' };
-  return fetch(server.controlUrl + path, { method, headers, body: JSON.stringify(body) });
-}
-
 test('accepts a JSON content type without a body', async () => {
-  expect((await sendControlRequest('POST', '/settle')).status).toBe(200);
+  expect((await sendControlRequest(server, 'POST', '/settle')).status).toBe(200);
 });
 
 test('an imagery run closes an expired zone without a new pass', async () => {
   const field = await createFieldWithZone(server, { sowingDate: '2026-06-14' });
 
-  await sendControlRequest('PUT', '/clock', { now: '2026-07-12T09:00:00Z' });
-  await sendControlRequest('POST', '/run/imagery');
+  await sendControlRequest(server, 'PUT', '/clock', { now: '2026-07-12T09:00:00Z' });
+  await sendControlRequest(server, 'POST', '/run/imagery');
 
   expect(await field.listZones()).toMatchObject([{ closedReason: 'expired' }]);
 });
@@ -35,7 +31,7 @@ test('moving the clock forwards by an hour ends the hourly limit on codes', asyn
   await Promise.all(Array.from({ length: 5 }, requestCode));
 
   const now = new Date(server.clock.now().getTime() + 61 * MINUTE_MS);
-  await sendControlRequest('PUT', '/clock', { now });
+  await sendControlRequest(server, 'PUT', '/clock', { now });
 
   expect((await requestCode()).status).toBe(202);
 });
@@ -45,7 +41,7 @@ test('setting the weather ends the hourly limit on provider calls', async () => 
   await api.getWeatherForecast({ query: { lat: 39, lon: 33 } });
   await server.services.db.updateTable('rateLimits').set({ points: 10_000 }).execute();
 
-  await sendControlRequest('PUT', '/weather', { daily: { time: [] } });
+  await sendControlRequest(server, 'PUT', '/weather', { daily: { time: [] } });
 
   const response = await server.sendRequest('GET', '/weather/forecast?lat=39&lon=33', { token });
   expect(response.status).toBe(200);

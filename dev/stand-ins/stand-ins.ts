@@ -2,6 +2,7 @@ import type { Clock } from '@farm/core/calendar/clock';
 
 import type { Environment } from '../environment';
 import type { MessageListener } from './caught-message';
+import type { ImagerySource } from './imagery/imagery-source';
 import { startImageryStandIn } from './imagery/imagery-stand-in';
 import { startMailStandIn } from './mail/mail-stand-in';
 import { startPushStandIn } from './push/push-stand-in';
@@ -10,7 +11,7 @@ import { startSoilStandIn } from './soil/soil-stand-in';
 import { startWeatherStandIn } from './weather/weather-stand-in';
 
 export interface StandInData {
-  imagerySource: Parameters<typeof startImageryStandIn>[0]['source'];
+  imagerySource: ImagerySource;
   /** A recorded site, whose weather replaces the simulated one. */
   siteDirectory?: string;
 }

@@ -9,7 +9,7 @@ export function modelScenes(indexByDate: Record<string, number>) {
   const dates = Object.keys(indexByDate).map((date) => new Date(date));
   const getIndex = scaleUtc(dates, Object.values(indexByDate)).clamp(true);
   return listDays('2018-08-01', '2020-01-31')
-    .filter((_date, position) => position % REVISIT_DAYS === 0)
+    .filter((_date, dayIndex) => dayIndex % REVISIT_DAYS === 0)
     .map((capturedAt) => ({
       capturedAt,
       status: 'ready' as const,

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { ApplicationInput } from '@farm/core/loans/application-input';
 import type { ApplicationStatus } from '@farm/core/loans/status-rules';
 
+import { sendControlRequest } from './control-request';
 import { createTestField } from './test-fields';
 import type { TestProducer, TestServer } from './test-server';
 
@@ -47,14 +48,10 @@ export async function listTestApplications(producer: TestProducer) {
 
 /** Through the stand-ins' controls, which need no staff member. */
 export function setApplicationStatus(
-  { controlUrl }: TestServer,
+  server: TestServer,
   id: string,
   status: ApplicationStatus,
   reason?: string,
 ) {
-  return fetch(`${controlUrl}/applications/${id}/status`, {
-    method: 'PUT',
-    headers: { 'content-type': 'application/json' },
-    body: JSON.stringify({ status, reason }),
-  });
+  return sendControlRequest(server, 'PUT', `/applications/${id}/status`, { status, reason });
 }

@@ -5,6 +5,7 @@ import type { DailySeries } from '@farm/core/weather/daily-weather';
 import { notifyOwners } from '@farm/server/features/notifications/add-notifications';
 import type { BankContent } from '@farm/server/features/notifications/notification-content';
 
+import { sendControlRequest } from './control-request';
 import type { TestProducer, TestServer } from './test-server';
 
 export const APPROVAL = {
@@ -52,15 +53,10 @@ export async function enablePushes(producer: TestProducer, kind: NotificationKin
 }
 
 /** Also drops the stored weather. */
-export function putWeather({ controlUrl }: TestServer, daily: DailySeries) {
-  const headers = { 'content-type': 'application/json' };
-  return fetch(`${controlUrl}/weather`, {
-    method: 'PUT',
-    headers,
-    body: JSON.stringify({ daily }),
-  });
+export function putWeather(server: TestServer, daily: DailySeries) {
+  return sendControlRequest(server, 'PUT', '/weather', { daily });
 }
 
-export function runAlerts({ controlUrl }: TestServer) {
-  return fetch(`${controlUrl}/run/alerts`, { method: 'POST' });
+export function runAlerts(server: TestServer) {
+  return sendControlRequest(server, 'POST', '/run/alerts');
 }

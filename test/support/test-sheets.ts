@@ -1,6 +1,6 @@
+import type { StaffApi } from '@farm/core/api/staff-route-table';
 import type { ImportRequest } from '@farm/core/prices/import-schemas';
 import type { PriceMapping } from '@farm/core/prices/mapping-schemas';
-import type { StaffApi } from '@farm/core/api/staff-route-table';
 
 export const SHEET_HEADER = ['Date', 'Product', 'Unit', 'Price'];
 
