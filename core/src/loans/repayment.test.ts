@@ -93,5 +93,6 @@ test('the payments of any loan sum to its amount, interest and taxes in whole ku
       expect(paidKurus).toBe(sumKurus([loan.amount, interest, bsmv, kkdf]));
       expect(interest).toBeGreaterThanOrEqual(0);
     }),
+    { seed: 1 },
   );
 });
