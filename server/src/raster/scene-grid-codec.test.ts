@@ -2,7 +2,13 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
 import { createPixel, createTestGrid } from '../../../test/support/test-grids';
-import { decodeNdviGrid, decodeSceneGrid, encodeSceneGrid } from './scene-grid-codec';
+import {
+  decodeFootprint,
+  decodeNdviGrid,
+  decodeSceneGrid,
+  encodeFootprint,
+  encodeSceneGrid,
+} from './scene-grid-codec';
 
 const GRID = createTestGrid([
   [
@@ -30,6 +36,14 @@ test('a grid stored in format version 1 decodes whole', () => {
 test('the partial decoding gives the footprint, red, near-infrared and mask', () => {
   const { footprint, red, nir, usable } = GRID;
   expect(decodeNdviGrid(STORED_GRID)).toEqual({ footprint, red, nir, usable });
+});
+
+test('a footprint is stored as the header and the two spans that start its grid', () => {
+  expect(Buffer.from(encodeFootprint(GRID.footprint))).toEqual(STORED_GRID.subarray(0, 37));
+});
+
+test('a stored footprint decodes whole', () => {
+  expect(decodeFootprint(STORED_GRID.subarray(0, 37))).toEqual(GRID.footprint);
 });
 
 test('a decoded grid equals the encoded one', () => {

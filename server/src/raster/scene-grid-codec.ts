@@ -63,6 +63,17 @@ export function decodeNdviGrid(stored: Uint8Array): NdviGrid {
   return { footprint, red, nir, usable };
 }
 
+/** The layout's first three parts, without any pixel values. */
+export function encodeFootprint(footprint: Footprint): Uint8Array {
+  const bytes = new Uint8Array(getSpanOffset(footprint.spanCount));
+  encodeHeaderAndSpans(toDataView(bytes), footprint);
+  return bytes;
+}
+
+export function decodeFootprint(stored: Uint8Array): Footprint {
+  return decodeHeaderAndSpans(toDataView(stored));
+}
+
 /** Returns the offset after the spans. */
 function encodeHeaderAndSpans(view: DataView, footprint: Footprint): number {
   const { epsg, column, row, width, height } = footprint.window;

@@ -1,7 +1,8 @@
 import type { Polygon } from '@farm/core/geometry/polygon';
+import { chunk, uniqBy } from 'es-toolkit';
 import { type InferResult, sql } from 'kysely';
 
-import type { Database } from '../../db/database';
+import type { Database, DatabaseTransaction } from '../../db/database';
 import { computeFootprint, type Footprint } from '../../raster/footprint';
 import {
   getWindowCorners,
@@ -9,48 +10,85 @@ import {
   PIXEL_SIZE_M,
   type PixelWindow,
 } from '../../raster/pixel-window';
-import { bumpFieldRevisions } from '../fields/field-revisions';
+import { decodeFootprint, encodeFootprint } from '../../raster/scene-grid-codec';
+import { bumpLockedFieldRevisions, lockFields } from '../fields/field-revisions';
 
 const CENTRAL_MERIDIAN_COLUMN = 500_000 / PIXEL_SIZE_M;
+/** Bounds how long an owner's edit can wait for a field's row lock. */
+const MAX_FIELDS_PER_TRANSACTION = 1000;
 
 export type ImageryField = InferResult<ReturnType<typeof selectImageryFields>>[number];
-export type RasterizedField<Field extends ImageryField = ImageryField> = Omit<Field, 'polygon'> & {
+export type RasterizedField<Field extends ImageryField = ImageryField> = Omit<
+  Field,
+  'footprint'
+> & {
   footprint: Footprint;
 };
 
-/** Fields with their boundary and UTM grid. The caller adds the filter. */
+/** Fields with their encoded footprint, which is null until `rasterizeFields` stores it. */
 export function selectImageryFields(db: Database) {
   return db
     .selectFrom('fields')
     .innerJoin('fieldImagery', 'fieldImagery.fieldId', 'fields.id')
-    .select([
-      'fields.id',
-      'fields.boundaryVersion',
-      sql<Polygon>`fields.polygon`.as('polygon'),
-      'fieldImagery.epsg',
-    ]);
+    .select(['fields.id', 'fields.boundaryVersion', 'fieldImagery.footprint']);
 }
 
 /**
- * Replaces each field's polygon by its footprint on its one UTM grid. A field with no grid yet gets
- * the best one among `tiles` permanently, and is left out when no tile touches it.
+ * Decodes each field's footprint. A field without one gets it permanently, on the best UTM grid
+ * among `tiles`, and is left out when no tile touches it.
  */
 export async function rasterizeFields<Field extends ImageryField>(
   db: Database,
   fields: Field[],
   tiles: PixelWindow[],
 ): Promise<RasterizedField<Field>[]> {
-  const distinctTiles = [...new Map(tiles.map((tile) => [JSON.stringify(tile), tile])).values()];
-  const choices = fields.flatMap((field) => {
-    const footprint = field.epsg === null && chooseFootprint(field.polygon, distinctTiles);
-    return footprint ? [{ ...field, footprint }] : [];
-  });
-  const savedEpsgs = await saveGrids(db, choices);
+  const distinctTiles = uniqBy(tiles, (tile) => JSON.stringify(tile));
+  const newFieldIds = fields.filter(({ footprint }) => footprint === null).map(({ id }) => id);
+  const newFootprints = new Map<string, Buffer | null>();
+  for (const fieldIds of chunk(newFieldIds, MAX_FIELDS_PER_TRANSACTION)) {
+    await db.transaction().execute((trx) => storeFootprints(trx, fieldIds, distinctTiles));
+    // Read back, because another job may have stored a footprint on another grid first.
+    const rows = await selectImageryFields(db)
+      .where('fields.id', '=', sql<string>`any(${fieldIds})`)
+      .execute();
+    for (const { id, footprint } of rows) newFootprints.set(id, footprint);
+  }
 
-  return fields.flatMap(({ polygon, ...field }) => {
-    const epsg = field.epsg ?? savedEpsgs.get(field.id);
-    return epsg ? [{ ...field, footprint: computeFootprint(polygon, epsg) }] : [];
+  return fields.flatMap((field) => {
+    const stored = field.footprint ?? newFootprints.get(field.id);
+    return stored ? [{ ...field, footprint: decodeFootprint(stored) }] : [];
   });
+}
+
+async function storeFootprints(trx: DatabaseTransaction, fieldIds: string[], tiles: PixelWindow[]) {
+  await lockFields(trx, fieldIds);
+  const fields = await selectImageryFields(trx)
+    .select([sql<Polygon>`polygon`.as('polygon'), 'epsg'])
+    .where('fields.id', '=', sql<string>`any(${fieldIds})`)
+    .where('footprint', 'is', null)
+    .execute();
+  const choices = fields.flatMap(({ id, polygon, epsg }) => {
+    const footprint =
+      epsg === null ? chooseFootprint(polygon, tiles) : computeFootprint(polygon, epsg);
+    return footprint ? [{ id, footprint }] : [];
+  });
+
+  const chosenIds = choices.map(({ id }) => id);
+  const footprints = choices.map(({ footprint }) => footprint);
+  await sql`
+    update field_imagery
+    set epsg = choice.epsg, pixel_count = choice.pixel_count, raster_corners = choice.corners,
+      footprint = choice.footprint
+    from unnest(
+      ${chosenIds}::uuid[],
+      ${footprints.map(({ window }) => window.epsg)}::integer[],
+      ${footprints.map(({ pixelCount }) => pixelCount)}::integer[],
+      ${footprints.map(({ window }) => JSON.stringify(getWindowCorners(window)))}::jsonb[],
+      ${footprints.map(encodeFootprint)}::bytea[]
+    ) as choice (field_id, epsg, pixel_count, corners, footprint)
+    where field_imagery.field_id = choice.field_id
+  `.execute(trx);
+  await bumpLockedFieldRevisions(trx, chosenIds);
 }
 
 /** Prefers the tile that holds most of the field, and then the zone that the field lies in. */
@@ -67,34 +105,4 @@ function chooseFootprint(polygon: Polygon, tiles: PixelWindow[]): Footprint | un
   });
   candidates.sort((a, b) => b.coverage - a.coverage || a.meridianDistancePx - b.meridianDistancePx);
   return candidates[0]?.footprint;
-}
-
-/** Returns each field's EPSG code, which is another job's choice when that job saved first. */
-async function saveGrids(db: Database, choices: (ImageryField & { footprint: Footprint })[]) {
-  if (choices.length === 0) return new Map<string, number | null>();
-  const fieldIds = choices.map((choice) => choice.id);
-
-  return db.transaction().execute(async (trx) => {
-    await bumpFieldRevisions(trx, fieldIds);
-    await sql`
-      update field_imagery
-      set epsg = choice.epsg, pixel_count = choice.pixel_count, raster_corners = choice.corners
-      from unnest(
-        ${fieldIds}::uuid[],
-        ${choices.map((choice) => choice.boundaryVersion)}::integer[],
-        ${choices.map(({ footprint }) => footprint.window.epsg)}::integer[],
-        ${choices.map(({ footprint }) => footprint.pixelCount)}::integer[],
-        ${choices.map(({ footprint }) => JSON.stringify(getWindowCorners(footprint.window)))}::jsonb[]
-      ) as choice (field_id, boundary_version, epsg, pixel_count, corners)
-      where field_imagery.field_id = choice.field_id
-        and field_imagery.boundary_version = choice.boundary_version
-        and field_imagery.epsg is null
-    `.execute(trx);
-    const rows = await trx
-      .selectFrom('fieldImagery')
-      .select(['fieldId', 'epsg'])
-      .where('fieldId', '=', sql<string>`any(${fieldIds})`)
-      .execute();
-    return new Map(rows.map(({ fieldId, epsg }) => [fieldId, epsg]));
-  });
 }

@@ -1,4 +1,5 @@
 import { addDays, type CalendarDate } from '@farm/core/calendar/calendar-date';
+import type { Polygon } from '@farm/core/geometry/polygon';
 import { sortBy } from 'es-toolkit';
 import { type RawBuilder, sql } from 'kysely';
 
@@ -27,6 +28,7 @@ const PHASE_CONDITIONS: Record<HistoryPhase, RawBuilder<boolean>> = {
 };
 
 interface HistoryField extends ImageryField {
+  polygon: Polygon;
   historyStart: CalendarDate;
   historyReadFrom: CalendarDate | null;
   historyFailureCount: number;
@@ -143,6 +145,7 @@ async function claimFields(
 ) {
   await lockFields(trx, fieldIds);
   const fields = await selectImageryFields(trx)
+    .select(sql<Polygon>`polygon`.as('polygon'))
     .select([buildHistoryStart(today).as('historyStart'), 'historyReadFrom', 'historyFailureCount'])
     .where('fields.id', '=', sql<string>`any(${fieldIds})`)
     // A redraw that committed during the wait for the lock has moved its field back to `recent`.

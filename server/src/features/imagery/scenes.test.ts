@@ -164,6 +164,21 @@ describe('seams and overlaps', () => {
     expect(await readHistory(seamPolygon)).toMatchObject([expected, expected]);
   });
 
+  it('keeps the grid of a field from before footprints were stored', async () => {
+    const seamPolygon = createRectangle({ longitude: 36.02 });
+    addPass(server, '2026-01-06', { polygon: seamPolygon, index: 0.3, grid: { epsg: 32636 } });
+    const field = await createWatchedField(server, { polygon: seamPolygon });
+    await server.settle();
+    await server.services.db.updateTable('fieldImagery').set({ footprint: null }).execute();
+    addPass(server, '2026-06-11', { polygon: seamPolygon, index: 0.3, grid: { epsg: 32636 } });
+    addPass(server, '2026-06-11', { polygon: seamPolygon, index: 0.7, grid: { epsg: 32637 } });
+
+    await server.runJob('sweepImagery');
+
+    const expected = { meanIndex: expect.closeTo(0.3, 3) };
+    expect(await field.listScenes()).toMatchObject([expected, expected]);
+  });
+
   it("uses the neighbouring UTM zone's tile when no other covers the field", async () => {
     const seamPolygon = createRectangle({ longitude: 36.02 });
     addPass(server, '2026-06-11', { polygon: seamPolygon, grid: { epsg: 32636 } });
