@@ -9,6 +9,8 @@ import { MAX_LOCATIONS_PER_REQUEST, type WeatherPosition } from './weather-provi
 
 const CELLS_PER_DEGREE = 10;
 const ELEVATION_BAND_M = 100;
+/** Latitude 90 would otherwise start a square beyond the pole. */
+const NORTHERNMOST_SQUARE_LATITUDE = 89.995;
 
 export interface WeatherLocation extends WeatherPosition {
   id: number;
@@ -63,7 +65,7 @@ async function findSquares(db: Database, positions: Coordinates[]): Promise<Squa
           and longitude_index = to_weather_square_index(given.longitude)
       ) as location
     from unnest(
-      ${positions.map(({ latitude }) => latitude)}::float8[],
+      ${positions.map(({ latitude }) => Math.min(latitude, NORTHERNMOST_SQUARE_LATITUDE))}::float8[],
       ${positions.map(({ longitude }) => longitude)}::float8[]
     ) with ordinality as given (latitude, longitude, ordinal)
     order by ordinal`.execute(db);
