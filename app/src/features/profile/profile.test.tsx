@@ -1,5 +1,5 @@
 import { onlineManager } from '@tanstack/react-query';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEventAsync, screen } from '@testing-library/react-native';
 
 import { profile, respondEmpty, respondWithProblem } from '../../../test/api-responses';
 import { createMemoryDatabase } from '../../../test/memory-database';
@@ -32,7 +32,7 @@ async function renderWithUnsentWork(responses = {}) {
 }
 
 async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }));
+  await fireEventAsync.press(await screen.findByRole('button', { name }));
 }
 
 async function confirmDeletion(respondToDeletion: () => Response) {
@@ -77,10 +77,10 @@ test('closing the reauthentication dialog keeps what was typed in the form', asy
     responses: { '/auth/recent': () => respondWithProblem(403, 'recentSignInRequired') },
   });
   await act(async () => navigation.navigate('ChangePassword'));
-  fireEvent.changeText(await screen.findByLabelText('New password'), 'first password');
+  await fireEventAsync.changeText(await screen.findByLabelText('New password'), 'first password');
   await pressButton('Save');
 
-  fireEvent(await screen.findByText('Confirm it is you'), 'requestClose');
+  await fireEventAsync(await screen.findByText('Confirm it is you'), 'requestClose');
 
   await screen.findByText('For your security, sign in again first.');
   expect(screen.getByLabelText('New password')).toHaveDisplayValue('first password');
