@@ -2,7 +2,6 @@ import { z } from 'zod';
 
 import type { Language } from '../text/language';
 import { sheetFaultMessages } from './sheet-fault-messages';
-import { MAX_SHEET_ROW_COUNT } from './sheet-limits';
 
 const ROW_LABEL = { en: 'Row', tr: 'Satır' };
 
@@ -18,8 +17,6 @@ export const sheetFaultSchema = z.object({
 });
 
 export type SheetFault = z.infer<typeof sheetFaultSchema>;
-
-export const ROW_LIMIT_FAULT: SheetFault = { cause: 'tooManyRows', limit: MAX_SHEET_ROW_COUNT };
 
 export function describeSheetFault(fault: SheetFault, language: Language): string {
   const values = { ...fault, limit: fault.limit?.toLocaleString(language) };

@@ -6,7 +6,6 @@ export const staffProblems = {
   lastAdmin: 409,
   editConflict: 409,
   duplicatePrice: 409,
-  sheetTooLong: 413,
   campaignWasPublished: 409,
 } as const;
 

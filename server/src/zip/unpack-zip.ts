@@ -1,5 +1,12 @@
+import { buffer } from 'node:stream/consumers';
+import { inflateRawSync } from 'node:zlib';
+
 import { sumBy } from 'es-toolkit';
-import { type Entry, fromBufferPromise } from 'yauzl';
+import { type Entry, fromBufferPromise, type ZipFile } from 'yauzl';
+
+const STORED_METHOD = 0;
+/** zlib allocates another chunk as soon as one is full. */
+const SPARE_CHUNK_BYTES = 256;
 
 /** The content of each file by its path, or null when the total exceeds `maxBytes`. */
 export async function unpackZip(
@@ -15,14 +22,29 @@ export async function unpackZip(
   const files = new Map<string, Buffer>();
   let byteCount = 0;
   for (const entry of entries) {
-    const stream: AsyncIterable<Buffer> = await zip.openReadStreamPromise(entry);
-    const chunks: Buffer[] = [];
-    for await (const chunk of stream) {
-      byteCount += chunk.length;
-      if (byteCount > maxBytes) return null;
-      chunks.push(chunk);
-    }
-    files.set(entry.fileName, Buffer.concat(chunks));
+    const content = await readEntry(zip, entry, maxBytes);
+    if (!content) return null;
+    byteCount += content.length;
+    if (byteCount > maxBytes) return null;
+    files.set(entry.fileName, content);
   }
   return files;
+}
+
+/** Null when `entry` inflates to more than `maxBytes`. It blocks, so callers run in a thread. */
+async function readEntry(zip: ZipFile, entry: Entry, maxBytes: number): Promise<Buffer | null> {
+  if (!entry.canDecodeFileData()) {
+    throw new Error(`Zip entry "${entry.fileName}" is encrypted or has an unsupported compression`);
+  }
+  const data = await buffer(await zip.openReadStreamPromise(entry, { decodeFileData: false }));
+  if (entry.compressionMethod === STORED_METHOD) return data;
+
+  // One chunk holds the whole file. Joining the chunks of a stream would take twice its memory.
+  const chunkSize = entry.uncompressedSize + SPARE_CHUNK_BYTES;
+  try {
+    return inflateRawSync(data, { chunkSize, maxOutputLength: maxBytes });
+  } catch (error) {
+    if (error instanceof RangeError) return null;
+    throw error;
+  }
 }

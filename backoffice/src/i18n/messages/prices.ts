@@ -1,5 +1,4 @@
 import { MAX_PRICE_PER_KG } from '@farm/core/prices/schemas';
-import { describeSheetFault, ROW_LIMIT_FAULT } from '@farm/core/prices/sheet-fault';
 
 export const priceResourceMessages = {
   name: { en: 'Prices', tr: 'Fiyatlar' },
@@ -25,10 +24,6 @@ export const priceErrorMessages = {
   duplicatePrice: {
     en: 'This crop already has a price for that market, grade and day. Correct that one instead.',
     tr: 'Bu ürünün o borsa, sınıf ve gün için fiyatı zaten var. O kaydı düzeltin.',
-  },
-  sheetTooLong: {
-    en: describeSheetFault(ROW_LIMIT_FAULT, 'en'),
-    tr: describeSheetFault(ROW_LIMIT_FAULT, 'tr'),
   },
   futureDate: { en: 'Choose today or an earlier day.', tr: 'Bugünü veya önceki bir günü seçin.' },
   priceOutOfRange: {

@@ -1,20 +1,12 @@
-import { MAX_SHEET_ROW_COUNT } from '@farm/core/prices/sheet-limits';
 import { sql } from 'kysely';
 
 import type { Database } from '../../../db/database';
-import { createNotFoundError, ProblemError } from '../../../http/problem-error';
-import { isCsvOverRowLimit } from '../sheet/read-table';
+import { createNotFoundError } from '../../../http/problem-error';
 
 const now = sql<Date>`now()`;
 
 /** Also deletes the expired uploads, so the table holds no more than one day's files. */
 export async function saveSheet(db: Database, staffId: string, bytes: Uint8Array) {
-  if (isCsvOverRowLimit(bytes)) {
-    throw new ProblemError(
-      'sheetTooLong',
-      `The sheet exceeds the limit of ${MAX_SHEET_ROW_COUNT} rows`,
-    );
-  }
   await db.deleteFrom('priceSheets').where('expiresAt', '<=', now).execute();
   return db
     .insertInto('priceSheets')

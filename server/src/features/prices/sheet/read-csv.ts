@@ -2,25 +2,19 @@ import { isAscii, isUtf8 } from 'node:buffer';
 
 import type { MappedColumn } from '@farm/core/prices/mapped-columns';
 import type { SheetLayout } from '@farm/core/prices/mapping-schemas';
-import { MAX_SHEET_ROW_COUNT } from '@farm/core/prices/sheet-limits';
 import { attempt, maxBy } from 'es-toolkit';
 import Papa from 'papaparse';
 
 import { findHeader } from './columns';
 import { SheetError } from './sheet-error';
-import {
-  createRowLimitError,
-  createSheetRow,
-  HEADER_SEARCH_ROW_COUNT,
-  type SheetRow,
-} from './sheet-rows';
+import { checkRowCount, createSheetRow, type SheetRow } from './sheet-rows';
 
 const DELIMITERS = [';', '\t', ',', '|'] as const;
 const DELIMITER_LINE = /^"?sep=(.).*\n/i;
 /** Bounds the array that the parser allocates for one row. */
 const MAX_LINE_LENGTH = 100_000;
 /** A spreadsheet can save every row of its grid, however empty. */
-const MAX_GRID_ROW_COUNT = 2 ** 20;
+const MAX_EMPTY_ROW_COUNT = 2 ** 20;
 
 export function readCsv(
   bytes: Uint8Array,
@@ -69,9 +63,8 @@ function parseFilledRows(text: string, delimiter: string): SheetRow[] {
       rowNumber += 1;
       if (errors.length > 0) throw new SheetError({ cause: 'brokenQuotes', rowNumber });
       if (data.some((cell) => cell.trim() !== '')) rows.push({ rowNumber, cells: data });
-      if (rows.length > MAX_SHEET_ROW_COUNT + HEADER_SEARCH_ROW_COUNT) throw createRowLimitError();
-      // The final line end yields one more empty row.
-      if (rowNumber > MAX_GRID_ROW_COUNT + 1) throw createRowLimitError();
+      checkRowCount(rows.length);
+      checkRowCount(rowNumber, MAX_EMPTY_ROW_COUNT);
     },
   });
   return rows;

@@ -1,15 +1,13 @@
 import type { InspectionRequest } from '@farm/core/prices/import-schemas';
 import { listMappedColumns, type MappedColumn } from '@farm/core/prices/mapped-columns';
-import { MAX_SHEET_ROW_COUNT } from '@farm/core/prices/sheet-limits';
 import { foldText } from '@farm/core/text/fold-text';
 import { maxBy } from 'es-toolkit';
 
 import { COMPLETE_HEADER_SCORE, findHeader } from './columns';
-import { countCsvRowsWithDigit } from './count-csv-rows';
 import { readCsv } from './read-csv';
 import { readXlsx } from './read-xlsx';
 import { SheetError } from './sheet-error';
-import { createRowLimitError, HEADER_SEARCH_ROW_COUNT, type SheetRow } from './sheet-rows';
+import { checkRowCount, type SheetRow } from './sheet-rows';
 
 const ZIP_SIGNATURE = '504b0304';
 /** XLS, which is also the container of an XLSX with a password, and PDF. */
@@ -23,7 +21,7 @@ export interface SheetTable {
 
 export async function readTable(bytes: Uint8Array, layout: InspectionRequest) {
   const columns = listMappedColumns(layout);
-  const signature = readSignature(bytes);
+  const signature = Buffer.from(bytes.subarray(0, 4)).toString('hex');
   if (UNSUPPORTED_SIGNATURES.includes(signature)) throw new SheetError({ cause: 'unreadableFile' });
 
   const source =
@@ -34,18 +32,8 @@ export async function readTable(bytes: Uint8Array, layout: InspectionRequest) {
   const header = source.rows[index];
   const rows = source.rows.slice(index + 1);
   if (!header || score === 0 || rows.length === 0) throw new SheetError({ cause: 'noTable' });
-  if (rows.length > MAX_SHEET_ROW_COUNT) throw createRowLimitError();
+  checkRowCount(source.rows.length, index + 1);
   return { ...source, titleRows: source.rows.slice(0, index), header, rows };
-}
-
-/** A check without parsing. `readTable` finds the overlong files that it misses. */
-export function isCsvOverRowLimit(bytes: Uint8Array): boolean {
-  if ([ZIP_SIGNATURE, ...UNSUPPORTED_SIGNATURES].includes(readSignature(bytes))) return false;
-  return countCsvRowsWithDigit(bytes) > MAX_SHEET_ROW_COUNT + HEADER_SEARCH_ROW_COUNT;
-}
-
-function readSignature(bytes: Uint8Array): string {
-  return Buffer.from(bytes.subarray(0, 4)).toString('hex');
 }
 
 async function readWorksheet(

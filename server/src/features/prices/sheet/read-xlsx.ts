@@ -1,20 +1,13 @@
-import { Readable } from 'node:stream';
-
-import { MAX_SHEET_ROW_COUNT, MAX_UNPACKED_SHEET_SIZE_MB } from '@farm/core/prices/sheet-limits';
-import readXlsxFile, { type Row } from 'read-excel-file/node';
-import { ZipFile } from 'yazl';
+import { MAX_UNPACKED_SHEET_SIZE_MB } from '@farm/core/prices/sheet-limits';
+import { zipSync } from 'fflate';
+// The streams of the `node` entry point hold copies of the XML until it has been parsed.
+import readXlsxFile, { type Row } from 'read-excel-file/universal';
 
 import { unpackZip } from '../../../zip/unpack-zip';
 import { SheetError } from './sheet-error';
-import {
-  createRowLimitError,
-  createSheetRow,
-  HEADER_SEARCH_ROW_COUNT,
-  type SheetCell,
-} from './sheet-rows';
+import { checkRowCount, createSheetRow, type SheetCell } from './sheet-rows';
 
 const MAX_UNPACKED_BYTES = MAX_UNPACKED_SHEET_SIZE_MB * 1024 * 1024;
-const MAX_CHUNK_BYTES = 64 * 1024;
 const FILLED_ROW_END = '</c></row>';
 
 export async function readXlsx(bytes: Uint8Array) {
@@ -30,36 +23,28 @@ export async function readXlsx(bytes: Uint8Array) {
 }
 
 /** read-excel-file inflates without a limit, so it receives only bytes that were counted. */
-async function repackWithinLimits(bytes: Uint8Array): Promise<Readable> {
+async function repackWithinLimits(bytes: Uint8Array): Promise<Uint8Array> {
   const files = await unpackZip(Buffer.from(bytes), MAX_UNPACKED_BYTES);
   if (!files) throw new SheetError({ cause: 'unpackedTooLarge' });
 
-  const zip = new ZipFile();
+  const xmlByPath: Record<string, Buffer> = {};
   for (const [path, content] of files) {
     if (!/\.(xml|rels)$/.test(path)) continue;
-    checkRowCount(content);
-    zip.addBuffer(retypeCellsAsText(content), path, { compress: false });
+    checkRowCount(countFilledRows(content));
+    xmlByPath[path] = retypeCellsAsText(content);
   }
-  zip.end();
-  return Readable.from(splitChunks(Readable.from(zip.outputStream)));
+  return zipSync(xmlByPath, { level: 0 });
 }
 
-/** yazl emits each file as one chunk, which read-excel-file would copy several times over. */
-async function* splitChunks(chunks: AsyncIterable<Buffer>): AsyncGenerator<Buffer> {
-  for await (const chunk of chunks) {
-    for (let offset = 0; offset < chunk.length; offset += MAX_CHUNK_BYTES) {
-      yield chunk.subarray(offset, offset + MAX_CHUNK_BYTES);
-    }
-  }
-}
-
-/** A lower bound of the row count, which refuses a long sheet before its XML is parsed. */
-function checkRowCount(xml: Buffer): void {
+/** A lower bound, taken before parsing because read-excel-file cannot stop at a row. */
+function countFilledRows(xml: Buffer): number {
+  let rowCount = 0;
   let offset = xml.indexOf(FILLED_ROW_END);
-  for (let rowCount = 1; offset !== -1; rowCount += 1) {
-    if (rowCount > MAX_SHEET_ROW_COUNT + HEADER_SEARCH_ROW_COUNT) throw createRowLimitError();
+  while (offset !== -1) {
+    rowCount += 1;
     offset = xml.indexOf(FILLED_ROW_END, offset + 1);
   }
+  return rowCount;
 }
 
 /**

@@ -4,7 +4,7 @@ import type { PriceMapping } from '@farm/core/prices/mapping-schemas';
 import { MAX_PRICE_DECIMAL_COUNT, MAX_PRICE_PER_KG } from '@farm/core/prices/schemas';
 import type { SheetFault } from '@farm/core/prices/sheet-fault';
 import { Decimal } from 'decimal.js';
-import { memoize } from 'es-toolkit';
+import { mapValues, memoize } from 'es-toolkit';
 
 import { createColumnParser } from './column-parser';
 import type { SheetRecord } from './list-records';
@@ -27,6 +27,7 @@ export interface ParseOptions {
 export function createRecordParser(records: SheetRecord[], options: ParseOptions) {
   const { mapping, sheetDate, today, timeZone } = options;
   const parseUnit = memoize(parseUnitCell);
+  const converterByUnit = mapValues(KG_PER_UNIT, createPriceConverter);
   const parsePrice = createColumnParser({
     cells: records.map(({ price }) => price),
     notations: ['comma', 'point'],
@@ -73,15 +74,23 @@ export function createRecordParser(records: SheetRecord[], options: ParseOptions
     if (price.value === 0) return 'noPrice';
     if (unit === null) throw createCellError(record, ['unit'], 'unknownUnit');
 
-    const pricePerKg = new Decimal(price.value).dividedBy(KG_PER_UNIT[unit]);
-    if (pricePerKg.greaterThan(MAX_PRICE_PER_KG)) {
+    const { pricePerKg, decimalCount } = converterByUnit[unit](price.value);
+    if (pricePerKg > MAX_PRICE_PER_KG) {
       throw createCellError(record, ['price'], 'priceOutOfRange', MAX_PRICE_PER_KG);
     }
-    if (pricePerKg.decimalPlaces() > MAX_PRICE_DECIMAL_COUNT) {
+    if (decimalCount > MAX_PRICE_DECIMAL_COUNT) {
       throw createCellError(record, ['price'], 'tooManyDecimals', MAX_PRICE_DECIMAL_COUNT);
     }
-    return { date: sheetDate ?? readDate(record), pricePerKg: pricePerKg.toNumber() };
+    return { date: sheetDate ?? readDate(record), pricePerKg };
   };
+}
+
+/** Memoized, because prices repeat and decimal arithmetic is the largest cost of a record. */
+function createPriceConverter(kgPerUnit: number) {
+  return memoize((price: number) => {
+    const pricePerKg = new Decimal(price).dividedBy(kgPerUnit);
+    return { pricePerKg: pricePerKg.toNumber(), decimalCount: pricePerKg.decimalPlaces() };
+  });
 }
 
 function getDateCell({ date, year, month }: SheetRecord) {

@@ -1,5 +1,8 @@
-import { ROW_LIMIT_FAULT } from '@farm/core/prices/sheet-fault';
-import { MAX_CELL_LENGTH, MAX_SHEET_COLUMN_COUNT } from '@farm/core/prices/sheet-limits';
+import {
+  MAX_CELL_LENGTH,
+  MAX_SHEET_COLUMN_COUNT,
+  MAX_SHEET_ROW_COUNT,
+} from '@farm/core/prices/sheet-limits';
 
 import { SheetError } from './sheet-error';
 
@@ -32,8 +35,14 @@ function countFilledColumns(cells: SheetCell[]): number {
   return cells.findLastIndex((cell) => cell !== '') + 1;
 }
 
-export function createRowLimitError(): SheetError {
-  return new SheetError(ROW_LIMIT_FAULT);
+/**
+ * `rowCount` includes `exemptRowCount` rows to which the limit does not apply. By default those are
+ * the most that a header and its title can take, so a reader can stop before the header is known.
+ */
+export function checkRowCount(rowCount: number, exemptRowCount = HEADER_SEARCH_ROW_COUNT): void {
+  if (rowCount - exemptRowCount > MAX_SHEET_ROW_COUNT) {
+    throw new SheetError({ cause: 'tooManyRows', limit: MAX_SHEET_ROW_COUNT });
+  }
 }
 
 /** True for a number, and for a date that is written in digits. */
