@@ -27,7 +27,7 @@ interface PriceQuery extends PageQuery {
 export async function listAllPrices(db: Database, query: PriceQuery): Promise<Page<StaffPrice>> {
   const rowCount = query.limit + 1;
   let rows = await scanNewestPrices(db, query, rowCount);
-  if (rows.length < rowCount && (query.crop || query.search)) {
+  if (rows.length < rowCount && (await hasUnscannedPrices(db, query, rowCount))) {
     rows = await mergeMatchingSeries(db, query, rowCount);
   }
   return createPage(rows, query.limit, (row) => [row.date, row.sequenceNumber]);
@@ -47,6 +47,15 @@ function scanNewestPrices(db: Database, query: PriceQuery, rowCount: number) {
     .orderBy(NEWEST_FIRST)
     .limit(rowCount)
     .execute();
+}
+
+/** False on a day without prices, for example, where a merge would probe every series for nothing. */
+async function hasUnscannedPrices(db: Database, query: PriceQuery, rowCount: number) {
+  const price = await selectPrices(db, query)
+    .offset(rowCount * MAX_SCANNED_PRICES_PER_ROW)
+    .limit(1)
+    .executeTakeFirst();
+  return price !== undefined;
 }
 
 /** Only the `rowCount` series with the newest prices can have a price on the page. */
