@@ -76,29 +76,33 @@ export async function redeemCode<Result>(
     .updateTable('signInCodes')
     .set((eb) => ({ attemptCount: eb('attemptCount', '+', 1) }))
     .where('contactHash', '=', contactHash)
-    .returning(['attemptCount', 'expiresAt'])
-    .executeTakeFirst();
-  if (issuedCode && issuedCode.expiresAt <= clock.now()) {
+    .returning(['codeHash', 'attemptCount', 'expiresAt'])
+    .executeTakeFirstOrThrow(createInvalidCodeError);
+  if (issuedCode.expiresAt <= clock.now()) {
     throw new ProblemError('expiredCode', `A code expires after ${CODE_LIFETIME_MINUTES} minutes`);
   }
-  if (issuedCode && issuedCode.attemptCount > MAX_ATTEMPTS_PER_CODE) {
+  if (issuedCode.attemptCount > MAX_ATTEMPTS_PER_CODE) {
     throw new ProblemError(
       'tooManyCodeAttempts',
       `A code allows ${MAX_ATTEMPTS_PER_CODE} attempts`,
     );
   }
+  // Not left to the deletion, which could match a newer code that has not counted this attempt.
+  if (issuedCode.codeHash !== codeHash) throw createInvalidCodeError();
 
   return db.transaction().execute(async (trx) => {
-    const { numDeletedRows } = await trx
+    await trx
       .deleteFrom('signInCodes')
       .where('contactHash', '=', contactHash)
       .where('codeHash', '=', codeHash)
-      .executeTakeFirstOrThrow();
-    if (numDeletedRows === 0n) {
-      throw new ProblemError('invalidCode', 'The code is wrong or has been used');
-    }
+      .returning('contactHash')
+      .executeTakeFirstOrThrow(createInvalidCodeError);
     return action(trx);
   });
+}
+
+function createInvalidCodeError(): ProblemError {
+  return new ProblemError('invalidCode', 'The code is wrong or has been used');
 }
 
 function hashCode(settings: Services['settings'], address: string, code: string) {

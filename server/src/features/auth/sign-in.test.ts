@@ -1,7 +1,9 @@
 import { MINUTE_MS } from '@farm/core/calendar/durations';
+import { once } from 'es-toolkit';
 import { afterAll, afterEach, beforeAll, describe, expect, test } from 'vitest';
 
 import { startTestServer, type TestServer } from '../../../../test/support/test-server';
+import { redeemCode } from './codes';
 
 const PASSWORD = 'correct horse';
 
@@ -144,6 +146,26 @@ describe('sign-in by code', () => {
     await expect(verifyCode(contact, code)).rejects.toMatchObject(
       withProblem('tooManyCodeAttempts'),
     );
+  });
+
+  test('refuses an attempt that was not counted, as it came just before its code', async () => {
+    const { db } = server.services;
+    const address = createContact();
+    const code = await requestCode(address);
+    const rows = await db.deleteFrom('signInCodes').returningAll().execute();
+    const issueCode = once(() => db.insertInto('signInCodes').values(rows).execute());
+    const dbWithLateCode = db.withPlugin({
+      transformQuery: ({ node }) => node,
+      transformResult: ({ result }) => issueCode().then(() => result),
+    });
+
+    const attempt = redeemCode(
+      { ...server.services, db: dbWithLateCode },
+      { contact: { address }, code },
+      () => Promise.resolve(),
+    );
+
+    await expect(attempt).rejects.toMatchObject({ code: 'invalidCode' });
   });
 
   test('sends five codes an hour to one contact', async () => {
