@@ -69,12 +69,13 @@ async function replaceCredentials(
   caller: ProducerCaller,
   columns: Updateable<Profiles>,
 ): Promise<Profile> {
-  await endOtherSessions(trx, caller);
+  // First, because a new contact waits for notifying jobs, which lock the sessions' push tokens.
   const row = await trx
     .updateTable('profiles')
     .set(columns)
     .where('id', '=', caller.ownerId)
     .returningAll()
     .executeTakeFirstOrThrow();
+  await endOtherSessions(trx, caller);
   return toProfile(row);
 }

@@ -3,12 +3,14 @@ import { randomUUID } from 'node:crypto';
 import { DAY_MS, MINUTE_MS } from '@farm/core/calendar/durations';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 
-import { registerPhone } from '../../../../test/support/test-notifications';
+import { waitForBlockedQuery } from '../../../../test/support/database-locks';
+import { APPROVAL, enablePushes, registerPhone } from '../../../../test/support/test-notifications';
 import {
   startTestServer,
   type TestProducer,
   type TestServer,
 } from '../../../../test/support/test-server';
+import { notifyOwners } from '../notifications/add-notifications';
 
 const PASSWORD = 'first password';
 
@@ -143,6 +145,22 @@ describe('a contact change', () => {
     onTestFinished(() => server.standIns.sms.setFault(undefined));
 
     await expect(changeContact(producer)).resolves.toMatchObject({ phone: null });
+  });
+
+  test('does not deadlock with a job that notifies its other phone', async () => {
+    const producer = await server.signUp();
+    await enablePushes(await server.signUp({ contact: producer.contact }), 'application');
+    const event = { ownerIds: [producer.profile.id], eventKey: randomUUID(), content: APPROVAL };
+
+    const { change } = await server.services.db.transaction().execute(async (trx) => {
+      await trx.selectFrom('profiles').select('id').forKeyShare().execute();
+      const change = changeContact(producer);
+      await waitForBlockedQuery(server);
+      await notifyOwners(trx, event, server.clock.now());
+      return { change };
+    });
+
+    expect(await change).toMatchObject({ phone: null });
   });
 
   test("refuses the old contact's code", async () => {

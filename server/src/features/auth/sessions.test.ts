@@ -1,6 +1,8 @@
 import { DAY_MS } from '@farm/core/calendar/durations';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 
+import { waitForBlockedQuery } from '../../../../test/support/database-locks';
+import { registerPhone } from '../../../../test/support/test-notifications';
 import { startTestServer, type TestServer } from '../../../../test/support/test-server';
 import { createSessionResumer } from './sessions';
 
@@ -27,6 +29,21 @@ test('signing out ends only that session', async () => {
   expect([await getProfileStatus(first.token), await getProfileStatus(second.token)]).toEqual([
     401, 200,
   ]);
+});
+
+test('ending a session does not deadlock with the replacement of its push token', async () => {
+  const producer = await server.signUp();
+  await registerPhone(producer);
+
+  const { replacement } = await server.services.db.transaction().execute(async (trx) => {
+    await trx.selectFrom('sessions').select('id').forUpdate().execute();
+    const replacement = registerPhone(producer);
+    await waitForBlockedQuery(server);
+    await trx.deleteFrom('sessions').execute();
+    return { replacement };
+  });
+
+  await expect(replacement).resolves.toBeDefined();
 });
 
 test('tokens that are looked up together each resolve to their own session', async () => {

@@ -8,13 +8,15 @@ import type { PushReceipt, PushTicket } from './push-sender';
 /** The token's previous row is deleted, not updated, so that its waiting pushes go with it. */
 export function registerPushToken(db: Database, sessionId: string, token: string): Promise<void> {
   return db.transaction().execute(async (trx) => {
+    // Before the token, which is the order in which a sign-out locks them.
+    await sql`select from sessions where id = ${sessionId} for key share`.execute(trx);
     await sql`
       delete from push_tokens
       where (token = ${token} and session_id <> ${sessionId})
         or (session_id = ${sessionId} and token <> ${token})`.execute(trx);
     await sql`
       insert into push_tokens (token, session_id, owner_id)
-      select ${token}, id, owner_id from sessions where id = ${sessionId} for key share
+      select ${token}, id, owner_id from sessions where id = ${sessionId}
       on conflict do nothing`.execute(trx);
   });
 }
