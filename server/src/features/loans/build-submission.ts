@@ -3,6 +3,7 @@ import type { Campaign } from '@farm/core/campaigns/schemas';
 import type { FullSubmission } from '@farm/core/loans/schemas';
 import { omit } from 'es-toolkit';
 
+import { lockFields } from '../fields/field-revisions';
 import type { WriteContext } from '../fields/write-runner';
 import { buildFieldRecord, type RecordContext } from '../record/field-record';
 import { readRecordSources } from '../record/record-sources';
@@ -33,6 +34,8 @@ export async function buildSubmission(
   const { trx, ownerId } = context;
   const { settings, today } = recordContext;
   await assertFieldsHeld(context, fieldIds);
+  // Jobs do not take the profile's lock, and could commit between the queries of one record.
+  await lockFields(trx, fieldIds);
   const sources = await readRecordSources(trx, ownerId, fieldIds, today);
   const records = sources.map((source) => buildFieldRecord(source, recordContext));
   assertRecordsWithinLimits(records);

@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import { afterAll, beforeEach, describe, expect, test } from 'vitest';
 
 import { deleteStoredWeather } from '../../../../dev/stored-weather';
+import { waitForBlockedQuery } from '../../../../test/support/database-locks';
 import { createTestActivity } from '../../../../test/support/test-activities';
 import {
   listTestApplications,
@@ -14,6 +15,9 @@ import { createTestField } from '../../../../test/support/test-fields';
 import { addPassesWithDrop } from '../../../../test/support/test-scenes';
 import { startTestServer, type TestProducer } from '../../../../test/support/test-server';
 import { signInStaff } from '../../../../test/support/test-staff';
+import { lockFields } from '../fields/field-revisions';
+import { createWriteRunner } from '../fields/write-runner';
+import { buildSubmission, loadRecordContext } from './build-submission';
 
 const NOTE = 'Against the corn borer';
 
@@ -42,6 +46,34 @@ test('submission freezes exactly what the preview showed', async () => {
 
   expect(preview.records[0].seasons[0].observed.zones).toHaveLength(1);
   expect(await producer.api.getSubmission({ params })).toEqual(preview);
+});
+
+test('a frozen record does not mix the scenes before a job with the zones after it', async () => {
+  const { services } = server;
+  const ownerId = producer.profile.id;
+  const recordContext = await loadRecordContext(services, ownerId, fieldIds);
+
+  const { submission } = await services.db.transaction().execute(async (trx) => {
+    await lockFields(trx, fieldIds);
+    // Stops a reader that ignores the fields' locks between the scenes and the zones.
+    await sql`lock table zones`.execute(trx);
+    const submission = createWriteRunner(services)(ownerId, (context) =>
+      buildSubmission(context, { campaign: null, fieldIds }, recordContext),
+    );
+    await waitForBlockedQuery(server);
+    await trx
+      .updateTable('scenes')
+      .set({ meanIndex: 0.8 })
+      .where('fieldId', 'in', fieldIds)
+      .execute();
+    await trx.deleteFrom('zones').where('fieldId', 'in', fieldIds).execute();
+    return { submission };
+  });
+
+  expect((await submission).records[0].seasons[0].observed).toMatchObject({
+    curve: [{ index: 0.8 }, { index: 0.8 }],
+    zones: [],
+  });
 });
 
 test('the applicant and the officer read the same records after the field is deleted', async () => {
