@@ -47,7 +47,8 @@ export async function lockRemovableMember(
 ): Promise<StaffMember> {
   // Locking every admin keeps two of them from removing each other at the same time.
   const admins = await selectActiveAdmins(trx).orderBy('id').forNoKeyUpdate().execute();
-  if (admins.length === 1 && admins[0]?.id === id) {
+  // The list lacks an admin who was promoted during the wait, so it can be empty.
+  if (admins.every((admin) => admin.id === id)) {
     throw new ProblemError('lastAdmin', 'At least one active admin must remain');
   }
   const member = await selectMember(trx, id).forNoKeyUpdate().executeTakeFirst();

@@ -1,6 +1,7 @@
 import type { StaffApi } from '@farm/core/api/staff-route-table';
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
 
+import { waitForBlockedQuery } from '../../../../test/support/database-locks';
 import { startTestServer, type TestServer } from '../../../../test/support/test-server';
 import {
   acceptStaffInvitation,
@@ -104,6 +105,25 @@ describe.each([...REVOCATIONS, ['demotion', demoteMember]])('%s', (_name, remove
     ]);
     expect(results.map(({ status }) => status).sort()).toEqual(['fulfilled', 'rejected']);
   });
+});
+
+test('a member who became the last admin during the wait for the lock is not deactivated', async () => {
+  const { member } = await signInStaff(server, 'editor');
+  const trx = await server.services.db.startTransaction().execute();
+  await trx.updateTable('staffMembers').set({ role: 'editor' }).execute();
+  await trx
+    .updateTable('staffMembers')
+    .set({ role: 'admin' })
+    .where('id', '=', member.id)
+    .execute();
+
+  const deactivation = admin.api.deactivateStaffMember({ params: member });
+  await waitForBlockedQuery(server);
+
+  await Promise.all([
+    expect(deactivation).rejects.toThrow('409 lastAdmin'),
+    trx.commit().execute(),
+  ]);
 });
 
 describe('the audit log', () => {
