@@ -10,6 +10,7 @@ import {
   ProblemError,
 } from '../../http/problem-error';
 import { requireVersion } from '../../http/require-version';
+import { lockMarket } from './import/market-store';
 import { readPrice } from './price-store';
 
 const ONE_PRICE_A_DAY_CONSTRAINT = 'prices_series_id_date_key';
@@ -20,6 +21,7 @@ export async function createPrice(
   today: CalendarDate,
 ): Promise<StaffPrice> {
   validateDate(input.date, today);
+  await lockMarket(trx, input.market);
   const seriesId = await findOrCreateSeries(trx, input);
   const { id } = await trx
     .insertInto('prices')
@@ -39,6 +41,7 @@ export async function updatePrice(
 ): Promise<StaffPrice> {
   const { market, grade, date, pricePerKg, version } = input;
   validateDate(date, today);
+  await lockMarket(trx, input.market);
   const seriesId = await findOrCreateSeries(trx, input);
   const stored = await lockPrice(trx, id);
   requireVersion(stored, version);

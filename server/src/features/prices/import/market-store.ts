@@ -35,19 +35,13 @@ export async function saveMarket(
     .execute();
 }
 
-/** Until `trx` ends, other imports of `market` and corrections of its prices wait. */
+/** Until `trx` ends, other imports, entries and corrections of the prices of `market` wait. */
 export async function lockMarket(trx: DatabaseTransaction, market: string): Promise<void> {
   const marketKey = foldText(market);
-  // A market's first import has no row to lock.
+  // A new market or series has no row to lock.
   await sql`select pg_advisory_xact_lock(hashtext('price_markets'), hashtext(${marketKey}))`.execute(
     trx,
   );
-  await trx
-    .selectFrom('priceSeries')
-    .select('id')
-    .where('marketKey', '=', marketKey)
-    .forNoKeyUpdate()
-    .execute();
 }
 
 function toMarket(row: { market: string; mapping: unknown; importedAt: Date }): PriceMarket {
