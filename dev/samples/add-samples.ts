@@ -1,12 +1,12 @@
 import type { Database } from '@farm/server/db/database';
 import { createCampaign } from '@farm/server/features/campaigns/campaign-writes';
-import { createPrice } from '@farm/server/features/prices/price-writes';
+import { findOrCreateSeries } from '@farm/server/features/prices/price-writes';
 import { createBenefit } from '@farm/server/features/score/benefit-writes';
 import type { Services } from '@farm/server/services';
 
 import { SAMPLE_BENEFITS } from './sample-benefits';
 import { buildSampleCampaigns } from './sample-campaigns';
-import { buildSamplePrices } from './sample-prices';
+import { buildSampleSeries } from './sample-prices';
 
 /** Does nothing to a database that holds an account, a campaign, a benefit or a price. */
 export function addSamples({ db, clock }: Pick<Services, 'db' | 'clock'>): Promise<void> {
@@ -15,7 +15,11 @@ export function addSamples({ db, clock }: Pick<Services, 'db' | 'clock'>): Promi
     if (!(await isDatabaseEmpty(trx))) return;
     for (const campaign of buildSampleCampaigns(today)) await createCampaign(trx, campaign, clock);
     for (const benefit of SAMPLE_BENEFITS) await createBenefit(trx, benefit);
-    for (const price of buildSamplePrices(today)) await createPrice(trx, price, today);
+    for (const series of buildSampleSeries(today)) {
+      const seriesId = await findOrCreateSeries(trx, series);
+      const rows = series.prices.map((price) => ({ ...price, seriesId }));
+      await trx.insertInto('prices').values(rows).execute();
+    }
   });
 }
 

@@ -1,7 +1,6 @@
 import { addDays, type CalendarDate } from '@farm/core/calendar/calendar-date';
 import type { Crop } from '@farm/core/crops/crop';
 import { roundNumber } from '@farm/core/numbers/round-number';
-import type { PriceInput } from '@farm/core/prices/schemas';
 
 const WEEK_COUNT = 13;
 
@@ -38,7 +37,7 @@ const MARKETS = [
 ];
 
 /** A price a week for each crop and market, ending today. */
-export function buildSamplePrices(today: CalendarDate): PriceInput[] {
+export function buildSampleSeries(today: CalendarDate) {
   const basePrices = Object.entries(BASE_PRICES) as [Crop, number][];
   const series = basePrices.flatMap(([crop, basePrice]) =>
     MARKETS.map(({ priceFactor, ...market }) => ({
@@ -47,13 +46,13 @@ export function buildSamplePrices(today: CalendarDate): PriceInput[] {
       basePrice: basePrice * priceFactor,
     })),
   );
-  return series.flatMap(({ basePrice, ...names }, seriesIndex) =>
-    Array.from({ length: WEEK_COUNT }, (_item, ageWeeks) => ({
-      ...names,
+  return series.map(({ basePrice, ...names }, seriesIndex) => ({
+    ...names,
+    prices: Array.from({ length: WEEK_COUNT }, (_item, ageWeeks) => ({
       date: addDays(today, -7 * ageWeeks),
       pricePerKg: roundNumber(basePrice * getTrendFactor(ageWeeks, seriesIndex), 2),
     })),
-  );
+  }));
 }
 
 /** A slow rise plus a sine wave whose phase differs between series. */
