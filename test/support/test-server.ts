@@ -104,7 +104,10 @@ export async function startTestServer(options: TestServerOptions = {}) {
     const contact = account.contact ?? `+90555${String(producerCount).padStart(7, '0')}`;
     const defaults = { displayName: `Producer ${producerCount}`, language: 'en' as const };
     // Every test account signs in from the loopback address, whose limit a long test would reach.
-    await stack.services.db.deleteFrom('rateLimits').where('key', 'like', 'codesPer%').execute();
+    // Skipping locked rows keeps concurrent sign-ups from deadlocking.
+    await stack.services.pool.query(`
+      delete from rate_limits
+      where key in (select key from rate_limits where key like 'codesPer%' for update skip locked)`);
     await createClient().requestCode({ body: { contact } });
     const body = { ...defaults, ...account, contact, code: readCode(contact) };
     const { token, profile } = await createClient().verifyCode({ body });

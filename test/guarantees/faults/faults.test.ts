@@ -25,7 +25,7 @@ import {
 import { waitForBlockedQuery } from '../../support/database-locks';
 import { createTestActivity } from '../../support/test-activities';
 import { waitUntil } from '../../support/wait-until';
-import { endRunningJobs, finishWork } from './finish-work';
+import { disableSchedules, endRunningJobs, finishWork } from './finish-work';
 import { loseJobs } from './lose-jobs';
 
 type LoadRun = Awaited<ReturnType<typeof runUnderLoad>>;
@@ -36,6 +36,7 @@ let cluster: Cluster;
 let expectedResults: Awaited<ReturnType<typeof readResults>>;
 beforeAll(async () => {
   cluster = await startCluster();
+  await disableSchedules(cluster);
   const scenario = await prepareScenario(cluster);
   await runUnderLoad(scenario);
   await finishWork(cluster);
@@ -56,9 +57,12 @@ async function runBehindBacklog({ producers }: Scenario, action: () => Promise<v
   const fieldIds = producers.map(({ fieldId }) => fieldId);
   let writes: Promise<unknown>[] = [];
   await holdLocks(cluster, sql`select from fields order by id for no key update`, async () => {
-    writes = producers.map((producer) =>
-      createTestActivity(producer, producer.fieldId, { date: clock.getToday() }),
-    );
+    // A further write would fail if `action` outlasted the pool's connection timeout.
+    writes = producers
+      .slice(0, DATABASE_POOL_SIZE)
+      .map((producer) =>
+        createTestActivity(producer, producer.fieldId, { date: clock.getToday() }),
+      );
     await waitForBlockedQuery(cluster, DATABASE_POOL_SIZE);
     for (let count = 0; count < BACKLOG_JOB_COUNT; count++) {
       await db.transaction().execute((trx) => enqueueFieldJob(trx, 'updateZones', fieldIds));

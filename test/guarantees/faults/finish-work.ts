@@ -12,6 +12,18 @@ import { waitUntil } from '../../support/wait-until';
 /** Every 1 to 10 minutes. */
 const FREQUENT_SCHEDULE_PATTERN = /^\*(\/([2-9]|10))? \* \* \* \*$/;
 
+/** Keeps the real time from starting jobs. Workers skip each tick before `last_execution`. */
+export async function disableSchedules({ services }: Cluster) {
+  // One row at a time, which cannot deadlock with a worker that is registering its schedules.
+  for (const name of Object.keys(createWorkerJobs(services))) {
+    await sql`
+      insert into graphile_worker._private_known_crontabs (identifier, known_since, last_execution)
+      values (${name}, now(), now() + interval '1 day')
+      on conflict (identifier) do update set last_execution = excluded.last_execution
+    `.execute(services.db);
+  }
+}
+
 /** Stands for the passing of minutes: ends every timeout, and starts the frequent sweeps. */
 export function finishWork(cluster: Cluster, beforeSweeps?: () => Promise<unknown>) {
   const { db } = cluster.services;

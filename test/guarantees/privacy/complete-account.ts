@@ -14,12 +14,13 @@ const TEXT_NAMES = ['displayName', 'password', 'fieldName', 'note', 'purpose', '
 type Texts = Record<(typeof TEXT_NAMES)[number], string>;
 
 /** A producer with a row in every owned table. The server must have scenes that show a drop. */
-export async function createCompleteAccount(server: TestServer) {
+export async function createCompleteAccount(server: TestServer, contact?: string) {
   const suffix = randomUUID().slice(0, 8);
   const texts = Object.fromEntries(
     TEXT_NAMES.map((name) => [name, name.toLowerCase() + suffix]),
   ) as Texts;
   const producer = await server.signUp({
+    contact,
     displayName: texts.displayName,
     password: texts.password,
   });

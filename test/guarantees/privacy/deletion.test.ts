@@ -135,6 +135,8 @@ test('a sign-in by code during the deletion does not deadlock with it', async ()
   const producer = await server.signUp();
   const { contact } = producer;
   const field = await createTestField(producer);
+  // The field's own jobs would otherwise count as the blocked queries.
+  await server.settle();
   await producer.api.requestCode({ body: { contact } });
   const imageryBatch = await server.services.db.startTransaction().execute();
   await lockFields(imageryBatch, [field.id]);

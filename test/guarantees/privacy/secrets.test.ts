@@ -13,7 +13,8 @@ let account: CompleteAccount;
 beforeAll(async () => {
   server = await startTestServer({ environment: { LOG_LEVEL: 'debug' } });
   addPassesWithDrop(server);
-  account = await createCompleteAccount(server);
+  // The digits of the default number occur by chance in a logged time, such as 8.1235550000001.
+  account = await createCompleteAccount(server, '+905327481936');
 });
 afterAll(() => server.stop());
 
