@@ -1,16 +1,19 @@
-import { AxeBuilder } from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
+import axe from 'axe-core';
+
+declare const window: { axe: typeof axe };
 
 const WCAG_AA_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 
 /** One line for each element that fails a WCAG 2.2 AA rule. */
 export async function listAxeViolations(page: Page): Promise<string[]> {
-  const { violations } = await new AxeBuilder({ page })
+  // Injecting the source costs more than a run, and @axe-core/playwright repeats it for each.
+  const isInjected = await page.evaluate(() => 'axe' in window);
+  if (!isInjected) await page.evaluate(axe.source);
+
+  return page.evaluate(async (tags) => {
     // Every rule still runs, but axe builds no selector for the elements that pass.
-    .options({ resultTypes: ['violations'] })
-    .withTags(WCAG_AA_TAGS)
-    // No page has frames, and legacy mode saves opening a second page for each run.
-    .setLegacyMode()
-    .analyze();
-  return violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
+    const { violations } = await window.axe.run({ runOnly: tags, resultTypes: ['violations'] });
+    return violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
+  }, WCAG_AA_TAGS);
 }
