@@ -43,13 +43,13 @@ export async function rasterizeFields<Field extends ImageryField>(
   tiles: PixelWindow[],
 ): Promise<RasterizedField<Field>[]> {
   const distinctTiles = uniqBy(tiles, (tile) => JSON.stringify(tile));
-  const newFieldIds = fields.filter(({ footprint }) => footprint === null).map(({ id }) => id);
+  const newFields = fields.filter(({ footprint }) => footprint === null);
   const newFootprints = new Map<string, Buffer | null>();
-  for (const fieldIds of chunk(newFieldIds, MAX_FIELDS_PER_TRANSACTION)) {
-    await db.transaction().execute((trx) => storeFootprints(trx, fieldIds, distinctTiles));
+  for (const batch of chunk(newFields, MAX_FIELDS_PER_TRANSACTION)) {
+    await db.transaction().execute((trx) => storeFootprints(trx, batch, distinctTiles));
     // Read back, because another job may have stored a footprint on another grid first.
     const rows = await selectImageryFields(db)
-      .where('fields.id', '=', sql<string>`any(${fieldIds})`)
+      .where('fields.id', '=', sql<string>`any(${batch.map(({ id }) => id)})`)
       .execute();
     for (const { id, footprint } of rows) newFootprints.set(id, footprint);
   }
@@ -60,11 +60,19 @@ export async function rasterizeFields<Field extends ImageryField>(
   });
 }
 
-async function storeFootprints(trx: DatabaseTransaction, fieldIds: string[], tiles: PixelWindow[]) {
+/** Leaves out a field that was redrawn meanwhile, because `tiles` were found for its old boundary. */
+async function storeFootprints(
+  trx: DatabaseTransaction,
+  batch: ImageryField[],
+  tiles: PixelWindow[],
+) {
+  const fieldIds = batch.map(({ id }) => id);
+  const versions = batch.map(({ boundaryVersion }) => boundaryVersion);
   await lockFields(trx, fieldIds);
   const fields = await selectImageryFields(trx)
     .select([sql<Polygon>`polygon`.as('polygon'), 'epsg'])
     .where('fields.id', '=', sql<string>`any(${fieldIds})`)
+    .where('fields.boundaryVersion', '=', sql<number>`any(${versions})`)
     .where('footprint', 'is', null)
     .execute();
   const choices = fields.flatMap(({ id, polygon, epsg }) => {

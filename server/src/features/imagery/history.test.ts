@@ -13,6 +13,7 @@ import {
 import { startTestServer, type TestServer } from '../../../../test/support/test-server';
 import type { DatabaseTransaction } from '../../db/database';
 import { lockFields } from '../fields/field-revisions';
+import { rasterizeFields, selectImageryFields } from './field-grids';
 import { claimHistoryStep } from './history-queue';
 
 const NOW = '2026-06-15T09:00:00Z';
@@ -164,6 +165,22 @@ describe('a history in progress', () => {
     await server.settle();
 
     expect(await field.listSceneDays()).toEqual(['2026-06-06']);
+  });
+
+  it("does not choose a redrawn field's grid among the old boundary's tiles", async () => {
+    const { db, imagery, clock } = server.services;
+    const field = await createWatchedField(server);
+    await server.settle();
+    const claimedFields = await selectImageryFields(db).execute();
+    await field.updateField({ polygon: createRectangle({ widthM: 260 }) });
+    await server.settle();
+    addPass(server, '2026-06-11');
+    const query = { bbox: [32, 37, 33, 38], from: new Date('2026-06-01'), to: clock.now() };
+    const [{ window: tile }] = await imagery.searchItems(query);
+
+    await rasterizeFields(db, claimedFields, [tile]);
+
+    expect(await selectImageryFields(db).execute()).toMatchObject([{ footprint: null }]);
   });
 
   it('stores nothing of a deleted field in a new field with the same id', async () => {
