@@ -13,6 +13,7 @@ import { createPreferenceStore } from './preference-store';
 import { resources } from './resources';
 import { DeskLayout } from './ui/desk-layout';
 import { darkTheme, lightTheme } from './ui/theme';
+import { AccessDeniedPage, NotFoundPage } from './ui/unavailable-page';
 
 export function createBackOffice(session: Session, languageTags: readonly string[]) {
   const queryClient = createQueryClient(session);
@@ -30,6 +31,9 @@ export function createBackOffice(session: Session, languageTags: readonly string
         darkTheme={darkTheme}
         layout={DeskLayout}
         loginPage={SignInPage}
+        catchAll={NotFoundPage}
+        accessDenied={AccessDeniedPage}
+        title="ui.backOffice"
       >
         {resources.map(({ name, pages }) => (
           <Resource key={name} name={name} {...pages} />

@@ -62,6 +62,11 @@ function createTheme(mode: 'light' | 'dark', colors: Palette): RaThemeOptions {
       MuiPaper: { styleOverrides: { root: { boxShadow: 'none', backgroundImage: 'none' } } },
       MuiCard: { defaultProps: { variant: 'outlined' } },
       MuiPopover: { styleOverrides: { paper: { border: `1px solid ${colors.outline}` } } },
+      MuiDialog: {
+        styleOverrides: {
+          paperFullWidth: { [ON_PHONE]: { margin: 12, width: '100%' } },
+        },
+      },
       MuiDialogActions: { styleOverrides: { root: { padding: '0 24px 20px' } } },
       MuiAppBar: { defaultProps: { enableColorOnDark: true } },
       MuiButton: {
@@ -104,6 +109,10 @@ function createTheme(mode: 'light' | 'dark', colors: Palette): RaThemeOptions {
           head: { color: colors.mutedText },
         },
       },
+      RaAppBar: {
+        // The default, an inline block, is clipped without an ellipsis.
+        styleOverrides: { root: { '& .RaAppBar-title > span': { display: 'inline' } } },
+      },
       RaLayout: {
         styleOverrides: {
           // By default a wide table widens the whole page.
@@ -142,9 +151,9 @@ function createTheme(mode: 'light' | 'dark', colors: Palette): RaThemeOptions {
       RaSidebar: {
         styleOverrides: {
           root: {
-            backgroundColor: colors.frame,
             height: 'auto',
-            '& .MuiPaper-root': { backgroundColor: colors.frame },
+            // On a phone the drawer is not docked, and its root covers the whole page.
+            '&.MuiDrawer-docked, & .MuiPaper-root': { backgroundColor: colors.frame },
           },
         },
       },

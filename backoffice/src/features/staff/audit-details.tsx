@@ -1,9 +1,14 @@
 import type { AuditEntry } from '@farm/core/staff/audit-schemas';
 import { Box } from '@mui/material';
+import { sortBy } from 'es-toolkit';
 import { useTranslate } from 'react-admin';
 import { z } from 'zod';
 
+import { auditMessages } from '../../i18n/messages/staff';
 import { useFormats } from '../../i18n/use-formats';
+
+/** PostgreSQL stores the keys by their length, which would put an end date before its start. */
+const KEY_ORDER = Object.keys(auditMessages.detailKeys);
 
 const instantSchema = z.iso.datetime();
 const dateSchema = z.iso.date();
@@ -21,7 +26,8 @@ export function AuditDetails({ details }: Pick<AuditEntry, 'details'>) {
     return translate(`audit.detailValues.${text}`, { _: text });
   }
 
-  return Object.entries(details).map(([key, value]) => (
+  const entries = sortBy(Object.entries(details), [([key]) => KEY_ORDER.indexOf(key)]);
+  return entries.map(([key, value]) => (
     <Box key={key} sx={{ overflowWrap: 'anywhere' }}>
       {translate(`audit.detailKeys.${key}`, { _: key })}: {formatValue(value)}
     </Box>

@@ -59,6 +59,7 @@ export function AuditList() {
       />
       <Column
         label={t('audit.details')}
+        sx={{ minWidth: 260 }}
         render={({ details: { email, ...details } }) => <AuditDetails details={details} />}
       />
     </PagedTable>

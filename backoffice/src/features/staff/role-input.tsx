@@ -10,6 +10,12 @@ export function RoleInput() {
     name: `${t(`staff.roles.${role}`)}: ${t(`staff.roleHints.${role}`)}`,
   }));
   return (
-    <RadioButtonGroupInput source="role" label={t('staff.role')} choices={choices} row={false} />
+    <RadioButtonGroupInput
+      source="role"
+      label={t('staff.role')}
+      choices={choices}
+      row={false}
+      sx={{ '& .MuiRadioGroup-root': { gap: 1 } }}
+    />
   );
 }
