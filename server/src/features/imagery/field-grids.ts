@@ -54,8 +54,8 @@ export async function rasterizeFields<Field extends ImageryField>(
     for (const { id, footprint } of rows) newFootprints.set(id, footprint);
   }
 
-  return fields.flatMap((field) => {
-    const stored = field.footprint ?? newFootprints.get(field.id);
+  return fields.flatMap(({ footprint, ...field }) => {
+    const stored = footprint ?? newFootprints.get(field.id);
     return stored ? [{ ...field, footprint: decodeFootprint(stored) }] : [];
   });
 }
