@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 
 import { expect, submitSignIn, test } from '../support/browser/back-office-fixtures';
 import { getButton, getHeading, getPanel, getTextbox } from '../support/browser/controls';
+import { runBeforeNextRequest } from '../support/browser/next-request';
 import { submitTestApplication } from '../support/test-applications';
 import { createTestCampaign } from '../support/test-campaigns';
 import type { TestServer } from '../support/test-server';
@@ -20,8 +21,11 @@ async function signIn({ services }: TestServer, page: Page, staff: TestStaff) {
   await submitSignIn(page, staff.getCredentials());
 }
 
-function endSessions({ services }: TestServer) {
-  return services.db.deleteFrom('staffSessions').execute();
+/** Ending the session earlier would let a background request sign out before the test's click. */
+function endSessionBeforeRequest({ services }: TestServer, page: Page, urlPattern: string) {
+  return runBeforeNextRequest(page, urlPattern, () =>
+    services.db.deleteFrom('staffSessions').execute(),
+  );
 }
 
 test("an idle officer's page is cleared, and their sign-in restores the typed reason", async ({
@@ -65,13 +69,12 @@ test("an editor's unsaved input outlasts their session, and nobody else receives
 }) => {
   const { id } = await createTestCampaign(server);
   const editor = await signInStaff(server, 'editor');
-  const titleInput = getTextbox(page, 'Title in English');
   await openPath(server, page, `campaigns/${id}`);
   await signIn(server, page, editor);
 
   await test.step("a campaign's edit is restored beside another editor's change", async () => {
-    await titleInput.fill('Winter loan');
-    await endSessions(server);
+    await getTextbox(page, 'Title in English').fill('Winter loan');
+    await endSessionBeforeRequest(server, page, `**/api/campaigns/${id}`);
     await getButton(page, 'Save').click();
     await expect(page.getByRole('main')).toContainText('continue with what you entered');
 
@@ -93,7 +96,7 @@ test("an editor's unsaved input outlasts their session, and nobody else receives
       .locator('input[type=file]')
       .setInputFiles({ name: 'prices.csv', mimeType: 'text/csv', buffer });
     await page.getByLabel('Grade of Wheat').fill('Ekmeklik');
-    await endSessions(server);
+    await endSessionBeforeRequest(server, page, '**/preview');
     await getButton(page, 'Show preview').click();
 
     await signIn(server, page, editor);
@@ -102,14 +105,16 @@ test("an editor's unsaved input outlasts their session, and nobody else receives
   });
 
   await test.step('another editor starts on their first page, with an empty form', async () => {
-    await openPath(server, page, 'campaigns/create');
-    await titleInput.fill('Spring loan');
-    await endSessions(server);
-    await getButton(page, 'Refresh').click();
+    await openPath(server, page, 'benefits/create');
+    await getTextbox(page, 'Benefit in Turkish').fill('Dosya masrafı yok');
+    await getTextbox(page, 'Benefit in English').fill('No filing fee');
+    await endSessionBeforeRequest(server, page, '**/api/benefits');
+    await getButton(page, 'Save').click();
 
     await signIn(server, page, await signInStaff(server, 'editor'));
-    await page.getByRole('link', { name: 'New campaign' }).click();
-    await getTextbox(page, 'Title in Turkish').fill('Yaz kredisi');
-    await expect(titleInput).toBeEmpty();
+    await expect(page.getByRole('link', { name: 'New campaign' })).toBeVisible();
+    await openPath(server, page, 'benefits/create');
+    await getTextbox(page, 'Benefit in Turkish').fill('Ücretsiz toprak analizi');
+    await expect(getTextbox(page, 'Benefit in English')).toBeEmpty();
   });
 });
