@@ -43,6 +43,8 @@ export function RouteMap({ field, zone, guidance }: RouteMapProps) {
           style={styles.fill}
           camera={{ bounds, padding: CAMERA_PADDING }}
           cameraRevision={cameraRevision}
+          // The arrival toast covers the bottom of the map.
+          zoomButtonsCorner="topLeft"
           image={raster.data}
           shapes={[
             createBoundaryShape(field.polygon),

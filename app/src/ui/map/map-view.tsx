@@ -14,7 +14,7 @@ import { useColors } from '../theme';
 import { type DraggablePoints, MapHandles } from './map-handles';
 import { type MapCamera, type MapSize, resolveCamera } from './map-projection';
 import { useMapStyle } from './use-map-style';
-import { ZoomButtons } from './zoom-buttons';
+import { ZoomButtons, type ZoomButtonsProps } from './zoom-buttons';
 
 interface MapViewProps extends Pick<MapRendererProps, 'shapes' | 'image' | 'onShapePress'> {
   /** Compared by value: the map moves when it changes, and stays where the user left it otherwise. */
@@ -22,6 +22,7 @@ interface MapViewProps extends Pick<MapRendererProps, 'shapes' | 'image' | 'onSh
   /** Change it to return to a `camera` whose value is unchanged. */
   cameraRevision?: number;
   draggablePoints?: DraggablePoints;
+  zoomButtonsCorner?: ZoomButtonsProps['corner'];
   onPress?: (position: Position, zoom: number) => void;
   /** Must give the map a size. */
   style: StyleProp<ViewStyle>;
@@ -51,6 +52,7 @@ function MeasuredMap({
   camera,
   cameraRevision,
   draggablePoints,
+  zoomButtonsCorner,
   onPress,
   size,
   ...overlays
@@ -76,6 +78,7 @@ function MeasuredMap({
       />
       {draggablePoints && <MapHandles points={draggablePoints} viewport={viewport} size={size} />}
       <ZoomButtons
+        corner={zoomButtonsCorner}
         zoom={viewport.zoom}
         onChange={(zoom) => setMove({ cameraKey, viewport: { center: viewport.center, zoom } })}
       />

@@ -6,16 +6,23 @@ import { IconButton } from '../icon-button';
 import { CORNER_RADIUS, spacing, useColors } from '../theme';
 import { clampZoom, MAX_ZOOM, MIN_ZOOM } from './map-projection';
 
-interface ZoomButtonsProps {
+export interface ZoomButtonsProps {
+  corner?: 'bottomRight' | 'topLeft';
   zoom: number;
   onChange: (zoom: number) => void;
 }
 
-export function ZoomButtons({ zoom, onChange }: ZoomButtonsProps) {
+export function ZoomButtons({ corner = 'bottomRight', zoom, onChange }: ZoomButtonsProps) {
   const { t } = useTranslation();
   const colors = useColors();
   return (
-    <View style={[styles.group, { backgroundColor: colors.surface, borderColor: colors.outline }]}>
+    <View
+      style={[
+        styles.group,
+        styles[corner],
+        { backgroundColor: colors.surface, borderColor: colors.outline },
+      ]}
+    >
       <IconButton
         icon="plus"
         label={t('map.zoomIn')}
@@ -34,11 +41,7 @@ export function ZoomButtons({ zoom, onChange }: ZoomButtonsProps) {
 }
 
 const styles = StyleSheet.create({
-  group: {
-    position: 'absolute',
-    right: spacing.sm,
-    bottom: spacing.sm,
-    borderWidth: 1,
-    borderRadius: CORNER_RADIUS,
-  },
+  group: { position: 'absolute', borderWidth: 1, borderRadius: CORNER_RADIUS },
+  bottomRight: { right: spacing.sm, bottom: spacing.sm },
+  topLeft: { top: spacing.sm, left: spacing.sm },
 });
