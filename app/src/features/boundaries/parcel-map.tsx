@@ -10,6 +10,7 @@ import { MapView } from '../../ui/map/map-view';
 import { RecenterButton } from '../../ui/map/recenter-button';
 import type { MovableCamera } from '../../ui/map/use-movable-camera';
 import {
+  createInvalidOutlineShapes,
   INVALID_APPEARANCE,
   OTHER_FIELD_APPEARANCE,
   VALID_APPEARANCE,
@@ -52,12 +53,8 @@ function createParcelShapes({ polygon, problem }: ParcelOption, isSelected: bool
   const validAppearance = isSelected ? VALID_APPEARANCE : OTHER_FIELD_APPEARANCE;
   const appearance = problem ? INVALID_APPEARANCE : validAppearance;
   const { longitude, latitude } = computeCenter(polygon);
-  // As a line, because the engine omits a polygon whose crossing halves cancel to no area.
-  const geometry: MapShape['geometry'] = problem
-    ? { type: 'LineString', coordinates: polygon.coordinates[0] ?? [] }
-    : polygon;
   return [
-    { geometry, ...appearance },
+    ...(problem ? createInvalidOutlineShapes(polygon) : [{ geometry: polygon, ...appearance }]),
     // The dot shows the state where neighbors share the outline, and stays visible at any zoom.
     { geometry: { type: 'Point', coordinates: [longitude, latitude] }, radius: 4, ...appearance },
   ];

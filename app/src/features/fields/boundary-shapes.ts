@@ -8,7 +8,6 @@ import { getOuterVertices } from './boundary-edits';
 const { signal, onSignal, surface, danger, mutedText, water } = lightTheme.colors;
 
 export const VALID_APPEARANCE = { color: signal, casingColor: onSignal, fillOpacity: 0.25 };
-// No fill, because the engine cannot triangulate a ring that crosses itself.
 export const INVALID_APPEARANCE = { color: danger, casingColor: surface };
 export const OTHER_FIELD_APPEARANCE = { color: surface, casingColor: mutedText, fillOpacity: 0.3 };
 const POINT_APPEARANCE = { color: surface, casingColor: onSignal };
@@ -27,13 +26,24 @@ export function createMarkerShapes(coordinates: Position): MapShape[] {
   ];
 }
 
+/** Lines, because the engine omits a polygon whose crossing halves cancel to no area. */
+export function createInvalidOutlineShapes({ coordinates: rings }: Polygon): MapShape[] {
+  return rings
+    .filter((ring) => ring.length >= 2)
+    .map((coordinates) => ({
+      geometry: { type: 'LineString', coordinates },
+      ...INVALID_APPEARANCE,
+    }));
+}
+
 /** No shape for under two points, a line for two, and an area from three. */
 export function createOutlineShapes(boundary: Polygon, isValid: boolean): MapShape[] {
   const vertices = getOuterVertices(boundary);
   if (vertices.length < 2) return [];
+  if (!isValid) return createInvalidOutlineShapes(boundary);
   const geometry: MapShape['geometry'] =
     vertices.length === 2 ? { type: 'LineString', coordinates: vertices } : boundary;
-  return [{ geometry, ...(isValid ? VALID_APPEARANCE : INVALID_APPEARANCE) }];
+  return [{ geometry, ...VALID_APPEARANCE }];
 }
 
 export function createPointShapes(boundary: Polygon, selectedIndex?: number): MapShape[] {
