@@ -1,5 +1,5 @@
 import { buffer } from 'node:stream/consumers';
-import { inflateRawSync } from 'node:zlib';
+import { crc32, inflateRawSync } from 'node:zlib';
 
 import { sumBy } from 'es-toolkit';
 import { type Entry, fromBufferPromise, type ZipFile } from 'yauzl';
@@ -26,6 +26,10 @@ export async function unpackZip(
     if (!content) return null;
     byteCount += content.length;
     if (byteCount > maxBytes) return null;
+    // yauzl does not check it, and a damaged file can still be parsed, as other numbers.
+    if (crc32(content) !== entry.crc32) {
+      throw new Error(`Zip entry "${entry.fileName}" fails its CRC-32 check`);
+    }
     files.set(entry.fileName, content);
   }
   return files;
