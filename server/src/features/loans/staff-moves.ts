@@ -2,11 +2,11 @@ import type { StatusMove } from '@farm/core/loans/staff-schemas';
 import { type ApplicationStatus, isOpenStatus } from '@farm/core/loans/status-rules';
 
 import type { DatabaseTransaction } from '../../db/database';
+import { createNotFoundError } from '../../http/problem-error';
 import type { Services } from '../../services';
 import { selectLockedProfile } from '../auth/account-lock';
 import { notifyOwners } from '../notifications/add-notifications';
 import { reversePoints } from '../score/ledger';
-import { readSubmittedApplication } from './application-queue';
 import { assertMoveAllowed, changeStatus } from './change-status';
 import { composeStatusNotice } from './status-notice';
 
@@ -18,10 +18,10 @@ export async function applyStaffMove(
   { status, reason }: StatusMove,
 ): Promise<{ previousStatus: ApplicationStatus }> {
   const { clock } = services;
-  const { ownerId, referenceNumber } = await readSubmittedApplication(trx, id);
+  const { ownerId, referenceNumber } = await readApplicationState(trx, id);
   await selectLockedProfile(trx, ownerId).execute();
   // Read again, because the lock's previous holder may have moved or deleted the application.
-  const { status: previousStatus } = await readSubmittedApplication(trx, id);
+  const { status: previousStatus } = await readApplicationState(trx, id);
   assertMoveAllowed('staff', previousStatus, status);
 
   const change = { id, status, reason: reason || null, isArchived: !isOpenStatus(status) };
@@ -41,4 +41,13 @@ export async function applyStaffMove(
     clock.now(),
   );
   return { previousStatus };
+}
+
+/** Also finds a draft, so that a staff move from `draft` is a conflict like any other. */
+function readApplicationState(trx: DatabaseTransaction, id: string) {
+  return trx
+    .selectFrom('applications')
+    .select(['ownerId', 'referenceNumber', 'status'])
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow(() => createNotFoundError('application', id));
 }

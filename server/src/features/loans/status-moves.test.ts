@@ -21,7 +21,7 @@ const STATUSES = ['draft', 'submitted', 'underReview', 'approved', 'rejected', '
 
 /** The HTTP status for each of `OWNER_ACTIONS`, and for a staff move to each of `STATUSES`. */
 const EXPECTED_REPLIES = {
-  draft: { owner: [200, 200], staff: [404, 404, 404, 404, 404, 404] },
+  draft: { owner: [200, 200], staff: [409, 409, 409, 409, 409, 409] },
   submitted: { owner: [200, 409], staff: [409, 409, 200, 200, 200, 200] },
   underReview: { owner: [409, 409], staff: [409, 409, 409, 200, 200, 200] },
   approved: { owner: [409, 409], staff: [409, 409, 409, 409, 409, 409] },
