@@ -1,3 +1,4 @@
+import { zipSync } from 'fflate';
 import { describe, expect, test } from 'vitest';
 
 import {
@@ -92,6 +93,13 @@ test.each([
   ['a .shp on its own', 'shapefileNotZipped', SHP],
 ])('refuses %s with %s', async (_format, code, content) => {
   await expect(readContent(content)).rejects.toMatchObject({ code });
+});
+
+test('refuses a zip whose entry does not match its checksum', async () => {
+  const zip = Buffer.from(zipSync({ 'doc.kml': Buffer.from(KML) }, { level: 0 }));
+  zip.write('32.74', zip.indexOf('32.75'));
+
+  await expect(readContent(zip)).rejects.toMatchObject({ code: 'boundaryFileDamaged' });
 });
 
 test('refuses a file of over two million positions', async () => {
