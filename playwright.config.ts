@@ -26,8 +26,13 @@ export default defineConfig({
   use: {
     viewport: { width: 360, height: 740 },
     timezoneId: 'Europe/Istanbul',
+    reducedMotion: 'reduce',
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium(), args: CHROMIUM_ARGS },
+    launchOptions: {
+      executablePath: findChromium(),
+      // A test's page closes before V8's optimizing compilers repay their CPU time.
+      args: [...CHROMIUM_ARGS, '--js-flags=--disable-optimizing-compilers'],
+    },
   },
 });

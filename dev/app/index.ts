@@ -1,10 +1,10 @@
 import { createApiWeatherSource } from '@farm/app/src/device/api-weather-source';
 import { deviceIds } from '@farm/app/src/device/ids';
 import { deviceLocale } from '@farm/app/src/device/locale';
-import { openOpSqlite } from '@farm/app/src/device/op-sqlite';
 import { devicePhotos } from '@farm/app/src/device/photos';
 import { start } from '@farm/app/src/start';
 
+import { browserDatabase } from './browser-database';
 import { browserFiles } from './browser-files';
 import { browserLocation } from './browser-location';
 import { browserNetwork } from './browser-network';
@@ -19,7 +19,7 @@ void Promise.all([loadControlClock(), acquireTabLock()]).then(([clock]) =>
     apiUrl: `${location.origin}/api`,
     clock,
     createWeatherSource: createApiWeatherSource,
-    database: { open: openOpSqlite },
+    database: browserDatabase,
     fetch: (url, init) => fetch(url, init),
     files: browserFiles,
     ids: deviceIds,

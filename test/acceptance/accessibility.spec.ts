@@ -13,9 +13,10 @@ import { addPassesWithDrop } from '../support/test-scenes';
 // Each test runs axe on a dozen screens.
 test.slow();
 
-/** Waits until the screen shows `expectedText`, then runs axe on it. */
+/** Waits until the screen has loaded and shows `expectedText`, then runs axe on it. */
 async function checkScreen(page: Page, expectedText: string) {
   await expect(page.getByText(expectedText).filter({ visible: true }).first()).toBeVisible();
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
   expect.soft(await listAxeViolations(page), `Screen with "${expectedText}"`).toEqual([]);
 }
 
@@ -69,7 +70,7 @@ test("a field's screens pass axe", async ({ page, context, server, producer, ope
   await goBack(page, 2);
   await openAndCheck(getButton(page, 'Add field'), 'Find place');
   await openAndCheck(getButton(page, 'Add from a file'), 'Add fields without drawing');
-  await page.reload();
+  await goBack(page, 2);
 
   await openAndCheck(page.getByRole('button', { name: field.name }), 'Crop development');
   await openAndCheck(getTab(page, 'Analysis'), 'Accumulated precipitation');

@@ -62,7 +62,7 @@ test('an activity added offline is saved on the phone, and syncs on reconnecting
   expect(uploadedImage).toMatchObject({ format: 'jpeg', width: 1600, height: 800 });
 });
 
-test('deleting a field deletes its three activities and reverses their points', async ({
+test('a confirmed deletion of a field deletes its three activities and reverses their points', async ({
   page,
   server,
   producer,
@@ -81,9 +81,12 @@ test('deleting a field deletes its three activities and reverses their points', 
 
   await getButton(page, 'Edit field').click();
   await getButton(page, 'Delete field').click();
+  await expect(page.getByText('Delete “Lower field”?')).toBeVisible();
+  expect(await producer.api.listFields()).toHaveLength(1);
   await getButton(page, 'Delete').click();
 
   await expect(getHeading(page, 'Add your first field')).toBeVisible();
+  expect(await producer.api.listFields()).toEqual([]);
   expect(await server.services.db.selectFrom('activities').select('id').execute()).toEqual([]);
   expect(await getPoints()).toBe(dailyOpenPoints);
 });
@@ -139,7 +142,7 @@ test.describe('in Turkish', () => {
     await getTextbox(page, 'Not').fill('=1+1');
     await getButton(page, 'Kaydet').click();
 
-    await page.getByRole('button', { name: 'Ardından ne ekildi?' }).click();
+    await page.getByRole('button', { name: 'Yerine ne ektiniz?' }).click();
     await getButton(page, 'Ürün').click();
     await getButton(page, 'Mısır').click();
     await getButton(page, 'Sezonu başlat').click();

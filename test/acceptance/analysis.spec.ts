@@ -1,11 +1,10 @@
 import { HOUR_MS } from '@farm/core/calendar/durations';
 import type { Page } from '@playwright/test';
 
+import { waitForFieldPrefetch } from '../support/browser/app-database';
 import { getButton, getHeading, getTab, getTextbox } from '../support/browser/controls';
 import { expect, test } from '../support/browser/fixtures';
 import { createTestField } from '../support/test-fields';
-
-test.use({ timezoneId: 'Europe/Istanbul', serverOptions: { now: '2026-06-15T09:00:00Z' } });
 
 async function openFieldTab(page: Page, tabName: string) {
   await page.getByRole('button', { name: /Lower field.*dekar/ }).click();
@@ -84,11 +83,8 @@ test('a field that was never opened shows its hazard days, its past weather and 
     precipitation_sum: [12.5, 0, 0, 30, 0],
   });
   await createTestField(producer);
-  // The analysis is a field's last prefetched query.
-  await Promise.all([
-    page.waitForEvent('requestfinished', (request) => request.url().endsWith('/analysis')),
-    openSignedIn(),
-  ]);
+  await openSignedIn();
+  await waitForFieldPrefetch(page);
   await context.setOffline(true);
 
   await openFieldTab(page, 'Weather');
@@ -121,6 +117,7 @@ test('when the provider answers 429, the forecast stays with its age and a retry
   weather.setDaily({ time: ['2026-06-20'], temperature_2m_max: [31] });
   await createTestField(producer);
   await openSignedIn();
+  await waitForFieldPrefetch(page);
   await openFieldTab(page, 'Weather');
   const forecast = getPanel(page, '7-day forecast');
   await expect(forecast).toContainText('31.0°');
@@ -131,6 +128,7 @@ test('when the provider answers 429, the forecast stays with its age and a retry
   await getButton(page, 'Refresh').click();
   await expect(forecast.getByRole('alert')).toContainText(/Last updated 15 Jun.* 12:0\d$/);
   await expect(forecast).toContainText('31.0°');
+  await expect(getButton(page, 'Refresh')).toBeEnabled();
 
   weather.setFault(undefined);
   await forecast.getByRole('button', { name: 'Try again' }).click();

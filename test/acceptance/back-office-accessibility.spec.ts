@@ -37,8 +37,10 @@ async function checkPage(name: string, content: Locator) {
   const page = content.page();
   await expect(content.first()).toBeVisible();
   await expect(page.getByRole('progressbar')).toHaveCount(0);
-  // A color in mid-transition fails the contrast rule.
-  await page.waitForFunction(() => document.getAnimations().length === 0);
+  // A response can start a further request, and a color in mid-transition fails the contrast rule.
+  await page.waitForFunction(
+    () => !document.querySelector('[role=progressbar]') && document.getAnimations().length === 0,
+  );
 
   const violations = await listAxeViolations(page);
   const overflowPx = await page.evaluate(() => document.documentElement.scrollWidth - innerWidth);

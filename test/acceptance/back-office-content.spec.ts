@@ -1,4 +1,5 @@
 import { expect, test } from '../support/browser/back-office-fixtures';
+import { waitForToast } from '../support/browser/wait-for-toast';
 import { signInStaff } from '../support/test-staff';
 
 const CAMPAIGN_INPUTS = {
@@ -67,8 +68,7 @@ test('an editor publishes a campaign, a benefit and a price', async ({
       body: { ...campaign, maxTermMonths: 24 },
     });
 
-    await clickButton('Save');
-    await expect(page.getByText('another editor has changed this')).toBeVisible();
+    await Promise.all([waitForToast(page, 'another editor has changed this'), clickButton('Save')]);
     await clickButton('Refresh');
     await expect(getInput('Longest term')).toHaveValue('24');
     await clickButton('Save');

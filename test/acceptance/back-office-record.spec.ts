@@ -14,6 +14,7 @@ import {
   waitForBaseMap,
   ZONE_RED,
 } from '../support/browser/map-actions';
+import { waitForToast } from '../support/browser/wait-for-toast';
 import { createTestActivity } from '../support/test-activities';
 import { NATIONAL_ID, submitTestApplication } from '../support/test-applications';
 import { createRectangle, createTestField } from '../support/test-fields';
@@ -49,7 +50,6 @@ test('an officer sees what was submitted after the farmer redraws one field and 
     polygon: createRectangle({ widthM: 150, latitude: 37.602 }),
   });
   await createTestActivity(producer, upperField.id, { note: 'Against aphids' });
-  await server.settle();
   await openSignedIn();
 
   await test.step('the farmer applies with both fields', async () => {
@@ -78,8 +78,7 @@ test('an officer sees what was submitted after the farmer redraws one field and 
     const northWest = await getButton(page, 'Point 4').boundingBox();
     // Doubling one side of the 2 ha rectangle makes a trapezoid of 3 ha.
     await dragFinger(getButton(page, 'Point 1'), [0, southWest.y - northWest.y]);
-    await getButton(page, 'Save').tap();
-    await expect(page.getByText('Field saved')).toBeVisible();
+    await Promise.all([waitForToast(page, 'Field saved'), getButton(page, 'Save').tap()]);
   });
 
   const staffPage = await openBackOffice('creditOfficer');

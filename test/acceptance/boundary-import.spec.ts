@@ -3,10 +3,17 @@ import type { FileChooser, Page } from '@playwright/test';
 import { getButton } from '../support/browser/controls';
 import { expect, test } from '../support/browser/fixtures';
 import { tapMap, waitForBaseMap } from '../support/browser/map-actions';
+import { dropNextResponse } from '../support/browser/next-request';
+import { waitForToast } from '../support/browser/wait-for-toast';
 import { getReferencePath, isReferenceDataMissing } from '../support/reference-data';
 import { createRectangle, createTestField } from '../support/test-fields';
 
 const MAX_TAP_COUNT = 5;
+const REFERENCE_FILE_NAMES = [
+  'cadastre-download.json',
+  'cadastre-download.kml',
+  'cadastre-feature.json',
+];
 
 test.use({ hasTouch: true });
 
@@ -59,8 +66,7 @@ async function countTapsToSave(page: Page) {
     return state;
   });
   await chooseWheat(page);
-  await getButton(page, 'Save 1 field').tap();
-  await expect(page.getByText('1 field saved')).toBeVisible();
+  await Promise.all([waitForToast(page, '1 field saved'), getButton(page, 'Save 1 field').tap()]);
   return counter.evaluate(({ tapCount }) => tapCount);
 }
 
@@ -94,24 +100,28 @@ test('a cadastre file becomes a field in at most five taps', async ({
 test.describe('reference files', () => {
   test.skip(isReferenceDataMissing, 'REFERENCE_DATA is not set');
 
-  for (const fileName of [
-    'cadastre-download.json',
-    'cadastre-download.kml',
-    'cadastre-feature.json',
-  ]) {
-    test(`${fileName} becomes a field in at most five taps`, async ({
-      page,
-      producer,
-      openSignedIn,
-    }) => {
-      await openSignedIn();
-      await getButton(page, 'Add from a file').tap();
-      await chooseFiles(page, getReferencePath(`boundaries/${fileName}`));
+  test('each cadastre format becomes a field in at most five taps', async ({
+    page,
+    producer,
+    openSignedIn,
+  }) => {
+    await openSignedIn();
 
-      expect(await countTapsToSave(page)).toBeLessThanOrEqual(MAX_TAP_COUNT);
-      expect(await producer.api.listFields()).toHaveLength(1);
-    });
-  }
+    for (const fileName of REFERENCE_FILE_NAMES) {
+      await test.step(fileName, async () => {
+        await getButton(page, 'Add from a file').tap();
+        await chooseFiles(page, getReferencePath(`boundaries/${fileName}`));
+        expect(await countTapsToSave(page)).toBeLessThanOrEqual(MAX_TAP_COUNT);
+        const fields = await producer.api.listFields();
+        expect(fields).toHaveLength(1);
+
+        // The next file starts from an empty list, and gets a toast of its own.
+        await producer.api.deleteField({ params: { id: fields[0].id } });
+        await getButton(page, 'Refresh').tap();
+        await expect(page.getByText('1 field saved')).toBeHidden();
+      });
+    }
+  });
 });
 
 test('the parcels selected from 14 are saved once, despite a lost response', async ({
@@ -152,17 +162,9 @@ test('the parcels selected from 14 are saved once, despite a lost response', asy
     await context.setOffline(true);
     await expect(getButton(page, 'Save 10 fields')).toBeDisabled();
     await context.setOffline(false);
-    await page.route(
-      '**/fields/batch',
-      async (route) => {
-        await route.fetch();
-        await route.abort();
-      },
-      { times: 1 },
-    );
+    await dropNextResponse(page, '**/fields/batch');
     await getButton(page, 'Save 10 fields').tap();
-    await getButton(page, 'Try again').tap();
-    await expect(page.getByText('10 fields saved')).toBeVisible();
+    await Promise.all([waitForToast(page, '10 fields saved'), getButton(page, 'Try again').tap()]);
   });
 
   const wheatFields = (await producer.api.listFields()).filter(({ crop }) => crop === 'wheat');

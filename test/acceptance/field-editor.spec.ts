@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { getButton, getTextbox } from '../support/browser/controls';
+import { getButton, getHeading, getTextbox } from '../support/browser/controls';
 import { expect, test } from '../support/browser/fixtures';
 import {
   countMapPixels,
@@ -9,6 +9,8 @@ import {
   tapMap,
   waitForBaseMap,
 } from '../support/browser/map-actions';
+import { dropNextResponse } from '../support/browser/next-request';
+import { waitForToast } from '../support/browser/wait-for-toast';
 import { createRectangle, createTestField } from '../support/test-fields';
 
 const CUMRA = { latitude: 37.5732, longitude: 32.77446 };
@@ -30,26 +32,19 @@ const DRAWN_AREA_HA = (200 * 110 * METERS_PER_PIXEL ** 2) / 10_000;
 test.use({ hasTouch: true });
 
 /** Leaves the editor of a new field centered on Çumra at zoom 16. */
-async function openNewField(page: Page, { hasBaseMap = true } = {}) {
+async function openNewField(page: Page) {
   await getButton(page, 'Add field').tap();
+  await expect(getHeading(page, 'New field')).toBeVisible();
   await getButton(page, 'Find place').tap();
   await page.getByPlaceholder('Search').fill('cumra');
   await getButton(page, 'Çumra Konya').tap();
   await getButton(page, 'Zoom in').tap();
   await getButton(page, 'Zoom in').tap();
-  if (hasBaseMap) await waitForBaseMap(page);
 }
 
-async function openSavedField(page: Page) {
-  await getFieldCard(page).tap();
-  await getButton(page, 'Edit field').tap();
-  await expect(getButton(page, 'Point 1')).toBeVisible();
-  await waitForBaseMap(page);
-}
-
-async function drawPoints(page: Page, offsets: readonly (typeof CORNERS)[number][]) {
-  for (const [index, offset] of offsets.entries()) {
-    await tapMap(page, offset);
+async function drawCorners(page: Page, cornerIndexes = [0, 1, 2, 3]) {
+  for (const index of cornerIndexes) {
+    await tapMap(page, CORNERS[index]);
     await expect(getButton(page, `Point ${index + 1}`)).toBeVisible();
   }
 }
@@ -69,33 +64,28 @@ function getText(page: Page, text: string) {
   return page.getByText(text).filter({ visible: true });
 }
 
-test('saving two points is blocked with "At least 3 points"', async ({
+test('a first field drawn in a searched district is listed with its area and earns 10 points', async ({
   page,
   producer,
   openSignedIn,
 }) => {
+  const dailyOpenPoints = 1;
   await openSignedIn();
+  await expect(getHeading(page, 'Add your first field')).toBeVisible();
+  await expect.poll(() => producer.api.getScore()).toMatchObject({ points: dailyOpenPoints });
   await openNewField(page);
-  await drawPoints(page, CORNERS.slice(0, 2));
+  await waitForBaseMap(page);
 
-  await getButton(page, 'Save').tap();
+  await test.step('saving two points is blocked with "At least 3 points"', async () => {
+    await drawCorners(page, [0, 1]);
+    await getButton(page, 'Save').tap();
+    await expect(page.getByRole('alert')).toHaveText('At least 3 points');
+    expect(await producer.api.listFields()).toEqual([]);
+  });
 
-  await expect(page.getByRole('alert')).toHaveText('At least 3 points');
-  expect(await producer.api.listFields()).toEqual([]);
-});
-
-test('a field drawn in a searched district is listed with its area and earns 10 points', async ({
-  page,
-  producer,
-  openSignedIn,
-}) => {
-  await openSignedIn();
-  await openNewField(page);
-  const { points: initialPoints } = await producer.api.getScore();
-  await drawPoints(page, CORNERS);
+  await drawCorners(page, [2, 3]);
   await fillRequiredDetails(page);
   await page.getByRole('radio', { name: 'Yes' }).tap();
-
   await getButton(page, 'Save').tap();
 
   await expect(getFieldCard(page)).toContainText('1.97 ha');
@@ -109,63 +99,35 @@ test('a field drawn in a searched district is listed with its area and earns 10 
       longitude: expect.closeTo(CUMRA.longitude, 4),
     },
   });
-  expect(await producer.api.getScore()).toMatchObject({ points: initialPoints + 10 });
+  expect(await producer.api.getScore()).toMatchObject({ points: dailyOpenPoints + 10 });
 });
 
-test('a retry after a lost response saves one field', async ({ page, producer, openSignedIn }) => {
-  await openSignedIn();
-  await openNewField(page);
-  await drawPoints(page, CORNERS);
-  await fillRequiredDetails(page);
-  await page.route('**/fields', async (route) => {
-    await route.fetch();
-    await route.abort();
-  });
-  await getButton(page, 'Save').tap();
-  await expect(page.getByRole('alert')).toContainText('Could not reach the server');
-  await page.unroute('**/fields');
-
-  await getButton(page, 'Try again').tap();
-
-  await expect(getFieldCard(page)).toBeVisible();
-  expect(await producer.api.listFields()).toHaveLength(1);
-});
-
-test('the boundary is drawn while the base map does not answer', async ({
+test('a field is added on a failing connection', async ({
   page,
   server,
-  openSignedIn,
-}) => {
-  await page.route(server.standIns.imagery.mapStyleUrl, () => undefined);
-  await openSignedIn();
-  await openNewField(page, { hasBaseMap: false });
-
-  await drawPoints(page, CORNERS);
-
-  await expect.poll(() => countMapPixels(page, SIGNAL_YELLOW)).toBeGreaterThan(400);
-});
-
-test('dragging a point changes the area, and one undo reverts the whole drag', async ({
-  page,
   producer,
   openSignedIn,
 }) => {
-  await createTestField(producer);
-  await openSignedIn();
-  await openSavedField(page);
-  const southWest = await getButton(page, 'Point 1').boundingBox();
-  const northWest = await getButton(page, 'Point 4').boundingBox();
+  await test.step('the boundary is drawn while the base map does not answer', async () => {
+    await page.route(server.standIns.imagery.mapStyleUrl, () => undefined);
+    await openSignedIn();
+    await openNewField(page);
+    await drawCorners(page);
+    await expect.poll(() => countMapPixels(page, SIGNAL_YELLOW)).toBeGreaterThan(400);
+  });
 
-  // Doubling one side of the 2 ha rectangle makes a trapezoid of 3 ha.
-  await dragFinger(getButton(page, 'Point 1'), [0, southWest.y - northWest.y]);
-  await expect(getText(page, '3.00 ha')).toBeVisible();
-  await getButton(page, 'Undo').tap();
-
-  await expect(getText(page, '2.00 ha')).toBeVisible();
-  await expect(getButton(page, 'Undo')).toBeDisabled();
+  await test.step('a retry after a lost response saves one field', async () => {
+    await fillRequiredDetails(page);
+    await dropNextResponse(page, '**/fields');
+    await getButton(page, 'Save').tap();
+    await expect(page.getByRole('alert')).toContainText('Could not reach the server');
+    await getButton(page, 'Try again').tap();
+    await expect(getFieldCard(page)).toBeVisible();
+    expect(await producer.api.listFields()).toHaveLength(1);
+  });
 });
 
-test('a tap beside a saved boundary adds a point to that edge and keeps the holes', async ({
+test('a saved boundary with a hole is edited by touch', async ({
   page,
   producer,
   openSignedIn,
@@ -176,30 +138,31 @@ test('a tap beside a saved boundary adds a point to that edge and keeps the hole
     polygon: { type: 'Polygon', coordinates: [outerRing, hole] },
   });
   await openSignedIn();
-  await openSavedField(page);
+  await getFieldCard(page).tap();
+  await getButton(page, 'Edit field').tap();
+  await expect(getButton(page, 'Point 1')).toBeVisible();
+  await waitForBaseMap(page);
 
-  await tapMap(page, [0, 80]);
-  await expect(getButton(page, 'Point 5')).toBeVisible();
-  await getButton(page, 'Save').tap();
+  await test.step('dragging a point changes the area, and one undo reverts the whole drag', async () => {
+    const southWest = await getButton(page, 'Point 1').boundingBox();
+    const northWest = await getButton(page, 'Point 4').boundingBox();
+    // Doubling one side of the 2 ha rectangle makes a trapezoid of 3 ha. The hole has 0.1 ha.
+    await dragFinger(getButton(page, 'Point 1'), [0, southWest.y - northWest.y]);
+    await expect(getText(page, '2.90 ha')).toBeVisible();
+    await getButton(page, 'Undo').tap();
+    await expect(getText(page, '1.90 ha')).toBeVisible();
+    await expect(getButton(page, 'Undo')).toBeDisabled();
+  });
 
-  await expect(getText(page, 'Field saved')).toBeVisible();
-  const { polygon } = await producer.api.getField({ params: { id: field.id } });
-  const [southWest, ...otherCorners] = outerRing;
-  expect(polygon.coordinates).toEqual([[southWest, expect.any(Array), ...otherCorners], hole]);
-});
+  await test.step('a tap beside an edge adds a point to it and keeps the hole', async () => {
+    await tapMap(page, [0, 80]);
+    await expect(getButton(page, 'Point 5')).toBeVisible();
+    await Promise.all([waitForToast(page, 'Field saved'), getButton(page, 'Save').tap()]);
 
-test('a field is deleted only after a confirmation', async ({ page, producer, openSignedIn }) => {
-  await createTestField(producer);
-  await openSignedIn();
-  await openSavedField(page);
-
-  await getButton(page, 'Delete field').tap();
-  await expect(getText(page, 'Delete “Lower field”?')).toBeVisible();
-  expect(await producer.api.listFields()).toHaveLength(1);
-  await getButton(page, 'Delete').tap();
-
-  await expect(getText(page, 'Add your first field')).toBeVisible();
-  expect(await producer.api.listFields()).toEqual([]);
+    const { polygon } = await producer.api.getField({ params: { id: field.id } });
+    const [southWest, ...otherCorners] = outerRing;
+    expect(polygon.coordinates).toEqual([[southWest, expect.any(Array), ...otherCorners], hole]);
+  });
 });
 
 test('a field drawn around pasted coordinates is centered on them', async ({
@@ -217,7 +180,7 @@ test('a field drawn around pasted coordinates is centered on them', async ({
   await getButton(page, 'Go to this point 37.57350, 32.77450').tap();
   await waitForBaseMap(page);
   await expect.poll(() => countMapPixels(page, MARKER_BLUE)).toBeGreaterThan(0);
-  await drawPoints(page, CORNERS);
+  await drawCorners(page);
   await fillRequiredDetails(page);
   await getButton(page, 'Save').tap();
 

@@ -1,8 +1,10 @@
 /// <reference lib="dom" />
 import type { Page } from '@playwright/test';
 
+import { executeAppSql } from '../support/browser/app-database';
 import { getButton, getHeading, getTab, getTextbox } from '../support/browser/controls';
 import { expect, test } from '../support/browser/fixtures';
+import { dropNextResponse } from '../support/browser/next-request';
 import { listTestApplications, NATIONAL_ID } from '../support/test-applications';
 import { createTestCampaign } from '../support/test-campaigns';
 import { createTestField } from '../support/test-fields';
@@ -59,7 +61,6 @@ test('a producer who is not a customer goes from a campaign notice to a submitte
 }) => {
   await createTestField(producer);
   await createTestCampaign(server, { appOnly: true });
-  await server.settle();
   await openSignedIn();
   await getTab(page, 'Notifications, 1 unread').click();
   await page.getByRole('link', { name: 'Harvest loan' }).click();
@@ -95,6 +96,8 @@ test('a producer who is not a customer goes from a campaign notice to a submitte
   });
 
   await test.step('the browser stores only the masked national ID', async () => {
+    // Reading a file fails if a late write changes it meanwhile.
+    await executeAppSql(page, 'pragma query_only = true');
     // Closes the database.
     await page.goto(`${appUrl}/control/clock`);
     const storage = await dumpStorage(page);
@@ -127,14 +130,7 @@ test('a signal that drops just before Submit keeps the form and queues nothing',
   expect(await listTestApplications(producer)).toEqual([]);
 
   await test.step('a lost response and a retry make one application', async () => {
-    await page.route(
-      '**/submit',
-      async (route) => {
-        await route.fetch();
-        await route.abort();
-      },
-      { times: 1 },
-    );
+    await dropNextResponse(page, '**/submit');
     await Promise.all([
       page.waitForEvent('requestfailed', (request) => request.url().endsWith('/submit')),
       getButton(page, 'Submit').click(),

@@ -1,3 +1,4 @@
+import { waitForFieldPrefetch } from '../support/browser/app-database';
 import { getButton, getHeading, getLink, getTab } from '../support/browser/controls';
 import { expect, test } from '../support/browser/fixtures';
 import { restartOffline } from '../support/browser/restart-offline';
@@ -69,6 +70,9 @@ test('permission is asked only at the first toggle, and one push sums up two fie
   await page.getByRole('switch', { name: 'Red zones' }).click();
   await expect(page.getByRole('switch', { checked: true })).toHaveCount(2);
   expect(promptCount).toBe(1);
+  await expect
+    .poll(() => producer.api.getPushToggles())
+    .toMatchObject({ climate: true, zone: true });
 
   forecastHeatTomorrow(server);
   await createTestField(producer);
@@ -99,8 +103,8 @@ test('Today lists a hazard, a new zone and a due irrigation, offline too', async
   forecastHeatTomorrow(server);
   addPassesWithDrop(server);
   await createTestField(producer, { irrigated: true });
-  await server.settle();
-  await Promise.all([page.waitForResponse('**/activities'), openSignedIn()]);
+  await openSignedIn();
+  await waitForFieldPrefetch(page);
   await expect(page.getByRole('link')).toHaveText(expectedRows);
   await getLink(page, 'Irrigation due').click();
   await expect(getTab(page, 'Analysis')).toHaveAttribute('aria-selected', 'true');

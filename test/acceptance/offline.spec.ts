@@ -1,5 +1,6 @@
 import type { Page, Request } from '@playwright/test';
 
+import { waitForFieldPrefetch } from '../support/browser/app-database';
 import { getButton, getHeading } from '../support/browser/controls';
 import { expect, test } from '../support/browser/fixtures';
 import {
@@ -25,9 +26,8 @@ test('a cold start with no connection and no base map draws a field that was nev
 }) => {
   addPassesWithDrop(server);
   await createTestField(producer);
-  await server.settle();
-  // A field's activities are requested after its other data is stored.
-  await Promise.all([page.waitForResponse('**/activities'), openSignedIn()]);
+  await openSignedIn();
+  await waitForFieldPrefetch(page);
   // Stores the base map's style, whose tiles are then unreachable.
   await getButton(page, 'Add field').click();
   await waitForBaseMap(page);
@@ -73,14 +73,12 @@ test('a refresh of 14 unchanged fields transfers under 20 KB', async ({
 }) => {
   addPass(server, '2026-06-09');
   for (let index = 0; index < 14; index++) await createTestField(producer);
-  await server.settle();
-  let requests: Request[] = [];
-  page.on('request', (request) => requests.push(request));
+  // A refresh also refetches each query that is older than 30 seconds.
+  await page.clock.setFixedTime(Date.now());
   await openSignedIn();
-  await expect
-    .poll(() => requests.filter((request) => request.url().includes('/analysis')).length)
-    .toBe(14);
-  requests = [];
+  await waitForFieldPrefetch(page, 14);
+  const requests: Request[] = [];
+  page.on('request', (request) => requests.push(request));
 
   await Promise.all([page.waitForResponse('**/unread'), getButton(page, 'Refresh').click()]);
   await expect(getButton(page, 'Refresh')).toBeEnabled();

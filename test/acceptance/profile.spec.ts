@@ -5,6 +5,7 @@ import { unzipSync } from 'fflate';
 
 import { getButton, getHeading, getTab, getTextbox } from '../support/browser/controls';
 import { expect, test } from '../support/browser/fixtures';
+import { runBeforeNextRequest } from '../support/browser/next-request';
 
 const ELEVEN_MINUTES_MS = 11 * MINUTE_MS;
 
@@ -46,6 +47,7 @@ test('leaving a form asks before typed text is lost', async ({ page }) => {
 
   await getButton(page, 'Back').click();
   await getButton(page, 'Keep editing').click();
+  await expect(getButton(page, 'Keep editing')).toBeHidden();
   await expect(getTextbox(page, 'Your name')).toHaveValue('Producer B');
 
   await getButton(page, 'Back').click();
@@ -53,43 +55,35 @@ test('leaving a form asks before typed text is lost', async ({ page }) => {
   await expect(getHeading(page, 'Profile')).toBeVisible();
 });
 
-test('signing out ends the session on the server', async ({ page, producer }) => {
-  await getButton(page, 'Sign out').click();
-  await Promise.all([
-    page.waitForResponse('**/auth/logout'),
-    getButton(page, 'Yes, sign out').click(),
-  ]);
-
-  await expect(getButton(page, 'Send code')).toBeVisible();
-  await expect(producer.api.getProfile()).rejects.toMatchObject({ problem: { status: 401 } });
-});
-
-test("the next producer on the phone does not get the last one's cache", async ({
-  page,
-  server,
-  producer,
-}) => {
-  const { contact } = await server.signUp({
-    displayName: 'Producer B',
-    password: 'first password',
-  });
+test('signing out leaves nothing of the session', async ({ page, server, producer }) => {
   await expect(page.getByText(producer.profile.displayName)).toBeVisible();
-  await getButton(page, 'Sign out').click();
-  await getButton(page, 'Yes, sign out').click();
 
-  await getTextbox(page, 'Phone or e-mail').fill(contact);
-  await getButton(page, 'Sign in with a password').click();
-  await getTextbox(page, 'Password').fill('first password');
-  await getButton(page, 'Sign in').click();
-  await getTab(page, 'Profile').click();
+  await test.step('the server refuses its token', async () => {
+    await getButton(page, 'Sign out').click();
+    await Promise.all([
+      page.waitForResponse('**/auth/logout'),
+      getButton(page, 'Yes, sign out').click(),
+    ]);
+    await expect(getButton(page, 'Send code')).toBeVisible();
+    await expect(producer.api.getProfile()).rejects.toMatchObject({ problem: { status: 401 } });
+  });
 
-  await expect(page.getByText('Producer B')).toBeVisible();
+  await test.step('the next producer on the phone does not get its cache', async () => {
+    const password = 'first password';
+    const { contact } = await server.signUp({ displayName: 'Producer B', password });
+    await getTextbox(page, 'Phone or e-mail').fill(contact);
+    await getButton(page, 'Sign in with a password').click();
+    await getTextbox(page, 'Password').fill(password);
+    await getButton(page, 'Sign in').click();
+    await getTab(page, 'Profile').click();
+    await expect(page.getByText('Producer B')).toBeVisible();
+  });
 });
 
 test('a revoked token leads to the sign-in screen, which says why', async ({ page, producer }) => {
   await getButton(page, 'Edit my details').click();
   await getTextbox(page, 'Your name').fill('Producer B');
-  await producer.api.logOut();
+  await runBeforeNextRequest(page, '**/api/me', () => producer.api.logOut());
 
   await getButton(page, 'Save').click();
 

@@ -2,7 +2,13 @@ import type { Page } from '@playwright/test';
 
 import { getButton, getHeading } from '../support/browser/controls';
 import { expect, test } from '../support/browser/fixtures';
-import { countMapPixels, HEALTHY_GREEN, tapMap, ZONE_RED } from '../support/browser/map-actions';
+import {
+  countMapPixels,
+  HEALTHY_GREEN,
+  tapMap,
+  waitForBaseMap,
+  ZONE_RED,
+} from '../support/browser/map-actions';
 import { measureOverlayFit } from '../support/browser/overlay-fit';
 import {
   getReferencePath,
@@ -27,9 +33,9 @@ test.describe('a field with a drop and then a cloudy pass', () => {
     addPassesWithDrop(server);
     addPass(server, '2026-06-14', { sceneClass: CLOUD_CLASS });
     await createTestField(producer);
-    await server.settle();
     await openSignedIn();
     await openField(page);
+    await waitForBaseMap(page);
     await expect.poll(() => countMapPixels(page, HEALTHY_GREEN)).toBeGreaterThan(0);
   });
 
@@ -45,24 +51,21 @@ test.describe('a field with a drop and then a cloudy pass', () => {
     await expect(getHeading(page, 'Red zone')).toBeVisible();
   });
 
-  test('replaces the image of a cloudy date with a way to the nearest clear one', async ({
-    page,
-  }) => {
-    await getDateOption(page, '14 Jun 2026, Cloudy').click();
-    await expect(page.getByText('Cloud hid 100% of the field')).toBeVisible();
-    await expect.poll(() => countMapPixels(page, HEALTHY_GREEN)).toBe(0);
+  test('shows the date that is chosen', async ({ page }) => {
+    await test.step('a cloudy date replaces the image with a way to the nearest clear one', async () => {
+      await getDateOption(page, '14 Jun 2026, Cloudy').click();
+      await expect(page.getByText('Cloud hid 100% of the field')).toBeVisible();
+      await expect.poll(() => countMapPixels(page, HEALTHY_GREEN)).toBe(0);
+      await getButton(page, 'Nearest clear image: 9 Jun').click();
+      await expect(getDateOption(page, '9 Jun 2026, 0.74')).toBeChecked();
+    });
 
-    await getButton(page, 'Nearest clear image: 9 Jun').click();
-
-    await expect(getDateOption(page, '9 Jun 2026, 0.74')).toBeChecked();
-  });
-
-  test('opens the date that is touched on the curve', async ({ page }) => {
-    await page.getByRole('slider').tap();
-    await getButton(page, 'Show this date on the map').click();
-
-    await expect(getDateOption(page, '4 Jun 2026, 0.75')).toBeChecked();
-    await expect(getHeading(page, 'No red zones on this date')).toBeVisible();
+    await test.step('a date is chosen by a touch on the curve', async () => {
+      await page.getByRole('slider').tap();
+      await getButton(page, 'Show this date on the map').click();
+      await expect(getDateOption(page, '4 Jun 2026, 0.75')).toBeChecked();
+      await expect(getHeading(page, 'No red zones on this date')).toBeVisible();
+    });
   });
 });
 
@@ -73,7 +76,6 @@ test('a field with no image yet says that imagery is pending', async ({
   openSignedIn,
 }) => {
   await createTestField(producer);
-  await server.settle();
   await openSignedIn();
 
   await openField(page);
@@ -90,7 +92,6 @@ test("a new field's images and zones appear without a refresh", async ({
   addPassesWithDrop(server);
   server.standIns.imagery.setFault({ kind: 'status', status: 503 });
   await createTestField(producer);
-  await server.settle();
   await openSignedIn();
   await openField(page);
   await expect(getHeading(page, 'Reading satellite images')).toBeVisible();
@@ -114,7 +115,6 @@ test.describe('on recorded Sentinel-2 scenes', () => {
   test('the overlay lies on the boundary', async ({ page, server, producer, openSignedIn }) => {
     const [{ geometry }] = readReferenceJson('sites/flanders/fields.geojson').features;
     await createTestField(producer, { polygon: geometry, sowingDate: null });
-    await server.settle();
     // A zone at the field's edge would cover the boundary line.
     await page.route('**/zones', (route) => route.fulfill({ json: [] }));
     await openSignedIn();

@@ -1,6 +1,7 @@
 import { createBenefit } from '@farm/server/features/score/benefit-writes';
 import { awardPoints } from '@farm/server/features/score/ledger';
 
+import { waitForFieldPrefetch } from '../support/browser/app-database';
 import { getButton, getHeading, getTab } from '../support/browser/controls';
 import { expect, test } from '../support/browser/fixtures';
 import { restartOffline } from '../support/browser/restart-offline';
@@ -39,6 +40,7 @@ test('an activity lifts a producer to Silver, and deleting its field reverses th
   await expect(page.getByText('1 more point to reach Silver')).toBeVisible();
   await expect(benefits).toContainText(/At 200 points.*No arrangement fee/);
 
+  await waitForFieldPrefetch(page);
   await context.setOffline(true);
   await getTab(page, 'Fields').click();
   await page.getByRole('button', { name: /Lower field.*dekar/ }).click();

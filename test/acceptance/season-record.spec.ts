@@ -25,7 +25,6 @@ test("a producer shares a season's record, previews it in a loan form and finds 
   addPassesWithDrop(server);
   const { id } = await createTestField(producer);
   await createTestActivity(producer, id, { cost: 3000 });
-  await server.settle();
   await openSignedIn();
 
   await test.step('the production history opens the record', async () => {

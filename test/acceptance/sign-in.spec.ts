@@ -38,36 +38,57 @@ test('a new producer signs up by phone, gives a name and stays signed in', async
   await expect(page.getByText('+90 555 000 11 22')).toBeVisible();
 });
 
-test('an invalid contact is refused before any code is sent', async ({ page, server }) => {
-  await getTextbox(page, 'Phone or e-mail').fill('0555');
-  await getButton(page, 'Send code').click();
+test('a code request that cannot be sent says why', async ({ page, context, server }) => {
+  await test.step('an error that is off screen is scrolled into view', async () => {
+    await page.setViewportSize({ width: 360, height: 380 });
+    await getButton(page, 'Send code').click();
+    await expect(page.getByRole('alert')).toBeInViewport();
+  });
 
-  await expect(page.getByRole('alert')).toContainText('Enter a mobile number');
-  expect(server.messages).toEqual([]);
+  await test.step('an invalid contact is refused before any code is sent', async () => {
+    await getTextbox(page, 'Phone or e-mail').fill('0555');
+    await getButton(page, 'Send code').click();
+    await expect(page.getByRole('alert')).toContainText('Enter a mobile number');
+    expect(server.messages).toEqual([]);
+  });
+
+  await test.step('a banner blocks sign-in for as long as the phone is offline', async () => {
+    await getTextbox(page, 'Phone or e-mail').fill(EMAIL);
+    await context.setOffline(true);
+    await expect(page.getByRole('alert')).toHaveText([/You are offline/]);
+    await expect(getButton(page, 'Send code')).toBeDisabled();
+    await context.setOffline(false);
+    await expect(getButton(page, 'Send code')).toBeEnabled();
+  });
+
+  await test.step('an unreachable server gets a retry with the typed contact', async () => {
+    await page.route('**/api/auth/otp', (route) => route.abort(), { times: 1 });
+    await getButton(page, 'Send code').click();
+    await expect(page.getByRole('alert')).toContainText('Could not reach the server');
+    await getButton(page, 'Try again').click();
+    await expect(page.getByText(EMAIL)).toBeVisible();
+    expect(server.messages).toMatchObject([{ to: EMAIL }]);
+  });
 });
 
-test('a wrong code can be corrected', async ({ page, server }) => {
+test('a refused code does not end the sign-in', async ({ page, server }) => {
   await requestCode(page, EMAIL);
-  const code = server.readCode(EMAIL);
 
-  await submitCode(page, code === '000000' ? '000001' : '000000');
-  await expect(page.getByRole('alert')).toContainText('That code is wrong');
-  await submitCode(page, code);
+  await test.step('an expired code can be replaced by a new one', async () => {
+    server.advanceClock(CODE_LIFETIME_MS);
+    await submitCode(page, server.readCode(EMAIL));
+    await expect(page.getByRole('alert')).toContainText('That code has expired');
+    await getButton(page, 'Send a new code').click();
+    await expect(page.getByText('A new code is on its way')).toBeVisible();
+  });
 
-  await expect(getHeading(page, 'Welcome')).toBeVisible();
-});
-
-test('an expired code can be replaced by a new one', async ({ page, server }) => {
-  await requestCode(page, EMAIL);
-  server.advanceClock(CODE_LIFETIME_MS);
-
-  await submitCode(page, server.readCode(EMAIL));
-  await expect(page.getByRole('alert')).toContainText('That code has expired');
-  await getButton(page, 'Send a new code').click();
-  await expect(page.getByText('A new code is on its way')).toBeVisible();
-  await submitCode(page, server.readCode(EMAIL));
-
-  await expect(getHeading(page, 'Welcome')).toBeVisible();
+  await test.step('a wrong code can be corrected', async () => {
+    const code = server.readCode(EMAIL);
+    await submitCode(page, code === '000000' ? '000001' : '000000');
+    await expect(page.getByRole('alert').filter({ hasText: 'That code is wrong' })).toBeVisible();
+    await submitCode(page, code);
+    await expect(getHeading(page, 'Welcome')).toBeVisible();
+  });
 });
 
 test('a password can be set together with the code', async ({ page, server }) => {
@@ -112,34 +133,4 @@ test('a forgotten password is reset with a code', async ({ page, server }) => {
     .logIn({ body: { contact: EMAIL, password: 'second password' } });
 
   expect(profile.email).toBe(EMAIL);
-});
-
-test('a banner blocks sign-in for as long as the phone is offline', async ({ page, context }) => {
-  await getTextbox(page, 'Phone or e-mail').fill(EMAIL);
-
-  await context.setOffline(true);
-  await expect(page.getByRole('alert')).toContainText('You are offline');
-  await expect(getButton(page, 'Send code')).toBeDisabled();
-
-  await context.setOffline(false);
-  await expect(getButton(page, 'Send code')).toBeEnabled();
-});
-
-test('an unreachable server gets a retry with the typed contact', async ({ page }) => {
-  await page.route('**/api/auth/otp', (route) => route.abort(), { times: 1 });
-  await getTextbox(page, 'Phone or e-mail').fill(EMAIL);
-
-  await getButton(page, 'Send code').click();
-  await expect(page.getByRole('alert')).toContainText('Could not reach the server');
-  await getButton(page, 'Try again').click();
-
-  await expect(page.getByText(EMAIL)).toBeVisible();
-});
-
-test('an error that is off screen is scrolled into view', async ({ page }) => {
-  await page.setViewportSize({ width: 360, height: 380 });
-
-  await getButton(page, 'Send code').click();
-
-  await expect(page.getByRole('alert')).toBeInViewport();
 });

@@ -1,3 +1,4 @@
+import { waitForFieldPrefetch } from '../support/browser/app-database';
 import { getButton, getHeading } from '../support/browser/controls';
 import { expect, test } from '../support/browser/fixtures';
 import { countMapPixels, tapMap, waitForBaseMap, ZONE_RED } from '../support/browser/map-actions';
@@ -20,7 +21,6 @@ test('a grey drop gives its reason, and a red zone shows its evidence offline', 
   addPass(server, '2026-06-09', { index: 0.72, patches: [loss] });
   addPass(server, '2026-06-14', { index: 0.72, patches: [loss, haze] });
   const field = await createTestField(producer);
-  await server.settle();
   await openSignedIn();
 
   await page.getByRole('button', { name: field.name }).click();
@@ -35,6 +35,7 @@ test('a grey drop gives its reason, and a red zone shows its evidence offline', 
   await expect(page.getByText('Haze or thin cloud')).toHaveCount(2);
   await getButton(page, 'OK').click();
 
+  await waitForFieldPrefetch(page);
   await restartOffline(page, appUrl);
   await page.getByRole('button', { name: field.name }).click();
   await page.getByRole('button', { name: 'Likely wild animals' }).click();

@@ -3,6 +3,7 @@ import type { Zone } from '@farm/core/zones/schemas';
 
 import { getButton, getHeading } from '../support/browser/controls';
 import { test as base, expect } from '../support/browser/fixtures';
+import { waitForToast } from '../support/browser/wait-for-toast';
 import { createTestField } from '../support/test-fields';
 import { addPass } from '../support/test-scenes';
 
@@ -64,8 +65,7 @@ test('an offline walk ends in a resolution that reaches the server after reconne
   await expect(getText('16 m')).toBeVisible();
   await expect(getButton(page, 'Log activity')).toBeHidden();
 
-  await moveSouthOfZone(14.5);
-  await expect(getText('You have reached the zone')).toBeVisible();
+  await Promise.all([waitForToast(page, 'You have reached the zone'), moveSouthOfZone(14.5)]);
   await expect(getButton(page, 'Log activity')).toBeVisible();
 
   await moveSouthOfZone(-10);

@@ -15,7 +15,7 @@ interface Fixtures {
   appUrl: string;
   /** A new account, with a typed client for preparing its records. */
   producer: TestProducer;
-  /** Loads the app in `page`, signed in as `producer`. */
+  /** Loads the app in `page`, signed in as `producer`, once the server's jobs are done. */
   openSignedIn: () => Promise<void>;
 }
 
@@ -53,8 +53,10 @@ export const test = base.extend<Fixtures>({
 
   producer: async ({ server, language }, use) => use(await server.signUp({ language })),
 
-  openSignedIn: async ({ page, appUrl, producer }, use) => {
+  openSignedIn: async ({ page, server, appUrl, producer }, use) => {
     await use(async () => {
+      // The app polls for as long as a field's imagery is being read.
+      await server.settle();
       await storeSession(page, appUrl, producer);
       await page.goto(appUrl);
     });
