@@ -1,5 +1,10 @@
 import { ApiError } from '@farm/core/api/client-errors';
-import { QueryClient, type QueryPersister } from '@tanstack/react-query';
+import {
+  type Query,
+  QueryClient,
+  type QueryFilters,
+  type QueryPersister,
+} from '@tanstack/react-query';
 
 const STALE_TIME_MS = 30_000;
 const MAX_RETRY_COUNT = 1;
@@ -25,4 +30,21 @@ export function createQueryClient(persister?: QueryPersister): QueryClient {
 
 function isServerError(error: Error): boolean {
   return error instanceof ApiError && error.problem.status >= 500;
+}
+
+/** Call after a write. Invalidation alone would reuse a query's first request, which may predate it. */
+export async function refreshQueries(queryClient: QueryClient, filters: QueryFilters) {
+  await queryClient.cancelQueries(filters);
+  await queryClient.invalidateQueries(filters);
+}
+
+/**
+ * Replaces the request that `query` has in flight, and gives its callers the new response.
+ * Resolves once the replaced request can no longer change the data.
+ */
+export function restartFetch(query: Query): Promise<void> {
+  const cancellation = query.cancel({ silent: true });
+  // The query's state reports a failure.
+  query.fetch().catch(() => undefined);
+  return cancellation;
 }

@@ -1,11 +1,13 @@
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 
-import { openTestDatabase } from '../../test/test-database';
+import { failCacheWrites, openTestDatabase } from '../../test/test-database';
 import { createOfflineCache, MEMORY_ONLY, type OfflineCache } from './offline-cache';
 import type { OwnerStore } from './owner-store';
 
 const queryKey = ['notes'];
 const appendNote = (notes: string[]) => [...notes, 'new'];
+const fetchOldNotesSlowly = () => new Promise((resolve) => setTimeout(resolve, 1000, ['old']));
+const failConnection = () => Promise.reject(new Error('offline'));
 
 let store: OwnerStore;
 let cache: OfflineCache;
@@ -24,8 +26,7 @@ async function fetchNotes(options = {}) {
 }
 
 function readAfterOfflineRestart() {
-  const queryFn = () => Promise.reject(new Error('offline'));
-  return createOfflineCache(store).queryClient.query({ queryKey, queryFn });
+  return createOfflineCache(store).queryClient.query({ queryKey, queryFn: failConnection });
 }
 
 test('fetched data is available offline after a restart a year later', async () => {
@@ -69,11 +70,43 @@ test('updateData changes stored data that is not in memory', async () => {
 
 test('a response requested before updateData does not undo it', async () => {
   await fetchNotes();
-  const queryFn = () => new Promise((resolve) => setTimeout(resolve, 1000, ['old']));
-  void cache.queryClient.query({ queryKey, queryFn, staleTime: 0 });
+  const queryFn = vi.fn(failConnection).mockImplementationOnce(fetchOldNotesSlowly);
+  void Promise.allSettled([cache.queryClient.query({ queryKey, queryFn, staleTime: 0 })]);
 
   await cache.updateData(queryKey, appendNote);
   await vi.advanceTimersByTimeAsync(2000);
 
   expect(await readAfterOfflineRestart()).toEqual(['old', 'new']);
+});
+
+test('a read of the stored row that began before updateData does not undo it', async () => {
+  await fetchNotes();
+  cache = createOfflineCache(store);
+
+  await Promise.allSettled([
+    cache.updateData(queryKey, appendNote),
+    cache.queryClient.query({ queryKey, queryFn: failConnection }),
+  ]);
+
+  expect(cache.queryClient.getQueryData(queryKey)).toEqual(['old', 'new']);
+});
+
+test('updateData succeeds in memory when the disk is full', async () => {
+  await fetchNotes();
+  await failCacheWrites(store.database);
+
+  await cache.updateData(queryKey, appendNote);
+
+  expect(cache.queryClient.getQueryData(queryKey)).toEqual(['old', 'new']);
+});
+
+test('prefetchQuery sends its own request after one that was already in flight', async () => {
+  await fetchNotes();
+  void cache.queryClient.query({ queryKey, queryFn: fetchOldNotesSlowly, staleTime: 0 });
+
+  const prefetch = cache.prefetchQuery({ queryKey, queryFn: () => ['new'], staleTime: 0 });
+  await vi.advanceTimersByTimeAsync(2000);
+  await prefetch;
+
+  expect(await readAfterOfflineRestart()).toEqual(['new']);
 });

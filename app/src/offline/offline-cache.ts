@@ -6,7 +6,7 @@ import {
   type QueryKey,
 } from '@tanstack/react-query';
 
-import { createQueryClient } from '../api/query-client';
+import { createQueryClient, restartFetch } from '../api/query-client';
 import type { DatabaseConnection } from '../services/database';
 import { createRequiredContext } from '../ui/required-context';
 import { createJsonTable } from './json-table';
@@ -41,7 +41,8 @@ export function createOfflineCache(store: OwnerStore) {
   const { database, ownerId } = store;
   const table = createJsonTable(store, 'cached_queries');
   let isDestroyed = false;
-  let lastManualWrite = Promise.resolve();
+  /** Resolves to false if the write fails. */
+  let lastManualWrite = Promise.resolve(true);
 
   const persister = experimental_createQueryPersister({
     storage: { ...table, setItem: (key, json) => (isDestroyed ? null : table.setItem(key, json)) },
@@ -49,38 +50,46 @@ export function createOfflineCache(store: OwnerStore) {
     filters: { predicate: isPersisted },
   });
   const queryClient = createQueryClient(persister.persisterFn);
+  const queryCache = queryClient.getQueryCache();
 
   // The persister itself writes only fetched data, and not that of `setQueryData`.
-  queryClient.getQueryCache().subscribe((event) => {
+  queryCache.subscribe((event) => {
     const query = event.query as Query;
     const isManualUpdate =
       event.type === 'updated' && event.action.type === 'success' && event.action.manual;
-    if (isManualUpdate && isPersisted(query)) lastManualWrite = persister.persistQuery(query);
+    if (!isManualUpdate || !isPersisted(query)) return;
+    lastManualWrite = persister.persistQuery(query).then(
+      () => true,
+      () => false,
+    );
   });
 
   /**
    * Applies a write that the server has confirmed, and resolves when the result is stored.
-   * `fallbackData` is updated if the query was never fetched.
+   * `fallbackData` is updated if the query was never fetched. A storage failure, as on a full
+   * disk, is no failure of the write, so it resolves with `isStored` false.
    */
   async function updateData<Data>(
     queryKey: QueryKey,
     update: (data: Data) => Data,
     fallbackData?: Data,
   ) {
-    const filters = { queryKey, exact: true };
     const storedData =
       queryClient.getQueryData<Data>(queryKey) ??
       (await persister.retrieveQuery<Data>(hashKey(queryKey))) ??
       fallbackData;
 
     // A response that is in flight may predate the write.
-    const wasFetching = queryClient.isFetching(filters) > 0;
-    await queryClient.cancelQueries(filters);
+    const fetchingQuery = queryCache.find({ queryKey, fetchStatus: 'fetching' });
+    if (fetchingQuery) {
+      // With no data in memory, the new fetch would resolve to the stored row.
+      queryClient.setQueryData<Data>(queryKey, (data) => data ?? storedData);
+      await restartFetch(fetchingQuery);
+    }
     const updatedData = queryClient.setQueryData<Data>(queryKey, (data = storedData) =>
       data === undefined ? undefined : update(data),
     );
-    if (wasFetching) void queryClient.invalidateQueries(filters);
-    if (updatedData !== undefined) await lastManualWrite;
+    return { isStored: updatedData === undefined || (await lastManualWrite) };
   }
 
   /** Stores a query's data, unless the stored data is fresh, and does not keep it in memory. */
@@ -89,6 +98,9 @@ export function createOfflineCache(store: OwnerStore) {
   ) {
     // A query's first fetch resolves to the stored data if there is any, however stale.
     await queryClient.query({ ...options, gcTime: 0, staleTime: 'static' });
+    // A request in flight may be for an earlier revision, so the fetch below must not join it.
+    const query = queryCache.find({ queryKey: options.queryKey });
+    while (query?.promise) await Promise.allSettled([query.promise]);
     await queryClient.query({ ...options, gcTime: 0 });
     await persister.persistQueryByKey(options.queryKey, queryClient);
   }

@@ -1,5 +1,9 @@
-import { afterAll, beforeEach, expect, test } from 'vitest';
+import { QueryObserver } from '@tanstack/react-query';
+import { afterAll, beforeEach, expect, onTestFinished, test } from 'vitest';
 
+import { FIELD_LIST_KEY } from '../../../app/src/features/fields/field-queries';
+import { fieldRecordQuery } from '../../../app/src/features/record/field-record-query';
+import { failCacheWrites } from '../../../app/test/test-database';
 import { createTestField } from '../../support/test-fields';
 import { startTestServer, type TestProducer } from '../../support/test-server';
 import { createSlowNetwork, networks } from './networks';
@@ -33,6 +37,18 @@ async function editOnOtherPhone(note: string) {
   otherPhone.kill();
 }
 
+/** Sends a new activity while a prefetch waits for the response with the field's activities. */
+async function addDuringPrefetch(note: string) {
+  const slow = createSlowNetwork(/GET .*activities/);
+  phone.setNetwork(slow.network);
+  const refresh = Promise.allSettled([phone.refresh()]);
+  await slow.answered;
+  await phone.addActivity(fieldId, note);
+  await phone.flush();
+  slow.release();
+  await refresh;
+}
+
 test('a refresh leaves an unsent edit in place', async () => {
   const activity = await addSyncedActivity('Stored');
   phone.setNetwork((url, init) => (init.method === 'GET' ? fetch(url, init) : networks.offline()));
@@ -61,6 +77,55 @@ test('a fetch that began before an acknowledged write does not undo it', async (
   expect(await phone.listActivities(fieldId)).toMatchObject([
     { note: 'Second', syncState: 'synced' },
   ]);
+});
+
+test('a write during the first prefetch of a session does not end that prefetch', async () => {
+  await phone.signIn(producer);
+
+  await addDuringPrefetch('First');
+
+  phone.setNetwork(networks.offline);
+  expect(await phone.readCachedData(fieldRecordQuery, fieldId)).toHaveProperty('asOf');
+});
+
+test("a write during a prefetch does not hide another phone's edit", async () => {
+  await addSyncedActivity('First');
+  await editOnOtherPhone('Edited');
+
+  await addDuringPrefetch('Second');
+
+  phone.setNetwork(networks.offline);
+  await phone.restart();
+  const activities = await phone.listActivities(fieldId);
+  expect(activities.map(({ note }) => note).sort()).toEqual(['Edited', 'Second']);
+});
+
+test("a write during the field list's first request is followed by a newer list", async () => {
+  const slow = createSlowNetwork(/GET .*fields$/);
+  phone.setNetwork(slow.network);
+  const { api, cache } = phone.getSession();
+  const options = { queryKey: FIELD_LIST_KEY, queryFn: () => api.listFields() };
+  const observer = new QueryObserver(cache.queryClient, options);
+  onTestFinished(observer.subscribe(() => undefined));
+  await slow.answered;
+  const [fieldBeforeWrite] = await producer.api.listFields();
+
+  await addSyncedActivity('First');
+  slow.release();
+
+  await expect
+    .poll(() => observer.getCurrentResult().data?.[0].revision, { timeout: 10_000 })
+    .toBeGreaterThan(fieldBeforeWrite.revision);
+});
+
+test('an activity whose reply cannot be stored is shown after a restart', async () => {
+  await failCacheWrites(phone.database);
+  await addSyncedActivity('Kept');
+
+  phone.setNetwork(networks.offline);
+  await phone.restart();
+
+  expect(await phone.listActivities(fieldId)).toMatchObject([{ note: 'Kept' }]);
 });
 
 test('a reply that is older than the fetched data is corrected by the next refresh', async () => {

@@ -57,6 +57,7 @@ export async function startTestPhone(
   }
 
   return {
+    database: device.database,
     getSession: () => session,
     isSignedIn: () => app.sessionStore.getState().session !== null,
     setNetwork: (network: Network) => void (device.network = network),

@@ -23,9 +23,10 @@ export async function sendFieldWrite<Data extends object>(
   const { revision = UNKNOWN_REVISION } =
     cache.queryClient.getQueryData<{ revision: number }>(queryKey) ?? {};
   const applyResponse = await send();
-  await cache.updateData<Data>(
+  const { isStored } = await cache.updateData<Data>(
     queryKey,
     (data) => ({ ...applyResponse(data), revision }),
     emptyData,
   );
+  if (!isStored) throw new Error(`Failed to store "${fieldQuery.name}" of field ${fieldId}`);
 }

@@ -10,6 +10,7 @@ import {
 } from '@tanstack/react-query';
 
 import { useApi } from '../../api/api-context';
+import { refreshQueries } from '../../api/query-client';
 import { BACKGROUND_TASK_OPTIONS, PREFETCH_OPTIONS } from '../../offline/background-task';
 
 const HISTORY_PAGE_SIZE = 30;
@@ -54,10 +55,8 @@ export function useScorePrefetch(): void {
 }
 
 /** Call after every write that may earn or reverse points. */
-export async function refreshScore(queryClient: QueryClient) {
-  // Invalidation alone would reuse a query's first request, which may predate the write.
-  await queryClient.cancelQueries({ queryKey: SCORE_KEY });
-  await queryClient.invalidateQueries({ queryKey: SCORE_KEY });
+export function refreshScore(queryClient: QueryClient) {
+  return refreshQueries(queryClient, { queryKey: SCORE_KEY });
 }
 
 /** A refetch requests every loaded page, so older pages are kept only while they are shown. */

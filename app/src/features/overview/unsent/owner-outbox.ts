@@ -1,6 +1,7 @@
 import type { ProducerApi } from '@farm/core/api/route-table';
 import type { Query } from '@tanstack/react-query';
 
+import { refreshQueries } from '../../../api/query-client';
 import type { OfflineCache } from '../../../offline/offline-cache';
 import { openOutbox } from '../../../offline/outbox/outbox';
 import type { OwnerStore } from '../../../offline/owner-store';
@@ -25,8 +26,8 @@ export function openOwnerOutbox({ api, cache, ownerStore, ids }: OwnerOutboxOpti
     senders: { ...createActivitySenders(api, cache), ...createZoneSenders(api, cache) },
     // A write raises its field's revision, and a final harvest also ends the field's season.
     onWritesSent: () => {
-      void cache.queryClient.invalidateQueries({ queryKey: FIELD_LIST_KEY });
-      void cache.queryClient.invalidateQueries({ predicate: isSingleFieldQuery });
+      void refreshQueries(cache.queryClient, { queryKey: FIELD_LIST_KEY });
+      void refreshQueries(cache.queryClient, { predicate: isSingleFieldQuery });
       void refreshScore(cache.queryClient);
     },
   });
