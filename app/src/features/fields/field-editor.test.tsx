@@ -37,3 +37,40 @@ test('an edit sends only the values that the user changed', async () => {
     expect.objectContaining({ body: '{"name":"Upper field"}' }),
   );
 });
+
+describe('after the response to a save is lost', () => {
+  let serverField: typeof field;
+
+  beforeEach(async () => {
+    serverField = { ...field, irrigated: false };
+    const respondToUpdate = jest
+      .fn(async () => new Response(JSON.stringify(serverField)))
+      .mockRejectedValueOnce(new TypeError('Network request failed'));
+    await openFieldDetails({
+      '/fields': () => new Response(JSON.stringify([serverField])),
+      [`/fields/${field.id}`]: ({ body }) => {
+        Object.assign(serverField, JSON.parse(body));
+        return respondToUpdate();
+      },
+    });
+    await fireEventAsync.changeText(screen.getByLabelText('Field name'), 'Upper field');
+    await fireEventAsync.press(screen.getByLabelText('Save'));
+    await screen.findByLabelText('Try again');
+  });
+
+  test('a value that the user changes back is saved', async () => {
+    await fireEventAsync.changeText(screen.getByLabelText('Field name'), field.name);
+    await fireEventAsync.press(screen.getByLabelText('Save'));
+    await screen.findByText('Field saved');
+
+    expect(serverField.name).toBe(field.name);
+  });
+
+  test('the field list is refetched', async () => {
+    await fireEventAsync.press(screen.getByLabelText('Back'));
+    await fireEventAsync.press(await screen.findByLabelText('Discard'));
+    await screen.findByLabelText('Add field');
+
+    expect(await screen.findByText('Upper field')).toBeOnTheScreen();
+  });
+});

@@ -4,7 +4,7 @@ import type { Field, FieldUpdate, NewField, NewSeason } from '@farm/core/fields/
 import { isSamePolygon } from '@farm/core/geometry/polygon';
 import type { FieldOverview } from '@farm/core/overview/schemas';
 import { type QueryClient, useMutation, useQueryClient } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 
 import { useApi } from '../../api/api-context';
 import { useServices } from '../../services/services';
@@ -18,25 +18,42 @@ export function useSaveField(field: Field | undefined) {
   // Every attempt sends the same id, so a retry after a lost response adds no second field.
   const [newFieldId] = useState(useServices().ids.createId);
   const [original] = useState(field);
+  const failedInputsRef = useRef<NewField[]>([]);
+
+  function sendField(input: NewField) {
+    if (!original) return api.createField({ body: { ...input, id: newFieldId } });
+    const body = pickChanges([original, ...failedInputsRef.current], input);
+    return api.updateField({ params: { id: original.id }, body });
+  }
 
   return async function saveField(input: NewField) {
-    const saved = original
-      ? await api.updateField({ params: { id: original.id }, body: pickChanges(original, input) })
-      : await api.createField({ body: { ...input, id: newFieldId } });
-    cacheSavedField(queryClient, saved);
+    try {
+      cacheSavedField(queryClient, await sendField(input));
+    } catch (error) {
+      // The server may have applied a request whose response was lost.
+      failedInputsRef.current.push(input);
+      void queryClient.invalidateQueries({ queryKey: FIELD_LIST_KEY });
+      throw error;
+    }
     if (!original) void refreshScore(queryClient);
   };
 }
 
-/** `original` may be a stale copy, whose untouched values must not undo another phone's edits. */
-function pickChanges(original: Field, input: NewField): FieldUpdate {
+/**
+ * The values of `input` that differ from any of `baselines`. The form may have opened on a stale
+ * copy, whose untouched values must not undo another phone's edits.
+ */
+function pickChanges(baselines: NewField[], input: NewField): FieldUpdate {
   const { name, crop, sowingDate, irrigated, polygon } = input;
+  const isChanged = (key: keyof NewField) =>
+    baselines.some((baseline) => baseline[key] !== input[key]);
+  const isRedrawn = baselines.some((baseline) => !isSamePolygon(polygon, baseline.polygon));
   return {
-    ...(name !== original.name && { name }),
-    ...(crop !== original.crop && { crop }),
-    ...(sowingDate !== original.sowingDate && { sowingDate }),
-    ...(irrigated !== original.irrigated && { irrigated }),
-    ...(!isSamePolygon(polygon, original.polygon) && { polygon }),
+    ...(isChanged('name') && { name }),
+    ...(isChanged('crop') && { crop }),
+    ...(isChanged('sowingDate') && { sowingDate }),
+    ...(isChanged('irrigated') && { irrigated }),
+    ...(isRedrawn && { polygon }),
   };
 }
 
