@@ -1,4 +1,5 @@
 import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { z } from 'zod';
 
@@ -13,12 +14,13 @@ const DRAFT_KEY = 'activity';
 
 const draftSchema = z.object({ activityId: z.string().optional(), values: formValuesSchema });
 
-/** Keeps a draft of the changed form, and restores one. Returns a function that stores it now. */
-export function useActivityDraft({ values, dirty, setValues }: Form<ActivityFormValues>) {
+/** Keeps a draft of the changed form, and restores one. `saveDraft` stores it at once. */
+export function useActivityDraft(form: Form<ActivityFormValues>) {
+  const { values, dirty, setValues, setFieldValue } = form;
   const { activityId, restoresDraft } = useRoute<ScreenProps<'ActivityForm'>['route']>().params;
   const { photos } = useServices();
   const drafts = useDraftStore();
-  const showErrorToast = useErrorToast();
+  const wasChangedRef = useRef(false);
 
   const saveDraft = () => drafts.write(DRAFT_KEY, { activityId, values });
 
@@ -27,21 +29,24 @@ export function useActivityDraft({ values, dirty, setValues }: Form<ActivityForm
     if (!draft) return;
     await setValues(draft.values);
     const newPhotoBase64 = await photos.recoverPhoto();
-    if (newPhotoBase64 !== null) await setValues({ ...draft.values, newPhotoBase64 });
+    if (newPhotoBase64 !== null) await setFieldValue('newPhotoBase64', newPhotoBase64);
   }
 
+  const restoration = useMutation({ mutationFn: restoreDraft, onError: useErrorToast() });
   const handleMount = useEffectEvent(() => {
-    if (restoresDraft) restoreDraft().catch(showErrorToast);
+    if (restoresDraft) restoration.mutate();
   });
   useEffect(() => handleMount(), []);
 
   const handleChange = useEffectEvent(() => {
+    // A change back to the initial values must replace the draft too.
+    if (dirty) wasChangedRef.current = true;
     // A storage failure must not interrupt typing. Saving the form reports it.
-    if (dirty) saveDraft().catch(() => undefined);
+    if (wasChangedRef.current) saveDraft().catch(() => undefined);
   });
   useEffect(() => handleChange(), [values]);
 
-  return saveDraft;
+  return { saveDraft, isRestoring: restoration.isPending };
 }
 
 /** Reopens a form that the user never closed. Call it in the stack's first screen. */

@@ -15,6 +15,7 @@ import { type ActivityFormValues, createActivityFormSchema, getPhotoChange } fro
 import { PhotoField } from './photo-field';
 import type { LocalActivity } from './sync/local-activity';
 import { useActivityWrites } from './sync/use-activity-writes';
+import { usePhotoPicker } from './use-photo-picker';
 
 interface ActivityFormProps {
   fieldName: string | undefined;
@@ -47,7 +48,10 @@ export function ActivityForm({ fieldName, initialValues, activity }: ActivityFor
       }),
     onSuccess: () => closeForm(t('activities.saved')),
   });
-  const saveDraft = useActivityDraft(form);
+  const { saveDraft, isRestoring } = useActivityDraft(form);
+  const photoPicker = usePhotoPicker(form, saveDraft);
+  // A photo is resized after its picker closes, and a save in that time would omit it.
+  const isPhotoPending = photoPicker.picking.isPending || isRestoring;
 
   const deletion = useMutation({ mutationFn: deleteActivity });
   // An effect runs after the render that disables the discard guard, which `onSuccess` may precede.
@@ -68,7 +72,7 @@ export function ActivityForm({ fieldName, initialValues, activity }: ActivityFor
 
   return (
     <FormScreen
-      form={form}
+      form={{ ...form, canSubmit: !isPhotoPending }}
       title={t(activity ? 'activities.editTitle' : 'activities.newTitle')}
       subtitle={fieldName}
       submitLabel={t('ui.save')}
@@ -77,7 +81,7 @@ export function ActivityForm({ fieldName, initialValues, activity }: ActivityFor
     >
       <ScrollContent>
         <ActivityInputs />
-        <PhotoField activity={activity} onBeforePick={saveDraft} />
+        <PhotoField activity={activity} picker={photoPicker} />
       </ScrollContent>
     </FormScreen>
   );

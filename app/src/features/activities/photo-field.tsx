@@ -1,16 +1,14 @@
-import { useMutation } from '@tanstack/react-query';
 import { useFormikContext } from 'formik';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, Linking, StyleSheet, View } from 'react-native';
+import { Linking, StyleSheet, View } from 'react-native';
 
-import type { PhotoSource } from '../../services/photos';
-import { useServices } from '../../services/services';
 import { Button } from '../../ui/button';
 import { LabeledControl } from '../../ui/form/labeled-control';
 import { spacing } from '../../ui/theme';
 import type { ActivityFormValues } from './form-values';
 import { PhotoPreview, SavedPhoto } from './photo-preview';
 import type { LocalActivity } from './sync/local-activity';
+import type { PhotoPicker } from './use-photo-picker';
 
 const sources = [
   { source: 'camera', icon: 'camera-outline' },
@@ -20,28 +18,13 @@ const sources = [
 interface PhotoFieldProps {
   /** The activity being edited, whose photo shows until it is removed. */
   activity: LocalActivity | undefined;
-  /** Awaited before a picker opens, since the system may kill the app behind it. */
-  onBeforePick: () => Promise<void>;
+  picker: PhotoPicker;
 }
 
-export function PhotoField({ activity, onBeforePick }: PhotoFieldProps) {
+export function PhotoField({ activity, picker: { picking, removePhoto } }: PhotoFieldProps) {
   const { t } = useTranslation();
-  const { photos } = useServices();
-  const { values, setValues } = useFormikContext<ActivityFormValues>();
+  const { values } = useFormikContext<ActivityFormValues>();
   const label = t('activities.photo.label');
-
-  const setPhoto = (newPhotoBase64: string | null) =>
-    void setValues((current) => ({ ...current, newPhotoBase64, keepsSavedPhoto: false }));
-
-  const picking = useMutation({
-    mutationFn: async (source: PhotoSource) => {
-      Keyboard.dismiss();
-      await onBeforePick();
-      const result = await photos.pickPhoto(source);
-      if (result.status === 'picked') setPhoto(result.jpegBase64);
-      return result.status;
-    },
-  });
 
   if (values.newPhotoBase64 !== null || values.keepsSavedPhoto) {
     return (
@@ -50,7 +33,7 @@ export function PhotoField({ activity, onBeforePick }: PhotoFieldProps) {
           <PhotoPreview uri={`data:image/jpeg;base64,${values.newPhotoBase64}`} />
         )}
         {values.keepsSavedPhoto && activity && <SavedPhoto activity={activity} />}
-        <Button icon="close" label={t('activities.photo.remove')} onPress={() => setPhoto(null)} />
+        <Button icon="close" label={t('activities.photo.remove')} onPress={removePhoto} />
       </LabeledControl>
     );
   }
