@@ -1,11 +1,11 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
-import { Dialog, Portal } from 'react-native-paper';
 
 import { Button } from './button';
+import { ScrollDialog } from './scroll-dialog';
 import { Text } from './text';
-import { CORNER_RADIUS, spacing } from './theme';
+import { spacing } from './theme';
 
 interface ConfirmDialogProps {
   isVisible: boolean;
@@ -38,26 +38,12 @@ export function ConfirmDialog({
   }, [isVisible]);
 
   return (
-    <Portal>
-      <Dialog
-        visible={isVisible}
-        dismissable={!isLoading}
-        onDismiss={onCancel}
-        style={styles.dialog}
-      >
-        <Dialog.Title>{title}</Dialog.Title>
-        <Dialog.Content style={styles.content}>
-          <Text style={styles.message}>{message}</Text>
-          <Button kind="danger" label={confirmLabel} isLoading={isLoading} onPress={onConfirm} />
-          <Button label={cancelLabel ?? t('ui.cancel')} isDisabled={isLoading} onPress={onCancel} />
-        </Dialog.Content>
-      </Dialog>
-    </Portal>
+    <ScrollDialog isVisible={isVisible} title={title} onClose={isLoading ? undefined : onCancel}>
+      <Text style={styles.message}>{message}</Text>
+      <Button kind="danger" label={confirmLabel} isLoading={isLoading} onPress={onConfirm} />
+      <Button label={cancelLabel ?? t('ui.cancel')} isDisabled={isLoading} onPress={onCancel} />
+    </ScrollDialog>
   );
 }
 
-const styles = StyleSheet.create({
-  dialog: { borderRadius: CORNER_RADIUS },
-  content: { gap: spacing.md },
-  message: { marginBottom: spacing.md },
-});
+const styles = StyleSheet.create({ message: { marginBottom: spacing.md } });
