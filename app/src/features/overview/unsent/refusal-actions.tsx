@@ -14,8 +14,8 @@ import { spacing } from '../../../ui/theme';
 import { useErrorToast } from '../../../ui/toast';
 import type { UnsentRecord } from './unsent-records';
 
-/** The record or its field was deleted, so an edited write would be refused too. */
-const DELETION_CODES = ['fieldDeleted', 'activityDeleted', 'notFound'];
+/** The record or its field was deleted, so a retried or edited write would be refused too. */
+const DELETION_CODES = ['fieldDeleted', 'activityDeleted'];
 
 /** Why the server refused `write`, and what its owner can do about it. */
 export function RefusalActions({ record, write }: { record: UnsentRecord; write: Write }) {
@@ -34,7 +34,8 @@ export function RefusalActions({ record, write }: { record: UnsentRecord; write:
 
   const refusalCode = write.refusalCode ?? '';
   const hasContent = record.input !== undefined || record.photoId !== undefined;
-  const canEdit = hasContent && !DELETION_CODES.includes(refusalCode);
+  const canRetry = !DELETION_CODES.includes(refusalCode);
+  const canEdit = canRetry && hasContent && refusalCode !== 'notFound';
   const openForm = () =>
     navigation.navigate('ActivityForm', { fieldId: record.fieldId, activityId: record.id });
 
@@ -43,7 +44,9 @@ export function RefusalActions({ record, write }: { record: UnsentRecord; write:
       <Text color="danger">{translateErrorCode(refusalCode)}</Text>
       <View style={styles.buttons}>
         {canEdit && <Button label={t('outbox.edit')} onPress={openForm} style={styles.button} />}
-        <Button label={t('outbox.retry')} onPress={retry.mutate} style={styles.button} />
+        {canRetry && (
+          <Button label={t('outbox.retry')} onPress={retry.mutate} style={styles.button} />
+        )}
         <Button
           kind="danger"
           label={t('outbox.discard')}

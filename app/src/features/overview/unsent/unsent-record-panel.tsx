@@ -22,18 +22,18 @@ export function UnsentRecordPanel({ record }: { record: UnsentRecord }) {
 
   return (
     <Panel>
-      <View style={styles.header}>
-        <View style={styles.title}>
-          <Text variant="panelTitle" role="heading">
+      <View>
+        <View style={styles.header}>
+          <Text variant="panelTitle" role="heading" style={styles.title}>
             {input ? getTitle(input) : t(`outbox.action.${record.action}`)}
           </Text>
-          {field && <Text color="mutedText">{field.name}</Text>}
+          {refusedWrite ? (
+            <Badge tone="danger" icon="alert-circle-outline" label={t('outbox.refused')} />
+          ) : (
+            <Badge tone="notice" icon="cloud-upload-outline" label={t('outbox.waiting')} />
+          )}
         </View>
-        {refusedWrite ? (
-          <Badge tone="danger" icon="alert-circle-outline" label={t('outbox.refused')} />
-        ) : (
-          <Badge tone="notice" icon="cloud-upload-outline" label={t('outbox.waiting')} />
-        )}
+        {field && <Text color="mutedText">{field.name}</Text>}
       </View>
       {input && <UnsentActivityText input={input} />}
       {record.photoId !== undefined && <UnsentPhoto record={record} photoId={record.photoId} />}
@@ -52,7 +52,7 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'flex-start',
+    alignItems: 'center',
     justifyContent: 'space-between',
     gap: spacing.sm,
   },

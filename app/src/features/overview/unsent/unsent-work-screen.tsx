@@ -19,11 +19,7 @@ export function UnsentWorkScreen() {
   const hasWaitingWrite = listSendableWrites(writes).length > 0;
 
   return (
-    <Screen
-      title={t('outbox.title')}
-
-      footer={hasWaitingWrite && <SendNowButton />}
-    >
+    <Screen title={t('outbox.title')} footer={hasWaitingWrite && <SendNowButton />}>
       <FlatList
         data={listUnsentRecords(writes)}
         renderItem={({ item }) => <UnsentRecordPanel record={item} />}
