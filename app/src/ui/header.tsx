@@ -25,7 +25,9 @@ export function Header({ title, subtitle, onBack, actions }: HeaderProps) {
         {onBack && (
           <IconButton icon="arrow-left" color="onFrame" label={t('ui.back')} onPress={onBack} />
         )}
-        <View style={[styles.title, !onBack && styles.leadingTitle]}>
+        <View
+          style={[styles.title, !onBack && styles.leadingTitle, !actions && styles.trailingTitle]}
+        >
           <Text variant="screenTitle" color="onFrame" role="heading" numberOfLines={2}>
             {title}
           </Text>
@@ -50,4 +52,5 @@ const styles = StyleSheet.create({
   },
   title: { flex: 1 },
   leadingTitle: { marginLeft: spacing.md },
+  trailingTitle: { marginRight: spacing.md },
 });

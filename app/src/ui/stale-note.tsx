@@ -8,6 +8,7 @@ import { useFormats } from '../i18n/use-formats';
 import { useServices } from '../services/services';
 import { Icon } from './icon';
 import { IconButton } from './icon-button';
+import { preventLineBreaks } from './prevent-line-breaks';
 import { Text } from './text';
 import { spacing, useColors } from './theme';
 import { useAnnouncement } from './use-announcement';
@@ -28,7 +29,7 @@ export function StaleNote({ queries, offlineMessage }: StaleNoteProps) {
   const queryClient = useQueryClient();
   const isOnline = useIsOnline();
   const oldestUpdateMs = Math.min(...queries.map(({ dataUpdatedAt }) => dataUpdatedAt));
-  const time = formatDateTime(toClockTimeMs(clock, oldestUpdateMs));
+  const time = preventLineBreaks(formatDateTime(toClockTimeMs(clock, oldestUpdateMs)));
   const message = isOnline
     ? t('ui.refreshFailed', { time })
     : `${offlineMessage} ${t('ui.lastUpdated', { time })}`;

@@ -8,6 +8,7 @@ import { FIELD_TABS, type FieldTab, type ScreenProps } from '../../navigation/ro
 import { Button } from '../../ui/button';
 import type { IconName } from '../../ui/icon';
 import { IconButton } from '../../ui/icon-button';
+import { preventLineBreaks } from '../../ui/prevent-line-breaks';
 import { QueryView } from '../../ui/query-view';
 import { Screen } from '../../ui/screen';
 import { TabBar } from '../../ui/tab-bar';
@@ -22,8 +23,6 @@ import { NextSeasonPrompt } from '../record/next-season-prompt';
 import { SatelliteTab } from './satellite-tab';
 import { useImageryPolling } from './use-imagery-polling';
 import { WeatherTab } from './weather-tab';
-
-const NO_BREAK_SPACE = '\u00a0';
 
 const tabs: Record<FieldTab, { icon: IconName; Content: ComponentType<{ field: FieldOverview }> }> =
   {
@@ -88,8 +87,7 @@ export function FieldDetailScreen({ route, navigation }: ScreenProps<'FieldDetai
     <Screen
       title={field?.name ?? ''}
       subtitle={
-        field &&
-        `${t(`crops.${field.crop}`)} · ${formatArea(field.areaHa).replaceAll(' ', NO_BREAK_SPACE)}`
+        field && `${t(`crops.${field.crop}`)} · ${preventLineBreaks(formatArea(field.areaHa))}`
       }
       actions={field && actions}
       tabBar={field && tabBar}

@@ -23,7 +23,7 @@ export function NextSeasonPrompt({ field }: { field: Field }) {
       leading={<Icon name="sprout-outline" />}
       trailing={<Icon name="chevron-right" />}
       onPress={() => navigation.navigate('NewSeason', { fieldId: field.id })}
-      style={[styles.prompt, { backgroundColor: colors.noticeTint }]}
+      style={[styles.prompt, { backgroundColor: colors.noticeTint, borderColor: colors.divider }]}
     >
       <Text variant="caption">
         {t('record.newSeason.ended', { crop: t(`crops.${season.crop}`) })}
@@ -34,5 +34,5 @@ export function NextSeasonPrompt({ field }: { field: Field }) {
 }
 
 const styles = StyleSheet.create({
-  prompt: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  prompt: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm, borderTopWidth: 1 },
 });
