@@ -1,7 +1,7 @@
 export const metricLabels = {
-  precipMm: { en: 'Accumulated precipitation', tr: 'Birikimli yağış' },
-  et0Mm: { en: 'Accumulated evapotranspiration', tr: 'Birikimli buharlaşma ve terleme' },
-  gdd: { en: 'Accumulated temperature', tr: 'Birikimli sıcaklık' },
+  precipMm: { en: 'Accumulated precipitation', tr: 'Toplam yağış' },
+  et0Mm: { en: 'Accumulated evapotranspiration', tr: 'Toplam buharlaşma ve terleme' },
+  gdd: { en: 'Accumulated temperature', tr: 'Sıcaklık toplamı' },
   frostDays: { en: 'Frost days', tr: 'Donlu günler' },
   heatDays: { en: 'Scorching days', tr: 'Kavurucu günler' },
 } as const;

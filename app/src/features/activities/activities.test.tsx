@@ -60,6 +60,15 @@ test('the list mounts only the first rows of 5,000 activities', async () => {
   expect((await screen.findAllByText(activity.note)).length).toBeLessThanOrEqual(20);
 });
 
+test('saving an activity with no type asks for a choice', async () => {
+  await openActivities();
+  await pressControl('Add activity');
+
+  await pressControl('Save');
+
+  expect(await screen.findByText('Choose one')).toBeOnTheScreen();
+});
+
 test('deleting an edited activity closes its form and removes its row', async () => {
   await openActivities();
   await fireEventAsync.press(await screen.findByText(activity.note));

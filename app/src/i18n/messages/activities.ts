@@ -47,7 +47,7 @@ export const activityMessages = {
     library: { en: 'Gallery', tr: 'Galeri' },
     remove: { en: 'Remove photo', tr: 'Fotoğrafı kaldır' },
     denied: {
-      en: 'The app may not use the camera. Allow it in Settings, or choose a photo from the gallery.',
+      en: 'The app is not allowed to use the camera. Allow it in Settings, or choose a photo from the gallery.',
       tr: 'Kamera izni verilmedi. Ayarlardan izin verin ya da galeriden bir fotoğraf seçin.',
     },
     openSettings: { en: 'Open Settings', tr: 'Ayarları aç' },

@@ -36,9 +36,9 @@ export const outboxMessages = {
   },
   action: {
     saveActivity: { en: 'Activity', tr: 'İşlem' },
-    deleteActivity: { en: 'Activity deletion', tr: 'İşlem silme' },
+    deleteActivity: { en: 'Activity deletion', tr: 'Silinen işlem' },
     savePhoto: { en: 'Photo', tr: 'Fotoğraf' },
-    deletePhoto: { en: 'Photo removal', tr: 'Fotoğraf kaldırma' },
+    deletePhoto: { en: 'Photo removal', tr: 'Kaldırılan fotoğraf' },
     visitZone: { en: 'Zone visited', tr: 'Bölgeye gidildi' },
     resolveZone: { en: 'Zone resolved', tr: 'Bölgedeki sorun çözüldü' },
   },
@@ -52,7 +52,7 @@ export const outboxMessages = {
     title: { en: 'Discard this record?', tr: 'Bu kayıt silinsin mi?' },
     message: {
       en: 'What was not sent is only on this phone, and cannot be brought back.',
-      tr: 'Gönderilmeyen bilgiler yalnızca bu telefonda duruyor ve geri getirilemez.',
+      tr: 'Gönderilmeyen bilgiler yalnızca bu telefonda duruyor. Silerseniz geri gelmez.',
     },
   },
 } as const satisfies MessageTree;

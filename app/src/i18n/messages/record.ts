@@ -45,7 +45,7 @@ export const recordMessages = {
     action: { en: 'Start new season', tr: 'Yeni sezon başlat' },
     title: { en: 'New season', tr: 'Yeni sezon' },
     ended: { en: '{{crop}} season has ended.', tr: '{{crop}} sezonu bitti.' },
-    question: { en: 'What was sown next?', tr: 'Ardından ne ekildi?' },
+    question: { en: 'What was sown next?', tr: 'Yerine ne ektiniz?' },
     sowingDate: { en: 'Sowing date', tr: 'Ekim tarihi' },
     explanation: {
       en: 'Earlier seasons and their activities stay in the production history. If nothing was sown, choose Fallow.',

@@ -4,7 +4,7 @@ export const soilMessages = {
   notAvailable: { en: 'Not available', tr: 'Veri yok' },
   providerFailed: {
     en: 'The soil service is not answering.',
-    tr: 'Toprak servisi yanıt vermiyor.',
+    tr: 'Toprak bilgisi şu anda alınamıyor.',
   },
   source: {
     en: 'Soil values are estimates for the top 30 cm from ISRIC SoilGrids (CC BY 4.0). They do not replace a soil test.',

@@ -38,7 +38,7 @@ export const uiMessages = {
     },
     blocked: {
       en: 'You are offline. Connect to continue.',
-      tr: 'İnternet yok. Devam etmek için bağlanın.',
+      tr: 'Devam etmek için internet gerekli.',
     },
     queued: {
       en: 'You are offline. You can still save.',
@@ -72,7 +72,8 @@ export const uiMessages = {
     cancel: { en: 'Keep editing', tr: 'Düzenlemeye devam et' },
   },
   errors: {
-    required: { en: 'Fill this in', tr: 'Bu alanı doldurun' },
+    required: { en: 'Fill this in', tr: 'Burayı doldurun' },
+    required_choice: { en: 'Choose one', tr: 'Birini seçin' },
     tooLong: { en: 'This is too long. Shorten it.', tr: 'Çok uzun. Lütfen kısaltın.' },
     invalidCharacter: {
       en: 'This has a character that cannot be saved. Type it again.',

@@ -6,7 +6,7 @@ export const weatherMessages = {
   credit: weatherCredit,
   providerFailed: {
     en: 'The weather service is not answering. Last updated {{time}}',
-    tr: 'Hava durumu servisi yanıt vermiyor. Son güncelleme: {{time}}',
+    tr: 'Hava durumu şu anda alınamıyor. Son güncelleme: {{time}}',
   },
   hazards: hazardLabels,
   forecast: {

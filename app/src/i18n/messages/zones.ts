@@ -149,17 +149,17 @@ export const zoneMessages = {
   unsent: { en: 'Not sent yet', tr: 'Henüz gönderilmedi' },
   resolve: {
     open: { en: 'Mark resolved', tr: 'Sorun çözüldü' },
-    question: { en: 'What did you find?', tr: 'Ne gördünüz?' },
+    question: { en: 'What did you find?', tr: 'Tarlada ne gördünüz?' },
     hint: {
       en: 'Choosing is optional. Saving closes the zone for good.',
-      tr: 'Seçim isteğe bağlıdır. Kaydedince bölge kapanır ve yeniden açılmaz.',
+      tr: 'Seçmeseniz de olur. Kaydedince bölge kapanır, bir daha açılmaz.',
     },
     done: { en: 'The zone is marked resolved', tr: 'Sorunun çözüldüğü kaydedildi' },
   },
   navigate: { en: 'Navigate', tr: 'Yol göster' },
   location: {
     denied: {
-      en: 'The app may not use your location. Allow it in your phone’s settings, or use these coordinates.',
+      en: 'The app is not allowed to use your location. Allow it in your phone’s settings, or use these coordinates.',
       tr: 'Konum izni verilmedi. Telefon ayarlarından izin verin ya da bu koordinatları kullanın.',
     },
     disabled: {
@@ -175,7 +175,7 @@ export const zoneMessages = {
   },
   route: {
     title: { en: 'Route to the zone', tr: 'Yol tarifi' },
-    offline: { en: 'Directions work offline.', tr: 'Yön bulma internetsiz de çalışır.' },
+    offline: { en: 'Directions work offline.', tr: 'Yol tarifi internetsiz de çalışır.' },
     waiting: { en: 'Finding your position', tr: 'Konumunuz aranıyor' },
     waitingHint: {
       en: 'Stay in the open. It can take a few minutes.',
@@ -183,7 +183,7 @@ export const zoneMessages = {
     },
     weak: {
       en: 'Weak GPS signal. Arrival cannot be confirmed yet.',
-      tr: 'GPS sinyali zayıf. Varış henüz doğrulanamaz.',
+      tr: 'GPS sinyali zayıf. Bölgeye varıp varmadığınız anlaşılamıyor.',
     },
     stale: {
       en: 'GPS signal lost. This is your last known position.',
@@ -192,7 +192,7 @@ export const zoneMessages = {
     accuracy: { en: 'Accuracy ±{{distance}}', tr: 'Hata payı ±{{distance}}' },
     approximate: { en: 'About {{distance}}', tr: 'Yaklaşık {{distance}}' },
     northUp: { en: 'North is up', tr: 'Kuzey yukarıda' },
-    followArrow: { en: 'Follow the arrow', tr: 'Oku takip edin' },
+    followArrow: { en: 'Follow the arrow', tr: 'Ok yönünde gidin' },
     northLetter: { en: 'N', tr: 'K' },
     inside: { en: 'You are in the zone', tr: 'Bölgenin içindesiniz' },
     arrived: { en: 'You have reached the zone', tr: 'Bölgeye ulaştınız' },

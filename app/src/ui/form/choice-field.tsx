@@ -10,7 +10,7 @@ interface ChoiceFieldProps<Value> extends Omit<ChoiceGroupProps<Value>, 'value' 
 }
 
 export function ChoiceField<Value>({ name, hint, onChange, ...props }: ChoiceFieldProps<Value>) {
-  const { value, setValue, errorText } = useFormField<Value>(name);
+  const { value, setValue, errorText } = useFormField<Value>(name, { context: 'choice' });
   return (
     <LabeledControl label={props.label} hint={hint} errorText={errorText}>
       <ChoiceGroup value={value} onChange={onChange ?? setValue} {...props} />

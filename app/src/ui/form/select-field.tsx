@@ -9,6 +9,6 @@ interface SelectFieldProps<Value> {
 }
 
 export function SelectField<Value>({ name, ...props }: SelectFieldProps<Value>) {
-  const { value, setValue, errorText } = useFormField<Value>(name);
+  const { value, setValue, errorText } = useFormField<Value>(name, { context: 'choice' });
   return <Select {...props} value={value} errorText={errorText} onChange={setValue} />;
 }

@@ -29,7 +29,7 @@ describe('describeSeason', () => {
   it('says how many days a partial weather total covers', () => {
     const season = buildRecordedSeason();
     season.observed.weather.totals.precipMm.coveredDayCount = 150;
-    expect(findRow(season, 'Birikimli yağış')?.note).toBe('Verisi olan gün: 150 / 160');
+    expect(findRow(season, 'Toplam yağış')?.note).toBe('Verisi olan gün: 150 / 160');
   });
 
   it('does not show missing weather as zero', () => {
