@@ -69,19 +69,20 @@ test('a field across several inflated chunks of one block gets every row', async
   expect([...batch.readings[0].reading.grid.red]).toEqual(range(101, 701));
 });
 
-test('an item whose bands differ in block size is refused', async () => {
+test('a band with smaller blocks than another is read across them', async () => {
   const size = { widthPx: 64, heightPx: 128, blockSizePx: 32 };
   const files = {
     'red.tif': createFile(10, 16, () => 500),
     'nir.tif': encodeGeoTiff(
       { ...TEST_TILE, ...size, pixelSizeM: 10, bitsPerSample: 16 },
-      () => () => 500,
+      () => (xM) => Math.ceil((xM - TEST_TILE.originXM) / 10),
     ),
     'scl.tif': CLASS_FILE,
   };
   const item = { ...ITEM, bands: [...ITEM.bands, { name: 'nir', url: 'nir.tif', offset: 0 }] };
+  const row = { footprint: createRectangleFootprint(30, 0, 4, 1) };
 
-  await expect(readItem(createAccess(files), item, [NORTH_FIELD]).next()).rejects.toThrow(
-    'differ in extent or block size',
-  );
+  const { value: batch } = await readItem(createAccess(files), item, [row]).next();
+
+  expect([...batch.readings[0].reading.grid.nir]).toEqual([31, 32, 33, 34]);
 });

@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import { pick } from 'es-toolkit';
+import { maxBy } from 'es-toolkit';
 
 import type { ImageryItem } from '../../features/imagery/imagery-provider';
 import { type GridRectangle, PIXEL_SIZE_M } from '../../raster/pixel-window';
@@ -38,7 +38,7 @@ export async function openItemFiles({ fetchRange, borrowBuffer }: FileAccess, it
   return {
     classLayout,
     bands,
-    bandBlockGrid: getSharedBlockGrid(
+    bandBlockGrid: getCoarsestBlockGrid(
       bands.map(({ layout }) => layout),
       classLayout,
     ),
@@ -60,16 +60,12 @@ export async function openItemFiles({ fetchRange, borrowBuffer }: FileAccess, it
   };
 }
 
-/** Throws unless the bands have the same blocks, and cover the same ground as the scene classes. */
-function getSharedBlockGrid(bandLayouts: GeoTiffLayout[], classLayout: GeoTiffLayout): BlockGrid {
-  const [blockGrid, ...otherGrids] = bandLayouts.map((layout) =>
-    pick(layout, ['extent', 'blockWidth', 'blockHeight']),
-  );
-  if (!blockGrid || !isDeepStrictEqual(blockGrid.extent, toPixelRectangle(classLayout.extent))) {
+/** Throws unless every band covers the same ground as the scene classes. */
+function getCoarsestBlockGrid(bandLayouts: GeoTiffLayout[], classLayout: GeoTiffLayout): BlockGrid {
+  const classExtent = toPixelRectangle(classLayout.extent);
+  const blockGrid = maxBy(bandLayouts, ({ blockWidth, blockHeight }) => blockWidth * blockHeight);
+  if (!blockGrid || bandLayouts.some(({ extent }) => !isDeepStrictEqual(extent, classExtent))) {
     throw new Error(`${classLayout.url} and its bands have different extents`);
-  }
-  if (otherGrids.some((otherGrid) => !isDeepStrictEqual(otherGrid, blockGrid))) {
-    throw new Error(`The bands of ${classLayout.url} differ in extent or block size`);
   }
   return blockGrid;
 }

@@ -72,8 +72,11 @@ function* startBlockReads<Target extends ReadTarget>(
 async function readBands(files: ItemFiles, block: BlockRequest, pendingGrids: PendingGrid[]) {
   if (pendingGrids.length === 0) return;
   await Promise.all(
-    files.bands.map(({ asset, layout }) =>
-      files.readBlock(layout, block, (rows) => fillBand(pendingGrids, asset, rows)),
+    files.bands.flatMap(({ asset, layout }) =>
+      // One request, unless this band has smaller blocks than another.
+      groupByBlock(layout, [block.needed], (needed) => needed).map((request) =>
+        files.readBlock(layout, request, (rows) => fillBand(pendingGrids, asset, rows)),
+      ),
     ),
   );
 }
