@@ -83,6 +83,35 @@ describe('the history', () => {
     ]);
   });
 
+  describe('of wheat whose season ends on 15 August 2025', () => {
+    const records = [{ ...wheat, sowingDate: '2024-10-20', startDate: '2024-10-20' }];
+
+    test('gives it a harvest 30 days later', () => {
+      expect(listPeriods(records, [buildActivity('harvest', '2025-09-14')])).toEqual([
+        ['wheat', ['harvest']],
+      ]);
+    });
+
+    test('lists a harvest 31 days later between seasons', () => {
+      expect(listPeriods(records, [buildActivity('harvest', '2025-09-15')])).toEqual([
+        [null, ['harvest']],
+        ['wheat', []],
+      ]);
+    });
+
+    test('lists a harvest after the final one between seasons', () => {
+      const activities = [
+        buildActivity('harvest', '2025-08-20'),
+        buildActivity('harvest', '2025-08-01', { isFinalHarvest: true }),
+      ];
+
+      expect(listPeriods(records, activities)).toEqual([
+        [null, ['harvest']],
+        ['wheat', ['harvest']],
+      ]);
+    });
+  });
+
   test('reopens a season whose final harvest is deleted on the phone', () => {
     const records = [{ ...wheat, finalHarvestDates: ['2026-06-01'] }];
 

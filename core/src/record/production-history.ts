@@ -11,6 +11,9 @@ import {
 } from '../fields/season';
 import { type ActivityTotals, computeActivityTotals } from './activity-totals';
 
+/** A cold or wet year delays a harvest beyond the end that the crop calendar gives its season. */
+const MAX_HARVEST_DELAY_DAYS = 30;
+
 export interface Period<Item extends Activity = Activity> {
   /** Null for the time before, between or after seasons. */
   season: Season | null;
@@ -27,11 +30,12 @@ export function buildProductionHistory<Item extends Activity>(
   today: CalendarDate,
 ): Period<Item>[] {
   const periods: Pick<Period<Item>, 'season' | 'activities'>[] = [];
-  const seasons = listSeasons(applyFinalHarvests(field.seasonRecords, activities), today);
-  const seasonStarts = new Set(seasons.map(({ start }) => start));
-  // A harvest on a sowing day is that of the previous crop.
+  const finalHarvestDates = listFinalHarvestDates(activities);
+  // `activities` may hold edits that the server, and so `seasonRecords`, has not seen yet.
+  const records = field.seasonRecords.map((record) => ({ ...record, finalHarvestDates }));
+  const seasons = listSeasons(records, today);
   const getDate = ({ type, date }: Activity) =>
-    type === 'harvest' && seasonStarts.has(date) ? addDays(date, -1) : date;
+    type === 'harvest' ? findDayInHarvestedSeason(date, seasons, finalHarvestDates) : date;
 
   let remaining = activities;
   for (const season of seasons) {
@@ -69,11 +73,22 @@ export function findEndedSeason(records: SeasonRecord[], today: CalendarDate): S
   return season.end < today || (season.end === today && isHarvested) ? season : null;
 }
 
-// `activities` may hold edits that the server, and so `records`, has not seen yet.
-function applyFinalHarvests(records: SeasonRecord[], activities: Activity[]): SeasonRecord[] {
-  const finalHarvestDates = activities
+function listFinalHarvestDates(activities: Activity[]): CalendarDate[] {
+  return activities
     .filter(({ type, isFinalHarvest }) => type === 'harvest' && isFinalHarvest)
     .map(({ date }) => date)
     .sort();
-  return records.map((record) => ({ ...record, finalHarvestDates }));
+}
+
+/** The day under which a harvest on `date` is listed. `seasons` are newest first. */
+function findDayInHarvestedSeason(
+  date: CalendarDate,
+  seasons: Season[],
+  finalHarvestDates: CalendarDate[],
+): CalendarDate {
+  // A harvest on a sowing day is that of the previous crop.
+  const day = seasons.some(({ start }) => start === date) ? addDays(date, -1) : date;
+  const end = seasons.find(({ start }) => start <= day)?.end;
+  if (end === undefined || day <= end || finalHarvestDates.includes(end)) return day;
+  return day <= addDays(end, MAX_HARVEST_DELAY_DAYS) ? end : day;
 }
