@@ -1,5 +1,5 @@
-import type { Season } from '@farm/core/fields/season';
 import { toLira } from '@farm/core/money/money';
+import { describeSeasonDates } from '@farm/core/record/display/describe-season-dates';
 import type { Period } from '@farm/core/record/production-history';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useToday } from '../../api/use-today';
 import { useFormats } from '../../i18n/use-formats';
+import { useLanguage } from '../../i18n/use-language';
 import { Note } from '../../ui/note';
 import { Text } from '../../ui/text';
 import { CORNER_RADIUS, spacing, useColors } from '../../ui/theme';
@@ -16,15 +17,9 @@ export function PeriodSummary({ period, recordLink }: { period: Period; recordLi
   const { season, activities } = period;
   const { harvest, cost, unweighedHarvestCount } = period.totals;
   const { t } = useTranslation();
-  const { formatDate, formatDecimal, formatLira, formatNumber, formatPeriod, formatTenths } =
-    useFormats();
+  const { formatDecimal, formatLira, formatNumber, formatTenths } = useFormats();
+  const language = useLanguage();
   const today = useToday();
-
-  function describeDates({ start, end }: Season) {
-    if (start > today) return t('record.plannedFor', { start: formatDate(start) });
-    if (end > today) return t('record.runningSince', { start: formatDate(start) });
-    return formatPeriod({ start, end });
-  }
 
   return (
     <View style={styles.summary}>
@@ -32,7 +27,7 @@ export function PeriodSummary({ period, recordLink }: { period: Period; recordLi
         <Text variant="screenTitle" role="heading">
           {t(season ? `crops.${season.crop}` : 'record.betweenSeasons')}
         </Text>
-        {season && <Text color="mutedText">{describeDates(season)}</Text>}
+        {season && <Text color="mutedText">{describeSeasonDates(season, today, language)}</Text>}
       </View>
       {(harvest ?? cost) && (
         <View style={styles.figures}>

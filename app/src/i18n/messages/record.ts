@@ -5,8 +5,6 @@ export const recordMessages = {
   labels: recordLabels,
   title: { en: 'Production history', tr: 'Üretim geçmişi' },
   betweenSeasons: { en: 'Between seasons', tr: 'Sezon arası' },
-  plannedFor: { en: 'Planned for {{start}}', tr: 'Planlanan ekim: {{start}}' },
-  runningSince: { en: '{{start}} – ongoing', tr: '{{start}} – sürüyor' },
   yield: { en: 'Yield (kg/dekar)', tr: 'Verim (kg/dekar)' },
   cost: { en: 'Cost (TL/dekar)', tr: 'Masraf (TL/dekar)' },
   total: { en: 'Total {{amount}}', tr: 'Toplam {{amount}}' },

@@ -25,7 +25,7 @@ export function RecordSeasons({ record, presentShapeGroups }: RecordSeasonsProps
   const [seasonIndex, setSeasonIndex] = useState(0);
   const seasons = record.seasons.map((season) => ({
     ...season,
-    display: describeSeason(season, language),
+    display: describeSeason(season, record.asOf, language),
   }));
   const season = seasons[seasonIndex];
   const zones = season?.observed.zones ?? [];

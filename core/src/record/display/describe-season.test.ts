@@ -6,7 +6,7 @@ import { describeSeason } from './describe-season';
 import { describeZone } from './describe-zone';
 
 function findRow(season: RecordedSeason, label: string) {
-  return describeSeason(season, 'tr')
+  return describeSeason(season, season.end, 'tr')
     .sections.flatMap(({ rows }) => rows)
     .find((row) => row.label === label);
 }
@@ -40,7 +40,9 @@ describe('describeSeason', () => {
 
   it('does not call a season without images free of zones', () => {
     const season = buildRecordedSeason({ observed: { curve: [] } });
-    expect(describeSeason(season, 'en').zones.emptyText).toBe('No clear image in this season');
+    expect(describeSeason(season, season.end, 'en').zones.emptyText).toBe(
+      'No clear image in this season',
+    );
   });
 });
 

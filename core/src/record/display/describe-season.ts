@@ -2,6 +2,7 @@ import { compact } from 'es-toolkit';
 
 import { metricLabels } from '../../analysis/metric-labels';
 import { type AccumulatedMetric, accumulatedMetricSchema } from '../../analysis/schemas';
+import type { CalendarDate } from '../../calendar/calendar-date';
 import { cropNames } from '../../crops/crop-names';
 import { toLira } from '../../money/money';
 import { formatsByLanguage } from '../../text/formats';
@@ -10,16 +11,21 @@ import { getCropCheck } from '../crop-check';
 import type { RecordedSeason, RecordedWeather } from '../schemas';
 import { describeActivity } from './describe-activity';
 import { describeCheck } from './describe-check';
+import { describeSeasonDates } from './describe-season-dates';
 import { describeZone } from './describe-zone';
 import type { DisplaySeason, DisplaySection } from './display-types';
 import { describeHeading, recordLabels } from './record-labels';
 
 /** A season's record as formatted text, which the app, the back office and the PDF only lay out. */
-export function describeSeason(season: RecordedSeason, language: Language): DisplaySeason {
+export function describeSeason(
+  season: RecordedSeason,
+  asOf: CalendarDate,
+  language: Language,
+): DisplaySeason {
   const { declared, observed } = season;
   return {
     title: cropNames[season.crop][language],
-    period: formatsByLanguage[language].formatPeriod(season),
+    period: describeSeasonDates(season, asOf, language),
     cropCheck: describeCheck(getCropCheck(season), language),
     sections: [
       describeProduction(season, language),

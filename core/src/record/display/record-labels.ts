@@ -17,6 +17,8 @@ export const recordLabels = {
     declared: { en: 'Declared', tr: 'Beyan' },
     observed: { en: 'Observed', tr: 'Gözlem' },
   },
+  plannedFor: { en: 'Planned for', tr: 'Planlanan ekim:' },
+  ongoing: { en: 'ongoing', tr: 'sürüyor' },
   cropCheck: { en: 'Crop check', tr: 'Ürün kontrolü' },
   curve: { en: 'Plant health index (NDVI)', tr: 'Bitki sağlığı endeksi (NDVI)' },
   noCurve: { en: 'No clear image in this season', tr: 'Bu sezonda net görüntü yok' },

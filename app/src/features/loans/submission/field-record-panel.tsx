@@ -1,10 +1,12 @@
 import { computeBounds } from '@farm/core/geometry/bounds';
+import { describeSeasonDates } from '@farm/core/record/display/describe-season-dates';
 import type { FieldRecord } from '@farm/core/record/schemas';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useFormats } from '../../../i18n/use-formats';
+import { useLanguage } from '../../../i18n/use-language';
 import type { SubmissionSource } from '../../../navigation/routes';
 import { LinkPanel } from '../../../ui/link-panel';
 import { Text } from '../../../ui/text';
@@ -24,7 +26,8 @@ export function FieldRecordPanel({
 }) {
   const { id: fieldId, name, polygon, areaHa, irrigated } = record.field;
   const { t } = useTranslation();
-  const { formatArea, formatPeriod } = useFormats();
+  const { formatArea } = useFormats();
+  const language = useLanguage();
   const colors = useColors();
   const navigation = useNavigation();
 
@@ -52,7 +55,7 @@ export function FieldRecordPanel({
         <SeasonLink
           key={season.start}
           title={t(`crops.${season.crop}`)}
-          detail={formatPeriod(season)}
+          detail={describeSeasonDates(season, record.asOf, language)}
           season={season}
           onPress={() =>
             navigation.navigate('SubmissionSeason', { source, fieldId, seasonStart: season.start })

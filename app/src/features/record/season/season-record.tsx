@@ -36,6 +36,7 @@ export function SeasonRecord({
   const { t } = useTranslation();
   const { title, period, cropCheck, sections, zones, activities } = describeSeason(
     season,
+    record.asOf,
     useLanguage(),
   );
 

@@ -28,6 +28,7 @@ export function buildSeasonPages(
   const { language } = input;
   const { title, period, cropCheck, sections, zones, activities } = describeSeason(
     season,
+    record.asOf,
     language,
   );
   const { fontSize } = textStyles.caption;
