@@ -19,6 +19,7 @@ import { createTestActivity } from '../support/test-activities';
 import { NATIONAL_ID, submitTestApplication } from '../support/test-applications';
 import { createRectangle, createTestField } from '../support/test-fields';
 import { addPassesWithDrop } from '../support/test-scenes';
+import type { TestServer } from '../support/test-server';
 
 const OVERLAP_BLUE = [11, 92, 173] as const;
 const TILE_MAGENTA = [200, 0, 200] as const;
@@ -30,6 +31,21 @@ async function openFieldEditor(page: Page, name: string) {
   await page.getByRole('button', { name }).last().tap();
   await getButton(page, 'Edit field').tap();
   await expect(getButton(page, 'Point 1')).toBeVisible();
+}
+
+/** The stand-in's own style has no tiles in a test. */
+async function serveBaseMapTiles(page: Page, server: TestServer) {
+  const { url, mapStyleUrl } = server.standIns.imagery;
+  const style = {
+    version: 8,
+    sources: { aerial: { type: 'raster', tiles: [`${url}/tiles/{z}/{x}/{y}.png`] } },
+    layers: [{ id: 'aerial', type: 'raster', source: 'aerial' }],
+  };
+  const tile = encode({ width: 1, height: 1, channels: 3, data: Uint8Array.from(TILE_MAGENTA) });
+  await page.route(mapStyleUrl, (route) => route.fulfill({ json: style }));
+  await page.route(`${url}/tiles/**`, (route) =>
+    route.fulfill({ contentType: 'image/png', body: Buffer.from(tile) }),
+  );
 }
 
 function expectShapeOnMap(page: Page, color: Parameters<typeof countMapPixels>[1]) {
@@ -82,16 +98,20 @@ test('an officer sees what was submitted after the farmer redraws one field and 
   });
 
   const staffPage = await openBackOffice('creditOfficer');
+  await serveBaseMapTiles(staffPage, server);
   await staffPage.getByRole('cell', { name: producer.profile.displayName }).click();
   const notices = getPanel(staffPage, 'Flags and changes');
   const changes = getPanel(staffPage, 'Changes since submission');
 
-  await test.step('the redrawn field keeps its submitted area and zone', async () => {
+  await test.step('the redrawn field keeps its submitted area', async () => {
     await notices.getByRole('link', { name: 'Lower field' }).first().click();
     await expect(changes).toContainText('Boundary redrawn2.00 ha (20.0 dekar) → 3.00 ha');
     await expect(getPanel(staffPage, 'Lower field')).toContainText('2.00 ha');
     await expect(getPanel(staffPage, 'Lower field')).toContainText('no credit decision');
-    await waitForBaseMap(staffPage);
+  });
+
+  await test.step('its zone and boundary are drawn over tiles that the content security policy allows', async () => {
+    await expectShapeOnMap(staffPage, TILE_MAGENTA);
     await expectShapeOnMap(staffPage, ZONE_RED);
     await expectShapeOnMap(staffPage, SIGNAL_YELLOW);
   });
@@ -150,29 +170,4 @@ test('an overlap and a shared national ID are shown without a base map, and bloc
   await expect(
     getHeading(staffPage, `Application ${otherApplication.referenceNumber}`),
   ).toBeVisible();
-});
-
-test("the content security policy lets the officer's map draw the base map's tiles", async ({
-  server,
-  producer,
-  openBackOffice,
-}) => {
-  await submitTestApplication(producer);
-  const staffPage = await openBackOffice('creditOfficer');
-  const { url, mapStyleUrl } = server.standIns.imagery;
-  const style = {
-    version: 8,
-    sources: { aerial: { type: 'raster', tiles: [`${url}/tiles/{z}/{x}/{y}.png`] } },
-    layers: [{ id: 'aerial', type: 'raster', source: 'aerial' }],
-  };
-  const tile = encode({ width: 1, height: 1, channels: 3, data: Uint8Array.from(TILE_MAGENTA) });
-  await staffPage.route(mapStyleUrl, (route) => route.fulfill({ json: style }));
-  await staffPage.route(`${url}/tiles/**`, (route) =>
-    route.fulfill({ contentType: 'image/png', body: Buffer.from(tile) }),
-  );
-
-  await staffPage.getByRole('cell', { name: producer.profile.displayName }).click();
-  await getTab(staffPage, 'Field records (1)').click();
-
-  await expectShapeOnMap(staffPage, TILE_MAGENTA);
 });

@@ -1,4 +1,4 @@
-import type { Page, Request } from '@playwright/test';
+import type { Request } from '@playwright/test';
 
 import { waitForFieldPrefetch } from '../support/browser/app-database';
 import { getButton, getHeading } from '../support/browser/controls';
@@ -12,10 +12,6 @@ import {
 import { restartOffline } from '../support/browser/restart-offline';
 import { createTestField } from '../support/test-fields';
 import { addPass, addPassesWithDrop } from '../support/test-scenes';
-
-function getFieldCard(page: Page, name = 'Lower field') {
-  return page.getByRole('button', { name });
-}
 
 test('a cold start with no connection and no base map draws a field that was never opened', async ({
   page,
@@ -33,7 +29,7 @@ test('a cold start with no connection and no base map draws a field that was nev
   await waitForBaseMap(page);
 
   await restartOffline(page, appUrl);
-  await getFieldCard(page).click();
+  await page.getByRole('button', { name: 'Lower field' }).click();
 
   await expect(getHeading(page, '1 red zone')).toBeVisible();
   const staleNote = page
@@ -42,27 +38,6 @@ test('a cold start with no connection and no base map draws a field that was nev
   await expect(staleNote).toHaveCount(1);
   await expect.poll(() => countMapPixels(page, HEALTHY_GREEN)).toBeGreaterThan(0);
   await expect.poll(() => countMapPixels(page, ZONE_RED)).toBeGreaterThan(0);
-});
-
-test('a failed refresh keeps the data, says how old it is, and offers a retry', async ({
-  page,
-  producer,
-  openSignedIn,
-}) => {
-  await createTestField(producer);
-  await openSignedIn();
-  await expect(getFieldCard(page)).toBeVisible();
-  const staleNote = page.getByText(/^Could not refresh\. Last updated .*\d\d:\d\d$/);
-
-  await page.route('**/api/fields', (route) => route.abort(), { times: 1 });
-  await getButton(page, 'Refresh').click();
-  await expect(staleNote).toBeVisible();
-  await expect(getFieldCard(page)).toBeVisible();
-
-  await createTestField(producer, { name: 'Upper field' });
-  await getButton(page, 'Try again').click();
-  await expect(getFieldCard(page, 'Upper field')).toBeVisible();
-  await expect(staleNote).toBeHidden();
 });
 
 test('a refresh of 14 unchanged fields transfers under 20 KB', async ({

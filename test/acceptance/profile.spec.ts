@@ -27,32 +27,34 @@ test('the chosen language reaches the server and outlasts a restart', async ({
   await expect(getTab(page, 'Profil')).toBeVisible();
 });
 
-test('a saved name, region and customer flag show on the profile', async ({ page }) => {
-  await getButton(page, 'Edit my details').click();
-  await getTextbox(page, 'Your name').fill('Producer B');
-  await getButton(page, 'Province or district').click();
-  await page.getByPlaceholder('Search').fill('cumra');
-  await getButton(page, 'Çumra, Konya').click();
-  await page.getByRole('radio', { name: 'Yes' }).click();
-  await getButton(page, 'Save').click();
+test('the profile shows an edit only when it is saved', async ({ page, producer }) => {
+  await test.step('leaving the form asks before typed text is lost', async () => {
+    await getButton(page, 'Edit my details').click();
+    await getTextbox(page, 'Your name').fill('Producer B');
+    await getButton(page, 'Back').click();
+    await getButton(page, 'Keep editing').click();
+    await expect(getButton(page, 'Keep editing')).toBeHidden();
+    await expect(getTextbox(page, 'Your name')).toHaveValue('Producer B');
 
-  await expect(page.getByText('Producer B')).toBeVisible();
-  await expect(page.getByText('Çumra, Konya')).toBeVisible();
-  await expect(page.getByText('Bank customer', { exact: true })).toBeVisible();
-});
+    await getButton(page, 'Back').click();
+    await getButton(page, 'Discard').click();
+    await expect(getHeading(page, 'Profile')).toBeVisible();
+    await expect(page.getByText(producer.profile.displayName)).toBeVisible();
+  });
 
-test('leaving a form asks before typed text is lost', async ({ page }) => {
-  await getButton(page, 'Edit my details').click();
-  await getTextbox(page, 'Your name').fill('Producer B');
+  await test.step('a saved name, region and customer flag are shown', async () => {
+    await getButton(page, 'Edit my details').click();
+    await getTextbox(page, 'Your name').fill('Producer B');
+    await getButton(page, 'Province or district').click();
+    await page.getByPlaceholder('Search').fill('cumra');
+    await getButton(page, 'Çumra, Konya').click();
+    await page.getByRole('radio', { name: 'Yes' }).click();
+    await getButton(page, 'Save').click();
 
-  await getButton(page, 'Back').click();
-  await getButton(page, 'Keep editing').click();
-  await expect(getButton(page, 'Keep editing')).toBeHidden();
-  await expect(getTextbox(page, 'Your name')).toHaveValue('Producer B');
-
-  await getButton(page, 'Back').click();
-  await getButton(page, 'Discard').click();
-  await expect(getHeading(page, 'Profile')).toBeVisible();
+    await expect(page.getByText('Producer B')).toBeVisible();
+    await expect(page.getByText('Çumra, Konya')).toBeVisible();
+    await expect(page.getByText('Bank customer', { exact: true })).toBeVisible();
+  });
 });
 
 test('signing out leaves nothing of the session', async ({ page, server, producer }) => {

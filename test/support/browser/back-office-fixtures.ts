@@ -39,9 +39,12 @@ export const test = base.extend<Fixtures>({
 
   openBackOffice: async ({ staffPage, server }, use) => {
     await use(async (role) => {
-      const staff = await signInStaff(server, role);
+      const { token, member } = await signInStaff(server, role);
+      await staffPage.addInitScript(
+        (session) => sessionStorage.setItem('staffSession', session),
+        JSON.stringify({ token, member }),
+      );
       await staffPage.goto(`${server.apiUrl}${BACK_OFFICE_PATH}/`);
-      await submitSignIn(staffPage, staff.getCredentials());
       await expect(staffPage.locator('.list-page')).toBeVisible();
       return staffPage;
     });
