@@ -87,7 +87,10 @@ export function claimHistoryStep(
   });
 }
 
-/** Records the step's progress. A history is complete when it has reached its present start. */
+/**
+ * Records the step's progress, and marks its scenes as changed, because only now can they be
+ * compared. A history is complete when it has reached its present start.
+ */
 export async function completeHistoryStep(
   trx: DatabaseTransaction,
   { fields, from }: HistoryStep,
@@ -98,13 +101,19 @@ export async function completeHistoryStep(
     fields.map((field) => field.id),
   );
   const readFrom = sql`least(history_read_from, greatest(${from}::date, claimed.history_start))`;
+  const firstSceneDay = sql`(
+    select min(captured_at) from scenes
+    where scenes.field_id = fields.id
+      and captured_at >= ${readFrom} and captured_at < coalesce(history_read_from, 'infinity')
+  )`;
   await updateClaimedFields(
     trx,
     fields,
     sql`
       history_read_from = ${readFrom},
       history_due_at = case when ${readFrom} > ${buildHistoryStart(today)} then now() end,
-      history_failure_count = 0`,
+      history_failure_count = 0,
+      scenes_changed_from = least(scenes_changed_from, ${firstSceneDay})`,
   );
 }
 

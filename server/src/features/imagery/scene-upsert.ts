@@ -23,8 +23,8 @@ export interface NewScene {
  * Stores scenes of one source, and marks and returns the fields whose scenes changed.
  *
  * The join drops the readings of a field that was redrawn or deleted while it was read. The
- * conflict clause orders items totally, so the result does not depend on the order of arrival. For the
- * same reason, a pass that overtakes the first step of a field's history counts as history.
+ * conflict clause orders items totally, so the result does not depend on the order of arrival. For
+ * the same reason, `origin` is `history` until the first step of the field's history is complete.
  */
 export function buildSceneUpsert({ item, day, origin }: SceneSource, batch: NewScene[]) {
   const readings = batch.map(({ reading }) => reading);

@@ -14,11 +14,15 @@ export interface OutdatedField {
 }
 
 /**
- * A history step stores its scenes in any order. Comparing them across a gap would delete true zones
- * and extend visited ones for good, so they stay marked and uncompared until the step is complete.
+ * A history step stores its scenes in any order, and a comparison across a gap can delete a true
+ * zone or permanently extend a visited one. So the replay of an incomplete history starts after the
+ * oldest grid of its completed steps. Infinity when they have none, and null for a complete history.
  */
-const HAS_PARTIAL_STEP = sql`
-  history_due_at is not null and scenes_changed_from < coalesce(history_read_from, 'infinity')`;
+const EARLIEST_START_DATE = sql`
+  case when history_due_at is not null then (
+    select coalesce(min(captured_at) + 1, 'infinity') from scenes
+    where field_id = field_imagery.field_id and captured_at >= history_read_from and grid is not null
+  ) end`;
 
 /**
  * Those of the locked fields that need a replay. Their marks are cleared in `trx`, so a failed
@@ -32,12 +36,10 @@ export async function claimOutdatedFields(
   // An edited field starts after its oldest grid, as the baseline of that scene may be purged.
   const { rows } = await sql<OutdatedField>`
     with cleared as (
-      update field_imagery set
-        scenes_changed_from = case when ${HAS_PARTIAL_STEP} then scenes_changed_from end,
-        compared_through = (
-          select max(captured_at) from scenes
-          where field_id = field_imagery.field_id and status = 'ready'
-        )
+      update field_imagery set scenes_changed_from = null, compared_through = (
+        select max(captured_at) from scenes
+        where field_id = field_imagery.field_id and status = 'ready'
+      )
       where field_id = any(${fieldIds}) and scenes_changed_from is not null
     ), edits as (
       select field_id, min(captured_at) + 1 as start_date
@@ -45,18 +47,12 @@ export async function claimOutdatedFields(
       where field_id = any(${editedFieldIds}) and grid is not null
       group by field_id
     ), replays as (
-      select field_id, owner_id, epsg, compared_through, case
-        when ${HAS_PARTIAL_STEP} then (
-          select min(captured_at) + 1 from scenes
-          where field_id = field_imagery.field_id
-            and captured_at >= history_read_from and grid is not null
-        )
-        else least(scenes_changed_from, start_date)
-      end as start_date
+      select field_id, owner_id, epsg, compared_through,
+        greatest(least(scenes_changed_from, start_date), ${EARLIEST_START_DATE}) as start_date
       from field_imagery left join edits using (field_id)
-      where field_id = any(${fieldIds})
+      where field_id = any(${fieldIds}) and least(scenes_changed_from, start_date) is not null
     )
-    select * from replays where start_date is not null
+    select * from replays where isfinite(start_date)
   `.execute(trx);
   return rows;
 }

@@ -12,6 +12,7 @@ import {
   LOSS_PATCH,
 } from '../../../../test/support/test-zones';
 import { enqueueJob } from '../../jobs/enqueue-job';
+import { findFieldsAwaitingUpdate } from './outdated-fields';
 import { updateZones } from './update-zones';
 
 const POLL_OPTIONS = { timeout: 60_000 };
@@ -103,6 +104,18 @@ it('finishes the work of a lost job in the next sweep', async () => {
 });
 
 describe('a history step that has stored only some of its scenes', () => {
+  /** Updates the zones of a field with a loss since 1 March, while the read of `pausedDay` waits. */
+  async function updateZonesDuringStep(pausedDay: '2026-03-01' | '2026-04-01') {
+    addPass(server, '2026-02-01');
+    addPass(server, '2026-03-01', { id: '2026-03-01', patches: [LOSS_PATCH] });
+    addPass(server, '2026-04-01', { id: '2026-04-01', patches: [LOSS_PATCH] });
+    const { resumeRead } = pauseNextRead(server, { id: pausedDay });
+    const field = await createWatchedField(server);
+    await expect.poll(field.listSceneDays, POLL_OPTIONS).toHaveLength(2);
+    await updateZones(server.services, [field.id]);
+    return { field, resumeRead };
+  }
+
   it('does not change the id of a redrawn zone', async () => {
     addPass(server, '2026-06-01');
     addPass(server, '2026-06-06');
@@ -120,23 +133,28 @@ describe('a history step that has stored only some of its scenes', () => {
     expect(await field.listZones()).toMatchObject([{ id }]);
   });
 
-  it('has them compared only when it is complete', async () => {
-    addPass(server, '2026-02-01');
-    const lossPass = addPass(server, '2026-03-01', { patches: [LOSS_PATCH] });
-    addPass(server, '2026-04-01', { patches: [LOSS_PATCH] });
-    const { resumeRead } = pauseNextRead(server, lossPass);
-    const field = await createWatchedField(server);
-    await expect.poll(field.listSceneDays, POLL_OPTIONS).toHaveLength(2);
+  it('does not have them compared across the gap', async () => {
+    const { field } = await updateZonesDuringStep('2026-03-01');
 
-    await updateZones(server.services, [field.id]);
     expect(await field.listZones()).toEqual([]);
+  });
+
+  it('has all of them compared once it is complete', async () => {
+    const { field, resumeRead } = await updateZonesDuringStep('2026-04-01');
 
     resumeRead();
     await server.settle();
+
     expect(await field.listZones()).toMatchObject([{ firstSeen: '2026-03-01' }]);
   });
 
-  it("does not hold back a new pass's zone", async () => {
+  it('does not make every sweep replay its field', async () => {
+    await updateZonesDuringStep('2026-03-01');
+
+    expect(await findFieldsAwaitingUpdate(db, '2026-06-15', 1)).toEqual([]);
+  });
+
+  it("does not delay a new pass's zone", async () => {
     addPass(server, '2026-02-01');
     pauseNextRead(server, addPass(server, '2026-03-01'));
     addPass(server, '2026-06-01');
