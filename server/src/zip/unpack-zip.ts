@@ -17,7 +17,7 @@ export async function unpackZip(
   const zip = await fromBufferPromise(bytes, { validateEntrySizes: false });
   const entries: Entry[] = [];
   for await (const entry of zip.eachEntry()) entries.push(entry);
-  if (sumBy(entries, ({ uncompressedSize }) => uncompressedSize) > maxBytes) return null;
+  if (sumBy(entries, getStatedSize) > maxBytes) return null;
 
   const files = new Map<string, Buffer>();
   let byteCount = 0;
@@ -35,6 +35,14 @@ export async function unpackZip(
   return files;
 }
 
+/**
+ * The compressed size cannot be understated. So it bounds both the bytes read for entries that share
+ * their data, and the chunk count of an entry with a false `uncompressedSize`.
+ */
+function getStatedSize({ compressedSize, uncompressedSize }: Entry): number {
+  return Math.max(compressedSize, uncompressedSize);
+}
+
 /** Null when `entry` inflates to more than `maxBytes`. It blocks, so callers run in a thread. */
 async function readEntry(zip: ZipFile, entry: Entry, maxBytes: number): Promise<Buffer | null> {
   if (!entry.canDecodeFileData()) {
@@ -44,7 +52,7 @@ async function readEntry(zip: ZipFile, entry: Entry, maxBytes: number): Promise<
   if (entry.compressionMethod === STORED_METHOD) return data;
 
   // One chunk holds the whole file. Joining the chunks of a stream would take twice its memory.
-  const chunkSize = entry.uncompressedSize + SPARE_CHUNK_BYTES;
+  const chunkSize = getStatedSize(entry) + SPARE_CHUNK_BYTES;
   try {
     return inflateRawSync(data, { chunkSize, maxOutputLength: maxBytes });
   } catch (error) {
