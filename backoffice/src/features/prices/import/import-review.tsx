@@ -1,11 +1,11 @@
 import type { ImportPreview, PreviewRequest } from '@farm/core/prices/import-schemas';
 import { Button, Checkbox, FormControlLabel } from '@mui/material';
+import { useState } from 'react';
 import { Link } from 'react-router';
 
 import { useApiMutation } from '../../../api/use-api-mutation';
 import { useFormats } from '../../../i18n/use-formats';
 import { useText } from '../../../i18n/use-text';
-import { useDraftState } from '../../../ui/use-draft';
 import { ActionBar } from './action-bar';
 import { GroupsPanel } from './groups-panel';
 import { getDecision, type PriceDecisions } from './price-decisions';
@@ -28,7 +28,8 @@ export function ImportReview(props: ImportReviewProps) {
   const { onDecide, onEditMapping, onImported } = props;
   const t = useText();
   const { formatNumber } = useFormats();
-  const [acceptsUnlisted, setAcceptsUnlisted] = useDraftState('acceptsUnlisted', false);
+  // Not a draft: it applies to this preview only, and a sign-in loads a new one.
+  const [acceptsUnlisted, setAcceptsUnlisted] = useState(false);
 
   const { added, changed, queried } = preview;
   const acceptedKeys = queried.rows
