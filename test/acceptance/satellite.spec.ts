@@ -71,7 +71,6 @@ test.describe('a field with a drop and then a cloudy pass', () => {
 
 test('a field with no image yet says that imagery is pending', async ({
   page,
-  server,
   producer,
   openSignedIn,
 }) => {
@@ -112,7 +111,7 @@ test.describe('on recorded Sentinel-2 scenes', () => {
     },
   });
 
-  test('the overlay lies on the boundary', async ({ page, server, producer, openSignedIn }) => {
+  test('the overlay lies on the boundary', async ({ page, producer, openSignedIn }) => {
     const [{ geometry }] = readReferenceJson('sites/flanders/fields.geojson').features;
     await createTestField(producer, { polygon: geometry, sowingDate: null });
     // A zone at the field's edge would cover the boundary line.
