@@ -10,8 +10,5 @@ alter table price_series add column name_ngrams text[] not null
   generated always as (list_ngrams(market_key || ' ' || grade_key)) stored;
 create index on price_series using gin (name_ngrams);
 
--- An import locks the series of its market.
-create index on price_series (market_key);
-
 -- An upload is kept for one day, which does not repay its compression.
 alter table price_sheets alter column content set storage external;
