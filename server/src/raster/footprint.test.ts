@@ -29,8 +29,18 @@ test('a strip between two rows of centres has a window but no pixel', () => {
   });
 });
 
+/** Within the projection's error of 0.1 mm of the line through an edge of `ring`. */
+function isNearEdge([x, y]: number[], ring: number[][]) {
+  const errorPx = 1e-5;
+  return ring.some(([x1, y1], index) => {
+    const [x2, y2] = ring.at(index - 1);
+    const crossProduct = (x2 - x1) * (y - y1) - (y2 - y1) * (x - x1);
+    return Math.abs(crossProduct) < errorPx * Math.hypot(x2 - x1, y2 - y1);
+  });
+}
+
 test('selects the same pixels as a point-in-polygon test of every centre', () => {
-  // The irrational step keeps centres off the edges.
+  // The irrational step keeps nearly all centres off the edges.
   const coordinates = fc.integer({ min: 1, max: 1400 }).map((value) => (value * Math.SQRT2) / 100);
   const rings = fc.uniqueArray(
     fc.tuple(
@@ -45,6 +55,7 @@ test('selects the same pixels as a point-in-polygon test of every centre', () =>
   ]);
   fc.assert(
     fc.property(rings, (ring) => {
+      fc.pre(!tilePixels.some(([x, y]) => isNearEdge([x + 0.5, y + 0.5], ring)));
       const expected = tilePixels.filter(([x, y]) =>
         booleanPointInPolygon([x + 0.5, y + 0.5], createPolygon([ring])),
       );
