@@ -10,5 +10,7 @@ export default defineConfig({
     maxWorkers: 2,
     testTimeout: 60_000,
     hookTimeout: 120_000,
+    // A busy machine can exceed the default of one second.
+    expect: { poll: { timeout: 45_000 } },
   },
 });

@@ -114,7 +114,7 @@ test("a write during the field list's first request is followed by a newer list"
   slow.release();
 
   await expect
-    .poll(() => observer.getCurrentResult().data?.[0].revision, { timeout: 10_000 })
+    .poll(() => observer.getCurrentResult().data?.[0].revision)
     .toBeGreaterThan(fieldBeforeWrite.revision);
 });
 

@@ -41,7 +41,7 @@ describe.each([
 
     await endSession(sessionStore);
 
-    await vi.waitFor(() => expect(files.deleteCachedFiles).toHaveBeenCalledOnce());
+    await expect.poll(() => files.deleteCachedFiles).toHaveBeenCalledOnce();
   });
 
   test("keeps the drafts for their owner's next sign-in", async () => {

@@ -150,7 +150,7 @@ describe('a history in progress', () => {
 
     const field = await createWatchedField(server);
 
-    await expect.poll(field.listSceneDays, { timeout: 60_000 }).toEqual(['2026-06-06']);
+    await expect.poll(field.listSceneDays).toEqual(['2026-06-06']);
   });
 
   it('stores nothing of the old boundary after a redraw', async () => {

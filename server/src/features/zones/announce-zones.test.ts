@@ -40,10 +40,10 @@ it("a zone in a new field's history does not notify when the sweep stores its pa
   const { paused, resumeRead } = pauseNextRead(server, addPass(server, '2026-06-11', LOSS));
   const field = await createWatchedField(server);
   await paused;
-  await expect.poll(field.listSceneDays, { timeout: 60_000 }).toHaveLength(1);
+  await expect.poll(field.listSceneDays).toHaveLength(1);
 
   await enqueueJob(server.services.db, 'sweepImagery', {});
-  await expect.poll(field.listSceneDays, { timeout: 60_000 }).toHaveLength(2);
+  await expect.poll(field.listSceneDays).toHaveLength(2);
   resumeRead();
   await server.settle();
 

@@ -15,8 +15,6 @@ import { enqueueJob } from '../../jobs/enqueue-job';
 import { findFieldsAwaitingUpdate } from './outdated-fields';
 import { updateZones } from './update-zones';
 
-const POLL_OPTIONS = { timeout: 60_000 };
-
 let server: TestServer;
 let db: TestServer['services']['db'];
 beforeAll(async () => {
@@ -111,7 +109,7 @@ describe('a history step that has stored only some of its scenes', () => {
     addPass(server, '2026-04-01', { id: '2026-04-01', patches: [LOSS_PATCH] });
     const { resumeRead } = pauseNextRead(server, { id: pausedDay });
     const field = await createWatchedField(server);
-    await expect.poll(field.listSceneDays, POLL_OPTIONS).toHaveLength(2);
+    await expect.poll(field.listSceneDays).toHaveLength(2);
     await updateZones(server.services, [field.id]);
     return { field, resumeRead };
   }
@@ -124,7 +122,7 @@ describe('a history step that has stored only some of its scenes', () => {
     const [{ id }] = await field.listZones();
     const { resumeRead } = pauseNextRead(server, lossPass);
     await field.updateField({ polygon: createRectangle({ widthM: 260 }) });
-    await expect.poll(field.listSceneDays, POLL_OPTIONS).toHaveLength(2);
+    await expect.poll(field.listSceneDays).toHaveLength(2);
 
     await updateZones(server.services, [field.id]);
     resumeRead();
@@ -159,12 +157,12 @@ describe('a history step that has stored only some of its scenes', () => {
     pauseNextRead(server, addPass(server, '2026-03-01'));
     addPass(server, '2026-06-01');
     const field = await createWatchedField(server);
-    await expect.poll(field.listSceneDays, POLL_OPTIONS).toHaveLength(2);
+    await expect.poll(field.listSceneDays).toHaveLength(2);
 
     addPass(server, '2026-06-11', { patches: [LOSS_PATCH] });
     await enqueueJob(db, 'sweepImagery', {});
 
-    await expect.poll(field.listZones, POLL_OPTIONS).toMatchObject([{ firstSeen: '2026-06-11' }]);
+    await expect.poll(field.listZones).toMatchObject([{ firstSeen: '2026-06-11' }]);
   });
 });
 
