@@ -31,7 +31,7 @@ export default defineConfig({
     screenshot: 'only-on-failure',
     launchOptions: {
       executablePath: findChromium(),
-      // A test's page closes before V8's optimizing compilers repay their CPU time.
+      // On a short-lived page, V8's optimizing compilers use more CPU time than they save.
       args: [...CHROMIUM_ARGS, '--js-flags=--disable-optimizing-compilers'],
     },
   },

@@ -41,7 +41,7 @@ test("an idle officer's page is cleared, and their sign-in restores the typed re
   await getButton(page, 'Reject').click();
   await page.getByRole('textbox', { name: 'Reason' }).fill('The lease has ended.');
 
-  // A response that is still on its way restarts the idle timer.
+  // The response to a request in flight restarts the idle timer.
   await expect(async () => {
     await page.clock.fastForward('30:00');
     await expect(getHeading(page, 'Staff sign-in')).toBeVisible({ timeout: 1000 });

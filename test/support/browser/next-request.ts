@@ -12,7 +12,7 @@ export async function dropNextResponse(page: Page, url: string) {
   );
 }
 
-/** Holds the next request to `url` while `action` runs, so the page cannot notice it any earlier. */
+/** Delays the next request to `url` while `action` runs, so no earlier request observes its effect. */
 export async function runBeforeNextRequest(
   page: Page,
   url: string,

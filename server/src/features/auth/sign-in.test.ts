@@ -148,7 +148,7 @@ describe('sign-in by code', () => {
     );
   });
 
-  test('refuses an attempt that was not counted, as it came just before its code', async () => {
+  test('refuses a code that is inserted after the attempt count is updated', async () => {
     const { db } = server.services;
     const address = createContact();
     const code = await requestCode(address);

@@ -49,7 +49,7 @@ function scanNewestPrices(db: Database, query: PriceQuery, rowCount: number) {
     .execute();
 }
 
-/** False on a day without prices, for example, where a merge would probe every series for nothing. */
+/** When false, as on a day without prices, a merge would probe every series and add no row. */
 async function hasUnscannedPrices(db: Database, query: PriceQuery, rowCount: number) {
   const price = await selectPrices(db, query)
     .offset(rowCount * MAX_SCANNED_PRICES_PER_ROW)
