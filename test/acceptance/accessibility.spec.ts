@@ -81,7 +81,7 @@ test("a field's screens pass axe", async ({ page, context, server, producer, ope
   await openAndCheck(getLink(page, 'Season record'), 'Crop check');
   await goBack(page);
   await openAndCheck(getButton(page, 'Start new season'), 'Earlier seasons');
-  await openAndCheck(getButton(page, 'Crop'), 'Barley');
+  await openAndCheck(getButton(page, 'Crop: Choose'), 'Barley');
   await page.keyboard.press('Escape');
   await openAndCheck(page.getByRole('button', { name: 'Sowing date' }), 'June 2026');
   await page.keyboard.press('Escape');

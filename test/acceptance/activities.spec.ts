@@ -143,7 +143,7 @@ test.describe('in Turkish', () => {
     await getButton(page, 'Kaydet').click();
 
     await page.getByRole('button', { name: 'Yerine ne ektiniz?' }).click();
-    await getButton(page, 'Ürün').click();
+    await getButton(page, 'Ürün: Seçin').click();
     await getButton(page, 'Mısır').click();
     await getButton(page, 'Sezonu başlat').click();
     await getButton(page, 'Üretim geçmişi').click();

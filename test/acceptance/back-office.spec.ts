@@ -40,7 +40,7 @@ test('the first admin enrols, invites an officer, signs in again and reads the a
   await acceptInvitation(staffPage, await getTextbox(staffPage, 'Invitation link').inputValue());
   await expect(staffPage.getByRole('menuitem')).toHaveText(['Applications']);
 
-  await getButton(staffPage, 'Profile').click();
+  await getButton(staffPage, 'officer@bank.example').click();
   await staffPage.getByRole('menuitem', { name: 'Logout' }).click();
   const credentials = {
     email: member.email,

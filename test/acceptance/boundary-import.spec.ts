@@ -72,7 +72,7 @@ async function countTapsToSave(page: Page) {
 
 async function chooseWheat(page: Page) {
   await getButton(page, 'Continue').tap();
-  await getButton(page, 'Crop').tap();
+  await getButton(page, 'Crop: Choose').tap();
   await getButton(page, 'Wheat').tap();
 }
 

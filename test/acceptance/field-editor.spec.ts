@@ -52,7 +52,7 @@ async function drawCorners(page: Page, cornerIndexes = [0, 1, 2, 3]) {
 async function fillRequiredDetails(page: Page) {
   await getButton(page, 'Continue').tap();
   await getTextbox(page, 'Field name').fill('Lower field');
-  await getButton(page, 'Crop').tap();
+  await getButton(page, 'Crop: Choose').tap();
   await getButton(page, 'Wheat').tap();
 }
 

@@ -45,7 +45,7 @@ test('the profile shows an edit only when it is saved', async ({ page, producer 
   await test.step('a saved name, region and customer flag are shown', async () => {
     await getButton(page, 'Edit my details').click();
     await getTextbox(page, 'Your name').fill('Producer B');
-    await getButton(page, 'Province or district').click();
+    await getButton(page, 'Province or district: Choose').click();
     await page.getByPlaceholder('Search').fill('cumra');
     await getButton(page, 'Çumra, Konya').click();
     await page.getByRole('radio', { name: 'Yes' }).click();

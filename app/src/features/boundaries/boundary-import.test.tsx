@@ -77,7 +77,7 @@ test('an import that was started from the loan form returns to it', async () => 
   await chooseFiles(createParcels(1, 1), { earlierScreens });
 
   await fireEventAsync.press(await screen.findByLabelText('Continue'));
-  await fireEventAsync.press(screen.getByLabelText('Crop'));
+  await fireEventAsync.press(screen.getByLabelText('Crop: Choose'));
   await fireEventAsync.press(screen.getByText('Wheat'));
   await fireEventAsync.press(screen.getByLabelText('Save 1 field'));
 

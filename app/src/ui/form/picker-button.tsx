@@ -32,6 +32,7 @@ export function PickerButton({
   const { t } = useTranslation();
   const colors = useColors();
   const hasValue = valueText !== undefined;
+  const text = valueText ?? t('ui.choose');
   const borderColor = errorText === undefined ? colors.outline : colors.danger;
 
   function openPicker() {
@@ -42,13 +43,9 @@ export function PickerButton({
   return (
     <LabeledControl label={label} hint={hint} errorText={errorText}>
       <View style={[styles.outline, { backgroundColor: colors.surface, borderColor }]}>
-        <Touchable
-          aria-label={hasValue ? `${label}: ${valueText}` : label}
-          onPress={openPicker}
-          style={styles.button}
-        >
+        <Touchable aria-label={`${label}: ${text}`} onPress={openPicker} style={styles.button}>
           <Text color={hasValue ? 'text' : 'mutedText'} style={styles.value}>
-            {valueText ?? t('ui.choose')}
+            {text}
           </Text>
           <Icon name={icon} />
         </Touchable>
