@@ -1,11 +1,7 @@
 import type { DatabaseTransaction } from '../../db/database';
+import { selectLockedProfile } from '../../db/profile-lock';
 import type { ProducerCaller } from '../../http/handlers';
 import { ProblemError } from '../../http/problem-error';
-
-/** Its row lock serializes the writes to one owner's records until `trx` ends. */
-export function selectLockedProfile(trx: DatabaseTransaction, ownerId: string) {
-  return trx.selectFrom('profiles').selectAll().where('id', '=', ownerId).forNoKeyUpdate();
-}
 
 /**
  * Locks and returns the caller's profile. The session is checked again under the lock, so of two

@@ -1,9 +1,9 @@
 import pLimit, { type LimitFunction } from 'p-limit';
 
 import type { DatabaseTransaction } from '../../db/database';
+import { selectLockedProfile } from '../../db/profile-lock';
 import { ProblemError } from '../../http/problem-error';
 import type { BankClock, Services } from '../../services';
-import { selectLockedProfile } from '../auth/account-lock';
 
 export interface WriteContext {
   /** Holds the lock on the profile of `ownerId`. */

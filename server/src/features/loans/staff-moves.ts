@@ -2,9 +2,9 @@ import type { StatusMove } from '@farm/core/loans/staff-schemas';
 import { type ApplicationStatus, isOpenStatus } from '@farm/core/loans/status-rules';
 
 import type { DatabaseTransaction } from '../../db/database';
+import { selectLockedProfile } from '../../db/profile-lock';
 import { createNotFoundError } from '../../http/problem-error';
 import type { Services } from '../../services';
-import { selectLockedProfile } from '../auth/account-lock';
 import { notifyOwners } from '../notifications/add-notifications';
 import { reversePoints } from '../score/ledger';
 import { assertMoveAllowed, changeStatus } from './change-status';

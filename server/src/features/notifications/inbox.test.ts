@@ -8,7 +8,7 @@ import {
   type TestProducer,
   type TestServer,
 } from '../../../../test/support/test-server';
-import { selectLockedProfile } from '../auth/account-lock';
+import { selectLockedProfile } from '../../db/profile-lock';
 
 let server: TestServer;
 let producer: TestProducer;

@@ -6,8 +6,8 @@ import { sql } from 'kysely';
 import { z } from 'zod';
 
 import type { Database } from '../../db/database';
+import { selectLockedProfile } from '../../db/profile-lock';
 import { createPage, cursorInstantSchema, parseCursor } from '../../http/pagination';
-import { selectLockedProfile } from '../auth/account-lock';
 import { composeInboxText } from './inbox-text';
 import { getTarget, type NotificationContent } from './notification-content';
 
