@@ -171,3 +171,20 @@ test('an overlap and a shared national ID are shown without a base map, and bloc
     getHeading(staffPage, `Application ${otherApplication.referenceNumber}`),
   ).toBeVisible();
 });
+
+test('no decision is offered before the notices have loaded', async ({
+  producer,
+  openBackOffice,
+}) => {
+  await submitTestApplication(producer);
+  const page = await openBackOffice('creditOfficer');
+  // A route that is never continued leaves its request pending.
+  await page.route('**/review', () => undefined);
+
+  await Promise.all([
+    page.waitForRequest('**/review'),
+    page.getByRole('row', { name: producer.profile.displayName }).click(),
+  ]);
+
+  await expect(getButton(page, 'Approve')).toBeHidden();
+});

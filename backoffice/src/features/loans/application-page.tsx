@@ -44,6 +44,8 @@ function ApplicationDetail({ application }: { application: StaffApplication }) {
   const review = useApiQuery(['applicationReview', id], (api) =>
     api.getApplicationReview({ params: { id } }),
   );
+  // Late notices would move the buttons under the pointer, and an officer could decide without them.
+  if (!review.isFetched) return <LinearProgress aria-label={t('ui.loading')} />;
   const reviewedFields = review.data?.fields ?? [];
 
   return (
@@ -60,7 +62,6 @@ function ApplicationDetail({ application }: { application: StaffApplication }) {
         <Box sx={{ flexGrow: 1 }} />
         <ExportButton application={application} />
       </Stack>
-      {review.isPending && <LinearProgress aria-label={t('review.notices')} />}
       <ErrorAlert error={review.error} onRetry={review.refetch} />
       {review.data && <NoticesPanel {...review.data} />}
       <Tabs value={selectedFieldId ? 'records' : 'application'}>
